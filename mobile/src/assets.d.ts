@@ -1,0 +1,10 @@
+// Metro resolves an imported image to its id in the asset registry.
+declare module '*.webp' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.svg' {
+  const assetId: number;
+  export default assetId;
+}

@@ -1,0 +1,14 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ViewProps } from 'react-native';
+import { gradients, type Gradient } from '../config/theme';
+
+interface GradientViewProps extends ViewProps {
+  gradient?: Gradient;
+}
+
+const TOP_LEFT = { x: 0, y: 0 };
+const BOTTOM_RIGHT = { x: 1, y: 1 };
+
+export function GradientView({ gradient = gradients.primary, ...viewProps }: GradientViewProps) {
+  return <LinearGradient colors={gradient} start={TOP_LEFT} end={BOTTOM_RIGHT} {...viewProps} />;
+}

@@ -1,0 +1,16 @@
+import { NumberBadge } from '../NumberBadge';
+import { PinHalo } from './PinHalo';
+
+interface NumberedPinProps {
+  number: number;
+  color: string;
+  isSelected?: boolean;
+}
+
+export function NumberedPin({ number, color, isSelected = false }: NumberedPinProps) {
+  return (
+    <PinHalo color={isSelected ? color : undefined}>
+      <NumberBadge number={number} color={color} size={isSelected ? 36 : 28} />
+    </PinHalo>
+  );
+}

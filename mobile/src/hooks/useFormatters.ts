@@ -1,0 +1,49 @@
+import type { PlaceType } from '@wayfinch/common';
+import { secondsInMinute } from 'date-fns/constants';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../runtime/RuntimeContext';
+import { formatCountryName } from '../utils/formatCountryName';
+import {
+  formatDate,
+  formatDateRange,
+  formatRelativeTime,
+  type DateStyle,
+} from '../utils/formatDates';
+import {
+  formatDistance,
+  formatMinutes,
+  formatNumber,
+  formatTimeOfDay,
+} from '../utils/formatQuantities';
+import { useCurrentUser } from './useCurrentUser';
+
+export type Formatters = ReturnType<typeof useFormatters>;
+
+/** Formatters bound to the signed-in user's language and units. */
+export function useFormatters() {
+  const { t, i18n } = useTranslation('common');
+  const { t: translatePlaceType } = useTranslation('placeTypes');
+  const { clock } = useRuntime().adapters;
+  const { units } = useCurrentUser();
+  const { language } = i18n;
+
+  return useMemo(
+    () => ({
+      formatNumber: (value: number, fractionDigits?: number) =>
+        formatNumber(value, language, fractionDigits),
+      formatDistance: (distanceM: number) => formatDistance(distanceM, units, language),
+      formatMinutes,
+      formatSeconds: (durationS: number) => formatMinutes(durationS / secondsInMinute),
+      formatTimeOfDay,
+      formatDate: (isoDate: string, style?: DateStyle) => formatDate(isoDate, language, style),
+      formatDateRange: (startDate: string, endDate: string | null) =>
+        formatDateRange(startDate, endDate ?? startDate, language, clock.now()),
+      formatRelativeTime: (timestamp: string) =>
+        formatRelativeTime(timestamp, language, clock.now(), t),
+      formatCountryName: (countryCode: string) => formatCountryName(countryCode, language),
+      formatPlaceType: (placeType: PlaceType) => translatePlaceType(placeType),
+    }),
+    [clock, language, t, translatePlaceType, units],
+  );
+}

@@ -1,0 +1,35 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+export type ToastTone = 'success' | 'info' | 'error';
+
+export interface ToastAction {
+  label: string;
+  onPress: () => void;
+}
+
+export interface ToastOptions {
+  message: string;
+  detail?: string;
+  /** Defaults to `info`. */
+  tone?: ToastTone;
+  /** At most two; the last is emphasized. */
+  actions?: ToastAction[];
+}
+
+interface ToastState {
+  toast: (ToastOptions & { id: number }) | null;
+  /** Replaces the visible toast. */
+  showToast: (options: ToastOptions) => void;
+  dismissToast: () => void;
+}
+
+export type ToastStore = StoreApi<ToastState>;
+
+export function createToastStore(): ToastStore {
+  let nextToastId = 1;
+  return createStore<ToastState>((set) => ({
+    toast: null,
+    showToast: (options) => set({ toast: { ...options, id: nextToastId++ } }),
+    dismissToast: () => set({ toast: null }),
+  }));
+}
