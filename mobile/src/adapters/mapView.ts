@@ -27,8 +27,10 @@ export interface MapBounds {
 }
 
 export interface MapViewport {
+  /** The center of the area inside the camera's padding. */
   center: Coordinates;
   zoom: number;
+  /** The whole view, padding included. */
   bounds: MapBounds;
 }
 

@@ -1,17 +1,20 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { avatarColors, colors, radii } from '../config/theme';
+import { useRuntime } from '../runtime/RuntimeContext';
 import { selectByHash } from '../utils/selectByHash';
 import { AppText } from './AppText';
 
 export interface AvatarUser {
   id: string;
   displayName: string;
+  /** A path on the API. */
   avatarUrl?: string | null;
 }
 
 /** The initial stays visible while the photo loads, or when it fails to. */
 export function Avatar({ user, size = 40 }: { user: AvatarUser; size?: number }) {
+  const { apiUrl } = useRuntime().adapters;
   const [initial = '?'] = user.displayName.trim();
   const backgroundColor = selectByHash(user.id, avatarColors);
 
@@ -26,7 +29,11 @@ export function Avatar({ user, size = 40 }: { user: AvatarUser; size?: number })
         {initial.toUpperCase()}
       </AppText>
       {user.avatarUrl ? (
-        <Image source={user.avatarUrl} recyclingKey={user.id} style={StyleSheet.absoluteFill} />
+        <Image
+          source={apiUrl + user.avatarUrl}
+          recyclingKey={user.id}
+          style={StyleSheet.absoluteFill}
+        />
       ) : null}
     </View>
   );

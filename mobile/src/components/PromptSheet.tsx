@@ -63,7 +63,6 @@ function PromptForm({
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const submission = useMutation({
     mutationFn: (trimmedValue: string) => Promise.resolve(onSubmit(trimmedValue)),
-    networkMode: 'always',
     onSuccess: () => onClose(),
     onError: (error) => setErrorMessage(getErrorMessage(error)),
   });

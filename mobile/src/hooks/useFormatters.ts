@@ -1,4 +1,4 @@
-import type { PlaceType } from '@wayfinch/common';
+import { formatLocalTime, type PlaceType } from '@wayfinch/common';
 import { secondsInMinute } from 'date-fns/constants';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,12 +10,7 @@ import {
   formatRelativeTime,
   type DateStyle,
 } from '../utils/formatDates';
-import {
-  formatDistance,
-  formatMinutes,
-  formatNumber,
-  formatTimeOfDay,
-} from '../utils/formatQuantities';
+import { formatDistance, formatMinutes, formatNumber } from '../utils/formatQuantities';
 import { useCurrentUser } from './useCurrentUser';
 
 export type Formatters = ReturnType<typeof useFormatters>;
@@ -35,7 +30,7 @@ export function useFormatters() {
       formatDistance: (distanceM: number) => formatDistance(distanceM, units, language),
       formatMinutes,
       formatSeconds: (durationS: number) => formatMinutes(durationS / secondsInMinute),
-      formatTimeOfDay,
+      formatTimeOfDay: formatLocalTime,
       formatDate: (isoDate: string, style?: DateStyle) => formatDate(isoDate, language, style),
       formatDateRange: (startDate: string, endDate: string | null) =>
         formatDateRange(startDate, endDate ?? startDate, language, clock.now()),

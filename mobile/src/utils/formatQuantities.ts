@@ -1,5 +1,5 @@
-import type { User } from '@wayfinch/common';
-import { minutesInDay, minutesInHour } from 'date-fns/constants';
+import type { Units } from '@wayfinch/common';
+import { minutesInHour } from 'date-fns/constants';
 
 const METERS_PER_KILOMETER = 1000;
 const METERS_PER_MILE = 1609.344;
@@ -25,7 +25,7 @@ export function formatNumber(value: number, language: string, fractionDigits = 0
 }
 
 /** "490 m", "3.9 km", "320 ft", "2.4 mi". */
-export function formatDistance(distanceM: number, units: User['units'], language: string): string {
+export function formatDistance(distanceM: number, units: Units, language: string): string {
   const { smallUnit, smallUnitM, largeUnit, largeUnitM } = unitSystems[units];
   const smallUnitValue = Math.round(distanceM / smallUnitM / 10) * 10;
   if (smallUnitValue <= MAX_SMALL_UNIT_VALUE) return `${smallUnitValue} ${smallUnit}`;
@@ -35,10 +35,6 @@ export function formatDistance(distanceM: number, units: User['units'], language
   return `${formatNumber(largeUnitValue, language, fractionDigits)} ${largeUnit}`;
 }
 
-function padToTwoDigits(value: number): string {
-  return String(value).padStart(2, '0');
-}
-
 /** "45 min", "1 h", "1 h 05". The symbols are the same in every supported language. */
 export function formatMinutes(durationMinutes: number): string {
   const roundedMinutes = durationMinutes > 0 ? Math.max(1, Math.round(durationMinutes)) : 0;
@@ -46,12 +42,5 @@ export function formatMinutes(durationMinutes: number): string {
   const minutes = roundedMinutes % minutesInHour;
   if (hours === 0) return `${minutes} min`;
   if (minutes === 0) return `${hours} h`;
-  return `${hours} h ${padToTwoDigits(minutes)}`;
-}
-
-/** "09:30". A `minuteOfDay` past midnight wraps to the next day. */
-export function formatTimeOfDay(minuteOfDay: number): string {
-  const wrappedMinutes = Math.round(minuteOfDay) % minutesInDay;
-  const hours = Math.floor(wrappedMinutes / minutesInHour);
-  return `${padToTwoDigits(hours)}:${padToTwoDigits(wrappedMinutes % minutesInHour)}`;
+  return `${hours} h ${String(minutes).padStart(2, '0')}`;
 }
