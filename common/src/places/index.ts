@@ -1,0 +1,2 @@
+export * from './place.schema.ts';
+export * from './placeTaxonomy.ts';

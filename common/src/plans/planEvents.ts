@@ -1,0 +1,2 @@
+export interface PlanServerEvents {}
+export interface PlanClientEvents {}
