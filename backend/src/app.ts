@@ -1,0 +1,49 @@
+import { ApiError } from '@wayfinch/common';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import type { Dependencies } from './dependencies.ts';
+import { getUserId, requireSession } from './middleware/authentication.ts';
+import { createErrorHandler } from './middleware/errorHandler.ts';
+import { limitRequestRate } from './middleware/rateLimit.ts';
+import { logRequests } from './middleware/requestLogging.ts';
+import { parseJsonBody, rejectNulInUrl } from './middleware/requestParsing.ts';
+import { createDestinationRouter } from './routes/destination.routes.ts';
+import { createHealthRouter } from './routes/health.routes.ts';
+import { createImageRouter } from './routes/image.routes.ts';
+import { createPlaceRouter } from './routes/place.routes.ts';
+import { createPlanRouter } from './routes/plan.routes.ts';
+import { createSignInRouter } from './routes/signIn.routes.ts';
+import { createSponsorshipRouter } from './routes/sponsorship.routes.ts';
+import { createStopRouter } from './routes/stop.routes.ts';
+import { createThreadRouter } from './routes/thread.routes.ts';
+import { createTravelMatrixRouter } from './routes/travelMatrix.routes.ts';
+import { createUserRouter } from './routes/user.routes.ts';
+
+export function createApp(dependencies: Dependencies): Express {
+  const { config, logger } = dependencies;
+  const app = express();
+  app.set('trust proxy', config.trustedProxyCount);
+  app.disable('etag');
+  app.use(logRequests(logger), helmet(), rejectNulInUrl, parseJsonBody);
+
+  app.use(createHealthRouter(dependencies));
+  app.use(createSignInRouter(dependencies));
+  app.use(createImageRouter(dependencies));
+
+  // Every route below this line requires a session.
+  app.use(requireSession(dependencies), limitRequestRate(config.maxRequestsPerMinute, getUserId));
+  app.use(createUserRouter(dependencies));
+  app.use(createPlanRouter(dependencies));
+  app.use(createStopRouter(dependencies));
+  app.use(createPlaceRouter(dependencies));
+  app.use(createDestinationRouter(dependencies));
+  app.use(createThreadRouter(dependencies));
+  app.use(createSponsorshipRouter(dependencies));
+  app.use(createTravelMatrixRouter(dependencies));
+
+  app.use((request) => {
+    throw new ApiError('NOT_FOUND', `No route matches ${request.method} ${request.path}`);
+  });
+  app.use(createErrorHandler(logger));
+  return app;
+}

@@ -1,0 +1,33 @@
+import { hash } from 'node:crypto';
+import { readdir, readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { v5 as uuidV5 } from 'uuid';
+import { destinationFileSchema, type DestinationFile } from './destinationFile.schema.ts';
+
+const CATALOG_DIRECTORY = path.join(import.meta.dirname, '../../data/destinations');
+const PLACE_ID_NAMESPACE = '6f1d0c52-8a43-4b7e-9d15-3c2e7a90b4f8';
+
+export interface CatalogFile {
+  destination: DestinationFile;
+  fileHash: string;
+}
+
+/** A catalog place has the same id in every database. */
+export function getCatalogPlaceId(destinationSlug: string, placeSlug: string): string {
+  return uuidV5(`${destinationSlug}/${placeSlug}`, PLACE_ID_NAMESPACE);
+}
+
+async function readCatalogFile(fileName: string): Promise<CatalogFile> {
+  const text = await readFile(path.join(CATALOG_DIRECTORY, fileName), 'utf8');
+  return {
+    destination: destinationFileSchema.parse(JSON.parse(text)),
+    fileHash: hash('sha256', text),
+  };
+}
+
+export async function readCatalogFiles(): Promise<CatalogFile[]> {
+  const fileNames = await readdir(CATALOG_DIRECTORY);
+  return Promise.all(
+    fileNames.filter((fileName) => fileName.endsWith('.json')).map(readCatalogFile),
+  );
+}

@@ -1,0 +1,91 @@
+import { MINUTES_PER_DAY, type OpeningInterval, type OpeningRange } from '@wayfinch/common';
+import { differenceInCalendarDays, eachDayOfInterval, getISODay, lightFormat } from 'date-fns';
+import OpeningHours from 'opening_hours';
+
+/** Non-leap years that start on seven different weekdays, so each date falls on every weekday. */
+const REFERENCE_YEARS = [2027, 2029, 2030, 2031, 2033, 2034, 2037];
+
+const MONTH_DAYS = eachDayOfInterval({
+  start: new Date(2027, 0, 1),
+  end: new Date(2027, 11, 31),
+}).map((day) => lightFormat(day, 'MM-dd'));
+
+interface DatedRange extends OpeningRange {
+  day: Date;
+}
+
+/** A period shorter than a day stays one range, even across midnight. A longer one is split. */
+function splitIntoDays(start: Date, end: Date): DatedRange[] {
+  const openMinute = start.getHours() * 60 + start.getMinutes();
+  const closeMinute =
+    differenceInCalendarDays(end, start) * MINUTES_PER_DAY + end.getHours() * 60 + end.getMinutes();
+  if (closeMinute - openMinute < MINUTES_PER_DAY) return [{ day: start, openMinute, closeMinute }];
+
+  return eachDayOfInterval({ start, end })
+    .map((day, dayIndex) => ({
+      day,
+      openMinute: dayIndex === 0 ? openMinute : 0,
+      closeMinute: Math.min(MINUTES_PER_DAY, closeMinute - dayIndex * MINUTES_PER_DAY),
+    }))
+    .filter((range) => range.closeMinute > range.openMinute);
+}
+
+function listRanges(openingHours: OpeningHours, year: number, dayCount: number): DatedRange[] {
+  const start = new Date(year, 0, 1);
+  const end = new Date(year, 0, 1 + dayCount);
+  // The margin of one day keeps a range that crosses midnight whole at both ends.
+  return openingHours
+    .getOpenIntervals(new Date(year, 0, 0), new Date(year, 0, 2 + dayCount))
+    .flatMap(([from, to]) => splitIntoDays(from, to))
+    .filter(({ day }) => day >= start && day < end);
+}
+
+function groupDaysByRange(datedRanges: DatedRange[]): (OpeningRange & { days: Date[] })[] {
+  const groups = new Map<string, OpeningRange & { days: Date[] }>();
+  for (const { day, openMinute, closeMinute } of datedRanges) {
+    const key = `${openMinute}-${closeMinute}`;
+    const group = groups.get(key) ?? { openMinute, closeMinute, days: [] };
+    group.days.push(day);
+    groups.set(key, group);
+  }
+  return [...groups.values()];
+}
+
+type ValidityPeriod = Omit<OpeningInterval, keyof OpeningRange>;
+
+/** Joins consecutive dates of the year on which a range applies to the same weekdays. */
+function listValidityPeriods(days: Date[]): ValidityPeriod[] {
+  const weekdaysByMonthDay = new Map(
+    MONTH_DAYS.map((monthDay): [string, number[]] => [monthDay, []]),
+  );
+  for (const day of days) weekdaysByMonthDay.get(lightFormat(day, 'MM-dd'))?.push(getISODay(day));
+
+  const periods: ValidityPeriod[] = [];
+  for (const [monthDay, unsortedWeekdays] of weekdaysByMonthDay) {
+    const weekdays = unsortedWeekdays.toSorted();
+    const lastPeriod = periods.at(-1);
+    if (lastPeriod?.weekdays.join() === weekdays.join()) lastPeriod.validTo = monthDay;
+    else periods.push({ weekdays, validFrom: monthDay, validTo: monthDay });
+  }
+  return periods.filter(({ weekdays }) => weekdays.length > 0);
+}
+
+/** Expands an OSM `opening_hours` value. Throws when the value cannot be parsed. */
+export function expandOpeningHours(osmValue: string): OpeningInterval[] {
+  const openingHours = new OpeningHours(osmValue);
+  if (openingHours.isWeekStable()) {
+    return groupDaysByRange(listRanges(openingHours, 2027, 7)).map(({ days, ...range }) => ({
+      ...range,
+      weekdays: days.map((day) => getISODay(day)).toSorted(),
+      validFrom: '01-01',
+      validTo: '12-31',
+    }));
+  }
+
+  const datedRanges = REFERENCE_YEARS.flatMap((year) =>
+    listRanges(openingHours, year, MONTH_DAYS.length),
+  );
+  return groupDaysByRange(datedRanges).flatMap(({ days, ...range }) =>
+    listValidityPeriods(days).map((period) => ({ ...range, ...period })),
+  );
+}

@@ -1,0 +1,21 @@
+/** An error that the person running the program can fix. Its message is printed without a stack. */
+export class OperatorError extends Error {
+  override readonly name = 'OperatorError';
+}
+
+export function runProgram(main: () => Promise<void>): void {
+  main().catch((error: unknown) => {
+    console.error(error instanceof OperatorError ? error.message : error);
+    process.exit(1);
+  });
+}
+
+export function stopOnSignal(stop: () => Promise<void>): void {
+  let stopPromise: Promise<void> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    // A terminal and npm both forward the signal, so it can arrive twice.
+    process.on(signal, () => {
+      stopPromise ??= stop().then(() => process.exit(0));
+    });
+  }
+}

@@ -1,0 +1,3 @@
+import type { RegisterAdminCommands } from './adminCommand.ts';
+
+export const registerSponsorshipCommands: RegisterAdminCommands = () => {};

@@ -1,0 +1,35 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Logger } from '../config/logger.ts';
+import type { Tables } from './tables.ts';
+
+/** A connection pool or a transaction. */
+export type Database = Kysely<Tables>;
+
+const MAX_CONNECTION_COUNT = 12;
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+// A calendar date stays a string: a Date would shift with the time zone of the process.
+pg.types.setTypeParser(pg.types.builtins.DATE, String);
+
+export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: MAX_CONNECTION_COUNT,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  // Without both listeners, a PostgreSQL restart ends the process with an unhandled error event.
+  const logConnectionError = (error: Error) => logger.warn('PostgreSQL connection lost', { error });
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  return pool;
+}
+
+export function createDatabase(pool: pg.Pool): Database {
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}

@@ -1,0 +1,32 @@
+import type { Clock } from '@wayfinch/common';
+import type pg from 'pg';
+import type { AiClient } from './clients/aiClient.ts';
+import type { Mailer } from './clients/mailer.ts';
+import type { ServerConfig } from './config/config.ts';
+import type { Logger } from './config/logger.ts';
+import { createDatabase, type Database } from './database/database.ts';
+import { createSocketServer, type SocketServer } from './realtime/socketServer.ts';
+
+/** Everything that touches the outside. An entry point creates these. */
+export interface ExternalDependencies {
+  config: ServerConfig;
+  pool: pg.Pool;
+  clock: Clock;
+  logger: Logger;
+  mailer: Mailer;
+  aiClient: AiClient;
+}
+
+export interface Dependencies extends ExternalDependencies {
+  database: Database;
+  socketServer: SocketServer;
+}
+
+export function createDependencies(externalDependencies: ExternalDependencies): Dependencies {
+  const { pool, logger } = externalDependencies;
+  return {
+    ...externalDependencies,
+    database: createDatabase(pool),
+    socketServer: createSocketServer(pool, logger),
+  };
+}

@@ -1,0 +1,4 @@
+import assistant from './assistant.json' with { type: 'json' };
+import signInEmail from './signInEmail.json' with { type: 'json' };
+
+export const en = { assistant, signInEmail };

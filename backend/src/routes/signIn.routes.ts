@@ -1,0 +1,30 @@
+import { parseRequest, signInCodeRequestSchema, signInRequestSchema } from '@wayfinch/common';
+import { Router } from 'express';
+import type { Dependencies } from '../dependencies.ts';
+import { getLanguage } from '../middleware/language.ts';
+import { getIpAddress, limitRequestRate } from '../middleware/rateLimit.ts';
+import { sendSignInCode, signInWithCode } from '../services/signIn.service.ts';
+
+export function createSignInRouter(dependencies: Dependencies): Router {
+  const router = Router();
+  router.use('/auth', limitRequestRate(dependencies.config.maxRequestsPerMinute, getIpAddress));
+
+  router.post('/auth/codes', async (request, response) => {
+    const { email } = parseRequest(signInCodeRequestSchema, request.body);
+    await sendSignInCode(dependencies, {
+      email,
+      ipAddress: getIpAddress(request),
+      language: getLanguage(request),
+    });
+    response.sendStatus(204);
+  });
+
+  router.post('/auth/sessions', async (request, response) => {
+    const credentials = parseRequest(signInRequestSchema, request.body);
+    response.json(
+      await signInWithCode(dependencies, { ...credentials, language: getLanguage(request) }),
+    );
+  });
+
+  return router;
+}

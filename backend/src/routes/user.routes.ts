@@ -1,0 +1,26 @@
+import { parseRequest, userChangesSchema } from '@wayfinch/common';
+import { Router } from 'express';
+import type { Dependencies } from '../dependencies.ts';
+import { getSession, getUserId } from '../middleware/authentication.ts';
+import { endSession } from '../services/session.service.ts';
+import { getCurrentUser, updateCurrentUser } from '../services/user.service.ts';
+
+export function createUserRouter(dependencies: Dependencies): Router {
+  const router = Router();
+
+  router.get('/me', async (request, response) => {
+    response.json(await getCurrentUser(dependencies, getUserId(request)));
+  });
+
+  router.patch('/me', async (request, response) => {
+    const changes = parseRequest(userChangesSchema, request.body);
+    response.json(await updateCurrentUser(dependencies, getUserId(request), changes));
+  });
+
+  router.delete('/me/session', async (request, response) => {
+    await endSession(dependencies, getSession(request).id);
+    response.sendStatus(204);
+  });
+
+  return router;
+}

@@ -1,0 +1,12 @@
+import { subDays } from 'date-fns';
+import type { Dependencies } from '../dependencies.ts';
+import { deleteQuotaCountersBefore } from '../models/quota.model.ts';
+import { deleteExpiredSessions } from '../models/session.model.ts';
+import { deleteSignInCodesBefore } from '../models/signInCode.model.ts';
+
+export async function deleteExpiredRows({ database, clock }: Dependencies): Promise<void> {
+  const now = clock.now();
+  await deleteExpiredSessions(database, now);
+  await deleteSignInCodesBefore(database, subDays(now, 1));
+  await deleteQuotaCountersBefore(database, subDays(now, 2));
+}

@@ -1,0 +1,21 @@
+import type { Dependencies } from '@wayfinch/backend/src/dependencies.ts';
+import { findOrInsertUser, updateUserRow } from '@wayfinch/backend/src/models/user.model.ts';
+import { TEST_LOGINS } from '../testLogins.ts';
+import { seedSponsorships } from './seedSponsorships.ts';
+
+async function seedTestLogins({ database, clock }: Dependencies): Promise<void> {
+  for (const { email, displayName } of Object.values(TEST_LOGINS)) {
+    const user = await findOrInsertUser(database, {
+      email,
+      language: 'en',
+      createdAt: clock.now(),
+    });
+    if (!user.displayName) await updateUserRow(database, user.id, { displayName });
+  }
+}
+
+/** Runs on every start, so each step leaves existing rows as they are. */
+export async function seedDemoData(dependencies: Dependencies): Promise<void> {
+  await seedTestLogins(dependencies);
+  await seedSponsorships(dependencies);
+}

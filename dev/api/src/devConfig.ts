@@ -1,0 +1,21 @@
+import { serverConfigSchema, type ServerConfig } from '@wayfinch/backend/src/config/config.ts';
+import {
+  parseEnvironment,
+  type Environment,
+} from '@wayfinch/backend/src/config/parseEnvironment.ts';
+
+const DEV_DEFAULTS: Environment = {
+  MAIL_FROM: 'Wayfinch <hello@wayfinch.example>',
+  LOG_LEVEL: 'warn',
+  // All local clients share one IP address, and benchmarks exceed the production rate.
+  MAX_REQUESTS_PER_MINUTE: '1000000',
+  MAX_SIGN_IN_CODES_PER_IP_PER_HOUR: '1000000',
+};
+
+export function createDevConfig(environment: Environment): ServerConfig {
+  return parseEnvironment(serverConfigSchema, {
+    ...DEV_DEFAULTS,
+    PUBLIC_URL: `http://localhost:${environment.PORT || 3000}`,
+    ...environment,
+  });
+}

@@ -1,0 +1,59 @@
+import { createApp } from '@wayfinch/backend/src/app.ts';
+import { createOpenAiClient } from '@wayfinch/backend/src/clients/openAi/openAiClient.ts';
+import { createSmtpMailer } from '@wayfinch/backend/src/clients/smtpMailer.ts';
+import { aiConfigSchema } from '@wayfinch/backend/src/config/config.ts';
+import { createLogger } from '@wayfinch/backend/src/config/logger.ts';
+import {
+  parseEnvironment,
+  type Environment,
+} from '@wayfinch/backend/src/config/parseEnvironment.ts';
+import { createDatabase, createPool } from '@wayfinch/backend/src/database/database.ts';
+import { createDependencies, type Dependencies } from '@wayfinch/backend/src/dependencies.ts';
+import { createErrorHandler } from '@wayfinch/backend/src/middleware/errorHandler.ts';
+import { startServer, type RunningServer } from '@wayfinch/backend/src/startServer.ts';
+import { systemClock } from '@wayfinch/common';
+import cors from 'cors';
+import express, { type Express } from 'express';
+import { seedDemoData } from './demoData/seedDemoData.ts';
+import { createDevConfig } from './devConfig.ts';
+import { createRuleBasedAiClient } from './fakeAi/ruleBasedAiClient.ts';
+import { createInboxRouter } from './inbox.routes.ts';
+import { createMapFeaturesRouter } from './mapFeatures.routes.ts';
+import { createPartnerPageRouter } from './partnerPage.routes.ts';
+import type { SmtpInbox } from './smtpInbox.ts';
+
+const PREVIEW_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
+
+function createDevApp(dependencies: Dependencies, inbox: SmtpInbox): Express {
+  const app = express();
+  app.use(cors({ origin: PREVIEW_ORIGIN_PATTERN, maxAge: 600 }));
+  app.use(createInboxRouter(inbox));
+  app.use(createMapFeaturesRouter(dependencies));
+  app.use(createPartnerPageRouter());
+  app.use(createApp(dependencies));
+  app.use(createErrorHandler(dependencies.logger));
+  return app;
+}
+
+/** Starts the API with the dev stand-ins and demo data, on a prepared database. */
+export async function startDevServer(
+  environment: Environment,
+  inbox: SmtpInbox,
+): Promise<RunningServer> {
+  const config = createDevConfig({ ...environment, SMTP_URL: inbox.smtpUrl });
+  const logger = createLogger(config.logLevel);
+  const pool = createPool(config.databaseUrl, logger);
+  const dependencies = createDependencies({
+    config,
+    logger,
+    pool,
+    clock: systemClock,
+    mailer: createSmtpMailer(config),
+    aiClient: environment.AI_BASE_URL
+      ? createOpenAiClient(parseEnvironment(aiConfigSchema, environment))
+      : createRuleBasedAiClient(createDatabase(pool)),
+  });
+
+  await seedDemoData(dependencies);
+  return startServer(dependencies, createDevApp(dependencies, inbox));
+}

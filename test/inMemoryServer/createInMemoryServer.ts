@@ -1,0 +1,27 @@
+import { ApiError, type User } from '@wayfinch/common';
+import axios, { AxiosError, type InternalAxiosRequestConfig } from 'axios';
+import { createInMemoryAdapter, type InMemoryRoutes } from './inMemoryRouter.ts';
+import { createInMemoryAccount, createUserRoutes } from './user.routes.ts';
+
+export function createInMemoryServer(userFields: Partial<User> = {}) {
+  const account = createInMemoryAccount(userFields);
+  const network = { isReachable: true };
+  const routes: InMemoryRoutes = {
+    ...createUserRoutes(account),
+  };
+
+  function checkRequest(config: InternalAxiosRequestConfig): void {
+    if (!network.isReachable) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+
+    const isAuthenticated = config.headers.Authorization === `Bearer ${account.token}`;
+    if (!isAuthenticated && !config.url?.startsWith('/auth/')) {
+      throw new ApiError('UNAUTHENTICATED', 'Bearer token is missing or unknown');
+    }
+  }
+
+  const httpClient = axios.create({ adapter: createInMemoryAdapter(routes, checkRequest) });
+  // A test replaces an entry of `routes` to simulate a slow or failing route.
+  return { httpClient, routes, account, network };
+}
+
+export type InMemoryServer = ReturnType<typeof createInMemoryServer>;

@@ -1,0 +1,40 @@
+import { act, waitFor } from '@testing-library/react-native';
+import { createUserStorage } from '@wayfinch/mobile/src/services/scopedStorage';
+import { renderApp } from './support/renderApp';
+
+async function renderAppWithStoredRow() {
+  const app = await renderApp();
+  const userStorage = createUserStorage(app.adapters.storage, app.server.account.user.id);
+  await userStorage.write('draft', 'Tickets at noon');
+  return { ...app, userStorage };
+}
+
+it('clears the user storage at sign-out', async () => {
+  const { runtime, userStorage } = await renderAppWithStoredRow();
+
+  await act(() => runtime.sessionStore.getState().signOut());
+
+  expect(await userStorage.listKeys()).toEqual([]);
+});
+
+it('keeps the user storage when the session expires', async () => {
+  const { runtime, server, userStorage } = await renderAppWithStoredRow();
+  server.account.token = null;
+
+  await act(() => runtime.sessionStore.getState().syncUser());
+
+  expect(runtime.sessionStore.getState().isExpired).toBe(true);
+  expect(await userStorage.listKeys()).toContain('draft');
+});
+
+it('sends a setting that was changed offline after reconnecting', async () => {
+  const { runtime, server, setIsOnline } = await renderApp();
+  const { changeSettings, syncUser } = runtime.sessionStore.getState();
+  setIsOnline(false);
+  act(() => changeSettings({ units: 'imperial' }));
+  await act(syncUser);
+
+  setIsOnline(true);
+
+  await waitFor(() => expect(server.account.user.units).toBe('imperial'));
+});

@@ -1,0 +1,38 @@
+import type { AppAdapters, AppSocket } from '@wayfinch/mobile/src/adapters/appAdapters';
+import { io } from 'socket.io-client';
+import type { InMemoryServer } from '../../inMemoryServer/createInMemoryServer.ts';
+import { createFakeClock } from '../../support/fakeClock.ts';
+import { createMemoryStorage, createMemoryTokenStorage } from '../../support/memoryStorage.ts';
+import { createFakeLocationSource } from './fakeLocationSource';
+import { FakeMapView } from './FakeMapView';
+
+const API_URL = 'http://localhost';
+
+/** Never connects. A test delivers an event by calling `socket.listeners(eventName)`. */
+function createDisconnectedSocket(): AppSocket {
+  const socket: AppSocket = io(API_URL, { autoConnect: false, forceNew: true });
+  socket.connect = () => socket;
+  return socket;
+}
+
+export function createTestAdapters(server: InMemoryServer): AppAdapters {
+  return {
+    apiUrl: API_URL,
+    httpClient: server.httpClient,
+    socket: createDisconnectedSocket(),
+    networkMonitor: {
+      subscribe: (listener) => {
+        listener(server.network.isReachable);
+        return () => undefined;
+      },
+    },
+    clock: createFakeClock(),
+    deviceLanguageTags: ['en-GB'],
+    storage: createMemoryStorage(),
+    tokenStorage: createMemoryTokenStorage(),
+    locationSource: createFakeLocationSource(),
+    MapView: FakeMapView,
+    openSystemSettings: jest.fn(() => Promise.resolve()),
+    logError: jest.fn(),
+  };
+}

@@ -1,0 +1,52 @@
+import { randomBytes } from 'node:crypto';
+import { createLogger } from '@wayfinch/backend/src/config/logger.ts';
+import { createPool } from '@wayfinch/backend/src/database/database.ts';
+import { prepareDatabase } from '@wayfinch/backend/src/database/prepareDatabase.ts';
+import {
+  createServerDatabase,
+  getDatabaseUrl,
+  runServerStatement,
+} from '@wayfinch/dev-api/src/postgresServer.ts';
+
+export interface TestDatabase {
+  name: string;
+  url: string;
+  drop: () => Promise<void>;
+}
+
+/** Clones the database that `setUpTemplateDatabase` prepared, or `templateName` when given. */
+export async function createTestDatabase(
+  templateName = process.env.TEST_TEMPLATE_DATABASE,
+): Promise<TestDatabase> {
+  const name = `wayfinch_test_${randomBytes(6).toString('hex')}`;
+  await createServerDatabase(name, templateName);
+  return {
+    name,
+    url: getDatabaseUrl(name),
+    drop: async () => {
+      await runServerStatement(`DROP DATABASE ${name} WITH (FORCE)`);
+    },
+  };
+}
+
+/**
+ * Prepares one database for all tests to clone, unless TEST_TEMPLATE_DATABASE already names one.
+ * Returns the teardown function.
+ */
+export async function setUpTemplateDatabase(): Promise<() => Promise<void>> {
+  if (process.env.TEST_TEMPLATE_DATABASE) return () => Promise.resolve();
+
+  const template = await createTestDatabase();
+  const pool = createPool(template.url, createLogger('error'));
+  try {
+    await prepareDatabase(pool);
+  } catch (error) {
+    await template.drop();
+    throw error;
+  } finally {
+    await pool.end();
+  }
+  // Test workers inherit the variable.
+  process.env.TEST_TEMPLATE_DATABASE = template.name;
+  return template.drop;
+}
