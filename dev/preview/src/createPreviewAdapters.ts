@@ -1,0 +1,22 @@
+import type { AppAdapters } from '@wayfinch/mobile/src/adapters/appAdapters';
+import { createPortableAdapters } from '@wayfinch/mobile/src/native/createPortableAdapters';
+import { apiUrl } from './apiUrl';
+import { PreviewMapView } from './map/PreviewMapView';
+import { grantSimulatedPermission, previewLocationSource } from './previewLocationSource';
+import { previewTokenStorage } from './previewTokenStorage';
+
+/** Simulates a visit to the system settings that grants location and returns to the app. */
+async function openSimulatedSettings(): Promise<void> {
+  await grantSimulatedPermission('foreground');
+  document.dispatchEvent(new Event('visibilitychange'));
+}
+
+export function createPreviewAdapters(): AppAdapters {
+  return {
+    ...createPortableAdapters(apiUrl),
+    tokenStorage: previewTokenStorage,
+    locationSource: previewLocationSource,
+    MapView: PreviewMapView,
+    openSystemSettings: openSimulatedSettings,
+  };
+}

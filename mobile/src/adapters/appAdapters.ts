@@ -1,0 +1,28 @@
+import type { ClientEvents, Clock, ServerEvents } from '@wayfinch/common';
+import type { AxiosInstance } from 'axios';
+import type { ComponentType } from 'react';
+import type { Socket } from 'socket.io-client';
+import type { LocationSource } from './locationSource';
+import type { MapViewProps } from './mapView';
+import type { NetworkMonitor } from './networkMonitor';
+import type { KeyValueStorage, TokenStorage } from './storage';
+
+export type AppSocket = Socket<ServerEvents, ClientEvents>;
+
+/** Everything that touches the outside. An entry point creates these. */
+export interface AppAdapters {
+  apiUrl: string;
+  httpClient: AxiosInstance;
+  socket: AppSocket;
+  networkMonitor: NetworkMonitor;
+  clock: Clock;
+  /** The language tags of the device, most preferred first. */
+  deviceLanguageTags: string[];
+  storage: KeyValueStorage;
+  tokenStorage: TokenStorage;
+  locationSource: LocationSource;
+  MapView: ComponentType<MapViewProps>;
+  openSystemSettings: () => Promise<void>;
+  /** Receives failures of background work that no screen shows. */
+  logError: (error: unknown) => void;
+}

@@ -1,0 +1,3 @@
+export interface NetworkMonitor {
+  subscribe: (listener: (isOnline: boolean) => void) => () => void;
+}

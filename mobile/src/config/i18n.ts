@@ -1,0 +1,30 @@
+import { languageSchema, type Language } from '@wayfinch/common';
+import { createInstance, type i18n as I18n } from 'i18next';
+import { en } from '../locales/en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: typeof en;
+  }
+}
+
+/** Returns the first supported language of `languageTags`, or English. */
+export function selectLanguage(languageTags: string[]): Language {
+  const languages = languageTags.map((tag) => languageSchema.safeParse(tag.split('-')[0]).data);
+  return languages.find(Boolean) ?? 'en';
+}
+
+export function createI18n(language: Language): I18n {
+  const i18n = createInstance();
+  void i18n.init({
+    resources: { en },
+    lng: language,
+    fallbackLng: 'en',
+    defaultNS: 'common',
+    initAsync: false,
+    // React Native renders the result as text.
+    interpolation: { escapeValue: false },
+  });
+  return i18n;
+}

@@ -1,0 +1,27 @@
+import assistant from './assistant.json';
+import common from './common.json';
+import errors from './errors.json';
+import explore from './explore.json';
+import onboarding from './onboarding.json';
+import place from './place.json';
+import placeTypes from './placeTypes.json';
+import plans from './plans.json';
+import route from './route.json';
+import settings from './settings.json';
+import sponsorship from './sponsorship.json';
+import sync from './sync.json';
+
+export const en = {
+  assistant,
+  common,
+  errors,
+  explore,
+  onboarding,
+  place,
+  placeTypes,
+  plans,
+  route,
+  settings,
+  sponsorship,
+  sync,
+};

@@ -1,0 +1,16 @@
+import { openSettings } from 'expo-linking';
+import type { AppAdapters } from '../adapters/appAdapters';
+import { createPortableAdapters } from './createPortableAdapters';
+import { nativeLocationSource } from './nativeLocationSource';
+import { NativeMapView } from './NativeMapView';
+import { secureTokenStorage } from './secureTokenStorage';
+
+export function createNativeAdapters(apiUrl: string): AppAdapters {
+  return {
+    ...createPortableAdapters(apiUrl),
+    tokenStorage: secureTokenStorage,
+    locationSource: nativeLocationSource,
+    MapView: NativeMapView,
+    openSystemSettings: openSettings,
+  };
+}

@@ -1,0 +1,19 @@
+import { registerRootComponent } from 'expo';
+import type { AppAdapters } from '../adapters/appAdapters';
+import { App } from '../App';
+import { createAppRuntime } from '../runtime/createAppRuntime';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
+
+/** Runs at module scope, so that a headless start has a runtime with no component mounted. */
+export function startPhoneApp(adapters: AppAdapters): void {
+  const runtime = createAppRuntime(adapters);
+  preventAutoHideAsync().catch(adapters.logError);
+
+  const hideSplashScreen = () => void hideAsync().catch(adapters.logError);
+  registerRootComponent(() => (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <App runtime={runtime} onReady={hideSplashScreen} />
+    </SafeAreaProvider>
+  ));
+}

@@ -1,0 +1,32 @@
+import { PortalProvider } from '@gorhom/portal';
+import { NavigationContainer } from '@react-navigation/native';
+import { useStore } from 'zustand';
+import { ToastHost } from '../components/ToastHost';
+import { navigationTheme } from '../config/navigationTheme';
+import { CurrentUserContext } from '../hooks/useCurrentUser';
+import { useRuntime } from '../runtime/RuntimeContext';
+import { AccountSetupGate } from '../screens/Onboarding/AccountSetupGate';
+import { SignedInNavigator } from './SignedInNavigator';
+import { SignedOutNavigator } from './SignedOutNavigator';
+
+export function RootNavigator() {
+  const user = useStore(useRuntime().sessionStore, (state) => state.session?.user ?? null);
+
+  return (
+    // The key unmounts every screen and open sheet in the render in which the user changes.
+    <CurrentUserContext key={user?.id} value={user}>
+      <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+        <PortalProvider>
+          {user ? (
+            <AccountSetupGate>
+              <SignedInNavigator />
+            </AccountSetupGate>
+          ) : (
+            <SignedOutNavigator />
+          )}
+        </PortalProvider>
+        <ToastHost />
+      </NavigationContainer>
+    </CurrentUserContext>
+  );
+}

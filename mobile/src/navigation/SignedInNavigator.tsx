@@ -1,0 +1,30 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import { AssistantScreen } from '../screens/Assistant/AssistantScreen';
+import { DestinationScreen } from '../screens/Destination/DestinationScreen';
+import { PlaceDetailScreen } from '../screens/Place/PlaceDetailScreen';
+import { PlanDetailScreen } from '../screens/PlanDetail/PlanDetailScreen';
+import { RouteScreen } from '../screens/Route/RouteScreen';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import type { RootParamList } from './routes';
+import { SLIDE_UP_SCREEN_OPTIONS, STACK_SCREEN_OPTIONS } from './screenOptions';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createStackNavigator<RootParamList>();
+
+export function SignedInNavigator() {
+  return (
+    <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen
+        name="Assistant"
+        component={AssistantScreen}
+        options={SLIDE_UP_SCREEN_OPTIONS}
+      />
+      <Stack.Screen name="PlaceDetail" component={PlaceDetailScreen} />
+      <Stack.Screen name="Destination" component={DestinationScreen} />
+      <Stack.Screen name="PlanDetail" component={PlanDetailScreen} />
+      <Stack.Screen name="Route" component={RouteScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,3 @@
+export function DestinationScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PlaceDetailScreen() {
+  return null;
+}

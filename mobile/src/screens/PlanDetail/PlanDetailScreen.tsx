@@ -1,0 +1,3 @@
+export function PlanDetailScreen() {
+  return null;
+}

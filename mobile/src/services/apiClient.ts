@@ -1,0 +1,71 @@
+import { ApiError, errorResponseSchema } from '@wayfinch/common';
+import { isAxiosError, isCancel, type AxiosInstance, type AxiosRequestConfig } from 'axios';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+
+/** The request timed out, had no connection, or was answered by something other than the API. */
+export class NetworkError extends Error {
+  override readonly name = 'NetworkError';
+}
+
+/** Each method resolves to the response body, which the caller validates with a schema. */
+export interface ApiClient {
+  get: (path: string, options?: AxiosRequestConfig) => Promise<unknown>;
+  delete: (path: string, options?: AxiosRequestConfig) => Promise<unknown>;
+  post: (path: string, body?: unknown, options?: AxiosRequestConfig) => Promise<unknown>;
+  put: (path: string, body?: unknown, options?: AxiosRequestConfig) => Promise<unknown>;
+  patch: (path: string, body?: unknown, options?: AxiosRequestConfig) => Promise<unknown>;
+}
+
+interface ApiClientOptions {
+  getToken: () => string | undefined;
+  getLanguage: () => string;
+  onTokenRejected: () => void;
+}
+
+function toRequestError(error: unknown): unknown {
+  if (!isAxiosError(error)) return error;
+  const { data: body } = errorResponseSchema.safeParse(error.response?.data);
+  if (body) {
+    const { error: apiError, ...details } = body;
+    return new ApiError(apiError.code, apiError.message, details);
+  }
+  const { message } = error;
+  return isCancel(error) ? error : new NetworkError(message);
+}
+
+export function createApiClient(
+  httpClient: AxiosInstance,
+  { getToken, getLanguage, onTokenRejected }: ApiClientOptions,
+): ApiClient {
+  async function sendRequest(request: AxiosRequestConfig): Promise<unknown> {
+    const token = getToken();
+    const headers = {
+      Authorization: token && `Bearer ${token}`,
+      'Accept-Language': getLanguage(),
+      ...request.headers,
+    };
+    try {
+      const response = await httpClient.request<unknown>({
+        timeout: REQUEST_TIMEOUT_MS,
+        ...request,
+        headers,
+      });
+      return response.data;
+    } catch (cause) {
+      const error = toRequestError(cause);
+      const isRejected = error instanceof ApiError && error.code === 'UNAUTHENTICATED';
+      // A late response to an earlier session must not end the current one.
+      if (isRejected && token && token === getToken()) onTokenRejected();
+      throw error;
+    }
+  }
+
+  return {
+    get: (url, options) => sendRequest({ ...options, method: 'GET', url }),
+    delete: (url, options) => sendRequest({ ...options, method: 'DELETE', url }),
+    post: (url, data, options) => sendRequest({ ...options, method: 'POST', url, data }),
+    put: (url, data, options) => sendRequest({ ...options, method: 'PUT', url, data }),
+    patch: (url, data, options) => sendRequest({ ...options, method: 'PATCH', url, data }),
+  };
+}
