@@ -1,13 +1,14 @@
+import './src/polyfills';
 import { App } from '@wayfinch/mobile/src/App';
 import { createAppRuntime } from '@wayfinch/mobile/src/runtime/createAppRuntime';
 import { registerRootComponent } from 'expo';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createPreviewAdapters } from './src/createPreviewAdapters';
+import { PreviewFrame } from './src/frame/PreviewFrame';
 
 const runtime = createAppRuntime(createPreviewAdapters());
 
 registerRootComponent(() => (
-  <SafeAreaProvider>
+  <PreviewFrame>
     <App runtime={runtime} />
-  </SafeAreaProvider>
+  </PreviewFrame>
 ));

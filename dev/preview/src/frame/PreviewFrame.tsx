@@ -16,6 +16,7 @@ const phoneCss = `
   :root { color-scheme: dark; -webkit-font-smoothing: antialiased; }
   #phone { overflow: clip; }
   #phone * { scrollbar-width: none; }
+  [data-testid='drag-handle'] { touch-action: none; cursor: grab; }
 `;
 
 /** Shows the app at phone size beside the side panel, or in the whole of a narrow window. */
