@@ -1,1 +1,4 @@
+export * from './computeDaySchedule.ts';
 export * from './openingHours.ts';
+export * from './openStatus.ts';
+export * from './visitTime.ts';

@@ -1,0 +1,154 @@
+import type {
+  CalendarDate,
+  Coordinates,
+  Interest,
+  LocalTime,
+  MealType,
+  Pace,
+  Place,
+  TimeOfDay,
+  TravelMode,
+} from '@wayfinch/common';
+
+/** A place that an itinerary may use. A row of the places table satisfies it. */
+export interface Candidate extends Pick<
+  Place,
+  | 'id'
+  | 'lat'
+  | 'lng'
+  | 'category'
+  | 'type'
+  | 'district'
+  | 'rating'
+  | 'durationMinutes'
+  | 'openingIntervals'
+> {
+  interests: Interest[];
+  priceLevel: number | null;
+  isIndoor: boolean | null;
+  isChildFriendly: boolean | null;
+  isTopSight: boolean;
+  mealTypes: MealType[];
+  bestTimeOfDay: TimeOfDay | null;
+}
+
+export interface ItineraryDestination extends Coordinates {
+  id: string;
+  timeZone: string;
+  longLegTravelMode: 'transit' | 'drive';
+  candidates: Candidate[];
+}
+
+export interface TripConditions {
+  /** The arrival in the first destination. The first day starts after a transfer allowance. */
+  arrivalTime: LocalTime | null;
+  /** The departure from the last destination. The last day ends a transfer allowance earlier. */
+  departureTime: LocalTime | null;
+  /** The earliest start of every day: "an afternoon", "three hours from now", "late mornings". */
+  dayStartTime: LocalTime | null;
+  /** The latest end of every day. */
+  dayEndTime: LocalTime | null;
+  hasChildren: boolean;
+  isRainy: boolean;
+  isLowBudget: boolean;
+}
+
+export interface ItineraryPreferences extends TripConditions {
+  startDate: CalendarDate | null;
+  pace: Pace;
+  interests: Interest[];
+  excludedInterests: Interest[];
+  /** The model's ranking, best first. Unlisted candidates remain usable. */
+  rankedPlaceIds: string[];
+  requiredPlaceIds: string[];
+  excludedPlaceIds: string[];
+  /** The traveler's position: the first day stays near it. */
+  origin: Coordinates | null;
+}
+
+/** Consecutive days based in one destination. */
+export interface Stay {
+  destinationId: string;
+  dayCount: number;
+}
+
+/** The scheduling fields of a plan's stop. A null `legTravelMode` means walking. */
+export interface ItineraryStop {
+  placeId: string;
+  durationMinutes: number;
+  mealType: MealType | null;
+  legTravelMode: TravelMode | null;
+  fixedStartTime: LocalTime | null;
+}
+
+export interface ItineraryDay {
+  dayNumber: number;
+  date: CalendarDate | null;
+  /** The destination of the day's stops; on a day trip it differs from that of the stay. */
+  destinationId: string;
+  isDayTrip: boolean;
+  pace: Pace;
+  startTime: LocalTime;
+  /** For the title: none, one, or two in visiting order ("Chiado to Alfama"). */
+  districts: string[];
+  stops: ItineraryStop[];
+}
+
+export type UnscheduledCause = 'closed' | 'noTime' | 'tooFar';
+
+export type ItineraryNotice =
+  | { type: 'fewerDays'; destinationId: string; requestedDayCount: number; dayCount: number }
+  /** A required, added or moved place that is not where it was asked for. */
+  | { type: 'placeNotScheduled'; placeId: string; cause: UnscheduledCause }
+  /** A top sight that is closed on every day of the stay. */
+  | { type: 'topSightClosed'; placeId: string }
+  | { type: 'dayTrip'; dayNumber: number; destinationId: string }
+  /** No eatery is near the route or unused, so the day leaves time for the meal. */
+  | { type: 'mealNotScheduled'; dayNumber: number; mealType: MealType }
+  | { type: 'revisionNotApplied'; operation: RevisionOperation; cause: RevisionFailureCause };
+
+export type RevisionFailureCause =
+  'dayNotFound' | 'placeNotFound' | 'noMatchingPlace' | 'dayLimit' | 'nothingToChange';
+
+/** Plain JSON: store it with the reply and pass it back to `reviseItinerary`. */
+export interface Itinerary {
+  preferences: ItineraryPreferences;
+  days: ItineraryDay[];
+  notices: ItineraryNotice[];
+}
+
+export interface BuildItineraryInput {
+  stays: Stay[];
+  /** The destinations of `stays`, and any others that may serve as day trips. */
+  destinations: ItineraryDestination[];
+  preferences: Partial<ItineraryPreferences>;
+  /** Returned unchanged at their `dayNumber`. No other day uses their places. */
+  lockedDays?: ItineraryDay[];
+}
+
+export type PlaceKind = Interest | 'outdoors' | 'indoors' | 'childFriendly' | 'lowCost';
+
+/** A null `dayNumber` means the whole trip, or for `addPlace` the day that suits it best. */
+export type RevisionOperation =
+  | { type: 'lightenDay'; dayNumber: number }
+  | { type: 'fillDay'; dayNumber: number }
+  | { type: 'increaseInterest'; interest: Interest; dayNumber: number | null }
+  | { type: 'decreaseInterest'; interest: Interest; dayNumber: number | null }
+  | { type: 'excludeInterest'; interest: Interest; dayNumber: number | null }
+  | { type: 'swapPlace'; placeId: string; kind: PlaceKind | null }
+  | { type: 'addPlace'; placeId: string; dayNumber: number | null }
+  | { type: 'removePlace'; placeId: string }
+  | { type: 'movePlace'; placeId: string; dayNumber: number }
+  /** A null `destinationId` extends the last stay. */
+  | { type: 'addDay'; destinationId: string | null }
+  | { type: 'removeDay'; dayNumber: number }
+  | { type: 'setPace'; pace: Pace }
+  | { type: 'setStartDate'; startDate: CalendarDate | null }
+  | { type: 'setConditions'; conditions: Partial<TripConditions>; dayNumber: number | null };
+
+export interface ReviseItineraryInput {
+  itinerary: Itinerary;
+  operations: RevisionOperation[];
+  /** Must hold every place of `itinerary` and of `operations` as a candidate. */
+  destinations: ItineraryDestination[];
+}
