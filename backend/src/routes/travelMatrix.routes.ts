@@ -1,6 +1,13 @@
+import { computeDurationMatrix, parseRequest, travelMatrixRequestSchema } from '@wayfinch/common';
 import { Router } from 'express';
-import type { Dependencies } from '../dependencies.ts';
 
-export function createTravelMatrixRouter(_dependencies: Dependencies): Router {
-  return Router();
+export function createTravelMatrixRouter(): Router {
+  const router = Router();
+
+  router.post('/travel-matrix', (request, response) => {
+    const { points, travelMode } = parseRequest(travelMatrixRequestSchema, request.body);
+    response.json({ durationsS: computeDurationMatrix(points, travelMode) });
+  });
+
+  return router;
 }

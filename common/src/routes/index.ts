@@ -1,1 +1,5 @@
-export {};
+export * from './durationMatrix.ts';
+export * from './nearestNeighbor.ts';
+export * from './optimizeStopOrder.ts';
+export * from './seededRandom.ts';
+export * from './twoOpt.ts';
