@@ -1,0 +1,27 @@
+import { applyEditContents, assertStopLimit, type UnkeyedMutation } from './applyPlanMutation.ts';
+import { hasFields, pickChangedFields } from './changedFields.ts';
+import type { Plan } from './plan.schema.ts';
+import { indexStopsById } from './planSelectors.ts';
+import type { Stop } from './stop.schema.ts';
+
+function hasSharedChanges(previousStop: Stop | undefined, stop: Stop): boolean {
+  if (!previousStop) return true;
+  if (previousStop === stop) return false;
+  const { visited, ...sharedChanges } = pickChangedFields(previousStop, stop);
+  return hasFields(sharedChanges);
+}
+
+/** Applies `mutation` as the server does. Throws STOP_LIMIT_REACHED. */
+export function createNextVersion(plan: Plan, mutation: UnkeyedMutation): Plan {
+  const editedPlan = applyEditContents(plan, mutation);
+  assertStopLimit(editedPlan);
+
+  const version = plan.version + 1;
+  const previousStopsById = indexStopsById(plan.stops);
+  const stops = editedPlan.stops.map((stop) =>
+    hasSharedChanges(previousStopsById.get(stop.id), stop)
+      ? { ...stop, updatedBy: mutation.authorId, updatedVersion: version }
+      : stop,
+  );
+  return { ...editedPlan, version, stops };
+}
