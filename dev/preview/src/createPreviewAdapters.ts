@@ -3,6 +3,7 @@ import { createPortableAdapters } from '@wayfinch/mobile/src/native/createPortab
 import { apiUrl } from './apiUrl';
 import { PreviewMapView } from './map/PreviewMapView';
 import { grantSimulatedPermission, previewLocationSource } from './previewLocationSource';
+import { previewSpeechSynthesizer } from './previewSpeechSynthesizer';
 import { previewTokenStorage } from './previewTokenStorage';
 
 /** Simulates a visit to the system settings that grants location and returns to the app. */
@@ -16,6 +17,7 @@ export function createPreviewAdapters(): AppAdapters {
     ...createPortableAdapters(apiUrl),
     tokenStorage: previewTokenStorage,
     locationSource: previewLocationSource,
+    speechSynthesizer: previewSpeechSynthesizer,
     MapView: PreviewMapView,
     openSystemSettings: openSimulatedSettings,
   };

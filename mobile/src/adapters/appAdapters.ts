@@ -5,6 +5,7 @@ import type { Socket } from 'socket.io-client';
 import type { LocationSource } from './locationSource';
 import type { MapViewProps } from './mapView';
 import type { NetworkMonitor } from './networkMonitor';
+import type { SpeechSynthesizer } from './speechSynthesizer';
 import type { KeyValueStorage, TokenStorage } from './storage';
 
 export type AppSocket = Socket<ServerEvents, ClientEvents>;
@@ -21,8 +22,10 @@ export interface AppAdapters {
   storage: KeyValueStorage;
   tokenStorage: TokenStorage;
   locationSource: LocationSource;
+  speechSynthesizer: SpeechSynthesizer;
   MapView: ComponentType<MapViewProps>;
   openSystemSettings: () => Promise<void>;
+  openInAppBrowser: (url: string) => Promise<void>;
   /** Receives failures of background work that no screen shows. */
   logError: (error: unknown) => void;
 }

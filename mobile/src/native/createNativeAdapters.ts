@@ -3,6 +3,7 @@ import type { AppAdapters } from '../adapters/appAdapters';
 import { createPortableAdapters } from './createPortableAdapters';
 import { nativeLocationSource } from './nativeLocationSource';
 import { NativeMapView } from './NativeMapView';
+import { nativeSpeechSynthesizer } from './nativeSpeechSynthesizer';
 import { secureTokenStorage } from './secureTokenStorage';
 
 export function createNativeAdapters(apiUrl: string): AppAdapters {
@@ -10,6 +11,7 @@ export function createNativeAdapters(apiUrl: string): AppAdapters {
     ...createPortableAdapters(apiUrl),
     tokenStorage: secureTokenStorage,
     locationSource: nativeLocationSource,
+    speechSynthesizer: nativeSpeechSynthesizer,
     MapView: NativeMapView,
     openSystemSettings: openSettings,
   };

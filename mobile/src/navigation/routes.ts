@@ -1,15 +1,18 @@
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
+import type { Place } from '@wayfinch/common';
 
 export type TabParamList = {
-  Explore: { placeId?: string; destinationId?: string } | undefined;
+  /** Moves the map to `place` or to the destination. */
+  Explore: { place?: Place; destinationId?: string } | undefined;
   Plans: undefined;
 };
 
 export type RootParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Assistant: { threadId?: string; planId?: string; draftText?: string } | undefined;
-  PlaceDetail: { placeId: string };
+  /** `place` renders with no request: offline, and for a private place. */
+  PlaceDetail: { placeId: string; place?: Place };
   Destination: { destinationId: string };
   PlanDetail: { planId: string };
   Route: { planId: string; dayNumber: number | null };

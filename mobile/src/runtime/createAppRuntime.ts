@@ -1,12 +1,14 @@
 import type { AppAdapters } from '../adapters/appAdapters';
+import { createSpeechStore } from '../stores/speech.store';
 import { createCoreRuntime } from './createCoreRuntime';
 
 export function createAppRuntime(adapters: AppAdapters) {
   const core = createCoreRuntime(adapters);
+  const speechStore = createSpeechStore(core);
 
   // Starts last, so that every store has subscribed before the session is restored.
   const sessionRestored = core.sessionStore.getState().restoreSession();
-  return { ...core, sessionRestored };
+  return { ...core, speechStore, sessionRestored };
 }
 
 export type AppRuntime = ReturnType<typeof createAppRuntime>;

@@ -5,6 +5,7 @@ import { createFakeClock } from '../../support/fakeClock.ts';
 import { createMemoryStorage, createMemoryTokenStorage } from '../../support/memoryStorage.ts';
 import { createFakeLocationSource } from './fakeLocationSource';
 import { FakeMapView } from './FakeMapView';
+import { createFakeSpeechSynthesizer } from './fakeSpeechSynthesizer';
 
 const API_URL = 'http://localhost';
 
@@ -31,8 +32,10 @@ export function createTestAdapters(server: InMemoryServer): AppAdapters {
     storage: createMemoryStorage(),
     tokenStorage: createMemoryTokenStorage(),
     locationSource: createFakeLocationSource(),
+    speechSynthesizer: createFakeSpeechSynthesizer(),
     MapView: FakeMapView,
     openSystemSettings: jest.fn(() => Promise.resolve()),
+    openInAppBrowser: jest.fn(() => Promise.resolve()),
     logError: jest.fn(),
   };
 }
