@@ -39,7 +39,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(createDestinationRouter(dependencies));
   app.use(createThreadRouter(dependencies));
   app.use(createSponsorshipRouter(dependencies));
-  app.use(createTravelMatrixRouter(dependencies));
+  app.use(createTravelMatrixRouter());
 
   app.use((request) => {
     throw new ApiError('NOT_FOUND', `No route matches ${request.method} ${request.path}`);

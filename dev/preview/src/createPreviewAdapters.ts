@@ -1,7 +1,9 @@
 import type { AppAdapters } from '@wayfinch/mobile/src/adapters/appAdapters';
 import { createPortableAdapters } from '@wayfinch/mobile/src/native/createPortableAdapters';
 import { apiUrl } from './apiUrl';
+import { PreviewDateTimePicker } from './dateTimePicker/PreviewDateTimePicker';
 import { PreviewMapView } from './map/PreviewMapView';
+import { previewExternalApps } from './previewExternalApps';
 import { grantSimulatedPermission, previewLocationSource } from './previewLocationSource';
 import { previewSpeechSynthesizer } from './previewSpeechSynthesizer';
 import { previewTokenStorage } from './previewTokenStorage';
@@ -19,6 +21,8 @@ export function createPreviewAdapters(): AppAdapters {
     locationSource: previewLocationSource,
     speechSynthesizer: previewSpeechSynthesizer,
     MapView: PreviewMapView,
+    DateTimePicker: PreviewDateTimePicker,
+    externalApps: previewExternalApps,
     openSystemSettings: openSimulatedSettings,
   };
 }

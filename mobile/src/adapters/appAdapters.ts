@@ -2,6 +2,8 @@ import type { ClientEvents, Clock, ServerEvents } from '@wayfinch/common';
 import type { AxiosInstance } from 'axios';
 import type { ComponentType } from 'react';
 import type { Socket } from 'socket.io-client';
+import type { DateTimePickerProps } from './dateTimePicker';
+import type { ExternalApps } from './externalApps';
 import type { LocationSource } from './locationSource';
 import type { MapViewProps } from './mapView';
 import type { NetworkMonitor } from './networkMonitor';
@@ -24,6 +26,8 @@ export interface AppAdapters {
   locationSource: LocationSource;
   speechSynthesizer: SpeechSynthesizer;
   MapView: ComponentType<MapViewProps>;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  externalApps: ExternalApps;
   openSystemSettings: () => Promise<void>;
   openInAppBrowser: (url: string) => Promise<void>;
   /** Receives failures of background work that no screen shows. */

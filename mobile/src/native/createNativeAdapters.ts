@@ -1,6 +1,8 @@
 import { openSettings } from 'expo-linking';
 import type { AppAdapters } from '../adapters/appAdapters';
 import { createPortableAdapters } from './createPortableAdapters';
+import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { nativeExternalApps } from './nativeExternalApps';
 import { nativeLocationSource } from './nativeLocationSource';
 import { NativeMapView } from './NativeMapView';
 import { nativeSpeechSynthesizer } from './nativeSpeechSynthesizer';
@@ -13,6 +15,8 @@ export function createNativeAdapters(apiUrl: string): AppAdapters {
     locationSource: nativeLocationSource,
     speechSynthesizer: nativeSpeechSynthesizer,
     MapView: NativeMapView,
+    DateTimePicker: NativeDateTimePicker,
+    externalApps: nativeExternalApps,
     openSystemSettings: openSettings,
   };
 }

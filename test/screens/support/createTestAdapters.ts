@@ -3,6 +3,7 @@ import { io } from 'socket.io-client';
 import type { InMemoryServer } from '../../inMemoryServer/createInMemoryServer.ts';
 import { createFakeClock } from '../../support/fakeClock.ts';
 import { createMemoryStorage, createMemoryTokenStorage } from '../../support/memoryStorage.ts';
+import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { createFakeLocationSource } from './fakeLocationSource';
 import { FakeMapView } from './FakeMapView';
 import { createFakeSpeechSynthesizer } from './fakeSpeechSynthesizer';
@@ -34,6 +35,11 @@ export function createTestAdapters(server: InMemoryServer): AppAdapters {
     locationSource: createFakeLocationSource(),
     speechSynthesizer: createFakeSpeechSynthesizer(),
     MapView: FakeMapView,
+    DateTimePicker: FakeDateTimePicker,
+    externalApps: {
+      shareText: jest.fn(() => Promise.resolve()),
+      openDirections: jest.fn(() => Promise.resolve()),
+    },
     openSystemSettings: jest.fn(() => Promise.resolve()),
     openInAppBrowser: jest.fn(() => Promise.resolve()),
     logError: jest.fn(),
