@@ -8,6 +8,7 @@ export async function saveScreenshot(page: Page, name: string): Promise<void> {
   await page.waitForFunction(
     () =>
       document.fonts.status === 'loaded' &&
+      !document.querySelector('[data-map-loading=true]') &&
       Array.from(document.images).every((image) => image.complete || image.loading === 'lazy'),
   );
   const sizeName = test.info().project.name.replace('screenshots-', '');

@@ -1,8 +1,15 @@
 import type { AssistantTables } from './tables/assistant.tables.ts';
+import type { ModerationTables } from './tables/moderation.tables.ts';
 import type { PlaceTables } from './tables/place.tables.ts';
 import type { PlanTables } from './tables/plan.tables.ts';
 import type { SponsorshipTables } from './tables/sponsorship.tables.ts';
 import type { UserTables } from './tables/user.tables.ts';
 
 export interface Tables
-  extends AssistantTables, PlaceTables, PlanTables, SponsorshipTables, UserTables {}
+  extends
+    AssistantTables,
+    ModerationTables,
+    PlaceTables,
+    PlanTables,
+    SponsorshipTables,
+    UserTables {}

@@ -1,6 +1,33 @@
+import {
+  adContextSchema,
+  parseRequest,
+  sponsoredItemIdSchema,
+  sponsorshipEventSchema,
+} from '@wayfinch/common';
 import { Router } from 'express';
 import type { Dependencies } from '../dependencies.ts';
+import { getUserId } from '../middleware/authentication.ts';
+import { hideAd, listAds, recordSponsorshipEvent } from '../services/sponsorship.service.ts';
 
-export function createSponsorshipRouter(_dependencies: Dependencies): Router {
-  return Router();
+export function createSponsorshipRouter(dependencies: Dependencies): Router {
+  const router = Router();
+
+  router.get('/ads', async (request, response) => {
+    const context = parseRequest(adContextSchema, request.query);
+    response.json(await listAds(dependencies, getUserId(request), context));
+  });
+
+  router.put('/hidden-ads/:id', async (request, response) => {
+    const adId = parseRequest(sponsoredItemIdSchema, request.params.id);
+    await hideAd(dependencies, getUserId(request), adId);
+    response.sendStatus(204);
+  });
+
+  router.post('/sponsorship-events', async (request, response) => {
+    const event = parseRequest(sponsorshipEventSchema, request.body);
+    await recordSponsorshipEvent(dependencies, getUserId(request), event);
+    response.sendStatus(204);
+  });
+
+  return router;
 }

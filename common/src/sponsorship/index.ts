@@ -1,1 +1,2 @@
-export {};
+export * from './insertAdSlots.ts';
+export * from './sponsorship.schema.ts';

@@ -3,9 +3,11 @@ import NetInfo from '@react-native-community/netinfo';
 import { systemClock } from '@wayfinch/common';
 import axios from 'axios';
 import { getLocales } from 'expo-localization';
+import { openBrowserAsync } from 'expo-web-browser';
 import { io } from 'socket.io-client';
 import type { AppAdapters } from '../adapters/appAdapters';
 import type { NetworkMonitor } from '../adapters/networkMonitor';
+import { colors } from '../config/theme';
 
 function createNetworkMonitor(apiUrl: string): NetworkMonitor {
   NetInfo.configure({
@@ -33,6 +35,9 @@ export function createPortableAdapters(apiUrl: string) {
     clock: systemClock,
     deviceLanguageTags: getLocales().map((locale) => locale.languageTag),
     storage: AsyncStorage,
+    openInAppBrowser: async (url) => {
+      await openBrowserAsync(url, { toolbarColor: colors.background, controlsColor: colors.link });
+    },
     logError: (error) => console.warn(String(error)),
   } satisfies Partial<AppAdapters>;
 }

@@ -2,6 +2,7 @@ import assistant from './assistant.json';
 import common from './common.json';
 import errors from './errors.json';
 import explore from './explore.json';
+import moderation from './moderation.json';
 import onboarding from './onboarding.json';
 import place from './place.json';
 import placeTypes from './placeTypes.json';
@@ -16,6 +17,7 @@ export const en = {
   common,
   errors,
   explore,
+  moderation,
   onboarding,
   place,
   placeTypes,

@@ -1,0 +1,28 @@
+import type { SponsorshipEvent } from '@wayfinch/common';
+import { useEffect } from 'react';
+import { useShowErrorToast } from '../../hooks/useShowErrorToast';
+import { useRuntime } from '../../runtime/RuntimeContext';
+import { sendSponsorshipEvent } from '../../services/sponsorship.api';
+
+/** Reports an impression, and returns a function that reports a click and opens `url`. */
+export function useSponsoredLink(
+  itemType: SponsorshipEvent['itemType'],
+  itemId: string,
+  url: string,
+): () => void {
+  const { apiClient, adapters } = useRuntime();
+  const showErrorToast = useShowErrorToast();
+
+  useEffect(() => {
+    sendSponsorshipEvent(apiClient, { itemType, itemId, eventType: 'impression' }).catch(
+      adapters.logError,
+    );
+  }, [apiClient, adapters, itemType, itemId]);
+
+  return () => {
+    sendSponsorshipEvent(apiClient, { itemType, itemId, eventType: 'click' }).catch(
+      adapters.logError,
+    );
+    adapters.openInAppBrowser(url).catch(showErrorToast);
+  };
+}
