@@ -5,7 +5,7 @@ import { coordinatesSchema } from '../geo/coordinates.ts';
 import { MAX_ITINERARY_DAY_COUNT, MAX_MESSAGE_LENGTH } from '../limits.ts';
 import { placeSchema } from '../places/place.schema.ts';
 import { interestSchema } from '../places/placeTaxonomy.ts';
-
+import { bookingLinkSchema } from '../sponsorship/sponsorship.schema.ts';
 import { calendarDateSchema } from '../time/calendar.ts';
 import { paceSchema } from '../users/user.schema.ts';
 import {
@@ -50,7 +50,7 @@ export const replyContentSchema = z.object({
   notices: z.array(z.string()),
   /** Follow-ups, or the possible answers to a clarification. */
   chips: z.array(replyChipSchema),
-  bookingLinks: z.array(z.never()),
+  bookingLinks: z.array(bookingLinkSchema),
 });
 export type ReplyContent = z.infer<typeof replyContentSchema>;
 
