@@ -3,14 +3,21 @@ import { test, type Page } from '@playwright/test';
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../screenshots');
 
-/** Writes `screenshots/<size>/<name>.png` once fonts and images have loaded. */
-export async function saveScreenshot(page: Page, name: string): Promise<void> {
-  await page.waitForFunction(
-    () =>
+async function waitForAssets(page: Page): Promise<void> {
+  await page.waitForFunction(() => {
+    const images = Array.from(document.images);
+    for (const image of images) image.loading = 'eager';
+    return (
       document.fonts.status === 'loaded' &&
       !document.querySelector('[data-map-loading=true]') &&
-      Array.from(document.images).every((image) => image.complete || image.loading === 'lazy'),
-  );
+      images.every((image) => image.complete)
+    );
+  });
+}
+
+/** Writes `screenshots/<size>/<name>.png`. */
+export async function saveScreenshot(page: Page, name: string): Promise<void> {
+  await waitForAssets(page);
   const sizeName = test.info().project.name.replace('screenshots-', '');
   await page.screenshot({
     path: path.join(OUTPUT_DIRECTORY, sizeName, `${name}.png`),
