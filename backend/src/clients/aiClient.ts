@@ -29,7 +29,9 @@ export interface ParseTripRequestInput {
   /** The itinerary that a revision would change, with the request that it was built for. */
   currentItinerary: { trip: TripRequest; days: ItineraryOutline } | null;
   /** The incomplete request that the last reply asked a question about. */
-  pendingRequest: ParsedRequest | null;
+  pendingTrip: TripRequest | null;
+  /** The plan that the thread saves to. */
+  plan: { title: string; startDate: CalendarDate | null; endDate: CalendarDate | null } | null;
 }
 
 /** What the model is told about a place in the database. */

@@ -1,13 +1,111 @@
 import { calendarDateSchema, interestSchema, localTimeSchema, paceSchema } from '@wayfinch/common';
 import { z } from 'zod';
 
-export const tripRequestSchema = z.object({
-  startDate: calendarDateSchema.nullable(),
+// Strict structured output needs every field to be required, so an optional value is nullable.
+
+const countSchema = z.int().min(1);
+
+const timeConditionFields = {
   arrivalTime: localTimeSchema.nullable(),
-  interests: z.array(interestSchema),
+  departureTime: localTimeSchema.nullable(),
+  dayStartTime: localTimeSchema.nullable(),
+  dayEndTime: localTimeSchema.nullable(),
+};
+
+const tripRequestSchema = z.object({
+  /** In travel order. `name` may carry a qualifier: "Portland, OR". */
+  destinations: z.array(z.object({ name: z.string(), dayCount: countSchema.nullable() })),
+  isNearUser: z.boolean(),
+  /** The length of the whole trip, as requested: it may exceed MAX_ITINERARY_DAY_COUNT. */
+  dayCount: countSchema.nullable(),
+  /** The length of an outing that is shorter than a day. */
+  durationMinutes: countSchema.nullable(),
+  startDate: calendarDateSchema.nullable(),
+  ...timeConditionFields,
+  partySize: countSchema.nullable(),
+  hasChildren: z.boolean(),
+  isRainy: z.boolean(),
+  isLowBudget: z.boolean(),
   pace: paceSchema.nullable(),
+  interests: z.array(interestSchema),
+  excludedInterests: z.array(interestSchema),
+  requiredPlaceNames: z.array(z.string()),
+  excludedPlaceNames: z.array(z.string()),
 });
 export type TripRequest = z.infer<typeof tripRequestSchema>;
 
-export const parsedRequestSchema = z.object({ kind: z.literal('refusal') });
+export const EMPTY_TRIP_REQUEST: TripRequest = {
+  destinations: [],
+  isNearUser: false,
+  dayCount: null,
+  durationMinutes: null,
+  startDate: null,
+  arrivalTime: null,
+  departureTime: null,
+  dayStartTime: null,
+  dayEndTime: null,
+  partySize: null,
+  hasChildren: false,
+  isRainy: false,
+  isLowBudget: false,
+  pace: null,
+  interests: [],
+  excludedInterests: [],
+  requiredPlaceNames: [],
+  excludedPlaceNames: [],
+};
+
+/** A `RevisionOperation` before its place and destination names are resolved to ids. */
+const requestedOperationSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.enum(['lightenDay', 'fillDay', 'removeDay']), dayNumber: z.int() }),
+  z.object({
+    type: z.enum(['increaseInterest', 'decreaseInterest', 'excludeInterest']),
+    interest: interestSchema,
+    dayNumber: z.int().nullable(),
+  }),
+  z.object({
+    type: z.literal('swapPlace'),
+    placeName: z.string(),
+    kind: z
+      .enum([...interestSchema.options, 'outdoors', 'indoors', 'childFriendly', 'lowCost'])
+      .nullable(),
+  }),
+  z.object({ type: z.literal('addPlace'), placeName: z.string(), dayNumber: z.int().nullable() }),
+  z.object({ type: z.literal('removePlace'), placeName: z.string() }),
+  z.object({ type: z.literal('movePlace'), placeName: z.string(), dayNumber: z.int() }),
+  z.object({ type: z.literal('addDay'), destinationName: z.string().nullable() }),
+  z.object({ type: z.literal('setPace'), pace: paceSchema }),
+  z.object({ type: z.literal('setStartDate'), startDate: calendarDateSchema.nullable() }),
+  z.object({ type: z.literal('setPartySize'), partySize: countSchema }),
+  z.object({
+    type: z.literal('setConditions'),
+    dayNumber: z.int().nullable(),
+    // A null condition stays as it is.
+    ...timeConditionFields,
+    hasChildren: z.boolean().nullable(),
+    isRainy: z.boolean().nullable(),
+    isLowBudget: z.boolean().nullable(),
+  }),
+]);
+export type RequestedOperation = z.infer<typeof requestedOperationSchema>;
+
+export const parsedRequestSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('itinerary'), trip: tripRequestSchema }),
+  z.object({ kind: z.literal('revision'), operations: z.array(requestedOperationSchema) }),
+  z.object({
+    kind: z.literal('question'),
+    /** Understandable without the history. */
+    question: z.string(),
+    destinationNames: z.array(z.string()),
+    isNearUser: z.boolean(),
+  }),
+  z.object({
+    kind: z.literal('clarification'),
+    question: z.string().min(1),
+    options: z.array(z.string()),
+  }),
+  z.object({ kind: z.literal('refusal') }),
+]);
 export type ParsedRequest = z.infer<typeof parsedRequestSchema>;
+export type QuestionRequest = Extract<ParsedRequest, { kind: 'question' }>;
+export type ClarificationRequest = Extract<ParsedRequest, { kind: 'clarification' }>;
