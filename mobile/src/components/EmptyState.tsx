@@ -22,7 +22,7 @@ export function EmptyState({
 }: EmptyStateProps) {
   return (
     <View style={[styles.container, isCompact && styles.compactContainer]}>
-      <IllustrationScene {...sceneProps} size={isCompact ? 64 : 120} />
+      <IllustrationScene {...sceneProps} size={isCompact ? 64 : 130} />
       <View style={styles.texts}>
         <AppText role="heading" variant={isCompact ? 'subheading' : 'titleSmall'} align="center">
           {title}

@@ -12,7 +12,7 @@ export function Glow({ size }: { size: number }) {
       <Svg width={size} height={size} viewBox="0 0 2 2">
         <Defs>
           <RadialGradient id={gradientId}>
-            <Stop offset={0} stopColor={colors.primary} stopOpacity={0.4} />
+            <Stop offset={0} stopColor={colors.primary} stopOpacity={0.32} />
             <Stop offset={1} stopColor={colors.primary} stopOpacity={0} />
           </RadialGradient>
         </Defs>

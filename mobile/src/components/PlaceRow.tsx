@@ -108,6 +108,7 @@ const unresolvedTextColors = {
 const styles = StyleSheet.create({
   card: { borderRadius: radii.card, backgroundColor: colors.card },
   unresolvedCard: {
+    paddingRight: spacing.sm,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: colors.borderStrong,

@@ -25,7 +25,10 @@ const DISABLED_OPACITY = 0.5;
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-/** The base of every control. Under reduced motion a press only dims it. */
+/**
+ * The base of every control. It overrides the `opacity` and `transform` of `style`. Under reduced
+ * motion a press only dims it.
+ */
 export function ScalePressable({
   onPress,
   isDisabled = false,

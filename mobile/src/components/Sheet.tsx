@@ -1,8 +1,8 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { createContext, type ReactNode } from 'react';
+import { createContext, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, motion, sizes, spacing } from '../config/theme';
@@ -35,6 +35,11 @@ export const IsInsideSheetContext = createContext(false);
  * render late: keep the state of a text input in a component inside the sheet.
  */
 export function Sheet({ isOpen, ...sheetProps }: SheetProps) {
+  // A keyboard that the screen opened would cover the sheet.
+  useEffect(() => {
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
+
   if (!isOpen) return null;
 
   return (

@@ -64,11 +64,16 @@ function MeasuredMap(props: MapViewProps & { size: MapSize; isAppleMap: boolean 
   const dashLength =
     DASH_LENGTH * (isDashInMeters ? getMetersPerPoint(target.center.lat, target.zoom) : 1);
 
-  useCameraChange({ target, requestId: camera.requestId, isMapReady }, () => {
+  function moveCamera() {
     if (isAppleMap) mapRef.current?.animateToRegion(region, isMotionReduced ? 0 : undefined);
     else if (isMotionReduced) mapRef.current?.setCamera(googleCamera);
     else mapRef.current?.animateCamera(googleCamera);
-  });
+  }
+
+  // On Android a change of mapPadding cancels a running animation, so the move waits one frame.
+  useCameraChange({ target, requestId: camera.requestId, isMapReady }, () =>
+    requestAnimationFrame(moveCamera),
+  );
 
   function reportViewport(position: MapPosition) {
     props.onViewportChange?.(computeViewport(position, layout));
@@ -94,8 +99,8 @@ function MeasuredMap(props: MapViewProps & { size: MapSize; isAppleMap: boolean 
       userInterfaceStyle="dark"
       initialCamera={isAppleMap ? undefined : googleCamera}
       initialRegion={isAppleMap ? region : undefined}
-      // Also keeps the provider's logo clear of sheets, as its terms require.
-      mapPadding={layout.padding}
+      // Keeps the provider's logo clear of sheets. Android throws if it changes before onMapReady.
+      mapPadding={isMapReady || Platform.OS === 'ios' ? layout.padding : undefined}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
       rotateEnabled={false}

@@ -1,11 +1,14 @@
-import { getName, registerLocale } from 'i18n-iso-countries/index';
-import en from 'i18n-iso-countries/langs/en.json';
-import es from 'i18n-iso-countries/langs/es.json';
-import pt from 'i18n-iso-countries/langs/pt.json';
+import en from 'cldr-localenames-full/main/en/territories.json';
+import es from 'cldr-localenames-full/main/es/territories.json';
+import pt from 'cldr-localenames-full/main/pt/territories.json';
 
-// Hermes has no Intl.DisplayNames. The package's `index` entry bundles no language by itself.
-[en, es, pt].forEach(registerLocale);
+// Hermes has no Intl.DisplayNames.
+const countryNamesByLanguage: Record<string, Record<string, string>> = {
+  en: en.main.en.localeDisplayNames.territories,
+  es: es.main.es.localeDisplayNames.territories,
+  pt: pt.main.pt.localeDisplayNames.territories,
+};
 
 export function formatCountryName(countryCode: string, language: string): string {
-  return getName(countryCode, language, { select: 'alias' }) ?? countryCode;
+  return countryNamesByLanguage[language]?.[countryCode] ?? countryCode;
 }

@@ -39,12 +39,13 @@ function listEdgesInside(ring: WorldPoint[], box: BoundingBox): Edge[] {
   return edges;
 }
 
-function fillPolygon(context: CanvasRenderingContext2D, points: WorldPoint[], tile: TileAddress) {
+function drawPolygon(context: CanvasRenderingContext2D, points: WorldPoint[], tile: TileAddress) {
   if (points.length < 3) return;
   context.beginPath();
   for (const point of points) context.lineTo(...toTilePixel(point, tile));
   context.closePath();
   context.fill();
+  context.stroke();
 }
 
 export function drawLand(
@@ -61,17 +62,17 @@ export function drawLand(
     .map(({ points }) => simplifyRing(points, clampBox, 1 / worldSize));
 
   context.fillStyle = mapColors.land;
-  context.strokeStyle = mapColors.land;
-  for (const ring of rings) fillPolygon(context, ring, tile);
+  // Zoomed out, the stroke outlines the coast. Zoomed in, it covers the seams of the headlands.
+  context.strokeStyle = tile.zoom < MIN_HEADLAND_ZOOM ? mapColors.majorStreet : mapColors.land;
+  context.lineWidth = 0.5;
+  for (const ring of rings) drawPolygon(context, ring, tile);
   if (tile.zoom < MIN_HEADLAND_ZOOM) return;
 
   const edges = rings.flatMap((ring) => listEdgesInside(ring, createTileBox(CLAMP_MARGIN / 2)));
   const headlandBox = createTileBox(HEADLAND_MARGIN);
   for (const point of data.placePoints) {
     if (!containsPoint(headlandBox, point)) continue;
-    fillPolygon(context, findHeadland(point, edges), tile);
-    // The stroke covers the antialiased seam between the headland and the coast.
-    context.stroke();
+    drawPolygon(context, findHeadland(point, edges), tile);
     context.beginPath();
     context.arc(...toTilePixel(point, tile), SHORE_MARGIN * worldSize, 0, 2 * Math.PI);
     context.fill();

@@ -15,8 +15,8 @@ type Pixel = [number, number];
 const MIN_STREET_ZOOM = 9;
 // A cell covers one tile of this zoom level, about 480 m.
 const MAX_CELL_ZOOM = 16;
-const MAJOR_STREET_PROBABILITY = 0.3;
-const LANE_PROBABILITY = 0.8;
+const MAJOR_STREET_PROBABILITY = 0.45;
+const LANE_PROBABILITY = 0.74;
 
 /** Returns a stable value from 0 to 1. */
 function hashToUnitInterval(first: number, second: number, salt: number): number {
@@ -42,8 +42,8 @@ function getCellCorner({ column, row }: Cell): Cell {
 
 /** Traces a grid of lanes that is centered on the origin and covers any cell of `cellSize`. */
 function traceLanes(context: CanvasRenderingContext2D, { column, row }: Cell, cellSize: number) {
-  const columnCount = 8 + Math.floor(hashToUnitInterval(column, row, 3) * 9);
-  const rowCount = 6 + Math.floor(hashToUnitInterval(column, row, 4) * 4);
+  const columnCount = 11 + Math.floor(hashToUnitInterval(column, row, 3) * 14);
+  const rowCount = 8 + Math.floor(hashToUnitInterval(column, row, 4) * 5);
   const jitter = hashToUnitInterval(column, row, 5) ** 2;
   const getNoise = (x: number, y: number, salt: number) =>
     hashToUnitInterval(column * 32 + x, row * 32 + y, salt);
@@ -117,7 +117,7 @@ export function drawStreets(context: CanvasRenderingContext2D, tile: TileAddress
   const origin = { column: tile.column * cellsPerTile, row: tile.row * cellsPerTile };
 
   context.strokeStyle = mapColors.street;
-  context.lineWidth = 1.7 / Math.sqrt(cellsPerTile);
+  context.lineWidth = 1.9 / Math.sqrt(cellsPerTile);
   for (
     let column = Math.floor(origin.column) - 1;
     column < origin.column + cellsPerTile + 1;

@@ -33,6 +33,9 @@ export interface MapData extends Omit<MapFeatures, 'places'> {
   placePoints: WorldPoint[];
 }
 
+// Antarctica is left out: the projection cuts it off in a straight line.
+const ANTARCTICA_MIN_Y = 0.71;
+
 function createCoastline(ring: Position[]): Coastline {
   const boundingBox = { minX: Infinity, minY: Infinity, maxX: -Infinity, maxY: -Infinity };
   const points: WorldPoint[] = [];
@@ -71,7 +74,9 @@ export async function fetchMapData(apiUrl: string): Promise<MapData> {
   return {
     cities: features.cities,
     districts: features.districts,
-    coastlines: rings.flatMap(createWrappedCoastlines),
+    coastlines: rings
+      .flatMap(createWrappedCoastlines)
+      .filter(({ boundingBox }) => boundingBox.minY < ANTARCTICA_MIN_Y),
     placePoints: features.places.map(projectCoordinates),
   };
 }

@@ -1,4 +1,6 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
@@ -7,6 +9,14 @@ import { useRuntime } from '../../runtime/RuntimeContext';
 export function SessionUnreadableScreen() {
   const { t } = useTranslation(['common', 'errors']);
   const { restoreSession } = useRuntime().sessionStore.getState();
+
+  // The keychain is unreadable in a background start before the first unlock, and readable on resume.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') void restoreSession();
+    });
+    return () => subscription.remove();
+  }, [restoreSession]);
 
   return (
     <Screen isScrollable>

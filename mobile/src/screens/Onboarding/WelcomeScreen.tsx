@@ -86,7 +86,7 @@ export function WelcomeScreen({ navigation }: SignedOutScreenProps<'Welcome'>) {
           </View>
         ))}
       </ScrollView>
-      <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.sm) + 10 }]}>
+      <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.xs) + 14 }]}>
         <PageIndicator pageIndex={slideIndex} pageCount={slides.length} />
         <Button
           label={isLastSlide ? t('getStarted') : t('common:continue')}
@@ -115,5 +115,5 @@ const styles = StyleSheet.create({
   artwork: { flex: 1, pointerEvents: 'none' },
   texts: { gap: spacing.md, paddingHorizontal: spacing.xxl },
   message: { minHeight: 72 },
-  footer: { gap: spacing.xxl, paddingHorizontal: spacing.xxl, paddingTop: spacing.xl },
+  footer: { gap: spacing.xxl, paddingHorizontal: spacing.xxl, paddingTop: spacing.xxl },
 });

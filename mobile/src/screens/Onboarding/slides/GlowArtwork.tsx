@@ -18,7 +18,7 @@ const styles = StyleSheet.create({
   artwork: {
     flex: 1,
     justifyContent: 'center',
-    gap: spacing.md,
+    gap: spacing.lg,
     paddingHorizontal: spacing.xxxl,
     paddingBottom: spacing.md,
   },

@@ -15,7 +15,7 @@ interface MapArtworkProps extends ArtworkProps {
 }
 
 const TRANSPARENT_BACKGROUND = applyOpacity(colors.background, 0);
-const OVERLAY_HEIGHT = 120;
+const OVERLAY_HEIGHT = 130;
 
 /** A map that fades into the screen at its top and bottom, under `children`. */
 export function MapArtwork({ topInset, renderMap, children }: MapArtworkProps) {
@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: spacing.lg,
     paddingHorizontal: spacing.xxl,
-    paddingBottom: spacing.xxxl,
+    paddingBottom: 44,
   },
   fade: { position: 'absolute', left: 0, right: 0 },
   topFade: { top: 0 },

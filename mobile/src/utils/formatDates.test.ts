@@ -1,0 +1,55 @@
+import { afterEach, describe, expect, it, vi } from 'vitest';
+import { createI18n } from '../config/i18n';
+import { formatDate, formatDateRange, formatRelativeTime } from './formatDates';
+
+const NOW = new Date('2027-05-20T12:00:00Z');
+
+afterEach(() => {
+  vi.unstubAllEnvs();
+});
+
+describe('formatDate', () => {
+  it.each(['Pacific/Honolulu', 'Pacific/Kiritimati'])('keeps a calendar date in %s', (timeZone) => {
+    vi.stubEnv('TZ', timeZone);
+
+    expect(formatDate('2027-05-21', 'en')).toBe('21 May');
+  });
+
+  it.each([
+    ['en', 'Friday'],
+    ['es', 'viernes'],
+    ['pt', 'sexta-feira'],
+  ])('names the weekday in %s', (language, expected) => {
+    expect(formatDate('2027-05-21', language, 'weekdayLong')).toBe(expected);
+  });
+});
+
+describe('formatDateRange', () => {
+  it.each([
+    ['2027-05-21', '2027-05-21', '21 May'],
+    ['2027-05-21', '2027-05-22', '21–22 May'],
+    ['2027-05-30', '2027-06-02', '30 May – 2 Jun'],
+    ['2028-05-21', '2028-05-22', '21–22 May 2028'],
+    ['2027-12-30', '2028-01-02', '30 Dec 2027 – 2 Jan 2028'],
+  ])('formats %s to %s as %s', (startDate, endDate, expected) => {
+    expect(formatDateRange(startDate, endDate, 'en', NOW)).toBe(expected);
+  });
+});
+
+describe('formatRelativeTime', () => {
+  it.each([
+    ['2027-05-20T12:05:00Z', 'Just now'],
+    ['2027-05-20T11:55:00Z', '5 min ago'],
+    ['2027-05-20T09:30:00Z', '2 h ago'],
+    ['2027-05-19T08:00:00Z', 'Yesterday'],
+    ['2027-05-17T08:00:00Z', '3 days ago'],
+    ['2027-05-01T08:00:00Z', '1 May'],
+    ['2026-05-01T08:00:00Z', '1 May 2026'],
+  ])('formats %s as %s', (timestamp, expected) => {
+    vi.stubEnv('TZ', 'UTC');
+
+    expect(
+      formatRelativeTime(timestamp, 'en', NOW, createI18n('en').getFixedT('en', 'common')),
+    ).toBe(expected);
+  });
+});

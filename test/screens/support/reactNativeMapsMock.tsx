@@ -1,0 +1,25 @@
+import { useImperativeHandle, type Ref } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+// react-native-maps ships no Jest mock. These views expose the props that they receive.
+
+export const PROVIDER_DEFAULT = 'default';
+export const PROVIDER_GOOGLE = 'google';
+
+export const mapCommands = {
+  animateCamera: jest.fn(),
+  animateToRegion: jest.fn(),
+  setCamera: jest.fn(),
+};
+
+export const Marker = View;
+export const Polyline = View;
+
+export function UrlTile(props: ViewProps) {
+  return <View testID="UrlTile" {...props} />;
+}
+
+export default function MapView({ ref, ...props }: ViewProps & { ref: Ref<typeof mapCommands> }) {
+  useImperativeHandle(ref, () => mapCommands);
+  return <View testID="MapView" {...props} />;
+}
