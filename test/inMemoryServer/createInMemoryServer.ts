@@ -1,13 +1,17 @@
 import { ApiError, type User } from '@wayfinch/common';
 import axios, { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 import { createInMemoryAdapter, type InMemoryRoutes } from './inMemoryRouter.ts';
+import { createPlaceDetail, createPlaceRoutes } from './place.routes.ts';
+import { LISBON_PLACES } from './placeFixtures.ts';
 import { createInMemoryAccount, createUserRoutes } from './user.routes.ts';
 
 export function createInMemoryServer(userFields: Partial<User> = {}) {
   const account = createInMemoryAccount(userFields);
   const network = { isReachable: true };
+  const places = LISBON_PLACES.map((place) => createPlaceDetail(place));
   const routes: InMemoryRoutes = {
     ...createUserRoutes(account),
+    ...createPlaceRoutes(places, account),
   };
 
   function checkRequest(config: InternalAxiosRequestConfig): void {
@@ -21,7 +25,7 @@ export function createInMemoryServer(userFields: Partial<User> = {}) {
 
   const httpClient = axios.create({ adapter: createInMemoryAdapter(routes, checkRequest) });
   // A test replaces an entry of `routes` to simulate a slow or failing route.
-  return { httpClient, routes, account, network };
+  return { httpClient, routes, account, places, network };
 }
 
 export type InMemoryServer = ReturnType<typeof createInMemoryServer>;

@@ -2,6 +2,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { AssistantScreen } from '../screens/Assistant/AssistantScreen';
 import { DestinationScreen } from '../screens/Destination/DestinationScreen';
 import { PlaceDetailScreen } from '../screens/Place/PlaceDetailScreen';
+import { PlaceMapScreen } from '../screens/Place/PlaceMapScreen';
 import { PlanDetailScreen } from '../screens/PlanDetail/PlanDetailScreen';
 import { RouteScreen } from '../screens/Route/RouteScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
@@ -21,6 +22,7 @@ export function SignedInNavigator() {
         options={SLIDE_UP_SCREEN_OPTIONS}
       />
       <Stack.Screen name="PlaceDetail" component={PlaceDetailScreen} />
+      <Stack.Screen name="PlaceMap" component={PlaceMapScreen} />
       <Stack.Screen name="Destination" component={DestinationScreen} />
       <Stack.Screen name="PlanDetail" component={PlanDetailScreen} />
       <Stack.Screen name="Route" component={RouteScreen} />

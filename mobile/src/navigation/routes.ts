@@ -13,6 +13,7 @@ export type RootParamList = {
   Assistant: { threadId?: string; planId?: string; draftText?: string } | undefined;
   /** `place` renders with no request: offline, and for a private place. */
   PlaceDetail: { placeId: string; place?: Place };
+  PlaceMap: { place: Place };
   Destination: { destinationId: string };
   PlanDetail: { planId: string };
   Route: { planId: string; dayNumber: number | null };
