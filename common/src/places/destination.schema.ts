@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createPageSchema } from '../api/page.schema.ts';
 import { coordinatesSchema } from '../geo/coordinates.ts';
+import { languageSchema } from '../users/user.schema.ts';
 import { placeSchema } from './place.schema.ts';
 import { placeTypeSchema } from './placeTaxonomy.ts';
 
@@ -17,6 +18,7 @@ export const destinationSchema = coordinatesSchema.extend({
   tagline: z.string(),
   /** The three cover illustrations, the central one first. */
   coverTypes: z.array(placeTypeSchema),
+  placeCount: z.int(),
 });
 export type Destination = z.infer<typeof destinationSchema>;
 
@@ -24,6 +26,8 @@ export const destinationPageSchema = createPageSchema(destinationSchema);
 
 export const destinationDetailSchema = destinationSchema.extend({
   history: z.string(),
+  /** The language of `history`. The other texts are in CATALOG_LANGUAGE. */
+  historyLang: languageSchema,
   facts: z.object({
     seasons: z.string(),
     gettingAround: z.string(),
@@ -34,7 +38,6 @@ export const destinationDetailSchema = destinationSchema.extend({
     dishes: z.string(),
   }),
   stayAreas: z.array(coordinatesSchema.extend({ name: z.string(), description: z.string() })),
-  placeCount: z.int(),
   topPlaces: z.array(placeSchema),
 });
 export type DestinationDetail = z.infer<typeof destinationDetailSchema>;

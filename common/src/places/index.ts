@@ -1,4 +1,5 @@
 export * from './area.schema.ts';
+export * from './createPrivatePlace.ts';
 export * from './destination.schema.ts';
 export * from './place.schema.ts';
 export * from './placeDetail.schema.ts';

@@ -7,7 +7,9 @@ import { placeSchema } from './place.schema.ts';
 import { placeCategorySchema } from './placeTaxonomy.ts';
 
 export const MAX_SEARCH_QUERY_LENGTH = 200;
-export const MAX_PLACE_PAGE_SIZE = 100;
+export const MAX_PLACE_DETAIL_BATCH_SIZE = 100;
+const MAX_PLACE_PAGE_SIZE = 300;
+const DEFAULT_VIEWPORT_PAGE_SIZE = 150;
 const DEFAULT_NEARBY_PAGE_SIZE = 30;
 const DEFAULT_NEARBY_RADIUS_M = 25_000;
 const MAX_NEARBY_RADIUS_M = 100_000;
@@ -61,7 +63,7 @@ export const viewportQuerySchema = z
     north: latParameterSchema,
     east: lngParameterSchema,
     category: placeCategorySchema.optional(),
-    limit: limitParameterSchema.default(MAX_PLACE_PAGE_SIZE),
+    limit: limitParameterSchema.default(DEFAULT_VIEWPORT_PAGE_SIZE),
   })
   .refine(({ south, north }) => south <= north, 'south must be <= north');
 export type ViewportQuery = z.infer<typeof viewportQuerySchema>;
@@ -76,7 +78,7 @@ export const placeDetailsQuerySchema = z.object({
   ids: z
     .string()
     .transform((ids) => ids.split(','))
-    .pipe(z.array(idSchema).max(MAX_PLACE_PAGE_SIZE)),
+    .pipe(z.array(idSchema).max(MAX_PLACE_DETAIL_BATCH_SIZE)),
 });
 
 export const destinationsQuerySchema = optionalPositionSchema.safeExtend({
