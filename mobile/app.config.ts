@@ -1,7 +1,15 @@
 import path from 'node:path';
 import type { ExpoConfig } from 'expo/config';
+import { z } from 'zod';
 
-const APPLICATION_ID = process.env.APPLICATION_ID ?? 'app.wayfinch';
+const { APPLICATION_ID, GOOGLE_MAPS_IOS_API_KEY, GOOGLE_MAPS_ANDROID_API_KEY } = z
+  .object({
+    APPLICATION_ID: z.string().default('app.wayfinch'),
+    GOOGLE_MAPS_IOS_API_KEY: z.string().optional(),
+    GOOGLE_MAPS_ANDROID_API_KEY: z.string().optional(),
+  })
+  .parse(process.env);
+
 const BACKGROUND_COLOR = '#0F1115';
 // notifee has no config plugin, and ships its core library as a local Maven repository.
 const NOTIFEE_MAVEN_DIRECTORY = path.join(
@@ -120,8 +128,8 @@ const config: ExpoConfig = {
     [
       'react-native-maps',
       {
-        iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_API_KEY,
-        androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY,
+        iosGoogleMapsApiKey: GOOGLE_MAPS_IOS_API_KEY,
+        androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_API_KEY,
       },
     ],
   ],

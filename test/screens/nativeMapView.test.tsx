@@ -151,7 +151,7 @@ describe('markers', () => {
 
 describe('offline', () => {
   it.each([
-    ['ios', { provider: undefined, mapType: 'standard' }],
+    ['ios', { provider: 'default', mapType: 'standard' }],
     ['android', { provider: 'google', mapType: 'none' }],
   ] as const)('selects the map that can show cached tiles on %s', (platform, expectedProps) => {
     jest.replaceProperty(Platform, 'OS', platform);

@@ -1,12 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
-import MapView, {
-  Polyline,
-  PROVIDER_DEFAULT,
-  PROVIDER_GOOGLE,
-  type MapPressEvent,
-} from 'react-native-maps';
+import MapView, { Polyline, type MapPressEvent } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { MapViewProps } from '../adapters/mapView';
 import { appendUserLocationMarker } from '../components/map/appendUserLocationMarker';
@@ -93,7 +88,7 @@ function MeasuredMap(props: MapViewProps & { size: MapSize; isAppleMap: boolean 
     <MapView
       ref={mapRef}
       style={StyleSheet.absoluteFill}
-      provider={isAppleMap ? PROVIDER_DEFAULT : PROVIDER_GOOGLE}
+      provider={isAppleMap ? undefined : 'google'}
       mapType={offlineBaseLayer && !isAppleMap ? 'none' : 'standard'}
       customMapStyle={googleMapStyle}
       userInterfaceStyle="dark"

@@ -1,4 +1,3 @@
-import { expect, it } from 'vitest';
 import { formatCountryName } from './formatCountryName';
 
 it.each([

@@ -1,4 +1,3 @@
-import { describe, expect, it } from 'vitest';
 import { formatDistance, formatMinutes } from './formatQuantities';
 
 describe('formatDistance', () => {

@@ -3,9 +3,6 @@ import { View, type ViewProps } from 'react-native';
 
 // react-native-maps ships no Jest mock. These views expose the props that they receive.
 
-export const PROVIDER_DEFAULT = 'default';
-export const PROVIDER_GOOGLE = 'google';
-
 export const mapCommands = {
   animateCamera: jest.fn(),
   animateToRegion: jest.fn(),
@@ -19,7 +16,12 @@ export function UrlTile(props: ViewProps) {
   return <View testID="UrlTile" {...props} />;
 }
 
-export default function MapView({ ref, ...props }: ViewProps & { ref: Ref<typeof mapCommands> }) {
+interface MapViewMockProps extends ViewProps {
+  ref: Ref<typeof mapCommands>;
+  provider?: string;
+}
+
+export default function MapView({ ref, provider = 'default', ...props }: MapViewMockProps) {
   useImperativeHandle(ref, () => mapCommands);
-  return <View testID="MapView" {...props} />;
+  return <View testID="MapView" {...{ provider, ...props }} />;
 }

@@ -1,4 +1,3 @@
-import { expect, it } from 'vitest';
 import { parseCodeInput } from './parseCodeInput';
 
 it.each([
