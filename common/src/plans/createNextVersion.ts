@@ -1,8 +1,20 @@
+import { ApiError } from '../api/errors.ts';
 import { applyEditContents, assertStopLimit, type UnkeyedMutation } from './applyPlanMutation.ts';
 import { hasFields, pickChangedFields } from './changedFields.ts';
 import type { Plan } from './plan.schema.ts';
+import type { EditRequest } from './planRequest.schema.ts';
 import { indexStopsById } from './planSelectors.ts';
 import type { Stop } from './stop.schema.ts';
+
+export function assertEditApplies(plan: Plan, { version, stopId }: EditRequest): void {
+  if (version !== plan.version) {
+    const message = `version must be ${plan.version}, received ${version}`;
+    throw new ApiError('VERSION_CONFLICT', message, { plan });
+  }
+  if (stopId && !plan.stops.some(({ id }) => id === stopId)) {
+    throw new ApiError('NOT_FOUND', `Stop ${stopId} does not exist`);
+  }
+}
 
 function hasSharedChanges(previousStop: Stop | undefined, stop: Stop): boolean {
   if (!previousStop) return true;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from '../api/id.schema.ts';
 import { MAX_PLAN_STOP_COUNT } from '../limits.ts';
-import { placeSchema } from '../places/place.schema.ts';
+import { placeSchema, type Place } from '../places/place.schema.ts';
 import {
   afterStopIdSchema,
   contentEditSchema,
@@ -23,6 +23,20 @@ const customPlaceSchema = placeSchema
   .extend({ name: customPlaceNameSchema, durationMinutes: stopFieldsSchema.shape.durationMinutes });
 export type CustomPlace = z.infer<typeof customPlaceSchema>;
 
+export function toCustomPlace(customPlace: CustomPlace): Place {
+  return {
+    ...customPlace,
+    origin: 'custom',
+    destinationId: null,
+    city: null,
+    district: null,
+    countryCode: null,
+    rating: null,
+    timeZone: null,
+    openingIntervals: null,
+  };
+}
+
 /** At most one for each stop and one for the accommodation. */
 const customPlacesSchema = z
   .array(customPlaceSchema)
@@ -34,6 +48,8 @@ export interface EditRequest {
   version: number;
   edit: ContentEdit;
   customPlaces: CustomPlace[];
+  /** The stop that the path names, which must exist. */
+  stopId?: string;
 }
 
 const editRequestFields = { version: z.int().min(0), customPlaces: customPlacesSchema };
@@ -75,5 +91,5 @@ export function toStopEditRequest(
 ): EditRequest {
   const edits: SingleEdit[] = [{ type: 'updateStop', stopId, changes }];
   if (dayNumber !== undefined) edits.push({ type: 'moveStop', stopId, dayNumber, afterStopId });
-  return { version, customPlaces: [], edit: { type: 'batch', edits } };
+  return { version, stopId, customPlaces: [], edit: { type: 'batch', edits } };
 }
