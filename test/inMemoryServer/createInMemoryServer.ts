@@ -3,14 +3,17 @@ import axios, { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 import { createInMemoryAdapter, type InMemoryRoutes } from './inMemoryRouter.ts';
 import { createPlaceDetail, createPlaceRoutes } from './place.routes.ts';
 import { LISBON_PLACES } from './placeFixtures.ts';
+import { createInMemoryPlans, createPlanRoutes } from './plan.routes.ts';
 import { createInMemoryAccount, createUserRoutes } from './user.routes.ts';
 
 export function createInMemoryServer(userFields: Partial<User> = {}) {
   const account = createInMemoryAccount(userFields);
   const network = { isReachable: true };
   const places = LISBON_PLACES.map((place) => createPlaceDetail(place));
+  const plans = createInMemoryPlans(account, places);
   const routes: InMemoryRoutes = {
     ...createUserRoutes(account),
+    ...createPlanRoutes(plans),
     ...createPlaceRoutes(places, account),
   };
 
@@ -25,7 +28,7 @@ export function createInMemoryServer(userFields: Partial<User> = {}) {
 
   const httpClient = axios.create({ adapter: createInMemoryAdapter(routes, checkRequest) });
   // A test replaces an entry of `routes` to simulate a slow or failing route.
-  return { httpClient, routes, account, places, network };
+  return { httpClient, routes, account, places, plans, network };
 }
 
 export type InMemoryServer = ReturnType<typeof createInMemoryServer>;
