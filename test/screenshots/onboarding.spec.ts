@@ -5,6 +5,7 @@ import {
   requestSignInCode,
   submitDisplayName,
 } from '../browser/support/signInSteps.ts';
+import { createUser } from '../support/createUser.ts';
 import { readSignInCode } from '../support/readSignInCode.ts';
 import { saveScreenshot } from './saveScreenshot.ts';
 
@@ -51,4 +52,12 @@ test('code to location prompts', async ({ page, server }) => {
   await page.getByRole('button', { name: 'Use my location' }).click();
   await page.getByRole('button', { name: 'Turn on arrival guides' }).waitFor();
   await saveScreenshot(page, 'onboarding-background-location');
+});
+
+test('expired session', async ({ page, server }) => {
+  const user = await createUser(server);
+  await openApp(page, server, { user: { ...user, token: 'expired' } });
+
+  await page.getByText('Sign in again to pick up').waitFor();
+  await saveScreenshot(page, 'onboarding-session-expired');
 });

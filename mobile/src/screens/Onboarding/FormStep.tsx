@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { Mascot } from '../../components/Mascot';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { colors, spacing } from '../../config/theme';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 
 interface FormStepProps {
   title: string;
@@ -14,15 +14,13 @@ interface FormStepProps {
   children: ReactNode;
 }
 
-// On a shorter screen the mascot would push the field under the keyboard.
-const MIN_SCREEN_HEIGHT_FOR_MASCOT = 750;
-
 export function FormStep({ title, message, onBack, children }: FormStepProps) {
-  const { height } = useSafeAreaFrame();
+  // On a short screen the mascot would push the field under the keyboard.
+  const isMascotVisible = !useIsShortScreen();
 
   return (
     <Screen isScrollable header={<ScreenHeader onBack={onBack} />} contentStyle={styles.content}>
-      {height >= MIN_SCREEN_HEIGHT_FOR_MASCOT && (
+      {isMascotVisible && (
         <View style={styles.mascot}>
           <Mascot size={72} />
         </View>

@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { Mascot } from '../../components/Mascot';
 import { TextLink } from '../../components/TextLink';
 import { colors, spacing } from '../../config/theme';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import type { SignedOutScreenProps } from '../../navigation/signedOutRoutes';
 import { AssistantArtwork } from './slides/AssistantArtwork';
 import { ImportArtwork } from './slides/ImportArtwork';
@@ -30,6 +31,7 @@ export function WelcomeScreen({ navigation }: SignedOutScreenProps<'Welcome'>) {
   const { width } = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const isShortScreen = useIsShortScreen();
   const pagerRef = useRef<ScrollView>(null);
   const [slideIndex, setSlideIndex] = useState(0);
   const isLastSlide = slideIndex === slides.length - 1;
@@ -74,12 +76,16 @@ export function WelcomeScreen({ navigation }: SignedOutScreenProps<'Welcome'>) {
             <View style={styles.texts}>
               <AppText
                 role="heading"
-                variant="display"
+                variant={isShortScreen ? 'titleSmall' : 'display'}
                 maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
               >
                 {t(`slides.${name}.title`)}
               </AppText>
-              <AppText variant="bodyLarge" color={colors.textSecondary} style={styles.message}>
+              <AppText
+                variant={isShortScreen ? 'body' : 'bodyLarge'}
+                color={colors.textSecondary}
+                style={!isShortScreen && styles.message}
+              >
                 {t(`slides.${name}.message`)}
               </AppText>
             </View>

@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     marginTop: spacing.lg,
   },
   stamp: {
-    width: 106,
+    width: 102,
     padding: 6,
     borderRadius: radii.tile,
     backgroundColor: colors.card,
@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
   centerStamp: { zIndex: 1, transform: [{ translateY: -10 }, { scale: 1.15 }] },
   rightStamp: { transform: [{ translateX: 6 }, { translateY: 14 }, { rotate: '9deg' }] },
   cover: { borderRadius: 11 },
-  name: { marginVertical: 6 },
+  name: { minHeight: 28, margin: 6 },
   rewards: { gap: spacing.xl },
   tag: { alignSelf: 'center' },
 });
