@@ -7,16 +7,17 @@ import { PlaceSummaryRow } from './PlaceSummaryRow';
 interface PlaceSummaryListProps {
   places: Place[];
   origin: Coordinates | null;
+  showsDistrict?: boolean;
   onSelect: (place: Place) => void;
 }
 
 /** A short list, for use inside a scroll view. */
-export function PlaceSummaryList({ places, origin, onSelect }: PlaceSummaryListProps) {
+export function PlaceSummaryList({ places, onSelect, ...rowProps }: PlaceSummaryListProps) {
   return (
     <View style={styles.list}>
       {places.map((place, index) => (
         <StaggeredFadeIn key={place.id} index={index}>
-          <PlaceSummaryRow place={place} origin={origin} onPress={() => onSelect(place)} />
+          <PlaceSummaryRow place={place} {...rowProps} onPress={() => onSelect(place)} />
         </StaggeredFadeIn>
       ))}
     </View>

@@ -12,14 +12,14 @@ interface PlaceSummaryRowProps {
   place: Place;
   /** The row shows the distance from here, up to MAX_DISPLAYED_DISTANCE_M. */
   origin?: Coordinates | null;
-  /** Shown when no distance is. Defaults to the city, then the country. */
-  areaName?: string | null;
+  /** With no distance, shows the district instead of the city. For a list within one city. */
+  showsDistrict?: boolean;
   isHighlighted?: boolean;
   trailing?: ReactNode;
   onPress: () => void;
 }
 
-export const MAX_DISPLAYED_DISTANCE_M = 50_000;
+const MAX_DISPLAYED_DISTANCE_M = 50_000;
 
 const openStatusColors = {
   open: colors.cardSuccess,
@@ -29,16 +29,22 @@ const openStatusColors = {
 };
 
 /** A `PlaceRow` with the score, type, distance and open status. */
-export function PlaceSummaryRow({ place, origin, areaName, ...rowProps }: PlaceSummaryRowProps) {
+export function PlaceSummaryRow({
+  place,
+  origin,
+  showsDistrict,
+  ...rowProps
+}: PlaceSummaryRowProps) {
   const { t } = useTranslation('place');
   const { formatCountryName, formatDistance, formatNumber, formatPlaceType } = useFormatters();
   const openStatus = useOpenStatusLabel(place);
   const distanceM = origin ? computeDistanceM(origin, place) : Infinity;
+  const district = showsDistrict ? place.district : null;
   const countryName = place.countryCode && formatCountryName(place.countryCode);
   const location =
     distanceM <= MAX_DISPLAYED_DISTANCE_M
       ? formatDistance(distanceM)
-      : (areaName ?? place.city ?? countryName);
+      : (district ?? place.city ?? countryName);
   const details = [formatPlaceType(place.type), location].filter(Boolean);
   const score = place.rating === null ? null : formatNumber(place.rating, 1);
   const labelParts = [place.name, score && t('scoreLabel', { score }), ...details, openStatus.text];

@@ -1,0 +1,98 @@
+import type { PlacePhoto } from '@wayfinch/common';
+import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../../components/AppText';
+import { COVER_OVERLAP } from '../../components/places/CoverScreen';
+import { applyOpacity, colors, spacing } from '../../config/theme';
+import { useRuntime } from '../../runtime/RuntimeContext';
+
+interface PhotoCarouselProps {
+  placeName: string;
+  photos: PlacePhoto[];
+  onPhotoError: (photo: PlacePhoto) => void;
+}
+
+/** Keeps the dark status bar readable over a dark photo. */
+const STATUS_BAR_GRADIENT = [applyOpacity(colors.card, 0.7), applyOpacity(colors.card, 0)] as const;
+
+export function PhotoCarousel({ placeName, photos, onPhotoError }: PhotoCarouselProps) {
+  const { t } = useTranslation('place', { keyPrefix: 'photos' });
+  const { apiUrl } = useRuntime().adapters;
+  const { width } = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  const [pageIndex, setPageIndex] = useState(0);
+  const photoIndex = Math.min(pageIndex, photos.length - 1);
+  const credit = photos[photoIndex]?.credit;
+
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <FlatList
+        horizontal
+        pagingEnabled
+        bounces={false}
+        showsHorizontalScrollIndicator={false}
+        initialNumToRender={2}
+        data={photos}
+        keyExtractor={({ imageId }) => imageId}
+        onScroll={({ nativeEvent }) =>
+          setPageIndex(Math.round(nativeEvent.contentOffset.x / width))
+        }
+        renderItem={({ item: photo, index }) => (
+          <Image
+            accessible
+            accessibilityLabel={t('label', {
+              name: placeName,
+              number: index + 1,
+              total: photos.length,
+            })}
+            source={{ uri: apiUrl + photo.url }}
+            onError={() => onPhotoError(photo)}
+            style={{ width }}
+          />
+        )}
+      />
+      <LinearGradient
+        colors={STATUS_BAR_GRADIENT}
+        style={[styles.statusBarBackdrop, { height: insets.top + spacing.xxxl }]}
+      />
+      <View style={styles.captions}>
+        {photos.length > 1 && (
+          <AppText
+            variant="tag"
+            style={styles.caption}
+          >{`${photoIndex + 1} / ${photos.length}`}</AppText>
+        )}
+        {credit ? (
+          <AppText variant="tag" numberOfLines={3} style={[styles.caption, styles.credit]}>
+            {t('credit', { credit })}
+          </AppText>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  statusBarBackdrop: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
+  captions: {
+    position: 'absolute',
+    left: spacing.gutter,
+    right: spacing.gutter,
+    bottom: COVER_OVERLAP + spacing.sm,
+    flexDirection: 'row-reverse',
+    alignItems: 'flex-end',
+    gap: spacing.sm,
+    pointerEvents: 'none',
+  },
+  caption: {
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: 11,
+    backgroundColor: colors.scrim,
+  },
+  credit: { flexShrink: 1, marginRight: 'auto' },
+});
