@@ -2,7 +2,7 @@ import { computePathDuration, type DurationMatrix } from './durationMatrix.ts';
 import { createSeededRandom } from './seededRandom.ts';
 import { improveWithTwoOpt } from './twoOpt.ts';
 
-const PERTURBATION_COUNT = 300;
+const PERTURBATION_COUNT = 250;
 /** Constant, so that every device computes the same order from the same matrix. */
 const RANDOM_SEED = 20_270_521;
 
