@@ -4,6 +4,7 @@ import { createInMemoryAdapter, type InMemoryRoutes } from './inMemoryRouter.ts'
 import { createPlaceDetail, createPlaceRoutes } from './place.routes.ts';
 import { LISBON_PLACES } from './placeFixtures.ts';
 import { createInMemoryPlans, createPlanRoutes } from './plan.routes.ts';
+import { travelMatrixRoutes } from './travelMatrix.routes.ts';
 import { createInMemoryAccount, createUserRoutes } from './user.routes.ts';
 
 export function createInMemoryServer(userFields: Partial<User> = {}) {
@@ -13,6 +14,7 @@ export function createInMemoryServer(userFields: Partial<User> = {}) {
   const plans = createInMemoryPlans(account, places);
   const routes: InMemoryRoutes = {
     ...createUserRoutes(account),
+    ...travelMatrixRoutes,
     ...createPlanRoutes(plans),
     ...createPlaceRoutes(places, account),
   };

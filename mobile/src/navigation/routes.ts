@@ -16,7 +16,7 @@ export type RootParamList = {
   PlaceMap: { place: Place };
   Destination: { destinationId: string };
   PlanDetail: { planId: string };
-  Route: { planId: string; dayNumber: number | null };
+  Route: { planId: string; dayNumber: number | null; shouldOptimize?: boolean };
   Settings: undefined;
 };
 
