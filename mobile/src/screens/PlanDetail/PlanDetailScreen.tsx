@@ -1,3 +1,123 @@
-export function PlanDetailScreen() {
-  return null;
+import type { Plan, Stop } from '@wayfinch/common';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { Screen } from '../../components/Screen';
+import { colors, radii, spacing } from '../../config/theme';
+import { useRootNavigation, type RootScreenProps } from '../../navigation/routes';
+import { AddStopSheet } from './AddStopSheet';
+import { DayActions } from './DayActions';
+import { DayDeparture, DayReturn } from './DayEndpoints';
+import { DaySettingsRow } from './DaySettingsRow';
+import { DayTabs } from './DayTabs';
+import { PlanActionBar } from './PlanActionBar';
+import { PlanLoader } from './PlanLoader';
+import { PlanMapHeader } from './PlanMapHeader';
+import { PlanTitleBlock } from './PlanTitleBlock';
+import { PlanToolbar } from './PlanToolbar';
+import { StopEditor } from './StopEditor';
+import { StopList } from './StopList';
+import { TravelCard } from './TravelCard';
+import { usePlanCenter } from './usePlanCenter';
+import { useSelectedDay } from './useSelectedDay';
+
+export function PlanDetailScreen({ route }: RootScreenProps<'PlanDetail'>) {
+  return (
+    <PlanLoader
+      planId={route.params.planId}
+      renderPlan={(plan) => <PlanDetail key={plan.id} plan={plan} />}
+    />
+  );
 }
+
+function PlanDetail({ plan }: { plan: Plan }) {
+  const { t } = useTranslation('plans');
+  const navigation = useRootNavigation();
+  const { days, ideas, selectedDay: day, selectDay } = useSelectedDay(plan);
+  const center = usePlanCenter(plan, day);
+  const [selectedStopId, setSelectedStopId] = useState<string | null>(null);
+  const [editedStop, setEditedStop] = useState<Stop | null>(null);
+  const [isAddingStop, setIsAddingStop] = useState(false);
+
+  const dayReference = { planId: plan.id, dayNumber: day.dayNumber };
+  const openRoute =
+    day.stops.length > 0 ? () => navigation.navigate('Route', dayReference) : undefined;
+  const optimizeRoute = () =>
+    navigation.navigate('Route', { ...dayReference, shouldOptimize: true });
+  const openStopPicker = () => setIsAddingStop(true);
+
+  const listHeader = (
+    <View>
+      <View style={styles.controls}>
+        <PlanTitleBlock plan={plan} />
+        <OfflineBanner message={t('detail.offline')} style={styles.banner} />
+        <DayTabs
+          plan={plan}
+          days={[...days, ideas]}
+          selectedDayNumber={day.dayNumber}
+          onSelect={selectDay}
+        />
+        <TravelCard plan={plan} days={days} selectedDay={day} />
+        <DaySettingsRow plan={plan} dayNumber={day.dayNumber} center={center} />
+      </View>
+      <DayDeparture day={day} />
+    </View>
+  );
+  const listFooter = (
+    <View>
+      <DayReturn day={day} />
+      <DayActions planId={plan.id} day={day} onAddStop={openStopPicker} />
+    </View>
+  );
+
+  return (
+    <Screen isFullBleed footer={<PlanActionBar plan={plan} day={day} onOptimize={optimizeRoute} />}>
+      <PlanToolbar plan={plan} onOpenRoute={openRoute} onAddStop={openStopPicker} />
+      <PlanMapHeader
+        day={day}
+        center={center}
+        selectedStopId={selectedStopId}
+        onStopPress={setSelectedStopId}
+        onPress={() => setSelectedStopId(null)}
+      />
+      <View style={styles.panel}>
+        <StopList
+          plan={plan}
+          day={day}
+          selectedStopId={selectedStopId}
+          header={listHeader}
+          footer={listFooter}
+          onStopPress={setEditedStop}
+        />
+      </View>
+      <AddStopSheet
+        {...dayReference}
+        center={center}
+        isOpen={isAddingStop}
+        onClose={() => setIsAddingStop(false)}
+        onAdded={setSelectedStopId}
+      />
+      {editedStop && (
+        <StopEditor
+          plan={plan}
+          days={[...days, ideas]}
+          initialStop={editedStop}
+          onClose={() => setEditedStop(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    flex: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    overflow: 'hidden',
+    backgroundColor: colors.background,
+  },
+  controls: { gap: 6, paddingBottom: 6 },
+  banner: { marginHorizontal: spacing.gutter, marginTop: spacing.xs },
+});

@@ -1,0 +1,36 @@
+import type { Coordinates, Place } from '@wayfinch/common';
+import { useTranslation } from 'react-i18next';
+import { v4 as createUuid } from 'uuid';
+import { PlacePickerSheet } from '../../components/places/PlacePickerSheet';
+import type { SheetControlProps } from '../../components/Sheet';
+import { useEditPlan } from '../../hooks/useEditPlan';
+import { playSuccessHaptic } from '../../utils/haptics';
+import { usePlanTexts } from '../Plans/usePlanTexts';
+
+interface AddStopSheetProps extends SheetControlProps {
+  planId: string;
+  dayNumber: number | null;
+  center: Coordinates | null;
+  onAdded: (stopId: string) => void;
+}
+
+export function AddStopSheet({ planId, dayNumber, onAdded, ...pickerProps }: AddStopSheetProps) {
+  const { t } = useTranslation('plans');
+  const { formatDayName } = usePlanTexts();
+  const editPlan = useEditPlan();
+
+  function appendStop(place: Place) {
+    const stop = { id: createUuid(), placeId: place.id, dayNumber };
+    if (!editPlan(planId, { type: 'addStops', stops: [stop] }, [place])) return;
+    playSuccessHaptic();
+    onAdded(stop.id);
+  }
+
+  return (
+    <PlacePickerSheet
+      {...pickerProps}
+      title={t('stop.addTitle', { dayName: formatDayName(dayNumber) })}
+      onSelect={appendStop}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import type { PlanDay } from '@wayfinch/common';
+import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+import { createPlaceMarker } from '../../components/map/createPlaceMarker';
+import { RouteMap } from '../../components/map/RouteMap';
+import { usePlanTexts } from '../Plans/usePlanTexts';
+
+interface DayMapProps extends Omit<ComponentProps<typeof RouteMap>, 'days' | 'label' | 'markers'> {
+  day: PlanDay;
+}
+
+/** The numbered stops, the route and the accommodation of one day. */
+export function DayMap({ day: { dayNumber, origin, stops, path }, ...mapProps }: DayMapProps) {
+  const { t } = useTranslation('plans');
+  const { formatDayName } = usePlanTexts();
+  const mapStops = stops.map(({ id, place: { name, lat, lng } }) => ({ id, name, lat, lng }));
+
+  return (
+    <RouteMap
+      {...mapProps}
+      label={t('detail.mapLabel', { dayName: formatDayName(dayNumber) })}
+      days={[{ dayNumber, stops: mapStops, path }]}
+      markers={origin ? [createPlaceMarker({ ...origin, type: 'hotel' })] : []}
+    />
+  );
+}

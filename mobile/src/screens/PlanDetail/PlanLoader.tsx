@@ -1,0 +1,63 @@
+import type { Plan } from '@wayfinch/common';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
+import { radii, sizes, spacing } from '../../config/theme';
+import { usePlan } from '../../hooks/usePlan';
+import { useRootNavigation } from '../../navigation/routes';
+
+interface PlanLoaderProps {
+  planId: string;
+  renderPlan: (plan: Plan) => ReactNode;
+}
+
+/** Shows the loading, error and missing states of a screen that needs one plan. */
+export function PlanLoader({ planId, renderPlan }: PlanLoaderProps) {
+  const { t } = useTranslation('plans');
+  const navigation = useRootNavigation();
+  const { plan, status, error, refetch } = usePlan(planId);
+  if (plan) return renderPlan(plan);
+
+  return (
+    <Screen header={<ScreenHeader />} isScrollable>
+      {status === 'loading' && <PlanSkeleton />}
+      {status === 'error' && <ErrorState error={error} onRetry={refetch} />}
+      {status === 'missing' && (
+        <EmptyState
+          illustration="map"
+          title={t('detail.missingTitle')}
+          message={t('detail.missingMessage')}
+        >
+          <Button
+            label={t('detail.showPlans')}
+            variant="secondary"
+            onPress={() => navigation.popTo('Tabs', { screen: 'Plans' })}
+          />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}
+
+function PlanSkeleton() {
+  return (
+    <SkeletonGroup style={styles.skeleton}>
+      <Skeleton height={100} radius={radii.card} />
+      <Skeleton width="60%" height={28} />
+      <Skeleton width="80%" height={sizes.chip} radius={radii.round} />
+      <Skeleton height={76} radius={radii.card} />
+      <Skeleton height={76} radius={radii.card} />
+      <Skeleton height={76} radius={radii.card} />
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { gap: spacing.lg },
+});

@@ -1,0 +1,46 @@
+import { sumTravelTotals, type Plan, type PlanDay } from '@wayfinch/common';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { ListGroup } from '../../components/ListGroup';
+import { colors, spacing } from '../../config/theme';
+import { useScheduleTexts } from '../../hooks/useScheduleTexts';
+import { TravelModeButton } from './TravelModeButton';
+
+interface TravelCardProps {
+  plan: Plan;
+  /** The numbered days, which make up the total. */
+  days: PlanDay[];
+  selectedDay: PlanDay;
+}
+
+export function TravelCard({ plan, days, selectedDay }: TravelCardProps) {
+  const { t } = useTranslation('plans');
+  const { formatTravelTotals } = useScheduleTexts();
+  const tripTotals = sumTravelTotals(days);
+  const hasRoute = selectedDay.path.length > 1;
+
+  return (
+    <ListGroup style={styles.card}>
+      <View style={styles.row}>
+        <TravelModeButton plan={plan} />
+        <View style={styles.totals}>
+          <AppText variant="label" align="right" color={hasRoute ? colors.text : colors.textMuted}>
+            {hasRoute ? formatTravelTotals(selectedDay.schedule) : t('detail.noRoute')}
+          </AppText>
+          {days.length > 1 && tripTotals.distanceM > 0 && (
+            <AppText variant="footnote" color={colors.textMuted} align="right">
+              {t('detail.tripTotals', { totals: formatTravelTotals(tripTotals) })}
+            </AppText>
+          )}
+        </View>
+      </View>
+    </ListGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginHorizontal: spacing.gutter },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  totals: { flex: 1, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { useRootNavigation } from '../../navigation/routes';
+
+export function PlansEmptyState() {
+  const { t } = useTranslation('plans');
+  const navigation = useRootNavigation();
+
+  return (
+    <EmptyState
+      illustration="suitcase"
+      accents={['map', 'compass']}
+      title={t('list.emptyTitle')}
+      message={t('list.emptyMessage')}
+    >
+      <Button
+        label={t('askAssistant')}
+        icon="sparkles"
+        onPress={() => navigation.navigate('Assistant')}
+      />
+    </EmptyState>
+  );
+}
