@@ -10,4 +10,5 @@ export * from './planEdit.schema.ts';
 export * from './planEvents.ts';
 export * from './planRequest.schema.ts';
 export * from './planSelectors.ts';
+export * from './pushService.ts';
 export * from './stop.schema.ts';

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from '../api/id.schema.ts';
 import { MAX_PLAN_STOP_COUNT } from '../limits.ts';
+import { createPrivatePlace } from '../places/createPrivatePlace.ts';
 import { placeSchema, type Place } from '../places/place.schema.ts';
 import {
   afterStopIdSchema,
@@ -24,17 +25,7 @@ const customPlaceSchema = placeSchema
 export type CustomPlace = z.infer<typeof customPlaceSchema>;
 
 export function toCustomPlace(customPlace: CustomPlace): Place {
-  return {
-    ...customPlace,
-    origin: 'custom',
-    destinationId: null,
-    city: null,
-    district: null,
-    countryCode: null,
-    rating: null,
-    timeZone: null,
-    openingIntervals: null,
-  };
+  return createPrivatePlace({ ...customPlace, origin: 'custom' });
 }
 
 /** At most one for each stop and one for the accommodation. */

@@ -1,0 +1,143 @@
+import { summarizeStops, type Place, type Plan, type PlanSummary } from '@wayfinch/common';
+import { sql, type Insertable } from 'kysely';
+import type { Database } from '../database/database.ts';
+import type { PageQuery } from '../database/pagination.ts';
+import type { Tables } from '../database/tables.ts';
+import { PLACE_JSON, selectStopsJson } from './stop.model.ts';
+
+const HEADER_COLUMNS = [
+  'id',
+  'ownerId',
+  'folderId',
+  'title',
+  'startDate',
+  'endDate',
+  'dayCount',
+  'version',
+  'createdAt',
+  'updatedAt',
+] as const;
+
+const ACCOMMODATION_JSON = sql<Place | null>`(
+  SELECT ${PLACE_JSON} FROM places WHERE places.id = plans.accommodation_id
+)`;
+
+/** A condition on `plans`: `userId` owns the plan or is a member of its folder. */
+export function canOpenPlan(userId: string) {
+  return sql<boolean>`(plans.owner_id = ${userId} OR plans.folder_id = ANY(
+    ARRAY(SELECT folder_id FROM folder_members WHERE user_id = ${userId})
+  ))`;
+}
+
+function formatTimestamps({ createdAt, updatedAt }: { createdAt: Date; updatedAt: Date }) {
+  return { createdAt: createdAt.toISOString(), updatedAt: updatedAt.toISOString() };
+}
+
+function toPlanRow({ stops, accommodation, ...plan }: Plan): Insertable<Tables['plans']> {
+  return {
+    ...plan,
+    accommodationId: accommodation?.id ?? null,
+    dayStartTimes: JSON.stringify(plan.dayStartTimes),
+    routeResults: JSON.stringify(plan.routeResults),
+    stopsOverview: JSON.stringify(summarizeStops(stops)),
+    createdAt: new Date(plan.createdAt),
+    updatedAt: new Date(plan.updatedAt),
+  };
+}
+
+/** One statement, so that `version` and `stops` come from the same snapshot. */
+export async function findPlan(
+  database: Database,
+  userId: string,
+  planId: string,
+): Promise<Plan | undefined> {
+  const row = await database
+    .selectFrom('plans')
+    .select([...HEADER_COLUMNS, 'travelMode', 'isRoundTrip', 'dayStartTimes', 'routeResults'])
+    .select([ACCOMMODATION_JSON.as('accommodation'), selectStopsJson(planId, userId).as('stops')])
+    .where('id', '=', planId)
+    .where(canOpenPlan(userId))
+    .executeTakeFirst();
+  return row && { ...row, ...formatTimestamps(row) };
+}
+
+export async function findStopPlanId(
+  database: Database,
+  userId: string,
+  stopId: string,
+): Promise<string | undefined> {
+  const row = await database
+    .selectFrom('stops')
+    .innerJoin('plans', 'plans.id', 'stops.planId')
+    .select('planId')
+    .where('stops.id', '=', stopId)
+    .where(canOpenPlan(userId))
+    .executeTakeFirst();
+  return row?.planId;
+}
+
+/** Separate from `findPlan`: a statement that waited for a lock keeps its old snapshot of stops. */
+export async function lockPlanRow(transaction: Database, planId: string): Promise<void> {
+  await transaction
+    .selectFrom('plans')
+    .select('id')
+    .where('id', '=', planId)
+    .forNoKeyUpdate()
+    .execute();
+}
+
+/** Returns up to `limit + 1` plans, newest first. */
+export async function listPlanSummaries(
+  database: Database,
+  userId: string,
+  { cursor, limit }: PageQuery,
+): Promise<PlanSummary[]> {
+  let query = database
+    .selectFrom('plans')
+    .select([...HEADER_COLUMNS, 'stopsOverview'])
+    .where(canOpenPlan(userId))
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit + 1);
+  if (cursor) {
+    query = query.where(sql<boolean>`(created_at, id) < (${cursor.timestamp}, ${cursor.id})`);
+  }
+  const rows = await query.execute();
+  return rows.map(({ stopsOverview, ...row }) => ({
+    ...row,
+    ...stopsOverview,
+    ...formatTimestamps(row),
+  }));
+}
+
+/** Returns false when a plan with the same id exists. */
+export async function insertPlanRow(database: Database, plan: Plan): Promise<boolean> {
+  const { numInsertedOrUpdatedRows } = await database
+    .insertInto('plans')
+    .values(toPlanRow(plan))
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .executeTakeFirst();
+  return numInsertedOrUpdatedRows === 1n;
+}
+
+export async function updatePlanRow(database: Database, plan: Plan): Promise<void> {
+  const { id, ...columns } = toPlanRow(plan);
+  await database.updateTable('plans').set(columns).where('id', '=', id).execute();
+}
+
+export async function deletePlanRow(database: Database, planId: string): Promise<void> {
+  await database.deleteFrom('plans').where('id', '=', planId).execute();
+}
+
+/** Takes the plans of `ownerIds` out of the folder, each as a new version. */
+export async function detachFolderPlans(
+  database: Database,
+  { folderId, ownerIds, updatedAt }: { folderId: string; ownerIds: string[]; updatedAt: Date },
+): Promise<void> {
+  await database
+    .updateTable('plans')
+    .set((builder) => ({ folderId: null, version: builder('version', '+', 1), updatedAt }))
+    .where('folderId', '=', folderId)
+    .where('ownerId', 'in', ownerIds)
+    .execute();
+}

@@ -1,0 +1,106 @@
+import findTimeZone from '@photostructure/tz-lookup';
+import { iso1A2Code } from '@rapideditor/country-coder';
+import {
+  ApiError,
+  createNextVersion,
+  getStopIds,
+  indexStopsById,
+  listEditPlaceIds,
+  listRestoredStopIds,
+  toCustomPlace,
+  type CustomPlace,
+  type Place,
+  type Plan,
+  type PlanEdit,
+  type Stop,
+} from '@wayfinch/common';
+import type { Database } from '../../database/database.ts';
+import { insertPrivatePlaces } from '../../models/place.model.ts';
+import { listAccessiblePlaces } from '../../models/placeAccess.model.ts';
+import {
+  listRemovedStops,
+  markStopsRemoved,
+  updateVisitedStops,
+  upsertStops,
+} from '../../models/stop.model.ts';
+
+interface EditInput {
+  userId: string;
+  edit: PlanEdit;
+  customPlaces: CustomPlace[];
+  createdAt: string;
+}
+
+function locateCustomPlace(customPlace: CustomPlace): Place {
+  const { lat, lng } = customPlace;
+  return {
+    ...toCustomPlace(customPlace),
+    countryCode: iso1A2Code([lng, lat], { level: 'territory' }),
+    timeZone: findTimeZone(lat, lng),
+  };
+}
+
+/** Creates the pins that `edit` names, and returns its places to which the user has access. */
+async function resolveEditPlaces(
+  transaction: Database,
+  { userId, edit, customPlaces }: EditInput,
+): Promise<Place[]> {
+  const placeIds = listEditPlaceIds(edit);
+  if (placeIds.length === 0) return [];
+  const pins = customPlaces.filter(({ id }) => placeIds.includes(id)).map(locateCustomPlace);
+  if (pins.length > 0) await insertPrivatePlaces(transaction, pins);
+  return listAccessiblePlaces(transaction, userId, placeIds);
+}
+
+export async function buildNextVersion(
+  transaction: Database,
+  plan: Plan,
+  input: EditInput,
+): Promise<Plan> {
+  const { userId, edit, createdAt } = input;
+  const stopIds = listRestoredStopIds(edit);
+  return createNextVersion(plan, {
+    planId: plan.id,
+    authorId: userId,
+    createdAt,
+    edit,
+    places: await resolveEditPlaces(transaction, input),
+    removedStops: await listRemovedStops(transaction, { planId: plan.id, userId, stopIds }),
+  });
+}
+
+function computeIndexesInDay(stops: Stop[]): Map<Stop, number> {
+  const indexByStop = new Map<Stop, number>();
+  let dayStartIndex = 0;
+  for (const [index, stop] of stops.entries()) {
+    if (stop.dayNumber !== stops[index - 1]?.dayNumber) dayStartIndex = index;
+    indexByStop.set(stop, index - dayStartIndex);
+  }
+  return indexByStop;
+}
+
+/** Writes only the stops that differ from `previousPlan`, compared by object identity. */
+export async function saveStopChanges(
+  transaction: Database,
+  userId: string,
+  previousPlan: Plan,
+  plan: Plan,
+): Promise<void> {
+  const previousIndexes = computeIndexesInDay(previousPlan.stops);
+  const changedStops = [...computeIndexesInDay(plan.stops)]
+    .filter(([stop, indexInDay]) => previousIndexes.get(stop) !== indexInDay)
+    .map(([stop, indexInDay]) => ({ ...stop, indexInDay }));
+  if ((await upsertStops(transaction, plan.id, changedStops)) < changedStops.length) {
+    throw new ApiError('INVALID_REQUEST', 'stops: an id is already used in another plan');
+  }
+
+  const stopsById = indexStopsById(plan.stops);
+  const removedStopIds = getStopIds(previousPlan.stops).filter((id) => !stopsById.has(id));
+  await markStopsRemoved(transaction, removedStopIds, new Date(plan.updatedAt));
+
+  const previousById = indexStopsById(previousPlan.stops);
+  const toggledStops = changedStops.filter(
+    ({ id, visited }) => visited !== (previousById.get(id)?.visited ?? false),
+  );
+  await updateVisitedStops(transaction, userId, toggledStops);
+}
