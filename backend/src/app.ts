@@ -8,8 +8,10 @@ import { limitRequestRate } from './middleware/rateLimit.ts';
 import { logRequests } from './middleware/requestLogging.ts';
 import { parseJsonBody, rejectNulInUrl } from './middleware/requestParsing.ts';
 import { createDestinationRouter } from './routes/destination.routes.ts';
+import { createFolderRouter } from './routes/folder.routes.ts';
 import { createHealthRouter } from './routes/health.routes.ts';
 import { createImageRouter } from './routes/image.routes.ts';
+import { createInvitePageRouter } from './routes/invitePage.routes.ts';
 import { createPlaceRouter } from './routes/place.routes.ts';
 import { createPlanRouter } from './routes/plan.routes.ts';
 import { createSignInRouter } from './routes/signIn.routes.ts';
@@ -29,12 +31,14 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(createHealthRouter(dependencies));
   app.use(createSignInRouter(dependencies));
   app.use(createImageRouter(dependencies));
+  app.use(createInvitePageRouter(dependencies));
 
   // Every route below this line requires a session.
   app.use(requireSession(dependencies), limitRequestRate(config.maxRequestsPerMinute, getUserId));
   app.use(createUserRouter(dependencies));
   app.use(createPlanRouter(dependencies));
   app.use(createStopRouter(dependencies));
+  app.use(createFolderRouter(dependencies));
   app.use(createPlaceRouter(dependencies));
   app.use(createDestinationRouter(dependencies));
   app.use(createThreadRouter(dependencies));

@@ -1,4 +1,4 @@
-import type { Clock } from '@wayfinch/common';
+import type { Clock, PushSender } from '@wayfinch/common';
 import type pg from 'pg';
 import type { AiClient } from './clients/aiClient.ts';
 import type { Mailer } from './clients/mailer.ts';
@@ -15,6 +15,8 @@ export interface ExternalDependencies {
   logger: Logger;
   mailer: Mailer;
   aiClient: AiClient;
+  /** Without one, no push message is sent. */
+  pushService?: PushSender;
 }
 
 export interface Dependencies extends ExternalDependencies {

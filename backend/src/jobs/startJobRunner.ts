@@ -1,6 +1,7 @@
 import { Logger as WorkerLogger, run, type Runner } from 'graphile-worker';
 import type { Dependencies } from '../dependencies.ts';
 import { deleteExpiredRows } from '../services/cleanup.service.ts';
+import { deleteExpiredPlanRows } from '../services/plans/planCleanup.service.ts';
 
 const JOB_CONCURRENCY = 4;
 
@@ -15,7 +16,8 @@ export function startJobRunner(dependencies: Dependencies): Promise<Runner> {
     }),
     taskList: {
       deleteExpiredRows: () => deleteExpiredRows(dependencies),
+      deleteExpiredPlanRows: () => deleteExpiredPlanRows(dependencies),
     },
-    crontab: '17 * * * * deleteExpiredRows',
+    crontab: ['17 * * * * deleteExpiredRows', '47 3 * * * deleteExpiredPlanRows'].join('\n'),
   });
 }

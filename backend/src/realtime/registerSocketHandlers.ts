@@ -1,6 +1,7 @@
 import type { Dependencies } from '../dependencies.ts';
 import { toApiError } from '../middleware/errorHandler.ts';
 import { authenticateToken } from '../services/session.service.ts';
+import { registerFolderHandlers } from './registerFolderHandlers.ts';
 import { getSessionRoom, getUserRoom } from './socketServer.ts';
 
 export function registerSocketHandlers(dependencies: Dependencies): void {
@@ -18,5 +19,6 @@ export function registerSocketHandlers(dependencies: Dependencies): void {
 
   socketServer.on('connection', (socket) => {
     void socket.join([getUserRoom(socket.data.userId), getSessionRoom(socket.data.sessionId)]);
+    registerFolderHandlers(dependencies, socket);
   });
 }

@@ -1,4 +1,5 @@
 import assistant from './assistant.json' with { type: 'json' };
+import folders from './folders.json' with { type: 'json' };
 import signInEmail from './signInEmail.json' with { type: 'json' };
 
-export const en = { assistant, signInEmail };
+export const en = { assistant, folders, signInEmail };
