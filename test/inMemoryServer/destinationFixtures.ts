@@ -12,6 +12,7 @@ export const LISBON: DestinationDetail = {
   tagline: 'Tiled hills above the Tagus',
   coverTypes: ['tram', 'tower', 'castle'],
   history: 'Lisbon owes everything to its harbor. An earthquake destroyed the center in 1755.',
+  historyLang: 'en',
   facts: {
     seasons: 'Spring and autumn are good for walking.',
     gettingAround: 'One card covers the metro, trams and buses.',

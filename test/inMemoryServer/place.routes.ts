@@ -101,5 +101,10 @@ export function createPlaceRoutes(places: PlaceDetail[], account: InMemoryAccoun
     },
     'GET /destinations': () => ({ items: DESTINATIONS, nextCursor: null }),
     'GET /destinations/:id': ({ id }) => getById(DESTINATIONS, id),
+    'POST /destinations/:id/histories': ({ id, headers }) => ({
+      ...getById(DESTINATIONS, id),
+      history: 'A translated history.',
+      historyLang: languageSchema.parse(headers['Accept-Language']),
+    }),
   };
 }

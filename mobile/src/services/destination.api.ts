@@ -5,6 +5,7 @@ import {
   type DestinationDetail,
 } from '@wayfinch/common';
 import type { ApiClient } from './apiClient';
+import { GUIDE_TIMEOUT_MS } from './place.api';
 
 export async function fetchDestinations(apiClient: ApiClient): Promise<Destination[]> {
   return destinationPageSchema.parse(await apiClient.get('/destinations')).items;
@@ -15,4 +16,15 @@ export async function fetchDestinationDetail(
   destinationId: string,
 ): Promise<DestinationDetail> {
   return destinationDetailSchema.parse(await apiClient.get(`/destinations/${destinationId}`));
+}
+
+/** Resolves to the destination with its history in the app's language. */
+export async function translateDestinationHistory(
+  apiClient: ApiClient,
+  destinationId: string,
+): Promise<DestinationDetail> {
+  const options = { timeout: GUIDE_TIMEOUT_MS };
+  return destinationDetailSchema.parse(
+    await apiClient.post(`/destinations/${destinationId}/histories`, undefined, options),
+  );
 }

@@ -15,7 +15,7 @@ import {
 import type { ApiClient } from './apiClient';
 
 /** Longer than the API's own deadline, so that its AI_TIMEOUT error arrives first. */
-const DESCRIPTION_TIMEOUT_MS = AI_TIMEOUT_MS + 5000;
+export const GUIDE_TIMEOUT_MS = AI_TIMEOUT_MS + 5000;
 
 export async function searchPlaces(
   apiClient: ApiClient,
@@ -52,7 +52,7 @@ export async function generatePlaceDescription(
   apiClient: ApiClient,
   placeId: string,
 ): Promise<PlaceDetail> {
-  const options = { timeout: DESCRIPTION_TIMEOUT_MS };
+  const options = { timeout: GUIDE_TIMEOUT_MS };
   return placeDetailSchema.parse(
     await apiClient.post(`/places/${placeId}/descriptions`, undefined, options),
   );

@@ -5,6 +5,7 @@ import { Screen } from '../Screen';
 import { FloatingHeader, ScreenHeader } from '../ScreenHeader';
 import { Skeleton, SkeletonGroup } from '../Skeleton';
 import { COVER_OVERLAP, useCoverHeight } from './CoverScreen';
+import { GuideSkeleton } from './GuideSkeleton';
 
 /** The loading or failed state of a `CoverScreen`. */
 export function CoverScreenPlaceholder({
@@ -38,19 +39,6 @@ export function CoverScreenPlaceholder({
   );
 }
 
-/** The shape of `ListenControl` and `GuideText`, for a `SkeletonGroup`. */
-export function GuideSkeleton() {
-  return (
-    <>
-      <Skeleton height={68} radius={radii.round} style={styles.listenControl} />
-      <Skeleton height={14} />
-      <Skeleton height={14} />
-      <Skeleton width="60%" height={14} />
-    </>
-  );
-}
-
 const styles = StyleSheet.create({
   panel: { gap: spacing.md, padding: spacing.xl },
-  listenControl: { marginBottom: spacing.sm },
 });

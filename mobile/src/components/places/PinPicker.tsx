@@ -1,6 +1,7 @@
 import {
-  customPlaceNameSchema,
-  MAX_CUSTOM_PLACE_NAME_LENGTH,
+  createPrivatePlace,
+  placeNameSchema,
+  MAX_PLACE_NAME_LENGTH,
   type Coordinates,
   type Place,
 } from '@wayfinch/common';
@@ -8,6 +9,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { v4 as createUuid } from 'uuid';
 import type { MapCamera, MapViewport } from '../../adapters/mapView';
 import { spacing } from '../../config/theme';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
@@ -15,11 +17,13 @@ import { BottomActionBar } from '../BottomActionBar';
 import { Button } from '../Button';
 import { AppMap } from '../map/AppMap';
 import { PlacePin } from '../map/PlacePin';
+import type { PlaceAppearance } from '../PlaceTile';
 import { Screen } from '../Screen';
 import { ScreenHeader } from '../ScreenHeader';
 import { Tag } from '../Tag';
 import { TextField } from '../TextField';
-import { createCustomPlace, CUSTOM_PLACE_CATEGORY, type PinType } from './createCustomPlace';
+
+export type PinType = 'pin' | 'hotel';
 
 interface PinPickerProps {
   initialName: string;
@@ -50,11 +54,10 @@ export function PinPicker({
       ? { type: 'center', center: initialCenter, zoom: INITIAL_ZOOM }
       : { type: 'fit', points: [] },
   );
-  const validName = customPlaceNameSchema.safeParse(name).data;
+  const validName = placeNameSchema.safeParse(name).data;
   const nameError =
-    name.trim() === ''
-      ? t('nameRequired')
-      : t('nameTooLong', { limit: MAX_CUSTOM_PLACE_NAME_LENGTH });
+    name.trim() === '' ? t('nameRequired') : t('nameTooLong', { limit: MAX_PLACE_NAME_LENGTH });
+  const appearance: PlaceAppearance = { category: 'viewpoint', type: pinType };
   const isZoomedOut = viewport !== null && viewport.zoom < MIN_PIN_ZOOM;
   useHardwareBack(onBack);
 
@@ -65,7 +68,15 @@ export function PinPicker({
   function submitPin() {
     setIsSubmitted(true);
     if (validName === undefined || !viewport || isZoomedOut) return;
-    onSelect(createCustomPlace(validName, pinType, viewport.center));
+    onSelect(
+      createPrivatePlace({
+        id: createUuid(),
+        origin: 'custom',
+        name: validName,
+        ...appearance,
+        ...viewport.center,
+      }),
+    );
   }
 
   const form = (
@@ -74,7 +85,7 @@ export function PinPicker({
         label={t('nameLabel')}
         placeholder={t(`namePlaceholder.${pinType}`)}
         value={name}
-        characterLimit={MAX_CUSTOM_PLACE_NAME_LENGTH}
+        characterLimit={MAX_PLACE_NAME_LENGTH}
         error={isSubmitted && validName === undefined ? nameError : null}
         enterKeyHint="done"
         onChangeText={setName}
@@ -99,7 +110,7 @@ export function PinPicker({
           onPress={movePin}
         />
         <View style={[StyleSheet.absoluteFill, styles.overlay]}>
-          <PlacePin place={{ category: CUSTOM_PLACE_CATEGORY, type: pinType }} isSelected />
+          <PlacePin place={appearance} isSelected />
           <View style={styles.hint}>
             <Tag label={isZoomedOut ? t('zoomHint') : t('moveHint')} tone="scrim" size="large" />
           </View>

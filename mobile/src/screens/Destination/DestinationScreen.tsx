@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { CATALOG_LANGUAGE } from '@wayfinch/common';
+import type { DestinationDetail } from '@wayfinch/common';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BottomActionBar } from '../../components/BottomActionBar';
@@ -7,8 +7,7 @@ import { Button } from '../../components/Button';
 import { Cover, getCoverGradient } from '../../components/Cover';
 import { CoverScreen } from '../../components/places/CoverScreen';
 import { CoverScreenPlaceholder } from '../../components/places/CoverScreenPlaceholder';
-import { GuideText } from '../../components/places/GuideText';
-import { ListenControl } from '../../components/places/ListenControl';
+import { Guide } from '../../components/places/Guide';
 import { PlaceSummaryList } from '../../components/places/PlaceSummaryList';
 import { SectionHeader } from '../../components/SectionHeader';
 import { TextLink } from '../../components/TextLink';
@@ -16,9 +15,17 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useOpenPlace } from '../../hooks/useOpenPlace';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useRuntime } from '../../runtime/RuntimeContext';
-import { fetchDestinationDetail } from '../../services/destination.api';
+import {
+  fetchDestinationDetail,
+  translateDestinationHistory,
+} from '../../services/destination.api';
+import type { AudioGuide } from '../../stores/speech.store';
 import { PracticalFacts } from './PracticalFacts';
 import { StayAreas } from './StayAreas';
+
+function toAudioGuide({ history, historyLang }: DestinationDetail): AudioGuide {
+  return { text: history, language: historyLang };
+}
 
 export function DestinationScreen({ navigation, route }: RootScreenProps<'Destination'>) {
   const { destinationId } = route.params;
@@ -36,7 +43,7 @@ export function DestinationScreen({ navigation, route }: RootScreenProps<'Destin
   });
   if (!destination) return <CoverScreenPlaceholder error={error} onRetry={refetch} />;
 
-  const { name, history, coverTypes } = destination;
+  const { name, coverTypes } = destination;
   const openMap = () => navigation.popTo('Tabs', { screen: 'Explore', params: { destinationId } });
   const planTrip = () =>
     navigation.push('Assistant', { draftText: t('explore:tripDraft', { name }) });
@@ -68,8 +75,13 @@ export function DestinationScreen({ navigation, route }: RootScreenProps<'Destin
       )}
       footer={footer}
     >
-      <ListenControl text={history} language={CATALOG_LANGUAGE} />
-      <GuideText text={history} />
+      <Guide
+        subjectId={destinationId}
+        storedGuide={toAudioGuide(destination)}
+        generateGuide={async () =>
+          toAudioGuide(await translateDestinationHistory(apiClient, destinationId))
+        }
+      />
       <View>
         <SectionHeader
           title={t('destination.topPlaces')}

@@ -5,18 +5,11 @@ import { AppText } from '../../components/AppText';
 import { BottomActionBar } from '../../components/BottomActionBar';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
-import { NoticeBanner } from '../../components/NoticeBanner';
-import { OfflineBanner } from '../../components/OfflineBanner';
 import { AddToPlanSheet } from '../../components/places/AddToPlanSheet';
 import { CoverScreen } from '../../components/places/CoverScreen';
-import {
-  CoverScreenPlaceholder,
-  GuideSkeleton,
-} from '../../components/places/CoverScreenPlaceholder';
+import { CoverScreenPlaceholder } from '../../components/places/CoverScreenPlaceholder';
 import { DestinationLink } from '../../components/places/DestinationLink';
 import { useAddToPlan } from '../../components/places/useAddToPlan';
-import { RetryBanner } from '../../components/RetryBanner';
-import { SkeletonGroup } from '../../components/Skeleton';
 import { useExternalApps } from '../../hooks/useExternalApps';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -52,26 +45,6 @@ export function PlaceDetailScreen({
   const openMap = () => navigation.push('PlaceMap', { place });
   const sharePlace = () => shareText({ title: name, message: formatShareMessage(place, detail) });
 
-  function renderGuide() {
-    if (origin !== 'catalog') {
-      return (
-        <NoticeBanner
-          icon="location"
-          title={t(`origin.${origin}.title`)}
-          message={t(`origin.${origin}.message`)}
-        />
-      );
-    }
-    if (detail) return <PlaceGuide detail={detail} />;
-    if (!isOnline) return <OfflineBanner message={t('offline')} style={null} />;
-    if (error) return <RetryBanner error={error} onRetry={refetch} />;
-    return (
-      <SkeletonGroup>
-        <GuideSkeleton />
-      </SkeletonGroup>
-    );
-  }
-
   const footer = (
     <BottomActionBar>
       <Button label={t('openInMap')} icon="map-outline" variant="secondary" onPress={openMap} />
@@ -93,7 +66,7 @@ export function PlaceDetailScreen({
       footer={footer}
     >
       <PlaceStats place={place} />
-      {renderGuide()}
+      <PlaceGuide place={place} detail={detail} error={error} onRetry={refetch} />
       <View>
         {origin !== 'custom' && <OpeningHours place={place} />}
         {address !== '' && (

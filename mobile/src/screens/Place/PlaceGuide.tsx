@@ -1,67 +1,65 @@
-import { useQuery } from '@tanstack/react-query';
-import type { PlaceDetail } from '@wayfinch/common';
+import type { Place, PlaceDetail } from '@wayfinch/common';
 import { useTranslation } from 'react-i18next';
-import { AiConsentSheet } from '../../components/AiConsentSheet';
 import { AppText } from '../../components/AppText';
 import { NoticeBanner } from '../../components/NoticeBanner';
-import { GuideSkeleton } from '../../components/places/CoverScreenPlaceholder';
-import { GuideText } from '../../components/places/GuideText';
-import { ListenControl } from '../../components/places/ListenControl';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { Guide } from '../../components/places/Guide';
+import { GuideSkeleton } from '../../components/places/GuideSkeleton';
 import { RetryBanner } from '../../components/RetryBanner';
 import { SkeletonGroup } from '../../components/Skeleton';
 import { colors } from '../../config/theme';
-import { useAiConsent } from '../../hooks/useAiConsent';
-import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { generatePlaceDescription } from '../../services/place.api';
+import type { AudioGuide } from '../../stores/speech.store';
 
-/** Listen and the description. One that is missing in the app's language is generated, with consent. */
-export function PlaceGuide({ detail }: { detail: PlaceDetail }) {
-  const { t, i18n } = useTranslation('place', { keyPrefix: 'description' });
+interface PlaceGuideProps {
+  place: Place;
+  detail: PlaceDetail | undefined;
+  /** Why `detail` failed to load. */
+  error: Error | null;
+  onRetry: () => unknown;
+}
+
+function toAudioGuide({ description, descriptionLang }: PlaceDetail): AudioGuide | null {
+  return description && descriptionLang ? { text: description, language: descriptionLang } : null;
+}
+
+/** The guide to a place, or the reason why there is none. */
+export function PlaceGuide({ place: { id, origin }, detail, error, onRetry }: PlaceGuideProps) {
+  const { t } = useTranslation('place');
   const { apiClient } = useRuntime();
-  const { hasAiConsent } = useCurrentUser();
-  const { runWithConsent, consentSheetProps } = useAiConsent();
-  const canGenerate = useIsOnline() && detail.descriptionLang !== i18n.language;
-  const generation = useQuery({
-    queryKey: ['placeDescription', detail.id, i18n.language],
-    queryFn: () => generatePlaceDescription(apiClient, detail.id),
-    enabled: canGenerate && hasAiConsent,
-    staleTime: 'static',
-    retry: false,
-  });
-  const { description, descriptionLang, reason } = generation.data ?? detail;
-  const task = description === null ? 'write' : 'translate';
-  const startGeneration = () => runWithConsent(() => void generation.refetch());
+  const isOnline = useIsOnline();
 
-  function renderGenerationStatus() {
-    if (!canGenerate || generation.data) return null;
-    if (generation.isFetching)
-      return <NoticeBanner icon="sparkles" message={t(`${task}.pending`)} />;
-    if (generation.error) return <RetryBanner error={generation.error} onRetry={startGeneration} />;
-
-    const action = { label: t(`${task}.action`), onPress: startGeneration };
-    return <NoticeBanner icon="sparkles" message={t(`${task}.offer`)} action={action} />;
+  if (origin !== 'catalog') {
+    return (
+      <NoticeBanner
+        icon="location"
+        title={t(`origin.${origin}.title`)}
+        message={t(`origin.${origin}.message`)}
+      />
+    );
+  }
+  if (!detail && !isOnline) return <OfflineBanner message={t('offline')} style={null} />;
+  if (!detail && error) return <RetryBanner error={error} onRetry={onRetry} />;
+  if (!detail) {
+    return (
+      <SkeletonGroup>
+        <GuideSkeleton />
+      </SkeletonGroup>
+    );
   }
 
   return (
     <>
-      {description === null && reason !== null && (
-        <AppText color={colors.textSecondary}>{reason}</AppText>
+      {detail.description === null && detail.reason !== null && (
+        <AppText color={colors.textSecondary}>{detail.reason}</AppText>
       )}
-      {renderGenerationStatus()}
-      {description === null && generation.isFetching && (
-        <SkeletonGroup>
-          <GuideSkeleton />
-        </SkeletonGroup>
-      )}
-      {description !== null && descriptionLang !== null && (
-        <>
-          <ListenControl text={description} language={descriptionLang} />
-          <GuideText text={description} />
-        </>
-      )}
-      <AiConsentSheet {...consentSheetProps} />
+      <Guide
+        subjectId={id}
+        storedGuide={toAudioGuide(detail)}
+        generateGuide={async () => toAudioGuide(await generatePlaceDescription(apiClient, id))}
+      />
     </>
   );
 }
