@@ -4,6 +4,7 @@ import { createInMemoryAdapter, type InMemoryRoutes } from './inMemoryRouter.ts'
 import { createPlaceDetail, createPlaceRoutes } from './place.routes.ts';
 import { LISBON_PLACES } from './placeFixtures.ts';
 import { createInMemoryPlans, createPlanRoutes } from './plan.routes.ts';
+import { createInMemoryAssistant, createThreadRoutes } from './thread.routes.ts';
 import { travelMatrixRoutes } from './travelMatrix.routes.ts';
 import { createInMemoryAccount, createUserRoutes } from './user.routes.ts';
 
@@ -12,10 +13,12 @@ export function createInMemoryServer(userFields: Partial<User> = {}) {
   const network = { isReachable: true };
   const places = LISBON_PLACES.map((place) => createPlaceDetail(place));
   const plans = createInMemoryPlans(account, places);
+  const assistant = createInMemoryAssistant();
   const routes: InMemoryRoutes = {
     ...createUserRoutes(account),
     ...travelMatrixRoutes,
     ...createPlanRoutes(plans),
+    ...createThreadRoutes(assistant, account),
     ...createPlaceRoutes(places, account),
   };
 
@@ -30,7 +33,7 @@ export function createInMemoryServer(userFields: Partial<User> = {}) {
 
   const httpClient = axios.create({ adapter: createInMemoryAdapter(routes, checkRequest) });
   // A test replaces an entry of `routes` to simulate a slow or failing route.
-  return { httpClient, routes, account, places, plans, network };
+  return { httpClient, routes, account, places, plans, assistant, network };
 }
 
 export type InMemoryServer = ReturnType<typeof createInMemoryServer>;

@@ -17,11 +17,13 @@ export interface InMemoryRequest {
 /** Keyed by method and path, such as `GET /plans/:id`. A handler returns the body or throws ApiError. */
 export type InMemoryRoutes = Record<string, (request: InMemoryRequest) => unknown>;
 
+const UUID_PATTERN = /[0-9a-f-]{36}/g;
+
 function callRoute(routes: InMemoryRoutes, config: InternalAxiosRequestConfig): unknown {
   const route = `${config.method?.toUpperCase()} ${config.url}`;
   const [methodPrefix, resource, id = '', ...otherSegments] = route.split('/');
-  const handler =
-    routes[route] ?? routes[[methodPrefix, resource, ':id', ...otherSegments].join('/')];
+  const routePattern = [methodPrefix, resource, ':id', ...otherSegments].join('/');
+  const handler = routes[route] ?? routes[routePattern.replace(UUID_PATTERN, ':id')];
   if (!handler) throw new ApiError('NOT_FOUND', `No route matches ${route}`);
 
   const body: unknown = typeof config.data === 'string' ? JSON.parse(config.data) : config.data;

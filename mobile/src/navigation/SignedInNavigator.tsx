@@ -1,5 +1,8 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { AssistantScreen } from '../screens/Assistant/AssistantScreen';
+import { ItineraryMapScreen } from '../screens/Assistant/ItineraryMapScreen';
+import { ThreadHistoryScreen } from '../screens/Assistant/ThreadHistoryScreen';
+import { TripInterestsScreen } from '../screens/Assistant/TripInterestsScreen';
 import { DestinationScreen } from '../screens/Destination/DestinationScreen';
 import { PlaceDetailScreen } from '../screens/Place/PlaceDetailScreen';
 import { PlaceMapScreen } from '../screens/Place/PlaceMapScreen';
@@ -19,6 +22,13 @@ export function SignedInNavigator() {
       <Stack.Screen
         name="Assistant"
         component={AssistantScreen}
+        options={SLIDE_UP_SCREEN_OPTIONS}
+      />
+      <Stack.Screen name="ThreadHistory" component={ThreadHistoryScreen} />
+      <Stack.Screen name="TripInterests" component={TripInterestsScreen} />
+      <Stack.Screen
+        name="ItineraryMap"
+        component={ItineraryMapScreen}
         options={SLIDE_UP_SCREEN_OPTIONS}
       />
       <Stack.Screen name="PlaceDetail" component={PlaceDetailScreen} />

@@ -1,6 +1,6 @@
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
-import type { Place } from '@wayfinch/common';
+import type { Itinerary, NewThread, Place, Reply } from '@wayfinch/common';
 
 export type TabParamList = {
   /** Moves the map to `place` or to the destination. */
@@ -10,7 +10,16 @@ export type TabParamList = {
 
 export type RootParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  Assistant: { threadId?: string; planId?: string; draftText?: string } | undefined;
+  Assistant:
+    { threadId?: string; isNewThread?: boolean; planId?: string; draftText?: string } | undefined;
+  ThreadHistory: { currentThreadId: string };
+  TripInterests: { thread: NewThread };
+  ItineraryMap: {
+    threadId: string;
+    targetPlanId: string | null;
+    reply: Reply & { itinerary: Itinerary };
+    dayNumber: number;
+  };
   /** `place` renders with no request: offline, and for a private place. */
   PlaceDetail: { placeId: string; place?: Place };
   PlaceMap: { place: Place };

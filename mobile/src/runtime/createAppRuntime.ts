@@ -1,16 +1,18 @@
 import type { AppAdapters } from '../adapters/appAdapters';
+import { createChatStore } from '../stores/chat.store';
 import { createPlanStore } from '../stores/plan.store';
 import { createSpeechStore } from '../stores/speech.store';
 import { createCoreRuntime } from './createCoreRuntime';
 
 export function createAppRuntime(adapters: AppAdapters) {
   const core = createCoreRuntime(adapters);
+  const chatStore = createChatStore(core);
   const planStore = createPlanStore(core);
   const speechStore = createSpeechStore(core);
 
   // Starts last, so that every store has subscribed before the session is restored.
   const sessionRestored = core.sessionStore.getState().restoreSession();
-  return { ...core, planStore, speechStore, sessionRestored };
+  return { ...core, chatStore, planStore, speechStore, sessionRestored };
 }
 
 export type AppRuntime = ReturnType<typeof createAppRuntime>;
