@@ -4,13 +4,19 @@ import { useSaveToast } from '../../hooks/useSaveToast';
 import type { SaveResult } from '../../hooks/useSaveToPlan';
 import { Toast } from '../Toast';
 
+interface SaveResultBarProps {
+  result: SaveResult;
+  /** Called after Undo and after "View plan". */
+  onDismiss: () => void;
+}
+
 const DOUBLE_TAP_INTERVAL_MS = 500;
 
 /**
  * Replaces a `SaveBar` after the save. Undo appears where the save button was, so an overlay
  * absorbs touches for DOUBLE_TAP_INTERVAL_MS.
  */
-export function SaveResultBar({ result, onUndone }: { result: SaveResult; onUndone: () => void }) {
+export function SaveResultBar({ result, onDismiss }: SaveResultBarProps) {
   const createSaveToast = useSaveToast();
   const [isTouchBlocked, setIsTouchBlocked] = useState(true);
 
@@ -20,9 +26,18 @@ export function SaveResultBar({ result, onUndone }: { result: SaveResult; onUndo
     return () => clearTimeout(timer);
   }, [result.message]);
 
+  const toast = createSaveToast(result);
+  const actions = toast.actions?.map((action) => ({
+    ...action,
+    onPress: () => {
+      action.onPress();
+      onDismiss();
+    },
+  }));
+
   return (
     <View>
-      <Toast {...createSaveToast(result, onUndone)} />
+      <Toast {...toast} actions={actions} />
       {isTouchBlocked && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </View>
   );

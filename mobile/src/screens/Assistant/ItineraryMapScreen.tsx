@@ -1,0 +1,71 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Chip } from '../../components/Chip';
+import { ChipRow } from '../../components/ChipRow';
+import { Screen } from '../../components/Screen';
+import { FloatingHeader } from '../../components/ScreenHeader';
+import { Tag } from '../../components/Tag';
+import { spacing } from '../../config/theme';
+import type { RootScreenProps } from '../../navigation/routes';
+import { DayChips, ItineraryMap } from './itinerary/ItineraryMap';
+import { scheduleItinerary } from './itinerary/scheduleItinerary';
+import { StepCarousel } from './itinerary/StepCarousel';
+
+const HEADER_HEIGHT = 56;
+const BOTTOM_CONTROLS_HEIGHT = 160;
+
+export function ItineraryMapScreen({ route }: RootScreenProps<'ItineraryMap'>) {
+  const { t } = useTranslation('assistant');
+  const insets = useSafeAreaInsets();
+  const { reply, dayNumber: initialDayNumber, ...scope } = route.params;
+  const [dayNumber, setDayNumber] = useState<number | null>(initialDayNumber);
+  const [selectedStepId, setSelectedStepId] = useState<string | null>(null);
+  const days = useMemo(() => scheduleItinerary(reply), [reply]);
+  const steps = days
+    .filter((day) => dayNumber === null || day.dayNumber === dayNumber)
+    .flatMap((day) => day.schedule.steps.map((step, index) => ({ step, number: index + 1 })));
+
+  return (
+    <Screen isFullBleed>
+      <ItineraryMap
+        reply={reply}
+        selectedDayNumber={dayNumber}
+        padding={{
+          top: insets.top + HEADER_HEIGHT,
+          bottom: insets.bottom + BOTTOM_CONTROLS_HEIGHT,
+        }}
+        selectedStopId={selectedStepId}
+        onStopPress={setSelectedStepId}
+      />
+      <FloatingHeader backIcon="close" backVariant="frosted">
+        <Tag label={reply.itinerary.title} tone="scrim" size="large" />
+      </FloatingHeader>
+      <View style={[styles.bottomControls, { bottom: Math.max(insets.bottom, spacing.md) }]}>
+        {days.length > 1 && (
+          <ChipRow role="tablist">
+            <Chip
+              role="tab"
+              label={t('itinerary.allDays')}
+              isSelected={dayNumber === null}
+              onPress={() => setDayNumber(null)}
+            />
+            <DayChips reply={reply} selectedDayNumber={dayNumber} onSelect={setDayNumber} />
+          </ChipRow>
+        )}
+        <StepCarousel
+          key={dayNumber}
+          steps={steps}
+          scope={scope}
+          selectedStepId={selectedStepId}
+          onSelect={setSelectedStepId}
+        />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  bottomControls: { position: 'absolute', left: 0, right: 0, gap: 6, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../../components/Card';
+import { ChipRow } from '../../../components/ChipRow';
+import { IconButton } from '../../../components/IconButton';
+import { sizes, spacing } from '../../../config/theme';
+import { useOpenPlace } from '../../../hooks/useOpenPlace';
+import { useRootNavigation } from '../../../navigation/routes';
+import { useChatContext } from '../ChatContext';
+import { DayChips, ItineraryMap } from './ItineraryMap';
+import type { ItineraryReply } from './scheduleItinerary';
+
+const DAY_CHIPS_PADDING = 36;
+const EXPAND_BUTTON_PADDING = 32;
+
+export function ReplyMap({ reply }: { reply: ItineraryReply }) {
+  const { t } = useTranslation('assistant');
+  const { threadId, targetPlanId } = useChatContext();
+  const navigation = useRootNavigation();
+  const openPlace = useOpenPlace();
+  const [dayNumber, setDayNumber] = useState(reply.suggestions[0]?.dayNumber ?? 1);
+  const hasDayChips = reply.itinerary.days.length > 1;
+
+  function openSuggestion(suggestionId: string) {
+    const suggestion = reply.suggestions.find(({ id }) => id === suggestionId);
+    if (suggestion) openPlace(suggestion.place);
+  }
+
+  return (
+    <Card isPadded={false} style={styles.card}>
+      <ItineraryMap
+        reply={reply}
+        selectedDayNumber={dayNumber}
+        isInteractive={false}
+        padding={{ top: hasDayChips ? DAY_CHIPS_PADDING : 0, right: EXPAND_BUTTON_PADDING }}
+        onStopPress={openSuggestion}
+      />
+      {hasDayChips && (
+        <ChipRow role="tablist" style={styles.dayChips}>
+          <DayChips reply={reply} selectedDayNumber={dayNumber} onSelect={setDayNumber} />
+        </ChipRow>
+      )}
+      <IconButton
+        icon="expand-outline"
+        label={t('itinerary.expandMap')}
+        variant="frosted"
+        size={sizes.chip}
+        onPress={() =>
+          navigation.navigate('ItineraryMap', { threadId, targetPlanId, reply, dayNumber })
+        }
+        style={styles.expandButton}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { height: 200, marginTop: spacing.sm },
+  dayChips: { position: 'absolute', top: 6, left: -6, right: -6 },
+  expandButton: { position: 'absolute', right: 6, bottom: 6 },
+});

@@ -1,0 +1,117 @@
+import type {
+  BookingLink,
+  ChatMessage,
+  MentionedPlace,
+  Reply,
+  ScheduleStep,
+  Suggestion,
+  UnresolvedSuggestion,
+  UserMessage,
+} from '@wayfinch/common';
+import {
+  isItineraryReply,
+  scheduleItinerary,
+  type ItineraryReply,
+  type ScheduledDay,
+} from '../itinerary/scheduleItinerary';
+
+type RowContent =
+  | { type: 'userMessage'; message: UserMessage }
+  | { type: 'progress' | 'failure'; message: UserMessage; reply: Reply }
+  | { type: 'quotaNotice' }
+  | { type: 'replyText'; reply: Reply }
+  | { type: 'collapsedItinerary'; reply: ItineraryReply }
+  | { type: 'map'; reply: ItineraryReply }
+  | { type: 'day'; day: ScheduledDay }
+  | { type: 'step'; step: ScheduleStep<Suggestion>; number: number }
+  | { type: 'unresolved'; suggestion: UnresolvedSuggestion }
+  | { type: 'mentionedPlace'; mention: MentionedPlace }
+  | { type: 'booking'; links: BookingLink[] }
+  | { type: 'footer'; message: UserMessage; reply: Reply; hasFollowUps: boolean };
+
+export type ChatRow = RowContent & { key: string; userMessageId: string | null };
+
+interface ChatRowsInput {
+  /** Oldest first. */
+  messages: ChatMessage[];
+  /** The one itinerary that is listed step by step. */
+  expandedReply: ItineraryReply | null;
+  isQuotaExhausted: boolean;
+}
+
+function buildDayRows(day: ScheduledDay): RowContent[] {
+  return [
+    { type: 'day', day },
+    ...day.schedule.steps.map((step, index): RowContent => ({
+      type: 'step',
+      step,
+      number: index + 1,
+    })),
+    ...day.unresolvedSuggestions.map((suggestion): RowContent => ({
+      type: 'unresolved',
+      suggestion,
+    })),
+  ];
+}
+
+function buildPlaceRows(reply: Reply, expandedReply: ItineraryReply | null): RowContent[] {
+  const rows: RowContent[] = [];
+  if (reply.id === expandedReply?.id) {
+    rows.push(
+      { type: 'map', reply: expandedReply },
+      ...scheduleItinerary(expandedReply).flatMap(buildDayRows),
+    );
+  } else if (isItineraryReply(reply)) {
+    return [{ type: 'collapsedItinerary', reply }];
+  }
+  for (const mention of reply.mentionedPlaces) rows.push({ type: 'mentionedPlace', mention });
+  if (reply.bookingLinks.length > 0) rows.push({ type: 'booking', links: reply.bookingLinks });
+  return rows;
+}
+
+/** Flattens the thread to one row per step, so that the list virtualizes inside a long reply. */
+export function buildChatRows({
+  messages,
+  expandedReply,
+  isQuotaExhausted,
+}: ChatRowsInput): ChatRow[] {
+  const replies = messages.filter((message) => message.role === 'assistant');
+  const repliesByMessageId = new Map(replies.map((reply) => [reply.userMessageId, reply]));
+  const lastReply = replies.at(-1);
+  const lastDoneReply = replies.findLast((reply) => reply.status === 'done');
+
+  function buildReplyRows(message: UserMessage): RowContent[] {
+    const reply = repliesByMessageId.get(message.id);
+    if (!reply) return [];
+    if (reply.status === 'pending') return [{ type: 'progress', message, reply }];
+    if (reply.status === 'failed' && reply === lastReply) {
+      return isQuotaExhausted ? [] : [{ type: 'failure', message, reply }];
+    }
+    if (reply.status !== 'done') return [{ type: 'replyText', reply }];
+    return [
+      { type: 'replyText', reply },
+      ...buildPlaceRows(reply, expandedReply),
+      {
+        type: 'footer',
+        message,
+        reply,
+        hasFollowUps: reply === lastDoneReply && !isQuotaExhausted,
+      },
+    ];
+  }
+
+  const rows = messages
+    .filter((message) => message.role === 'user')
+    .flatMap((message) => {
+      const contents: RowContent[] = [{ type: 'userMessage', message }, ...buildReplyRows(message)];
+      return contents.map((content, index): ChatRow => ({
+        ...content,
+        key: `${message.id}:${content.type}:${index}`,
+        userMessageId: message.id,
+      }));
+    });
+  if (isQuotaExhausted && lastReply?.status !== 'pending') {
+    rows.push({ type: 'quotaNotice', key: 'quotaNotice', userMessageId: null });
+  }
+  return rows;
+}

@@ -1,0 +1,35 @@
+import type { Itinerary, Suggestion } from '@wayfinch/common';
+import type { ItineraryReply } from '../itinerary/scheduleItinerary';
+
+export type BaselineStop = Pick<Suggestion, 'placeId' | 'dayNumber'> & Partial<Suggestion>;
+
+/** The version that a plan and a revision both derive from. */
+export interface Baseline {
+  stops: BaselineStop[];
+  /** Null when only the places of that version are known. */
+  itinerary: Itinerary | null;
+  /** True when the assistant revised the plan itself, not an earlier reply. */
+  isPlan: boolean;
+}
+
+/** Returns null when `reply` is not a revision of what the thread's plan holds. */
+export function findBaseline(
+  reply: ItineraryReply,
+  loadedReplies: ItineraryReply[],
+  savedMessageId: string | null,
+): Baseline | null {
+  if (reply.id === savedMessageId) return null;
+  const partialBaseline = { stops: reply.itinerary.previousStops, itinerary: null };
+  const repliesById = new Map(loadedReplies.map((loadedReply) => [loadedReply.id, loadedReply]));
+
+  let { itinerary } = reply;
+  while (itinerary.previousMessageId) {
+    const ancestor = repliesById.get(itinerary.previousMessageId);
+    if (!ancestor) return { ...partialBaseline, isPlan: false };
+    itinerary = ancestor.itinerary;
+    if (ancestor.id === savedMessageId) {
+      return { stops: ancestor.suggestions, itinerary, isPlan: false };
+    }
+  }
+  return itinerary.previousStops.length > 0 ? { ...partialBaseline, isPlan: true } : null;
+}

@@ -1,0 +1,90 @@
+import type { Suggestion } from '@wayfinch/common';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEditPlan } from '../../../hooks/useEditPlan';
+import { useSaveToPlan, type SaveResult } from '../../../hooks/useSaveToPlan';
+import { playSuccessHaptic } from '../../../utils/haptics';
+import type { ItineraryReply } from '../itinerary/scheduleItinerary';
+import { useLocalChat, useUpdateLocalChat } from '../useLocalChat';
+import type { PlanUpdate } from './createPlanUpdate';
+import type { PlanLink, SaveTarget } from './useSaveTarget';
+import { useSetPlanLink } from './useSetPlanLink';
+
+export interface ItinerarySavingOptions {
+  reply: ItineraryReply;
+  link: PlanLink;
+  target: SaveTarget;
+}
+
+export function useItinerarySaving({ reply, link, target }: ItinerarySavingOptions) {
+  const { t } = useTranslation('assistant');
+  const saveToPlan = useSaveToPlan();
+  const editPlan = useEditPlan();
+  const setPlanLink = useSetPlanLink(reply.threadId);
+  const updateChat = useUpdateLocalChat(reply.threadId);
+  const selection = useLocalChat(reply.threadId, (chat) => chat.selectedPlaceIds);
+  const [lastSave, setLastSave] = useState<{ result: SaveResult; selection: string[] } | null>(
+    null,
+  );
+  // Each save replaces `selection`, so a second tap before the next render finds the same array.
+  const savedSelectionRef = useRef<string[] | null>(null);
+
+  function finishSave(result: SaveResult, savedMessageId: string | null): void {
+    const emptySelection: string[] = [];
+    savedSelectionRef.current = selection;
+    updateChat(() => ({ selectedPlaceIds: emptySelection }));
+    setPlanLink({ planId: result.planId, savedMessageId });
+    target.clearChoice();
+
+    function undoSave(): void {
+      result.undo?.();
+      setPlanLink(link);
+      updateChat(() => ({ selectedPlaceIds: [...selection] }));
+    }
+    setLastSave({
+      result: { ...result, undo: result.undo && undoSave },
+      selection: emptySelection,
+    });
+  }
+
+  async function saveSuggestions(
+    stops: Suggestion[],
+    savedMessageId: string | null,
+  ): Promise<void> {
+    if (savedSelectionRef.current === selection) return;
+    const { title, startDate, travelMode, days } = reply.itinerary;
+    const result = await saveToPlan({
+      planId: target.planId,
+      title,
+      startDate,
+      travelMode,
+      dayCount: days.at(-1)?.dayNumber,
+      dayStartTimes: Object.fromEntries(days.map((day) => [day.dayNumber, day.startTime])),
+      stops,
+    });
+    if (result) finishSave(result, savedMessageId);
+  }
+
+  function applyUpdate({ edits, addedPlaces, keptNoteCount }: PlanUpdate): void {
+    const { plan } = target;
+    if (!plan || savedSelectionRef.current === selection) return;
+    const appliedEdit = editPlan(plan.id, { type: 'batch', edits }, addedPlaces);
+    if (!appliedEdit) return;
+
+    playSuccessHaptic();
+    const detail = keptNoteCount > 0 ? t('save.keptNotes', { count: keptNoteCount }) : plan.title;
+    finishSave(
+      { planId: plan.id, message: t('save.updated'), detail, undo: appliedEdit.undo },
+      reply.id,
+    );
+  }
+
+  return {
+    selectedPlaceIds: selection,
+    /** The confirmation lasts until the selection changes. */
+    result: lastSave?.selection === selection ? lastSave.result : null,
+    dismissResult: () => setLastSave(null),
+    saveSuggestions,
+    applyUpdate,
+  };
+}

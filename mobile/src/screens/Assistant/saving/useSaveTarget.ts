@@ -1,0 +1,35 @@
+import type { Plan, Thread } from '@wayfinch/common';
+import { useState } from 'react';
+import { usePlan } from '../../../hooks/usePlan';
+import type { ItineraryReply } from '../itinerary/scheduleItinerary';
+
+export type PlanLink = Pick<Thread, 'planId' | 'savedMessageId'>;
+
+function isOtherTrip(plan: Plan | null, reply: ItineraryReply | null): boolean {
+  if (!plan?.stops.length || !reply || reply.itinerary.previousStops.length > 0) return false;
+  const planCities = new Set(plan.stops.map(({ place }) => place.destinationId ?? place.city));
+  return !reply.suggestions.some(({ place }) => planCities.has(place.destinationId ?? place.city));
+}
+
+/**
+ * The target is the plan that the user chose, or else the plan that the thread was started from or
+ * last saved to. After a save, a trip to another destination defaults to a new plan.
+ */
+export function useSaveTarget(link: PlanLink, reply: ItineraryReply | null) {
+  const [choice, setChoice] = useState<{ planId: string | null } | null>(null);
+  const candidateId = (choice ?? link).planId;
+  const { plan, status } = usePlan(candidateId);
+  const isNewPlan =
+    status === 'missing' || (!choice && link.savedMessageId !== null && isOtherTrip(plan, reply));
+
+  return {
+    planId: isNewPlan ? null : candidateId,
+    /** Null for a new plan, and until the plan of `planId` has loaded. */
+    plan: isNewPlan ? null : plan,
+    isLoading: status === 'loading',
+    choosePlan: (planId: string | null) => setChoice({ planId }),
+    clearChoice: () => setChoice(null),
+  };
+}
+
+export type SaveTarget = ReturnType<typeof useSaveTarget>;
