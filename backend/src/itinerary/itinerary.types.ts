@@ -64,6 +64,8 @@ export interface ItineraryPreferences extends TripConditions {
   excludedPlaceIds: string[];
   /** The traveler's position: the first day stays near it. */
   origin: Coordinates | null;
+  /** The start times that the traveler fixed, by place id. */
+  fixedStartTimes: Record<string, LocalTime>;
 }
 
 /** Consecutive days based in one destination. */
@@ -88,6 +90,8 @@ export interface ItineraryDay {
   destinationId: string;
   isDayTrip: boolean;
   pace: Pace;
+  /** The conditions of this day that differ from those of the trip. */
+  conditions: Partial<TripConditions>;
   startTime: LocalTime;
   /** For the title: none, one, or two in visiting order ("Chiado to Alfama"). */
   districts: string[];
@@ -103,6 +107,8 @@ export type ItineraryNotice =
   /** A top sight that is closed on every day of the stay. */
   | { type: 'topSightClosed'; placeId: string }
   | { type: 'dayTrip'; dayNumber: number; destinationId: string }
+  /** The day has no stops: nothing is open within its hours, as after a late arrival. */
+  | { type: 'emptyDay'; dayNumber: number }
   /** No eatery is near the route or unused, so the day leaves time for the meal. */
   | { type: 'mealNotScheduled'; dayNumber: number; mealType: MealType }
   | { type: 'revisionNotApplied'; operation: RevisionOperation; cause: RevisionFailureCause };

@@ -1,0 +1,56 @@
+import type { MealType } from '@wayfinch/common';
+import { minBy } from 'es-toolkit';
+import { isEligible } from '../candidateRules.ts';
+import type { Candidate } from '../itinerary.types.ts';
+import type { DayContext } from './dayContext.ts';
+import { getRadiiFromRoute, insertVisit } from './insertVisit.ts';
+import { getRouteCost } from './routeCost.ts';
+import { createVisit, type Route } from './visits.ts';
+
+/** In units of `areaRadiusM`. Dinner ends the day, so it may lie on the way back to town. */
+const MAX_EATERY_RADII: Record<MealType, number> = { lunch: 1.5, dinner: 3 };
+const MAX_ADDED_COST: Record<MealType, number> = { lunch: 3, dinner: 5 };
+const MAX_COMPARED_EATERY_COUNT = 8;
+/** The route cost that one point of an eatery's score outweighs. */
+const SCORE_WEIGHT = 0.5;
+/** Favors an eatery that serves only this meal, which leaves the others for other meals. */
+const SINGLE_MEAL_BONUS = 0.3;
+const EVENING_EATERY_LUNCH_COST = 0.6;
+
+function getEateryValue(candidate: Candidate, mealType: MealType, context: DayContext): number {
+  const isMistimed = mealType === 'lunch' && candidate.bestTimeOfDay === 'evening';
+  return (
+    context.getScore(candidate) * SCORE_WEIGHT +
+    (candidate.mealTypes.length === 1 ? SINGLE_MEAL_BONUS : 0) -
+    (isMistimed ? EVENING_EATERY_LUNCH_COST : 0)
+  );
+}
+
+/** Adds the best eatery near the route. Returns `route` when the meal is not due or none fits. */
+export function addMeal(
+  route: Route,
+  mealType: MealType,
+  candidates: Candidate[],
+  context: DayContext,
+): Route {
+  if (!context.mealTypes.includes(mealType)) return route;
+
+  const maxCost = getRouteCost(route, context) + MAX_ADDED_COST[mealType];
+  const options = candidates
+    .filter((candidate) => candidate.mealTypes.includes(mealType))
+    .filter((candidate) => isEligible(candidate, context.preferences))
+    .filter((candidate) => route.every((visit) => visit.candidate.id !== candidate.id))
+    .map((candidate) => ({ candidate, radii: getRadiiFromRoute(candidate, route, context) }))
+    .filter(({ radii }) => radii <= MAX_EATERY_RADII[mealType])
+    .sort((first, second) => first.radii - second.radii)
+    .slice(0, MAX_COMPARED_EATERY_COUNT)
+    .flatMap(({ candidate }) => {
+      const insertion = insertVisit(route, createVisit(candidate, mealType, context), context);
+      return insertion && insertion.cost <= maxCost ? [{ candidate, ...insertion }] : [];
+    });
+  const bestOption = minBy(
+    options,
+    ({ candidate, cost }) => cost - getEateryValue(candidate, mealType, context),
+  );
+  return bestOption?.route ?? route;
+}

@@ -1,0 +1,69 @@
+import { isAttraction, isEligible } from '../candidateRules.ts';
+import type { Candidate } from '../itinerary.types.ts';
+import { getVarietyFactor } from '../scoreCandidate.ts';
+import type { DayContext } from './dayContext.ts';
+import { getRadiiFromRoute, getSightMinutes, insertCandidate } from './insertVisit.ts';
+import { getRouteCost } from './routeCost.ts';
+import { listSights, type Route } from './visits.ts';
+
+/** The farthest that a sight may lie from the other stops, in units of `areaRadiusM`. */
+export const MAX_SIGHT_RADII = { usual: 1.5, requested: 3, sparseDay: 5 };
+/** A day is sparse below this share of its pace's sightseeing time. */
+const SPARSE_DAY_SHARE = 0.55;
+
+export function getMaxSightRadii(sightMinutes: number, context: DayContext): number {
+  const availableMinutes = Math.min(
+    context.limits.maxSightMinutes,
+    context.endMinute - context.startMinute,
+  );
+  const isSparse = sightMinutes < availableMinutes * SPARSE_DAY_SHARE;
+  return isSparse ? MAX_SIGHT_RADII.sparseDay : MAX_SIGHT_RADII.usual;
+}
+
+/** Adds the candidate with the best ratio of value to added cost. Returns null when none fits. */
+export function addBestSight(
+  route: Route,
+  candidates: Candidate[],
+  context: DayContext,
+  maxRadii = getMaxSightRadii(getSightMinutes(route), context),
+): Route | null {
+  const { preferences, limits, getScore } = context;
+  const sights = listSights(route).map((visit) => visit.candidate);
+  if (sights.length >= limits.maxSightCount) return null;
+
+  const options = candidates
+    .filter(
+      (candidate) => isAttraction(candidate, preferences) && isEligible(candidate, preferences),
+    )
+    .filter((candidate) => route.every((visit) => visit.candidate.id !== candidate.id))
+    .map((candidate) => ({
+      candidate,
+      value: getScore(candidate) * getVarietyFactor(candidate, sights, preferences),
+    }))
+    .sort((first, second) => second.value - first.value);
+
+  const currentCost = getRouteCost(route, context);
+  let bestRoute: Route | null = null;
+  let bestGain = 0;
+  for (const { candidate, value } of options) {
+    // A gain never exceeds its value, so no later option can be better.
+    if (value <= bestGain) break;
+    if (getRadiiFromRoute(candidate, route, context) > maxRadii) continue;
+    const insertion = insertCandidate(route, candidate, context);
+    if (!insertion) continue;
+    const gain = value / (1 + Math.max(0, insertion.cost - currentCost));
+    if (gain > bestGain) [bestRoute, bestGain] = [insertion.route, gain];
+  }
+  return bestRoute;
+}
+
+/** Adds sights until the day is full or no candidate fits. */
+export function addSights(route: Route, candidates: Candidate[], context: DayContext): Route {
+  const extendedRoute = addBestSight(route, candidates, context);
+  return extendedRoute ? addSights(extendedRoute, candidates, context) : route;
+}
+
+export function limitSightCount(context: DayContext, sightCount: number): DayContext {
+  const maxSightCount = Math.min(context.limits.maxSightCount, sightCount);
+  return { ...context, limits: { ...context.limits, maxSightCount } };
+}

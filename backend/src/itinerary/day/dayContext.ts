@@ -1,0 +1,91 @@
+import { tzOffset } from '@date-fns/tz';
+import {
+  addCalendarDays,
+  computeDistanceM,
+  getLocalDateTime,
+  type CalendarDate,
+  type Coordinates,
+  type MealType,
+} from '@wayfinch/common';
+import { memoize } from 'es-toolkit';
+import { getTimes } from 'suncalc';
+import type { Candidate, ItineraryDay, ItineraryPreferences } from '../itinerary.types.ts';
+import { PACE_LIMITS, type SightLimits } from '../paceLimits.ts';
+import type { Region, RegionLookup } from '../region.ts';
+import { scoreCandidate } from '../scoreCandidate.ts';
+import { getDayWindow, listWindowMealTypes, type DayWindow } from './dayWindow.ts';
+
+const DEFAULT_SUNSET_MINUTE = 18.5 * 60;
+
+export type DayOutline = Pick<ItineraryDay, 'destinationId' | 'isDayTrip' | 'pace' | 'conditions'>;
+
+/** Everything that constrains the route of one day. */
+export interface DayContext extends DayWindow {
+  outline: DayOutline;
+  dayNumber: number;
+  date: CalendarDate | null;
+  region: Region;
+  /** The preferences of the trip, with the pace and conditions of this day. */
+  preferences: ItineraryPreferences;
+  limits: SightLimits;
+  mealTypes: MealType[];
+  sunsetMinute: number;
+  origin: Coordinates | null;
+  getScore: (candidate: Candidate) => number;
+}
+
+function getSunsetMinute({ lat, lng, timeZone }: Region, date: CalendarDate | null): number {
+  if (!date) return DEFAULT_SUNSET_MINUTE;
+
+  const noonUtc = new Date(`${date}T12:00:00Z`);
+  const { sunset, solarNoon } = getTimes(noonUtc, lat, lng, 0, tzOffset(timeZone, noonUtc));
+  if (!sunset) return DEFAULT_SUNSET_MINUTE;
+  // Counted from noon, so that a sunset after midnight exceeds MINUTES_PER_DAY.
+  const afternoonMinutes = Math.round((sunset.getTime() - solarNoon.getTime()) / 60_000);
+  return getLocalDateTime(solarNoon, timeZone).minuteOfDay + afternoonMinutes;
+}
+
+/** Falls from 1 at no distance to 0.5 at `areaRadiusM`. */
+export function getProximityFactor(distanceM: number, { areaRadiusM }: Region): number {
+  return 1 / (1 + (distanceM / areaRadiusM) ** 2);
+}
+
+/** Returns one context for each day of the whole trip. */
+export function createDayContexts(
+  outlines: DayOutline[],
+  tripPreferences: ItineraryPreferences,
+  getRegion: RegionLookup,
+): DayContext[] {
+  return outlines.map(({ destinationId, isDayTrip, pace, conditions }, dayIndex) => {
+    const preferences = { ...tripPreferences, ...conditions, pace };
+    const region = getRegion(destinationId);
+    const date = preferences.startDate && addCalendarDays(preferences.startDate, dayIndex);
+    const origin = dayIndex === 0 ? preferences.origin : null;
+    const previousBase = outlines.slice(0, dayIndex).findLast((outline) => !outline.isDayTrip);
+    const window = getDayWindow(preferences, {
+      isFirstDay: dayIndex === 0,
+      isLastDay: dayIndex === outlines.length - 1,
+      transferDistanceM: previousBase
+        ? computeDistanceM(getRegion(previousBase.destinationId), region)
+        : 0,
+    });
+    const getOriginFactor = (candidate: Candidate) =>
+      origin ? getProximityFactor(computeDistanceM(origin, candidate), region) : 1;
+    return {
+      ...window,
+      outline: { destinationId, isDayTrip, pace, conditions },
+      dayNumber: dayIndex + 1,
+      date,
+      region,
+      preferences,
+      limits: PACE_LIMITS[pace],
+      mealTypes: listWindowMealTypes(window),
+      sunsetMinute: getSunsetMinute(region, date),
+      origin,
+      getScore: memoize(
+        (candidate: Candidate) =>
+          scoreCandidate(candidate, preferences) * getOriginFactor(candidate),
+      ),
+    };
+  });
+}

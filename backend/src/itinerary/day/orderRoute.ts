@@ -1,0 +1,66 @@
+import { minBy } from 'es-toolkit';
+import type { DayContext } from './dayContext.ts';
+import { getRouteCost, getStepCost } from './routeCost.ts';
+import { createRouteStep, needsLunchBreak, type RouteStep } from './routeStep.ts';
+import type { Route } from './visits.ts';
+
+const BEAM_WIDTH = 60;
+/** `visitMask` has one bit for each visit. */
+const MAX_VISIT_COUNT = 25;
+
+interface PartialRoute {
+  previous?: PartialRoute;
+  lastStep?: RouteStep;
+  visitMask: number;
+  cost: number;
+}
+
+function listRouteVisits({ previous, lastStep }: PartialRoute): Route {
+  return previous && lastStep ? [...listRouteVisits(previous), lastStep.visit] : [];
+}
+
+function getStartDeadline(visit: Route[number]): number {
+  const closeMinute = visit.openingRanges?.at(-1)?.closeMinute ?? Infinity;
+  return (
+    visit.fixedStartMinute ?? Math.min(visit.latestStartMinute, closeMinute - visit.durationMinutes)
+  );
+}
+
+/** Appends each remaining visit, and keeps the cheapest result for a visit set and last visit. */
+function extendBeam(beam: PartialRoute[], route: Route, context: DayContext): PartialRoute[] {
+  const hasLunchBreak = needsLunchBreak(route, context);
+  const deadlines = route.map(getStartDeadline);
+  const cheapestByState = new Map<number, PartialRoute>();
+  for (const previous of beam) {
+    route.forEach((visit, visitIndex) => {
+      const visitMask = previous.visitMask | (1 << visitIndex);
+      if (visitMask === previous.visitMask) return;
+      const lastStep = createRouteStep(previous.lastStep, visit, hasLunchBreak, context);
+      if (!lastStep) return;
+      const missesDeadline = deadlines.some(
+        (deadline, index) => deadline < lastStep.endMinute && !(visitMask & (1 << index)),
+      );
+      if (missesDeadline) return;
+
+      const cost = previous.cost + getStepCost(previous.lastStep, lastStep, context);
+      const stateKey = visitMask * route.length + visitIndex;
+      if (cost < (cheapestByState.get(stateKey)?.cost ?? Infinity)) {
+        cheapestByState.set(stateKey, { previous, lastStep, visitMask, cost });
+      }
+    });
+  }
+  return [...cheapestByState.values()]
+    .sort((first, second) => first.cost - second.cost)
+    .slice(0, BEAM_WIDTH);
+}
+
+/** Returns the cheapest order that a beam search finds; never a costlier one than `route`. */
+export function orderRoute(route: Route, context: DayContext): Route {
+  if (route.length > MAX_VISIT_COUNT) return route;
+
+  let beam: PartialRoute[] = [{ visitMask: 0, cost: 0 }];
+  for (let visitCount = 0; visitCount < route.length; visitCount++) {
+    beam = extendBeam(beam, route, context);
+  }
+  return minBy([route, ...beam.map(listRouteVisits)], (order) => getRouteCost(order, context));
+}

@@ -1,0 +1,94 @@
+import { MAX_ITINERARY_DAY_COUNT, type CalendarDate } from '@wayfinch/common';
+import { sortBy } from 'es-toolkit';
+import { buildItinerary } from '../buildItinerary.ts';
+import { addSights, limitSightCount } from '../day/addSights.ts';
+import type { ItineraryDay, Stay } from '../itinerary.types.ts';
+import { assignDates, groupEquivalentDays } from '../trip/assignDates.ts';
+import { editDays } from './editDays.ts';
+import { findCandidate } from './restoreRoute.ts';
+import {
+  addNotices,
+  listContexts,
+  updatePreferences,
+  type RevisionResult,
+  type RevisionState,
+} from './revisionState.ts';
+import { addMissingMeals } from './routeEdits.ts';
+
+/** Replaces the stops that the day's new date rules out. */
+function repairDay(state: RevisionState, day: ItineraryDay): RevisionState {
+  const sightCount = day.stops.filter(({ mealType }) => mealType === null).length;
+  return editDays(state, day.dayNumber, (route, context, unused) => {
+    if (route.length === day.stops.length) return route;
+    const refilledRoute = addSights(route, unused, limitSightCount(context, sightCount));
+    return addMissingMeals(refilledRoute, unused, context);
+  });
+}
+
+/**
+ * Numbers and dates the days from `firstDayIndex` on. Two of them trade dates where that avoids a
+ * closing day.
+ */
+function redateDays(state: RevisionState, firstDayIndex: number): RevisionState {
+  const redatedDays = groupEquivalentDays(listContexts(state).slice(firstDayIndex))
+    .flatMap((contexts) =>
+      assignDates(
+        contexts.flatMap(({ dayNumber }) => state.days[dayNumber - 1] ?? []),
+        contexts,
+        (day) => day.stops.flatMap(({ placeId }) => findCandidate(state, placeId) ?? []),
+      ),
+    )
+    .map(({ item: day, context: { dayNumber, date } }) => ({ ...day, dayNumber, date }));
+  const days = [...state.days.slice(0, firstDayIndex), ...sortBy(redatedDays, ['dayNumber'])];
+  return redatedDays.reduce(repairDay, { ...state, days });
+}
+
+export function setStartDate(state: RevisionState, startDate: CalendarDate | null): RevisionResult {
+  if (startDate === state.preferences.startDate) return 'nothingToChange';
+  return redateDays(updatePreferences(state, { startDate }), 0);
+}
+
+export function removeDay(state: RevisionState, dayNumber: number): RevisionResult {
+  if (state.days.length === 1) return 'dayLimit';
+  return redateDays({ ...state, days: state.days.toSpliced(dayNumber - 1, 1) }, dayNumber - 1);
+}
+
+function groupIntoStays(days: Pick<ItineraryDay, 'destinationId' | 'isDayTrip'>[]): Stay[] {
+  const stays: Stay[] = [];
+  for (const { destinationId, isDayTrip } of days) {
+    const lastStay = stays.at(-1);
+    if (lastStay && (isDayTrip || lastStay.destinationId === destinationId)) lastStay.dayCount++;
+    else stays.push({ destinationId, dayCount: 1 });
+  }
+  return stays;
+}
+
+/** Adds a day at the end of the stay in `requestedId`, or at the end of the trip. */
+export function addDay(state: RevisionState, requestedId: string | null): RevisionResult {
+  const { days, destinations, preferences } = state;
+  if (days.length >= MAX_ITINERARY_DAY_COUNT) return 'dayLimit';
+  const lastStayId = groupIntoStays(days).at(-1)?.destinationId;
+  const destinationId = requestedId ?? lastStayId;
+  if (!destinationId) return 'noMatchingPlace';
+
+  const lastStayDay = days.findLast((day) => !day.isDayTrip && day.destinationId === destinationId);
+  const dayIndex =
+    lastStayDay && destinationId !== lastStayId ? lastStayDay.dayNumber : days.length;
+  const itinerary = buildItinerary({
+    stays: groupIntoStays([
+      ...days.slice(0, dayIndex),
+      { destinationId, isDayTrip: false },
+      ...days.slice(dayIndex),
+    ]),
+    lockedDays: days.map((day) =>
+      day.dayNumber > dayIndex ? { ...day, dayNumber: day.dayNumber + 1 } : day,
+    ),
+    destinations,
+    preferences,
+  });
+  const addedDay = itinerary.days[dayIndex];
+  if (!addedDay?.stops.some(({ mealType }) => mealType === null)) return 'noMatchingPlace';
+
+  const dayNotices = itinerary.notices.filter((notice) => 'dayNumber' in notice);
+  return redateDays(addNotices({ ...state, days: itinerary.days }, dayNotices), dayIndex + 1);
+}

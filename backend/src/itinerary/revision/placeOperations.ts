@@ -1,0 +1,124 @@
+import { sortBy, zip } from 'es-toolkit';
+import { isRequired, matchesKind } from '../candidateRules.ts';
+import { addMeal } from '../day/addMeal.ts';
+import { addBestSight, MAX_SIGHT_RADII } from '../day/addSights.ts';
+import type { DayContext } from '../day/dayContext.ts';
+import { getRadiiFromRoute, insertCandidate, isVisitable } from '../day/insertVisit.ts';
+import type { Route } from '../day/visits.ts';
+import type { Candidate, PlaceKind } from '../itinerary.types.ts';
+import { getUnscheduledCause } from '../notices.ts';
+import { editDays } from './editDays.ts';
+import { findCandidate, removeVisits, restoreRoute } from './restoreRoute.ts';
+import {
+  addNotices,
+  excludePlace,
+  findDayOfPlace,
+  listContexts,
+  requirePlace,
+  type RevisionResult,
+  type RevisionState,
+} from './revisionState.ts';
+import { addMissingMeals, listOptionalSights } from './routeEdits.ts';
+
+function removeFromRoute(route: Route, placeId: string, context: DayContext): Route {
+  const removedVisits = route.filter(({ candidate }) => candidate.id === placeId);
+  return removeVisits(route, removedVisits, context);
+}
+
+function removeFromDay(state: RevisionState, placeId: string): RevisionState {
+  const day = findDayOfPlace(state, placeId);
+  if (!day) return state;
+  return editDays(state, day.dayNumber, (route, context) =>
+    removeFromRoute(route, placeId, context),
+  );
+}
+
+/** Makes room by removing one visit if that is enough, or else the least valuable ones. */
+function forceIntoRoute(route: Route, candidate: Candidate, context: DayContext): Route | null {
+  const optionalMeals = route.filter(
+    (visit) => visit.mealType && !isRequired(visit.candidate, context.preferences),
+  );
+  const optionalVisits = [...listOptionalSights(route, context), ...optionalMeals];
+  const removalOptions = [
+    [],
+    ...optionalVisits.filter((visit) => !visit.candidate.isTopSight).map((visit) => [visit]),
+    ...optionalVisits.map((_, index) => optionalVisits.slice(0, index + 1)),
+  ];
+  for (const removedVisits of removalOptions) {
+    const insertion = insertCandidate(
+      removeVisits(route, removedVisits, context),
+      candidate,
+      context,
+    );
+    if (insertion) return insertion.route;
+  }
+  return null;
+}
+
+/** Returns the days in the destination of `candidate` on which it is open, the nearest first. */
+function listSuitableDayNumbers(state: RevisionState, candidate: Candidate): number[] {
+  const options = zip(state.days, listContexts(state))
+    .filter(([, { region }]) => region.candidates.some(({ id }) => id === candidate.id))
+    .filter(([, context]) => isVisitable(candidate, context))
+    .map(([day, context]) => ({
+      dayNumber: day.dayNumber,
+      radii: getRadiiFromRoute(candidate, restoreRoute(state, day, context), context),
+    }));
+  return sortBy(options, ['radii']).map(({ dayNumber }) => dayNumber);
+}
+
+/** Adds the place, or moves it if another day holds it. If it does not fit, nothing changes. */
+export function schedulePlace(
+  state: RevisionState,
+  { placeId, dayNumber }: { placeId: string; dayNumber: number | null },
+): RevisionResult {
+  const candidate = findCandidate(state, placeId);
+  if (!candidate) return 'placeNotFound';
+  const isTargetDay = (otherDayNumber: number) =>
+    dayNumber === null || otherDayNumber === dayNumber;
+  const currentDay = findDayOfPlace(state, placeId);
+  if (currentDay && isTargetDay(currentDay.dayNumber)) return 'nothingToChange';
+
+  const requiringState = requirePlace(removeFromDay(state, placeId), placeId);
+  for (const targetDayNumber of listSuitableDayNumbers(requiringState, candidate).filter(
+    isTargetDay,
+  )) {
+    const revisedState = editDays(requiringState, targetDayNumber, (route, context, unused) => {
+      const extendedRoute = forceIntoRoute(route, candidate, context);
+      return extendedRoute ? addMissingMeals(extendedRoute, unused, context) : route;
+    });
+    if (findDayOfPlace(revisedState, placeId)) return revisedState;
+  }
+  const targetContexts = listContexts(state).filter((context) => isTargetDay(context.dayNumber));
+  const cause = getUnscheduledCause(placeId, targetContexts);
+  return addNotices(state, [{ type: 'placeNotScheduled', placeId, cause }]);
+}
+
+export function removePlace(state: RevisionState, placeId: string): RevisionResult {
+  if (!findDayOfPlace(state, placeId)) return 'placeNotFound';
+  return removeFromDay(excludePlace(state, placeId), placeId);
+}
+
+/** Replaces a meal by another eatery and a sight by another sight. */
+export function swapPlace(
+  state: RevisionState,
+  { placeId, kind }: { placeId: string; kind: PlaceKind | null },
+): RevisionResult {
+  const day = findDayOfPlace(state, placeId);
+  if (!day) return 'placeNotFound';
+
+  const mealType = day.stops.find((stop) => stop.placeId === placeId)?.mealType;
+  const revisedState = editDays(
+    excludePlace(state, placeId),
+    day.dayNumber,
+    (route, context, unused) => {
+      const matches = unused.filter((candidate) => kind === null || matchesKind(candidate, kind));
+      const reducedRoute = removeFromRoute(route, placeId, context);
+      const swappedRoute = mealType
+        ? addMeal(reducedRoute, mealType, matches, context)
+        : addBestSight(reducedRoute, matches, context, MAX_SIGHT_RADII.requested);
+      return swappedRoute && swappedRoute !== reducedRoute ? swappedRoute : route;
+    },
+  );
+  return findDayOfPlace(revisedState, placeId) ? 'noMatchingPlace' : revisedState;
+}

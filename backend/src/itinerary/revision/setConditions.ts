@@ -1,0 +1,55 @@
+import { zip } from 'es-toolkit';
+import { EXPENSIVE_PRICE_LEVEL, isEligible, matchesKind } from '../candidateRules.ts';
+import { addSights } from '../day/addSights.ts';
+import type { Candidate, TripConditions } from '../itinerary.types.ts';
+import { editDays } from './editDays.ts';
+import {
+  listContexts,
+  updateDays,
+  updatePreferences,
+  type RevisionState,
+} from './revisionState.ts';
+import { addMissingMeals, listOptionalSights, replaceVisits } from './routeEdits.ts';
+
+interface ConditionsChange {
+  conditions: Partial<TripConditions>;
+  dayNumber: number | null;
+}
+
+function isUnsuitable(candidate: Candidate, conditions: Partial<TripConditions>): boolean {
+  if (conditions.isRainy && matchesKind(candidate, 'outdoors')) return true;
+  const isExpensive = candidate.priceLevel === EXPENSIVE_PRICE_LEVEL;
+  return conditions.isLowBudget === true && isExpensive && !candidate.isTopSight;
+}
+
+function storeConditions(state: RevisionState, { conditions, dayNumber }: ConditionsChange) {
+  const updatedState = dayNumber === null ? updatePreferences(state, conditions) : state;
+  return updateDays(updatedState, dayNumber, (day) => ({
+    conditions: { ...day.conditions, ...conditions },
+  }));
+}
+
+/** Replaces the stops that the new conditions rule out, and refills a day whose hours changed. */
+export function setConditions(state: RevisionState, change: ConditionsChange): RevisionState {
+  const updatedState = storeConditions(state, change);
+  const retimedDayNumbers = zip(listContexts(state), listContexts(updatedState))
+    .filter(
+      ([old, updated]) =>
+        old.startMinute !== updated.startMinute || old.endMinute !== updated.endMinute,
+    )
+    .map(([{ dayNumber }]) => dayNumber);
+
+  return editDays(updatedState, change.dayNumber, (route, context, unused) => {
+    const optionalSights = listOptionalSights(route, context);
+    const removedVisits = route.filter(
+      (visit) =>
+        !isEligible(visit.candidate, context.preferences) ||
+        (optionalSights.includes(visit) && isUnsuitable(visit.candidate, change.conditions)),
+    );
+    const replacements = unused.filter((candidate) => !isUnsuitable(candidate, change.conditions));
+    const suitableRoute = replaceVisits(route, removedVisits, replacements, context);
+    if (!retimedDayNumbers.includes(context.dayNumber)) return suitableRoute;
+    // A copy, so that the day gets new times even when it keeps its stops.
+    return [...addMissingMeals(addSights(suitableRoute, replacements, context), unused, context)];
+  });
+}

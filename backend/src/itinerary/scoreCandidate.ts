@@ -1,0 +1,90 @@
+import type { Interest, PlaceType } from '@wayfinch/common';
+import {
+  EXPENSIVE_PRICE_LEVEL,
+  getInterests,
+  isRequired,
+  isSnackStop,
+  matchesKind,
+} from './candidateRules.ts';
+import type { Candidate, ItineraryPreferences } from './itinerary.types.ts';
+
+const REQUIRED_SCORE = 100;
+const MIN_RATING_SCORE = 0.2;
+const RATING_BASELINE = 3.5;
+const DEFAULT_RATING = 4.1;
+const TOP_SIGHT_BONUS = 1.8;
+const PRIMARY_INTEREST_BONUS = 2;
+const SECONDARY_INTEREST_BONUS = 1.2;
+const FIRST_RANK_BONUS = 1.5;
+const CHILD_ATTRACTION_BONUS = 1.5;
+const RAIN_OUTDOOR_FACTOR = 0.2;
+const LOW_BUDGET_FACTORS = { lowCost: 1.4, expensive: 0.4 };
+const REPEATED_TYPE_FACTOR = 0.75;
+const MAX_MUSEUM_COUNT = { usual: 2, preferred: 3 };
+const MAX_SNACK_STOP_COUNT = { usual: 1, preferred: 2 };
+
+const MUSEUM_INTERESTS: Interest[] = ['museums', 'art', 'science'];
+const CHILD_ATTRACTION_TYPES: PlaceType[] = [
+  'zoo',
+  'aquarium',
+  'amusementPark',
+  'scienceMuseum',
+  'naturalHistoryMuseum',
+  'transportMuseum',
+  'cableCar',
+  'tram',
+  'beach',
+  'park',
+];
+
+function getInterestBonus(candidate: Candidate, { interests }: ItineraryPreferences): number {
+  const matchIndex = getInterests(candidate).findIndex((interest) => interests.includes(interest));
+  if (matchIndex === -1) return 0;
+  return matchIndex === 0 ? PRIMARY_INTEREST_BONUS : SECONDARY_INTEREST_BONUS;
+}
+
+function getRankBonus({ id }: Candidate, { rankedPlaceIds }: ItineraryPreferences): number {
+  const rankIndex = rankedPlaceIds.indexOf(id);
+  return rankIndex === -1 ? 0 : FIRST_RANK_BONUS * (1 - rankIndex / rankedPlaceIds.length);
+}
+
+function getBudgetFactor(candidate: Candidate): number {
+  if (matchesKind(candidate, 'lowCost')) return LOW_BUDGET_FACTORS.lowCost;
+  return candidate.priceLevel === EXPENSIVE_PRICE_LEVEL ? LOW_BUDGET_FACTORS.expensive : 1;
+}
+
+/** Returns how much the traveler would value the place: about 1 for an ordinary sight. */
+export function scoreCandidate(candidate: Candidate, preferences: ItineraryPreferences): number {
+  if (isRequired(candidate, preferences)) return REQUIRED_SCORE;
+
+  let score = Math.max(MIN_RATING_SCORE, (candidate.rating ?? DEFAULT_RATING) - RATING_BASELINE);
+  score += getInterestBonus(candidate, preferences) + getRankBonus(candidate, preferences);
+  if (candidate.isTopSight) score += TOP_SIGHT_BONUS;
+  if (preferences.hasChildren && CHILD_ATTRACTION_TYPES.includes(candidate.type)) {
+    score += CHILD_ATTRACTION_BONUS;
+  }
+  if (preferences.isRainy && matchesKind(candidate, 'outdoors')) score *= RAIN_OUTDOOR_FACTOR;
+  return preferences.isLowBudget ? score * getBudgetFactor(candidate) : score;
+}
+
+function getCategoryLimit(candidate: Candidate, { interests, isRainy }: ItineraryPreferences) {
+  if (isSnackStop(candidate)) {
+    return interests.includes('food') ? MAX_SNACK_STOP_COUNT.preferred : MAX_SNACK_STOP_COUNT.usual;
+  }
+  if (candidate.category !== 'museum') return Infinity;
+  const isPreferred = isRainy || interests.some((interest) => MUSEUM_INTERESTS.includes(interest));
+  return isPreferred ? MAX_MUSEUM_COUNT.preferred : MAX_MUSEUM_COUNT.usual;
+}
+
+/** Returns the share of its score, from 0 to 1, that `candidate` keeps beside `daySights`. */
+export function getVarietyFactor(
+  candidate: Candidate,
+  daySights: Candidate[],
+  preferences: ItineraryPreferences,
+): number {
+  if (isRequired(candidate, preferences)) return 1;
+
+  const categoryCount = daySights.filter(({ category }) => category === candidate.category).length;
+  if (categoryCount >= getCategoryLimit(candidate, preferences)) return 0;
+  return REPEATED_TYPE_FACTOR ** daySights.filter(({ type }) => type === candidate.type).length;
+}
