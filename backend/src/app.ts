@@ -14,6 +14,7 @@ import { createImageRouter } from './routes/image.routes.ts';
 import { createInvitePageRouter } from './routes/invitePage.routes.ts';
 import { createPlaceRouter } from './routes/place.routes.ts';
 import { createPlanRouter } from './routes/plan.routes.ts';
+import { createReportRouter } from './routes/report.routes.ts';
 import { createSignInRouter } from './routes/signIn.routes.ts';
 import { createSponsorshipRouter } from './routes/sponsorship.routes.ts';
 import { createStopRouter } from './routes/stop.routes.ts';
@@ -43,6 +44,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(createDestinationRouter(dependencies));
   app.use(createThreadRouter(dependencies));
   app.use(createSponsorshipRouter(dependencies));
+  app.use(createReportRouter(dependencies));
   app.use(createTravelMatrixRouter());
 
   app.use((request) => {

@@ -1,0 +1,17 @@
+import { parseRequest, reportRequestSchema } from '@wayfinch/common';
+import { Router } from 'express';
+import type { Dependencies } from '../dependencies.ts';
+import { getUserId } from '../middleware/authentication.ts';
+import { createReport } from '../services/report.service.ts';
+
+export function createReportRouter(dependencies: Dependencies): Router {
+  const router = Router();
+
+  router.post('/reports', async (request, response) => {
+    const report = parseRequest(reportRequestSchema, request.body);
+    await createReport(dependencies, getUserId(request), report);
+    response.sendStatus(204);
+  });
+
+  return router;
+}
