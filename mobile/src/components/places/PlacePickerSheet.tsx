@@ -3,8 +3,7 @@ import type { Coordinates, Place } from '@wayfinch/common';
 import { useState } from 'react';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { Sheet, type SheetControlProps } from '../Sheet';
-import type { PinType } from './createCustomPlace';
-import { PinPicker } from './PinPicker';
+import { PinPicker, type PinType } from './PinPicker';
 import { PlacePickerSearch, type PickerSearch } from './PlacePickerSearch';
 
 interface PlacePickerSheetProps extends SheetControlProps {

@@ -1,0 +1,36 @@
+import { createUser } from '../support/createUser.ts';
+import { expect, test } from './support/fixtures.ts';
+import { openApp } from './support/openApp.ts';
+
+test('acceptance check 10: with location denied, Explore shows a world map under a permission banner', async ({
+  page,
+  server,
+}) => {
+  await openApp(page, server, { user: await createUser(server), location: 'denied' });
+
+  const map = page.getByRole('region', { name: 'Map of places' });
+  await expect(page.getByRole('alert')).toContainText('Location is off');
+  await expect(map.getByRole('button', { name: 'New York' })).toBeInViewport();
+  await expect(map.getByRole('button', { name: 'Cape Town' })).toBeInViewport();
+  await expect(map.getByLabel('Your location')).toBeHidden();
+});
+
+test('granting location in the system settings centers the map on the user', async ({
+  page,
+  server,
+}) => {
+  await openApp(page, server, { user: await createUser(server), location: 'denied' });
+
+  await page.getByRole('button', { name: 'Open settings' }).click();
+
+  await expect(page.getByText('Nearby in Lisbon')).toBeVisible();
+});
+
+test('a city in the search results moves the map there', async ({ page, server }) => {
+  await openApp(page, server, { user: await createUser(server) });
+  await page.getByRole('searchbox').fill('kyoto');
+
+  await page.getByRole('button', { name: 'Kyoto Japan' }).click();
+
+  await expect(page.getByText('Places in Kyoto')).toBeVisible();
+});
