@@ -1,14 +1,37 @@
 import { MINUTES_PER_DAY, type OpeningInterval, type OpeningRange } from '@wayfinch/common';
-import { differenceInCalendarDays, eachDayOfInterval, getISODay, lightFormat } from 'date-fns';
-import OpeningHours from 'opening_hours';
+import { differenceInCalendarDays, eachDayOfInterval, getISODay } from 'date-fns';
+import OpeningHours, { type opening_hours_warning_type as WarningType } from 'opening_hours';
 
 /** Non-leap years that start on seven different weekdays, so each date falls on every weekday. */
 const REFERENCE_YEARS = [2027, 2029, 2030, 2031, 2033, 2034, 2037];
 
+/** Selectors whose dates or times change from year to year, which OpeningInterval cannot hold. */
+const VARIABLE_SELECTOR_PATTERN = /\b(PH|SH|easter|week|sunrise|sunset|dawn|dusk|\d{4})\b/;
+
+/** A comment, an open end or an unknown state leaves the hours uncertain. */
+const UNCERTAINTY_PATTERN = /["+]|\bunknown\b/;
+
+/** Every other warning means that the parser may read the value differently than its author. */
+const COSMETIC_WARNING_TYPES: WarningType[] = [
+  'additional_rule_which_evaluates_to_closed',
+  'hour_min_separator',
+  'no_colon_after',
+  'please_use_ok_for_ko',
+  'separator_for_readability',
+  'switched',
+  'value_ends_with_token',
+  'without_minutes',
+  'word_error_correction',
+];
+
+function formatMonthDay(day: Date): string {
+  return [day.getMonth() + 1, day.getDate()].map((part) => String(part).padStart(2, '0')).join('-');
+}
+
 const MONTH_DAYS = eachDayOfInterval({
   start: new Date(2027, 0, 1),
   end: new Date(2027, 11, 31),
-}).map((day) => lightFormat(day, 'MM-dd'));
+}).map(formatMonthDay);
 
 interface DatedRange extends OpeningRange {
   day: Date;
@@ -58,7 +81,7 @@ function listValidityPeriods(days: Date[]): ValidityPeriod[] {
   const weekdaysByMonthDay = new Map(
     MONTH_DAYS.map((monthDay): [string, number[]] => [monthDay, []]),
   );
-  for (const day of days) weekdaysByMonthDay.get(lightFormat(day, 'MM-dd'))?.push(getISODay(day));
+  for (const day of days) weekdaysByMonthDay.get(formatMonthDay(day))?.push(getISODay(day));
 
   const periods: ValidityPeriod[] = [];
   for (const [monthDay, unsortedWeekdays] of weekdaysByMonthDay) {
@@ -70,9 +93,32 @@ function listValidityPeriods(days: Date[]): ValidityPeriod[] {
   return periods.filter(({ weekdays }) => weekdays.length > 0);
 }
 
-/** Expands an OSM `opening_hours` value. Throws when the value cannot be parsed. */
-export function expandOpeningHours(osmValue: string): OpeningInterval[] {
-  const openingHours = new OpeningHours(osmValue);
+function parseOpeningHours(osmValue: string): OpeningHours | undefined {
+  try {
+    return new OpeningHours(osmValue);
+  } catch {
+    // The parser reports invalid syntax only by throwing.
+    return undefined;
+  }
+}
+
+function isExpandable(openingHours: OpeningHours): boolean {
+  const canonicalValue = openingHours.prettifyValue();
+  return (
+    !VARIABLE_SELECTOR_PATTERN.test(canonicalValue) &&
+    !UNCERTAINTY_PATTERN.test(canonicalValue) &&
+    openingHours.getStructuredWarnings().every(({ type }) => COSMETIC_WARNING_TYPES.includes(type))
+  );
+}
+
+/**
+ * Expands an OSM `opening_hours` value. Returns null, which means unknown hours, when the value
+ * does not parse or the intervals would be wrong on some date.
+ */
+export function expandOpeningHours(osmValue: string): OpeningInterval[] | null {
+  const openingHours = parseOpeningHours(osmValue);
+  if (!openingHours || !isExpandable(openingHours)) return null;
+
   if (openingHours.isWeekStable()) {
     return groupDaysByRange(listRanges(openingHours, 2027, 7)).map(({ days, ...range }) => ({
       ...range,

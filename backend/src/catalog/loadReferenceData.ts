@@ -1,14 +1,25 @@
 import type { Database } from '../database/database.ts';
+import {
+  unlistCuratedPlaces,
+  upsertPublicPlaces,
+  vacuumPlaces,
+  type PublicPlace,
+} from '../models/catalogPlace.model.ts';
 import { listCatalogFileHashes, upsertDestination } from '../models/destination.model.ts';
-import { upsertPlace, type NewPlaceRow } from '../models/place.model.ts';
+import { createSearchColumns } from '../search/searchColumns.ts';
 import { getCatalogPlaceId, readCatalogFiles, type CatalogFile } from './catalogFiles.ts';
 import type { CatalogPlace, DestinationFile } from './destinationFile.schema.ts';
 import { expandOpeningHours } from './expandOpeningHours.ts';
+import { loadGazetteer } from './gazetteer/loadGazetteer.ts';
 
-function createPlaceRow(
+const PROMINENCE_PER_RATING_POINT = 0.18;
+const TOP_SIGHT_PROMINENCE_BONUS = 0.1;
+
+function createCuratedPlace(
   destination: DestinationFile,
   { slug, ...place }: CatalogPlace,
-): NewPlaceRow {
+): PublicPlace {
+  const prominenceBonus = place.isTopSight ? TOP_SIGHT_PROMINENCE_BONUS : 0;
   return {
     ...place,
     id: getCatalogPlaceId(destination.slug, slug),
@@ -17,7 +28,11 @@ function createPlaceRow(
     city: destination.name,
     countryCode: destination.countryCode,
     timeZone: destination.timeZone,
-    openingIntervals: place.openingHours && JSON.stringify(expandOpeningHours(place.openingHours)),
+    openingIntervals: place.openingHours ? expandOpeningHours(place.openingHours) : null,
+    isCurated: true,
+    isListed: true,
+    prominence: place.rating * PROMINENCE_PER_RATING_POINT + prominenceBonus,
+    sources: [],
   };
 }
 
@@ -26,6 +41,10 @@ async function loadCatalogFile(
   { destination, fileHash }: CatalogFile,
 ): Promise<void> {
   const { slug, places, facts, stayAreas, ...columns } = destination;
+  const placeRows = places
+    .map((place) => createCuratedPlace(destination, place))
+    .map((place) => ({ ...place, ...createSearchColumns(place, destination.alternateNames) }));
+
   await database.transaction().execute(async (transaction) => {
     await upsertDestination(transaction, {
       ...columns,
@@ -34,14 +53,20 @@ async function loadCatalogFile(
       stayAreas: JSON.stringify(stayAreas),
       fileHash,
     });
-    for (const place of places) await upsertPlace(transaction, createPlaceRow(destination, place));
+    await unlistCuratedPlaces(transaction, slug);
+    await upsertPublicPlaces(transaction, placeRows);
   });
 }
 
-/** Loads the catalog files that changed since the last load. */
-export async function loadReferenceData(database: Database): Promise<void> {
+async function loadChangedCatalogFiles(database: Database): Promise<void> {
   const loadedFileHashes = await listCatalogFileHashes(database);
-  for (const file of await readCatalogFiles()) {
-    if (!loadedFileHashes.includes(file.fileHash)) await loadCatalogFile(database, file);
-  }
+  const files = await readCatalogFiles();
+  const changedFiles = files.filter((file) => !loadedFileHashes.includes(file.fileHash));
+  for (const file of changedFiles) await loadCatalogFile(database, file);
+  if (changedFiles.length > 0) await vacuumPlaces(database);
+}
+
+/** Loads the gazetteer once, and the catalog files that changed since the last load. */
+export async function loadReferenceData(database: Database): Promise<void> {
+  await Promise.all([loadGazetteer(database), loadChangedCatalogFiles(database)]);
 }

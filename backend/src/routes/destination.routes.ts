@@ -1,6 +1,35 @@
+import { destinationsQuerySchema, parseRequest } from '@wayfinch/common';
 import { Router } from 'express';
 import type { Dependencies } from '../dependencies.ts';
+import { getUserId } from '../middleware/authentication.ts';
+import { getLanguage } from '../middleware/language.ts';
+import {
+  getDestinationDetail,
+  getDestinationPage,
+  translateDestinationHistory,
+} from '../services/places/destination.service.ts';
 
-export function createDestinationRouter(_dependencies: Dependencies): Router {
-  return Router();
+export function createDestinationRouter(dependencies: Dependencies): Router {
+  const { database } = dependencies;
+  const router = Router();
+
+  router.get('/destinations', async (request, response) => {
+    const query = parseRequest(destinationsQuerySchema, request.query);
+    response.json(await getDestinationPage(database, query));
+  });
+
+  router.get('/destinations/:id', async (request, response) => {
+    response.json(await getDestinationDetail(database, request.params.id, getLanguage(request)));
+  });
+
+  router.post('/destinations/:id/histories', async (request, response) => {
+    const input = {
+      userId: getUserId(request),
+      destinationId: request.params.id,
+      language: getLanguage(request),
+    };
+    response.json(await translateDestinationHistory(dependencies, input));
+  });
+
+  return router;
 }

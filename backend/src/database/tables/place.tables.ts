@@ -1,9 +1,11 @@
 import type {
   Interest,
+  Language,
   MealType,
   OpeningInterval,
   PlaceCategory,
   PlaceOrigin,
+  PlaceSource,
   PlaceType,
   TimeOfDay,
 } from '@wayfinch/common';
@@ -60,5 +62,39 @@ export interface PlaceTables {
     reason: string | null;
     localTip: string | null;
     description: string | null;
+    isCurated: Generated<boolean>;
+    isListed: Generated<boolean>;
+    prominence: Generated<number>;
+    sources: JSONColumnType<PlaceSource[], string | undefined>;
+    searchNames: Generated<string[]>;
+    searchContext: Generated<string[]>;
+    searchVector: string | null;
+  };
+  searchWords: { word: string };
+  cities: {
+    id: number;
+    name: string;
+    region: string | null;
+    countryCode: string;
+    timeZone: string;
+    lat: number;
+    lng: number;
+    radiusM: number;
+    isDistrict: boolean;
+  };
+  cityNames: { cityId: number; name: string; weight: number };
+  placePhotos: {
+    imageId: string;
+    placeId: string;
+    credit: string | null;
+    sourceHash: string | null;
+  };
+  guideTexts: {
+    subjectId: string;
+    language: Language;
+    /** `unavailable` means that the model does not know the subject. */
+    status: 'pending' | 'done' | 'unavailable';
+    text: string | null;
+    expiresAt: Date | null;
   };
 }

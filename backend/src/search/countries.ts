@@ -1,0 +1,69 @@
+import { borders } from '@rapideditor/country-coder';
+import { languageSchema, normalizeText, type Language } from '@wayfinch/common';
+
+const REGION_NAMES_BY_LANGUAGE = new Map(
+  languageSchema.options.map((language) => [
+    language,
+    new Intl.DisplayNames(language, { type: 'region' }),
+  ]),
+);
+
+const INFORMAL_NAMES_BY_COUNTRY_CODE = {
+  AE: ['uae', 'emirates'],
+  BA: ['bosnia', 'bosnia and herzegovina'],
+  CI: ['ivory coast'],
+  CZ: ['czech republic', 'republica checa'],
+  GB: [
+    'uk',
+    'britain',
+    'great britain',
+    'england',
+    'scotland',
+    'wales',
+    'northern ireland',
+    'inglaterra',
+    'escocia',
+  ],
+  KR: ['korea', 'corea', 'coreia'],
+  MM: ['myanmar', 'burma'],
+  NL: ['holland', 'holanda'],
+  TR: ['turkey'],
+  US: ['us', 'usa', 'u s', 'u s a', 'america', 'united states of america', 'eeuu', 'eua'],
+};
+
+export function getCountryName(countryCode: string, language: Language): string {
+  return REGION_NAMES_BY_LANGUAGE.get(language)?.of(countryCode) ?? countryCode;
+}
+
+/** False for a withdrawn alias such as FX, which has the same display name as FR. */
+function isCanonicalCode(countryCode: string): boolean {
+  return new Intl.Locale('und', { region: countryCode }).region === countryCode;
+}
+
+const COUNTRY_CODES = borders.features
+  .flatMap((feature) => feature.properties.iso1A2 ?? [])
+  .filter(isCanonicalCode);
+
+function indexCountryCodesByName(): Map<string, string> {
+  const countryCodeByName = new Map<string, string>();
+  for (const countryCode of COUNTRY_CODES) {
+    for (const language of languageSchema.options) {
+      countryCodeByName.set(normalizeText(getCountryName(countryCode, language)), countryCode);
+    }
+  }
+  for (const [countryCode, names] of Object.entries(INFORMAL_NAMES_BY_COUNTRY_CODE)) {
+    for (const name of names) countryCodeByName.set(name, countryCode);
+  }
+  return countryCodeByName;
+}
+
+const COUNTRY_CODE_BY_NAME = indexCountryCodesByName();
+
+export function isCountryCode(text: string): boolean {
+  return COUNTRY_CODES.includes(text);
+}
+
+/** `normalizedName` is an English, Spanish or Portuguese name in the form of `normalizeText`. */
+export function findCountryCode(normalizedName: string): string | undefined {
+  return COUNTRY_CODE_BY_NAME.get(normalizedName.replace(/^the /, ''));
+}
