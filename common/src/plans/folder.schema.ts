@@ -29,13 +29,17 @@ export const folderChangesSchema = z.object({ name: folderNameSchema });
 export const newFolderSchema = folderChangesSchema.extend({ id: idSchema });
 export type NewFolder = z.infer<typeof newFolderSchema>;
 
+/** Returns the code of the first invite link in `text`, in its web or its app form. */
+export function findInviteCode(text: string): string | undefined {
+  return /\/invites\/([a-z0-9]+)/.exec(text)?.[1];
+}
+
 /** Accepts a code, or any text that contains an invite link, and yields the code. */
 export const inviteCodeSchema = z
   .string()
   .max(MAX_INVITE_TEXT_LENGTH)
-  .trim()
   .toLowerCase()
-  .overwrite((text) => /\/invites\/([a-z0-9]+)/.exec(text)?.[1] ?? text)
+  .overwrite((text) => findInviteCode(text) ?? text.replace(/[\s-]/g, ''))
   .min(1);
 
 export const inviteReferenceSchema = z.object({ inviteCode: inviteCodeSchema });

@@ -58,7 +58,7 @@ export function startLiveUpdates(
     await folders.refetchFolders();
     await rooms.joinRooms(folders.listFolderIds());
     await loader.refetchPlanList();
-    setLive(socket.connected && socket.id === socketId);
+    if (socket.connected && socket.id === socketId) setLive(true);
   });
 
   const requestRefetch = () => void refetchAll().catch(handleMissedUpdate);
@@ -100,6 +100,7 @@ export function startLiveUpdates(
 
   function setListeners(method: 'on' | 'off'): void {
     socket[method]('connect', requestRefetch);
+    socket[method]('connect_error', markDisconnected);
     socket[method]('disconnect', markDisconnected);
     socket[method]('folder:updated', requestRefetch);
     socket[method]('folder:removed', removeFolder);

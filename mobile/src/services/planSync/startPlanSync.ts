@@ -24,7 +24,8 @@ export interface SyncState {
   rejections: RejectedMutation[];
   folders: Folder[];
   presence: PresenceByFolderId;
-  isLive: boolean;
+  /** True from a lost connection or a missed event until the plans are current again. */
+  isReconnecting: boolean;
 }
 
 export const INITIAL_SYNC_STATE: SyncState = {
@@ -36,7 +37,7 @@ export const INITIAL_SYNC_STATE: SyncState = {
   rejections: [],
   folders: [],
   presence: {},
-  isLive: false,
+  isReconnecting: false,
 };
 
 export type SyncNotice =
@@ -114,7 +115,7 @@ export function startPlanSync(context: SyncContext, listener: SyncListener) {
     rooms,
     restored,
     onLiveChange: (isLive) => {
-      setState({ isLive });
+      setState({ isReconnecting: !isLive });
       if (isLive) void flushMutationQueue();
     },
   });
