@@ -13,10 +13,11 @@ import { createErrorHandler } from '@wayfinch/backend/src/middleware/errorHandle
 import { startServer, type RunningServer } from '@wayfinch/backend/src/startServer.ts';
 import { systemClock } from '@wayfinch/common';
 import cors from 'cors';
-import express, { type Express } from 'express';
+import express, { type Express, type Router } from 'express';
 import { seedDemoData } from './demoData/seedDemoData.ts';
 import { createDevConfig } from './devConfig.ts';
 import { createRuleBasedAiClient } from './fakeAi/ruleBasedAiClient.ts';
+import { createFakePushService } from './fakePushService.ts';
 import { createInboxRouter } from './inbox.routes.ts';
 import { createMapFeaturesRouter } from './mapFeatures.routes.ts';
 import { createPartnerPageRouter } from './partnerPage.routes.ts';
@@ -24,10 +25,11 @@ import type { SmtpInbox } from './smtpInbox.ts';
 
 const PREVIEW_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 
-function createDevApp(dependencies: Dependencies, inbox: SmtpInbox): Express {
+function createDevApp(dependencies: Dependencies, inbox: SmtpInbox, pushRouter: Router): Express {
   const app = express();
   app.use(cors({ origin: PREVIEW_ORIGIN_PATTERN, maxAge: 600 }));
   app.use(createInboxRouter(inbox));
+  app.use(pushRouter);
   app.use(createMapFeaturesRouter(dependencies));
   app.use(createPartnerPageRouter());
   app.use(createApp(dependencies));
@@ -43,10 +45,12 @@ export async function startDevServer(
   const config = createDevConfig({ ...environment, SMTP_URL: inbox.smtpUrl });
   const logger = createLogger(config.logLevel);
   const pool = createPool(config.databaseUrl, logger);
+  const pushService = createFakePushService();
   const dependencies = createDependencies({
     config,
     logger,
     pool,
+    pushService,
     clock: systemClock,
     mailer: createSmtpMailer(config),
     aiClient: environment.AI_BASE_URL
@@ -55,5 +59,5 @@ export async function startDevServer(
   });
 
   await seedDemoData(dependencies);
-  return startServer(dependencies, createDevApp(dependencies, inbox));
+  return startServer(dependencies, createDevApp(dependencies, inbox, pushService.router));
 }

@@ -2,6 +2,7 @@ import type { AppAdapters } from '@wayfinch/mobile/src/adapters/appAdapters';
 import { createPortableAdapters } from '@wayfinch/mobile/src/native/createPortableAdapters';
 import { apiUrl } from './apiUrl';
 import { PreviewDateTimePicker } from './dateTimePicker/PreviewDateTimePicker';
+import { createFakePushReceiver } from './fakePushReceiver';
 import { PreviewMapView } from './map/PreviewMapView';
 import { previewExternalApps } from './previewExternalApps';
 import { grantSimulatedPermission, previewLocationSource } from './previewLocationSource';
@@ -15,8 +16,10 @@ async function openSimulatedSettings(): Promise<void> {
 }
 
 export function createPreviewAdapters(): AppAdapters {
+  const portableAdapters = createPortableAdapters(apiUrl);
   return {
-    ...createPortableAdapters(apiUrl),
+    ...portableAdapters,
+    pushService: createFakePushReceiver(portableAdapters),
     tokenStorage: previewTokenStorage,
     locationSource: previewLocationSource,
     speechSynthesizer: previewSpeechSynthesizer,

@@ -1,4 +1,4 @@
-import type { ClientEvents, Clock, ServerEvents } from '@wayfinch/common';
+import type { ClientEvents, Clock, PushReceiver, ServerEvents } from '@wayfinch/common';
 import type { AxiosInstance } from 'axios';
 import type { ComponentType } from 'react';
 import type { Socket } from 'socket.io-client';
@@ -28,6 +28,8 @@ export interface AppAdapters {
   MapView: ComponentType<MapViewProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   externalApps: ExternalApps;
+  /** Without one, the device receives no push messages. */
+  pushService?: PushReceiver;
   openSystemSettings: () => Promise<void>;
   openInAppBrowser: (url: string) => Promise<void>;
   /** Receives failures of background work that no screen shows. */

@@ -4,6 +4,8 @@ import { ItineraryMapScreen } from '../screens/Assistant/ItineraryMapScreen';
 import { ThreadHistoryScreen } from '../screens/Assistant/ThreadHistoryScreen';
 import { TripInterestsScreen } from '../screens/Assistant/TripInterestsScreen';
 import { DestinationScreen } from '../screens/Destination/DestinationScreen';
+import { FolderScreen } from '../screens/Folder/FolderScreen';
+import { JoinFolderScreen } from '../screens/Folder/JoinFolderScreen';
 import { PlaceDetailScreen } from '../screens/Place/PlaceDetailScreen';
 import { PlaceMapScreen } from '../screens/Place/PlaceMapScreen';
 import { PlanDetailScreen } from '../screens/PlanDetail/PlanDetailScreen';
@@ -36,6 +38,8 @@ export function SignedInNavigator() {
       <Stack.Screen name="Destination" component={DestinationScreen} />
       <Stack.Screen name="PlanDetail" component={PlanDetailScreen} />
       <Stack.Screen name="Route" component={RouteScreen} />
+      <Stack.Screen name="Folder" component={FolderScreen} />
+      <Stack.Screen name="JoinFolder" component={JoinFolderScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
     </Stack.Navigator>
   );

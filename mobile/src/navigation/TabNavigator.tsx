@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { TabBar } from '../components/TabBar';
 import { ExploreScreen } from '../screens/Explore/ExploreScreen';
+import { CollaborationHost } from '../screens/Folder/CollaborationHost';
 import { PlansScreen } from '../screens/Plans/PlansScreen';
 import type { TabParamList } from './routes';
 
@@ -8,9 +9,15 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
   return (
-    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
-      <Tab.Screen name="Explore" component={ExploreScreen} />
-      <Tab.Screen name="Plans" component={PlansScreen} />
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ headerShown: false }}
+      >
+        <Tab.Screen name="Explore" component={ExploreScreen} />
+        <Tab.Screen name="Plans" component={PlansScreen} />
+      </Tab.Navigator>
+      <CollaborationHost />
+    </>
   );
 }

@@ -26,6 +26,8 @@ export type RootParamList = {
   Destination: { destinationId: string };
   PlanDetail: { planId: string };
   Route: { planId: string; dayNumber: number | null; shouldOptimize?: boolean };
+  Folder: { folderId: string };
+  JoinFolder: { inviteCode: string };
   Settings: undefined;
 };
 

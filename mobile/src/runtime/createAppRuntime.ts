@@ -1,5 +1,6 @@
 import type { AppAdapters } from '../adapters/appAdapters';
 import { createChatStore } from '../stores/chat.store';
+import { createInviteStore } from '../stores/invite.store';
 import { createPlanStore } from '../stores/plan.store';
 import { createSpeechStore } from '../stores/speech.store';
 import { createCoreRuntime } from './createCoreRuntime';
@@ -7,12 +8,13 @@ import { createCoreRuntime } from './createCoreRuntime';
 export function createAppRuntime(adapters: AppAdapters) {
   const core = createCoreRuntime(adapters);
   const chatStore = createChatStore(core);
+  const inviteStore = createInviteStore(core);
   const planStore = createPlanStore(core);
   const speechStore = createSpeechStore(core);
 
   // Starts last, so that every store has subscribed before the session is restored.
   const sessionRestored = core.sessionStore.getState().restoreSession();
-  return { ...core, chatStore, planStore, speechStore, sessionRestored };
+  return { ...core, chatStore, inviteStore, planStore, speechStore, sessionRestored };
 }
 
 export type AppRuntime = ReturnType<typeof createAppRuntime>;

@@ -1,6 +1,7 @@
 import type { Dependencies } from '@wayfinch/backend/src/dependencies.ts';
 import { findOrInsertUser, updateUserRow } from '@wayfinch/backend/src/models/user.model.ts';
 import { TEST_LOGINS } from '../testLogins.ts';
+import { seedSharedFolder } from './seedSharedFolder.ts';
 import { seedSponsorships } from './seedSponsorships.ts';
 
 async function seedTestLogins({ database, clock }: Dependencies): Promise<void> {
@@ -17,5 +18,6 @@ async function seedTestLogins({ database, clock }: Dependencies): Promise<void> 
 /** Runs on every start, so each step leaves existing rows as they are. */
 export async function seedDemoData(dependencies: Dependencies): Promise<void> {
   await seedTestLogins(dependencies);
+  await seedSharedFolder(dependencies);
   await seedSponsorships(dependencies);
 }

@@ -1,19 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { useShowErrorToast } from '../../hooks/useShowErrorToast';
-import { useRuntime } from '../../runtime/RuntimeContext';
+import { useSignOutConfirmation } from '../../hooks/useSignOutConfirmation';
 
 export function SettingsScreen() {
   const { t } = useTranslation('settings');
-  const { sessionStore } = useRuntime();
   const user = useCurrentUser();
-  const showErrorToast = useShowErrorToast();
-  const signOut = () => void sessionStore.getState().signOut().catch(showErrorToast);
+  const { requestSignOut, confirmSheetProps } = useSignOutConfirmation();
 
   return (
     <Screen isScrollable header={<ScreenHeader title={t('title')} />}>
@@ -23,8 +21,9 @@ export function SettingsScreen() {
           subtitle={user.email}
           leading={<Avatar user={user} size={44} />}
         />
-        <ListRow title={t('signOut')} icon="log-out" isDestructive onPress={signOut} />
+        <ListRow title={t('signOut')} icon="log-out" isDestructive onPress={requestSignOut} />
       </ListGroup>
+      <ConfirmSheet {...confirmSheetProps} />
     </Screen>
   );
 }
