@@ -1,6 +1,7 @@
 import type { Coordinates } from '@wayfinch/common';
 
-const METERS_PER_DEGREE_OF_LATITUDE = 111_000;
+/** Along a meridian. */
+export const METERS_PER_DEGREE = 111_194;
 
 export interface Circle extends Coordinates {
   radiusM: number;
@@ -19,7 +20,7 @@ export function wrapLongitude(lng: number): number {
 }
 
 export function computeCircleBounds({ lat, lng, radiusM }: Circle): Bounds {
-  const latDelta = radiusM / METERS_PER_DEGREE_OF_LATITUDE;
+  const latDelta = radiusM / METERS_PER_DEGREE;
   const south = Math.max(-90, lat - latDelta);
   const north = Math.min(90, lat + latDelta);
   const lngDelta = latDelta / Math.cos((Math.max(-south, north) * Math.PI) / 180);

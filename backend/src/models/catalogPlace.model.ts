@@ -1,12 +1,13 @@
 import { sql, type Selectable } from 'kysely';
 import type { Database } from '../database/database.ts';
 import type { Tables } from '../database/tables.ts';
-import type { SearchColumns } from '../search/searchColumns.ts';
+import { METERS_PER_DEGREE } from '../geo/bounds.ts';
+import { listSearchNames, type SearchColumns } from '../search/searchColumns.ts';
 
 /** A public place, from a catalog file or an import, without its derived search columns. */
 export type PublicPlace = Omit<Selectable<Tables['places']>, keyof SearchColumns>;
 
-export const PUBLIC_PLACE_COLUMNS = [
+const PUBLIC_PLACE_COLUMNS = [
   'id',
   'origin',
   'name',
@@ -72,13 +73,51 @@ export async function upsertPublicPlaces(
     WITH written_places AS (
       INSERT INTO places (${columns})
       SELECT ${columns} FROM jsonb_populate_recordset(NULL::places, ${JSON.stringify(records)})
-      ON CONFLICT (id) DO UPDATE SET (${columns}) = (${newValues})
+      ON CONFLICT (id) DO UPDATE SET (${columns}) = (${newValues}) WHERE places.origin = 'catalog'
       RETURNING search_vector
     )
     INSERT INTO search_words
     SELECT DISTINCT unnest(tsvector_to_array(search_vector)) FROM written_places
     ON CONFLICT DO NOTHING
   `.execute(database);
+}
+
+/** Returns the stored places that share an id, a Wikidata id, or a name within `maxDistanceM`. */
+export function listPossibleDuplicates(
+  database: Database,
+  places: PublicPlace[],
+  maxDistanceM: number,
+): Promise<PublicPlace[]> {
+  const keys = places.map((place) => {
+    const { id, wikidataId, lat, lng } = place;
+    return { id, wikidataId, lat, lng, names: listSearchNames(place) };
+  });
+  // OFFSET 0 keeps each lookup a parameterized index scan while the table statistics are stale.
+  const duplicateIds = sql<string>`ANY(ARRAY(
+    SELECT duplicate.id
+    FROM jsonb_to_recordset(${JSON.stringify(keys)})
+      AS incoming(id uuid, "wikidataId" text, lat float8, lng float8, names text[]),
+    LATERAL (
+      SELECT incoming.id
+      UNION ALL
+      SELECT id FROM places WHERE wikidata_id = incoming."wikidataId"
+      UNION ALL
+      SELECT id FROM places
+      WHERE search_names && incoming.names AND location <@ circle(
+        project_mercator(incoming.lat, incoming.lng),
+        ${maxDistanceM / METERS_PER_DEGREE} / greatest(cosd(incoming.lat), 0.01)
+      )
+      OFFSET 0
+    ) AS duplicate
+  ))`;
+  return database
+    .selectFrom('places')
+    .select(PUBLIC_PLACE_COLUMNS)
+    .where('id', '=', duplicateIds)
+    .where('origin', '=', 'catalog')
+    .orderBy('isCurated', 'desc')
+    .orderBy('id')
+    .execute();
 }
 
 /** A place that left its catalog file keeps its row, because plans and visits refer to it. */
@@ -97,4 +136,16 @@ export async function unlistCuratedPlaces(
 /** Merges the GIN pending lists and refreshes planner statistics. Cannot run in a transaction. */
 export async function vacuumPlaces(database: Database): Promise<void> {
   await sql`VACUUM (ANALYZE) places, search_words`.execute(database);
+}
+
+export async function listPublicPlaceIds(
+  database: Database,
+  key: { id: string } | { wikidataId: string },
+): Promise<string[]> {
+  const rows = await database
+    .selectFrom('places')
+    .select('id')
+    .where((builder) => builder.and({ ...key, origin: 'catalog' }))
+    .execute();
+  return rows.map((row) => row.id);
 }

@@ -2,13 +2,13 @@ import type { Coordinates } from '@wayfinch/common';
 import { sql } from 'kysely';
 import type { Database } from '../database/database.ts';
 import type { Tables } from '../database/tables.ts';
+import { METERS_PER_DEGREE } from '../geo/bounds.ts';
 import { createAnyOperand } from './sqlExpressions.ts';
 
 export const MAX_CITY_RADIUS_M = 25_000;
 
 /** Splits the position index in two, so that a lookup scans a small box for the many towns. */
 const MAX_TOWN_RADIUS_M = 4000;
-const METERS_PER_DEGREE = 111_195;
 
 export type CityRow = Tables['cities'];
 export type CityNameRow = Tables['cityNames'];

@@ -4,7 +4,7 @@ import { isOneEditApart } from './typos.ts';
 import { expandAbbreviation, isGenericWord, listSignificantWords, removeSpaces } from './words.ts';
 
 export const EXACT_NAME_SCORE = 1;
-const ALL_WORDS_SCORE = 0.95;
+export const ALL_WORDS_SCORE = 0.95;
 const PREFIX_SCORE = 0.85;
 const TYPO_SCORE = 0.8;
 

@@ -14,8 +14,9 @@ import {
   type CandidatePlace,
 } from '../../models/place.model.ts';
 import { listQualifiedNames } from '../../search/qualifiers.ts';
+import { ALL_WORDS_SCORE } from '../../search/scoreMatch.ts';
 import { parseSearchQuery } from '../../search/searchQuery.ts';
-import { searchAreas } from './areaSearch.service.ts';
+import { resolveAreas, searchAreas } from './areaSearch.service.ts';
 import { matchPlaces, type PlaceMatch } from './placeMatching.ts';
 
 const SEARCH_RESULT_COUNT = 20;
@@ -113,4 +114,10 @@ export async function geocodePlaceNames(
     const place = places.find(({ id }) => id === match?.id);
     return match && place && { place, score: match.score };
   });
+}
+
+/** Returns every public place whose whole name `text` states, with no typo. */
+export async function listPlaceIdsByFullName(database: Database, text: string): Promise<string[]> {
+  const matches = await matchPlaces(database, parseSearchQuery(text, { isPrefix: false }), {});
+  return matches.filter(({ score }) => score >= ALL_WORDS_SCORE).map(({ id }) => id);
 }

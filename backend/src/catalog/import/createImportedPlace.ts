@@ -1,0 +1,61 @@
+import findTimeZone from '@photostructure/tz-lookup';
+import { iso1A2Code } from '@rapideditor/country-coder';
+import type { MealType, PlaceCategory, PlaceType } from '@wayfinch/common';
+import { findEnclosingCircle } from '../../geo/circles.ts';
+import type { PublicPlace } from '../../models/catalogPlace.model.ts';
+import type { CityRow } from '../../models/city.model.ts';
+import type { DestinationOutline } from '../../models/destination.model.ts';
+import { getCatalogPlaceId } from '../catalogFiles.ts';
+import { expandOpeningHours } from '../expandOpeningHours.ts';
+import type { PlaceRecord } from './placeRecord.ts';
+
+/** Not a valid slug, so the id of an imported place never equals that of a curated one. */
+const IMPORTED_ID_SCOPE = '_imported';
+
+const IS_INDOOR_BY_CATEGORY: Record<PlaceCategory, boolean | null> = {
+  museum: true,
+  food: true,
+  nature: false,
+  viewpoint: false,
+  monument: null,
+};
+
+const SNACK_TYPES: PlaceType[] = ['cafe', 'bakery', 'dessert', 'teaHouse', 'pub', 'wineBar'];
+
+function listMealTypes({ category, type }: PlaceRecord['kind']): MealType[] {
+  if (category !== 'food' || SNACK_TYPES.includes(type)) return [];
+  return type === 'market' ? ['lunch'] : ['lunch', 'dinner'];
+}
+
+/** Completes a record with what its position gives: destination, city, country and time zone. */
+export function createImportedPlace(
+  { externalId, kind, source, ...record }: PlaceRecord,
+  { destinations, city }: { destinations: DestinationOutline[]; city: CityRow | undefined },
+): PublicPlace {
+  const { lat, lng, openingHours } = record;
+  const destination = findEnclosingCircle(destinations, record);
+  const countryCode = record.countryCode ?? iso1A2Code([lng, lat], { level: 'territory' });
+  const cityName = city?.countryCode === countryCode ? city.name : null;
+  return {
+    ...record,
+    ...kind,
+    id: getCatalogPlaceId(IMPORTED_ID_SCOPE, externalId),
+    origin: 'catalog',
+    destinationId: destination?.id ?? null,
+    city: record.city ?? destination?.name ?? cityName,
+    district: null,
+    countryCode,
+    timeZone: destination?.timeZone ?? findTimeZone(lat, lng),
+    openingIntervals: openingHours ? expandOpeningHours(openingHours) : null,
+    priceLevel: null,
+    isIndoor: IS_INDOOR_BY_CATEGORY[kind.category],
+    isChildFriendly: null,
+    isReservationRecommended: false,
+    isTopSight: false,
+    mealTypes: listMealTypes(kind),
+    bestTimeOfDay: null,
+    localTip: null,
+    isCurated: false,
+    sources: [source],
+  };
+}
