@@ -1,4 +1,5 @@
 import type {
+  Area,
   CalendarDate,
   ChatMessage,
   Interest,
@@ -36,8 +37,6 @@ export interface ParseTripRequestInput {
 
 /** What the model is told about a place in the database. */
 export interface PlaceSummary {
-  /** Valid within one call only. */
-  id: string;
   name: string;
   category: PlaceCategory;
   type: PlaceType;
@@ -55,7 +54,7 @@ export interface PlaceSummary {
 export interface SuggestPlacesInput {
   message: string;
   trip: TripRequest;
-  destination: { name: string; countryCode: string | null };
+  destination: Pick<Area, 'name' | 'region' | 'countryCode'>;
   candidates: PlaceSummary[];
   /** The number of places that the days in this destination can hold. */
   placeCount: number;
@@ -64,6 +63,7 @@ export interface SuggestPlacesInput {
 export interface PlaceFacts extends PlaceSummary {
   /** OSM `opening_hours` syntax. */
   openingHours: string | null;
+  durationMinutes: number;
   isReservationRecommended: boolean;
   description: string | null;
 }

@@ -6,9 +6,8 @@ import { z } from 'zod';
 /** Unverified: callers accept them only inside the area that the place should lie in. */
 const modelCoordinateFields = { lat: z.number().nullable(), lng: z.number().nullable() };
 
+/** Identified by name alone: the model never sees or supplies an id. */
 const rankedPlaceSchema = z.object({
-  /** The `id` of a candidate, or null for a place that the model adds. */
-  candidateId: z.string().nullable(),
   name: z.string(),
   reason: z.string(),
   localTip: z.string().nullable(),

@@ -100,13 +100,14 @@ export async function deleteThreadRow(database: Database, threadId: string): Pro
   await database.deleteFrom('threads').where('id', '=', threadId).execute();
 }
 
-export async function insertThreadPlace(
+export async function insertThreadPlaces(
   database: Database,
-  row: Tables['threadPlaces'],
+  threadId: string,
+  placeIds: string[],
 ): Promise<void> {
   await database
     .insertInto('threadPlaces')
-    .values(row)
+    .values(placeIds.map((placeId) => ({ threadId, placeId })))
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }

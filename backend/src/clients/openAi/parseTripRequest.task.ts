@@ -15,7 +15,7 @@ The traveler wants a new trip or outing planned.
 - isNearUser: true for "near me" or "around here".
 - dayCount: the whole trip, however long. A weekend is 2, a long weekend 3, a week 7. A date range includes both ends. A destination has its own dayCount only when the traveler gave one.
 - durationMinutes: only for less than a day. Half a day is 240.
-- startDate: the next such date on or after "today". "This weekend" starts on Saturday; "a weekend" or a month alone has no date.
+- startDate: the next such date on or after "today". A weekend with no date starts on the next Saturday, a long one on the next Friday. A month alone gives no date.
 - arrivalTime, departureTime: when the traveler reaches and leaves the destination. dayStartTime, dayEndTime: limits for every day. An afternoon is 13:00 to 18:00.
 - interests, excludedInterests: temples and churches are "religion". "No museums" goes only into excludedInterests.
 - requiredPlaceNames, excludedPlaceNames: single sights or restaurants, by their usual full names.
@@ -24,6 +24,7 @@ The traveler wants a new trip or outing planned.
 ## revision
 "currentItinerary" is set and the traveler wants it changed. Return the fewest operations that do it; days that no operation names stay as they are. A trip to another destination is a new itinerary.
 - Copy the placeName of an existing stop exactly from currentItinerary.
+- Operations apply in order, so remove later days first.
 - A null dayNumber means the whole trip, or for addPlace the day that suits it.
 - "Swap X for something outdoors" is swapPlace. "Swap X for Y" is removePlace, then addPlace on the day of X.
 - Each addDay adds one day. Its destinationName is null unless the day is somewhere else.

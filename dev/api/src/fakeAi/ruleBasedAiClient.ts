@@ -1,6 +1,27 @@
 import type { AiClient } from '@wayfinch/backend/src/clients/aiClient.ts';
 import type { Database } from '@wayfinch/backend/src/database/database.ts';
+import { answerQuestion } from './answer/answerQuestion.ts';
+import { loadCatalogIndex, type CatalogIndex } from './catalogIndex.ts';
+import { extractPlaces } from './extractPlaces.ts';
+import { readMessage, type MessageReader } from './message/readMessage.ts';
+import { parseTripRequest } from './parseTripRequest.ts';
+import { rankPlaces } from './rankPlaces.ts';
 
+/** Stands in for a model by applying the tables in vocabulary/ to the catalog. */
 export function createRuleBasedAiClient(database: Database): AiClient {
-  return { database };
+  let catalog: CatalogIndex | undefined;
+
+  const readWithCatalog: MessageReader = async (source, knownNames) => {
+    catalog ??= await loadCatalogIndex(database);
+    return readMessage(database, catalog, source, knownNames);
+  };
+
+  return {
+    parseTripRequest: (input) => parseTripRequest(readWithCatalog, input),
+    suggestPlaces: (input) => Promise.resolve(rankPlaces(input)),
+    answerQuestion: (input) => answerQuestion(readWithCatalog, input),
+    extractPlaces: (input) => extractPlaces(readWithCatalog, input),
+    // Rules can neither translate nor know anything that the catalog does not say.
+    describePlace: () => Promise.resolve({ text: null }),
+  };
 }

@@ -1,0 +1,78 @@
+import type { Area, Itinerary, Plan, Suggestion } from '@wayfinch/common';
+import type { ConversationTurn, ItineraryOutline } from '../../clients/aiClient.ts';
+import type { TripRequest } from '../../clients/aiRequest.schema.ts';
+import type { TripState } from '../../database/tables/assistant.tables.ts';
+import {
+  findLatestItineraryTurn,
+  listTurnSummaries,
+  type Turn,
+  type TurnSummary,
+} from '../../models/turn.model.ts';
+import type { ReplyContext } from './replyContext.ts';
+import { createTripFromPlan, findThreadPlan } from './trips/threadPlan.ts';
+
+const HISTORY_TURN_COUNT = 6;
+
+/** The itinerary that a revision changes: the latest one in the thread, or else the thread's plan. */
+export interface CurrentTrip extends TripState {
+  /** Null when the trip was read from the plan. */
+  messageId: string | null;
+  stops: Pick<Suggestion, 'placeId' | 'name' | 'dayNumber' | 'reason' | 'localTip'>[];
+  previousStops: Itinerary['previousStops'];
+}
+
+export interface Conversation {
+  history: ConversationTurn[];
+  plan: Plan | null;
+  currentTrip: CurrentTrip | null;
+  pendingTrip: TripRequest | null;
+  /** The destinations that were talked about last. */
+  areas: Area[];
+}
+
+export function getItineraryOutline({ itinerary, stops }: CurrentTrip): ItineraryOutline {
+  return itinerary.days.map(({ dayNumber }) => ({
+    dayNumber,
+    placeNames: stops.filter((stop) => stop.dayNumber === dayNumber).map((stop) => stop.name),
+  }));
+}
+
+function readStoredTrip(turn: Turn | undefined): CurrentTrip | null {
+  if (!turn?.state?.trip || !turn.content?.itinerary) return null;
+  return {
+    ...turn.state.trip,
+    messageId: turn.replyId,
+    stops: turn.content.suggestions,
+    previousStops: turn.content.itinerary.previousStops,
+  };
+}
+
+function readPendingTrip(turn: TurnSummary | undefined): TripRequest | null {
+  const request = turn?.state?.request;
+  const isAwaitingAnswer = request?.kind === 'itinerary' && turn?.replyKind !== 'itinerary';
+  return isAwaitingAnswer ? request.trip : null;
+}
+
+export async function loadConversation(context: ReplyContext): Promise<Conversation> {
+  const { database, thread } = context;
+  const [turns, itineraryTurn, plan] = await Promise.all([
+    listTurnSummaries(database, thread.id, HISTORY_TURN_COUNT),
+    findLatestItineraryTurn(database, thread.id),
+    findThreadPlan(context),
+  ]);
+  const currentTrip =
+    readStoredTrip(itineraryTurn) ?? (plan && (await createTripFromPlan(context, plan)));
+  const latestAreas = turns
+    .map((turn) => turn.state?.areas ?? [])
+    .find((areas) => areas.length > 0);
+  return {
+    history: turns.toReversed().flatMap(({ userText, replyText }): ConversationTurn[] => [
+      { role: 'user', text: userText },
+      { role: 'assistant', text: replyText },
+    ]),
+    plan,
+    currentTrip,
+    pendingTrip: readPendingTrip(turns[0]),
+    areas: latestAreas ?? currentTrip?.areas ?? [],
+  };
+}

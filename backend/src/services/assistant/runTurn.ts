@@ -1,0 +1,123 @@
+import { setTimeout as waitForMs } from 'node:timers/promises';
+import {
+  ApiError,
+  type Coordinates,
+  type Language,
+  type Reply,
+  type ReplyStage,
+} from '@wayfinch/common';
+import type { Dependencies } from '../../dependencies.ts';
+import { getTranslator } from '../../locales/getTranslator.ts';
+import { findTurn, toReply, updatePendingTurn, type Turn } from '../../models/turn.model.ts';
+import { getUserRoom } from '../../realtime/socketServer.ts';
+import { getCurrentUser } from '../user.service.ts';
+import type { GeneratedReply, ReplyContext } from './replyContext.ts';
+import {
+  endTurn,
+  failExpiredTurns,
+  failTurnIfExpired,
+  startTurn,
+  type NewTurn,
+} from './turn.service.ts';
+
+const TURN_POLL_INTERVAL_MS = 200;
+
+interface TurnRequest extends NewTurn {
+  userId: string;
+  language: Language;
+  location: Coordinates | null;
+}
+
+type ReplyGenerator = (context: ReplyContext) => Promise<GeneratedReply>;
+
+export async function getTurn(
+  { database }: Dependencies,
+  key: Pick<Turn, 'threadId' | 'userMessageId'>,
+): Promise<Turn> {
+  const turn = await findTurn(database, key);
+  if (!turn) throw new ApiError('NOT_FOUND', `Message ${key.userMessageId} does not exist`);
+  return turn;
+}
+
+/** Polls the row, because another instance may finish or cancel the turn. Enforces the deadline. */
+async function waitUntilTurnEnds(
+  dependencies: Dependencies,
+  startedTurn: Turn,
+  signal?: AbortSignal,
+): Promise<Turn> {
+  let turn = startedTurn;
+  while (turn.status === 'pending') {
+    await waitForMs(TURN_POLL_INTERVAL_MS, undefined, { signal });
+    await failTurnIfExpired(dependencies, turn);
+    turn = await getTurn(dependencies, turn);
+  }
+  return turn;
+}
+
+async function reportStage(
+  { database, socketServer }: Dependencies,
+  turn: Turn,
+  stage: ReplyStage,
+): Promise<void> {
+  const { threadId, userMessageId, userId } = turn;
+  if (!(await updatePendingTurn(database, turn, { stage }))) return;
+  socketServer.to(getUserRoom(userId)).emit('reply:stage', { threadId, userMessageId, stage });
+}
+
+async function storeReply(
+  context: ReplyContext,
+  turn: Turn,
+  generateReply: ReplyGenerator,
+): Promise<void> {
+  try {
+    await endTurn(context, turn, { status: 'done', reply: await generateReply(context) });
+  } catch (error) {
+    const errorCode = error instanceof ApiError ? error.code : 'INTERNAL_ERROR';
+    const wasPending = await endTurn(context, turn, { status: 'failed', errorCode });
+    // After a cancellation, a deletion or the deadline, the error is only their consequence.
+    if (!wasPending) return;
+
+    if (errorCode === 'AI_UNAVAILABLE') context.logger.warn('AI call failed', { error });
+    throw error;
+  }
+}
+
+/**
+ * Returns the reply to a message, generating it unless the message id is a repeat. Nothing here
+ * depends on the HTTP connection, so the reply is stored even after the app has closed.
+ */
+export async function runTurn(
+  dependencies: Dependencies,
+  { userId, language, location, ...newTurn }: TurnRequest,
+  generateReply: ReplyGenerator,
+): Promise<Reply> {
+  const user = await getCurrentUser(dependencies, userId);
+  await failExpiredTurns(dependencies, userId);
+  const { turn, thread, isNewAttempt } = await startTurn(dependencies, user, newTurn);
+
+  if (isNewAttempt) {
+    const abortController = new AbortController();
+    const context: ReplyContext = {
+      ...dependencies,
+      user,
+      thread,
+      messageText: turn.userText,
+      location,
+      isAiGenerated: turn.isAiGenerated,
+      language,
+      translate: getTranslator(language),
+      signal: abortController.signal,
+      reportStage: (stage) => reportStage(dependencies, turn, stage),
+    };
+    await Promise.race([
+      storeReply(context, turn, generateReply),
+      waitUntilTurnEnds(dependencies, turn, context.signal),
+    ]).finally(() => abortController.abort());
+  }
+
+  const endedTurn = await waitUntilTurnEnds(dependencies, await getTurn(dependencies, turn));
+  if (endedTurn.errorCode) {
+    throw new ApiError(endedTurn.errorCode, `The reply to message ${turn.userMessageId} failed`);
+  }
+  return toReply(endedTurn);
+}

@@ -1,0 +1,97 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { Translator } from '../../../locales/getTranslator.ts';
+import type { CurrentTrip } from '../conversation.ts';
+import { getTripPlace, type ScheduledTrip } from '../trips/scheduledTrip.ts';
+import { describeDates } from './describeItinerary.ts';
+
+const MAX_LISTED_NAME_COUNT = 3;
+
+type NamedStop = Pick<CurrentTrip['stops'][number], 'placeId' | 'name' | 'dayNumber'>;
+
+function describeStops(
+  translate: Translator,
+  changeKey: string,
+  stops: NamedStop[],
+): string | null {
+  if (stops.length === 0) return null;
+
+  const form = stops.length <= MAX_LISTED_NAME_COUNT ? 'named' : 'counted';
+  return translate(`assistant.revision.${changeKey}.${form}`, {
+    names: stops.map(({ name }) => name),
+    count: stops.length,
+  });
+}
+
+function describeStopChanges(
+  translate: Translator,
+  previousTrip: CurrentTrip,
+  trip: ScheduledTrip,
+): (string | null)[] {
+  const { days } = trip.itinerary;
+  const stops = days.flatMap((day) =>
+    day.stops.map(({ placeId }) => ({
+      placeId,
+      name: getTripPlace(trip, placeId).name,
+      dayNumber: day.dayNumber,
+    })),
+  );
+  const placeIds = new Set(stops.map(({ placeId }) => placeId));
+  const previousDayNumbers = new Map(
+    previousTrip.stops.map(({ placeId, dayNumber }) => [placeId, dayNumber]),
+  );
+  // Removing a day renumbers the later ones, which does not move their stops.
+  const isRenumbered = days.length < previousTrip.itinerary.days.length;
+  const movedStops = stops.filter(
+    ({ placeId, dayNumber }) => (previousDayNumbers.get(placeId) ?? dayNumber) !== dayNumber,
+  );
+  return [
+    describeStops(
+      translate,
+      'added',
+      stops.filter(({ placeId }) => !previousDayNumbers.has(placeId)),
+    ),
+    describeStops(
+      translate,
+      'removed',
+      previousTrip.stops.filter(({ placeId }) => !placeIds.has(placeId)),
+    ),
+    describeStops(translate, 'moved', isRenumbered ? [] : movedStops),
+  ];
+}
+
+function describeUnchangedDays(
+  translate: Translator,
+  previousTrip: CurrentTrip,
+  { itinerary }: ScheduledTrip,
+): string | null {
+  const dayNumbers = itinerary.days
+    .filter((day, index) => isDeepStrictEqual(day, previousTrip.itinerary.days[index]))
+    .map(({ dayNumber }) => String(dayNumber));
+  if (dayNumbers.length === 0) return null;
+  return translate('assistant.revision.unchangedDays', { dayNumbers, count: dayNumbers.length });
+}
+
+/** Describes the difference between the two schedules, whatever the operations were. */
+export function describeRevision(
+  translate: Translator,
+  previousTrip: CurrentTrip,
+  trip: ScheduledTrip,
+): string {
+  const { request, itinerary } = trip;
+  const hasNewLength = itinerary.days.length !== previousTrip.itinerary.days.length;
+  const hasNewDates =
+    itinerary.preferences.startDate !== previousTrip.itinerary.preferences.startDate;
+  const hasNewPartySize = request.partySize !== previousTrip.request.partySize;
+  const changes = [
+    hasNewLength ? translate('assistant.revision.length', { count: itinerary.days.length }) : null,
+    hasNewDates ? describeDates(translate, itinerary) : null,
+    hasNewPartySize
+      ? translate('assistant.revision.partySize', { count: request.partySize })
+      : null,
+    ...describeStopChanges(translate, previousTrip, trip),
+  ].filter((sentence) => sentence !== null);
+
+  const summary = changes.join(' ') || translate('assistant.revision.retimed');
+  const unchangedDays = describeUnchangedDays(translate, previousTrip, trip);
+  return unchangedDays ? `${summary} ${unchangedDays}` : summary;
+}

@@ -1,0 +1,189 @@
+import { MAX_ITINERARY_DAY_COUNT } from '@wayfinch/common';
+import type { TripRequest } from '../../../clients/aiRequest.schema.ts';
+import { buildItinerary } from '../../../itinerary/buildItinerary.ts';
+import type { ItineraryPreferences } from '../../../itinerary/itinerary.types.ts';
+import type { ReplyContext, ReplyDraft } from '../replyContext.ts';
+import { createChip } from '../text/chips.ts';
+import { describeItinerary, describeMissedInterests } from '../text/describeItinerary.ts';
+import { describeNotices } from '../text/describeNotices.ts';
+import { allocateDays, sumDayCounts } from './allocateDays.ts';
+import { askForShorterTrip, offerCatalogDestinations } from './clarifications.ts';
+import { createItineraryReply } from './createItineraryReply.ts';
+import { resolveNamedPlaces } from './resolveNamedPlaces.ts';
+import {
+  suggestPlaces,
+  type DestinationStay,
+  type ResolvedSuggestions,
+} from './resolveSuggestions.ts';
+import { resolveTripAreas, type TripAreas } from './resolveTripAreas.ts';
+import { listScheduledPlaces, type ScheduledTrip } from './scheduledTrip.ts';
+import {
+  addCandidates,
+  addDayTripAreas,
+  getAreaId,
+  loadTripDestinations,
+  type TripDestination,
+} from './tripDestinations.ts';
+import { resolveTripTimes } from './tripTimes.ts';
+
+interface SchedulingInput {
+  request: TripRequest;
+  stays: DestinationStay[];
+  destinations: TripDestination[];
+  suggestions: ResolvedSuggestions;
+}
+
+/** Shares the days of the trip between the requested areas that are among `destinations`. */
+function listStays(
+  request: TripRequest,
+  { requestedAreas }: TripAreas,
+  destinations: TripDestination[],
+): DestinationStay[] {
+  const requestedStays = requestedAreas.flatMap(({ area, dayCount }) => {
+    const destination = destinations.find(({ id }) => id === getAreaId(area));
+    return destination ? [{ destination, dayCount }] : [];
+  });
+  const dayCounts = allocateDays(
+    request,
+    requestedStays.map(({ dayCount }) => dayCount),
+  );
+  return requestedStays
+    .map(({ destination }, index) => ({ destination, dayCount: dayCounts[index] ?? 0 }))
+    .filter(({ dayCount }) => dayCount > 0);
+}
+
+/** The profile supplies the pace and the interests that the request leaves open. */
+function getPreferences(
+  { user, clock, location }: ReplyContext,
+  request: TripRequest,
+  timeZone: string,
+): Partial<ItineraryPreferences> {
+  const { arrivalTime, departureTime, hasChildren, isRainy, isLowBudget, excludedInterests } =
+    request;
+  const interests = request.interests.length > 0 ? request.interests : user.interests;
+  return {
+    ...resolveTripTimes(request, clock.now(), timeZone),
+    arrivalTime,
+    departureTime,
+    hasChildren,
+    isRainy,
+    isLowBudget,
+    pace: request.pace ?? user.pace,
+    interests: interests.filter((interest) => !excludedInterests.includes(interest)),
+    excludedInterests,
+    origin: request.isNearUser ? location : null,
+  };
+}
+
+async function scheduleTrip(context: ReplyContext, input: SchedulingInput): Promise<ScheduledTrip> {
+  const { request, stays, suggestions } = input;
+  const namedPlaces = await resolveNamedPlaces(context.database, input.destinations, request);
+  const destinations = addCandidates(input.destinations, namedPlaces.requiredPlaces);
+  const itinerary = buildItinerary({
+    stays: stays.map(({ destination, dayCount }) => ({ destinationId: destination.id, dayCount })),
+    destinations,
+    preferences: {
+      ...getPreferences(context, request, stays[0]?.destination.timeZone ?? 'UTC'),
+      rankedPlaceIds: suggestions.rankedPlaces.map(({ placeId }) => placeId),
+      requiredPlaceIds: namedPlaces.requiredPlaces.map(({ id }) => id),
+      excludedPlaceIds: namedPlaces.excludedPlaces.map(({ id }) => id),
+    },
+  });
+  return {
+    request,
+    itinerary,
+    destinations,
+    suggestionTexts: suggestions.rankedPlaces,
+    unresolvedNames: [...namedPlaces.unresolvedNames, ...suggestions.unresolvedNames],
+  };
+}
+
+function describeSkippedAreas(
+  { translate }: ReplyContext,
+  tripAreas: TripAreas,
+  stays: DestinationStay[],
+): string[] {
+  const unplannedNames = tripAreas.requestedAreas
+    .filter(({ area }) => !stays.some(({ destination }) => destination.id === getAreaId(area)))
+    .map(({ area }) => area.name);
+  const names = [...tripAreas.skippedNames, ...unplannedNames];
+  return names.length > 0 ? [translate('assistant.notices.destinationsSkipped', { names })] : [];
+}
+
+function explainMissingPlaces(
+  context: ReplyContext,
+  { requestedAreas }: TripAreas,
+): Promise<ReplyDraft> {
+  const names = requestedAreas.map(({ area }) => area.name);
+  const explanation = context.translate('assistant.clarification.noPlaces', { names });
+  return offerCatalogDestinations(context, explanation, requestedAreas[0]?.area);
+}
+
+function explainEmptySchedule({ translate }: ReplyContext): ReplyDraft {
+  return {
+    kind: 'clarification',
+    text: translate('assistant.clarification.nothingFits'),
+    chips: [createChip(translate('assistant.chips.planFullDay'))],
+  };
+}
+
+export async function planTripInAreas(
+  context: ReplyContext,
+  request: TripRequest,
+  tripAreas: TripAreas,
+): Promise<ReplyDraft> {
+  const { database, translate } = context;
+  const areas = await addDayTripAreas(
+    database,
+    tripAreas.requestedAreas.map(({ area }) => area),
+  );
+  const storedDestinations = await loadTripDestinations(database, areas);
+  const suggestions = await suggestPlaces(
+    context,
+    request,
+    listStays(request, tripAreas, storedDestinations),
+  );
+  const destinations = addCandidates(
+    storedDestinations,
+    suggestions.rankedPlaces.map(({ place }) => place),
+  ).filter(({ candidates }) => candidates.length > 0);
+  const stays = listStays(request, tripAreas, destinations);
+  if (stays.length === 0) return explainMissingPlaces(context, tripAreas);
+
+  await context.reportStage('scheduling');
+  const trip = await scheduleTrip(context, { request, stays, destinations, suggestions });
+  if (listScheduledPlaces(trip).length === 0) return explainEmptySchedule(context);
+
+  return createItineraryReply(context, trip, {
+    text: describeItinerary(translate, trip),
+    notices: [
+      ...describeSkippedAreas(context, tripAreas, stays),
+      ...describeMissedInterests(translate, trip),
+      ...describeNotices(translate, trip),
+    ],
+    previousTrip: null,
+  });
+}
+
+export async function planTrip(
+  context: ReplyContext,
+  parsedTrip: TripRequest,
+): Promise<ReplyDraft> {
+  await context.reportStage('searching');
+  // A named destination replaces "near me".
+  const request = {
+    ...parsedTrip,
+    isNearUser: parsedTrip.isNearUser && parsedTrip.destinations.length === 0,
+  };
+  const tripAreas = await resolveTripAreas(context, request);
+  if (!('requestedAreas' in tripAreas)) return tripAreas;
+
+  const dayCount = sumDayCounts(
+    allocateDays(
+      request,
+      tripAreas.requestedAreas.map((area) => area.dayCount),
+    ),
+  );
+  if (dayCount > MAX_ITINERARY_DAY_COUNT) return askForShorterTrip(context, dayCount);
+  return planTripInAreas(context, request, tripAreas);
+}

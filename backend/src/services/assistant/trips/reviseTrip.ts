@@ -1,0 +1,156 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { Area } from '@wayfinch/common';
+import type { RequestedOperation } from '../../../clients/aiRequest.schema.ts';
+import type { Database } from '../../../database/database.ts';
+import { reviseItinerary } from '../../../itinerary/reviseItinerary.ts';
+import { listCandidatePlacesByIds } from '../../../models/place.model.ts';
+import type { CurrentTrip } from '../conversation.ts';
+import type { ReplyContext, ReplyDraft } from '../replyContext.ts';
+import { listItineraryChips, listStarterChips } from '../text/chips.ts';
+import { describeNotices } from '../text/describeNotices.ts';
+import { describeRevision } from '../text/describeRevision.ts';
+import { createItineraryReply } from './createItineraryReply.ts';
+import { resolveAddedAreas, resolveOperations } from './resolveOperations.ts';
+import { suggestPlaces, type DestinationStay } from './resolveSuggestions.ts';
+import { listScheduledPlaces, type ScheduledTrip } from './scheduledTrip.ts';
+import {
+  addCandidates,
+  addDayTripAreas,
+  loadTripDestinations,
+  type TripDestination,
+} from './tripDestinations.ts';
+
+const MAX_OPERATION_COUNT = 20;
+const PLACE_ADDING_TYPES: RequestedOperation['type'][] = [
+  'addDay',
+  'addPlace',
+  'fillDay',
+  'increaseInterest',
+  'swapPlace',
+];
+
+interface Revision {
+  trip: ScheduledTrip;
+  unknownNames: string[];
+}
+
+/** Also loads the trip's approximate and custom places, which no destination lists. */
+async function loadRevisionDestinations(
+  database: Database,
+  currentTrip: CurrentTrip,
+  addedAreas: Area[],
+): Promise<TripDestination[]> {
+  const areas = await addDayTripAreas(database, [...currentTrip.areas, ...addedAreas]);
+  const { rankedPlaceIds, requiredPlaceIds } = currentTrip.itinerary.preferences;
+  const placeIds = [
+    ...currentTrip.stops.map(({ placeId }) => placeId),
+    ...rankedPlaceIds,
+    ...requiredPlaceIds,
+  ];
+  const [destinations, places] = await Promise.all([
+    loadTripDestinations(database, areas),
+    listCandidatePlacesByIds(database, placeIds),
+  ]);
+  return addCandidates(destinations, places);
+}
+
+/** Outside the catalog, further places can come only from the model. */
+function listStaysNeedingPlaces(
+  currentTrip: CurrentTrip,
+  destinations: TripDestination[],
+  operations: RequestedOperation[],
+): DestinationStay[] {
+  const additionCount = operations.filter(({ type }) => PLACE_ADDING_TYPES.includes(type)).length;
+  if (additionCount === 0) return [];
+
+  const dayCount = currentTrip.itinerary.days.length + additionCount;
+  return destinations
+    .filter(({ guide }) => guide === null)
+    .map((destination) => ({ destination, dayCount }));
+}
+
+async function applyOperations(
+  context: ReplyContext,
+  currentTrip: CurrentTrip,
+  requestedOperations: RequestedOperation[],
+): Promise<Revision> {
+  const { database } = context;
+  await context.reportStage('searching');
+  const addedAreaByName = await resolveAddedAreas(database, requestedOperations);
+  const storedDestinations = await loadRevisionDestinations(database, currentTrip, [
+    ...addedAreaByName.values(),
+  ]);
+  const stays = listStaysNeedingPlaces(currentTrip, storedDestinations, requestedOperations);
+  const { rankedPlaces } = await suggestPlaces(context, currentTrip.request, stays);
+  const rankedDestinations = addCandidates(
+    storedDestinations,
+    rankedPlaces.map(({ place }) => place),
+  );
+
+  await context.reportStage('scheduling');
+  const { operations, namedPlaces, unknownNames } = await resolveOperations(
+    database,
+    requestedOperations,
+    rankedDestinations,
+    addedAreaByName,
+  );
+  const destinations = addCandidates(rankedDestinations, namedPlaces);
+  const itinerary = reviseItinerary({ itinerary: currentTrip.itinerary, operations, destinations });
+  const { partySize } =
+    requestedOperations.findLast((operation) => operation.type === 'setPartySize') ??
+    currentTrip.request;
+  const request = { ...currentTrip.request, partySize, dayCount: itinerary.days.length };
+  const suggestionTexts = [...currentTrip.stops, ...rankedPlaces];
+  return {
+    trip: { request, itinerary, destinations, suggestionTexts, unresolvedNames: [] },
+    unknownNames,
+  };
+}
+
+function hasChanged(currentTrip: CurrentTrip, trip: ScheduledTrip): boolean {
+  return (
+    !isDeepStrictEqual(currentTrip.itinerary.days, trip.itinerary.days) ||
+    currentTrip.request.partySize !== trip.request.partySize
+  );
+}
+
+export async function reviseTrip(
+  context: ReplyContext,
+  currentTrip: CurrentTrip | null,
+  operations: RequestedOperation[],
+): Promise<ReplyDraft> {
+  const { translate } = context;
+  if (!currentTrip) {
+    return {
+      kind: 'clarification',
+      text: translate('assistant.revision.noItinerary'),
+      chips: listStarterChips(translate),
+    };
+  }
+
+  const { trip, unknownNames } = await applyOperations(
+    context,
+    currentTrip,
+    operations.slice(0, MAX_OPERATION_COUNT),
+  );
+  const chips = listItineraryChips(translate, currentTrip.itinerary);
+  if (listScheduledPlaces(trip).length === 0) {
+    return { kind: 'answer', text: translate('assistant.revision.nothingLeft'), chips };
+  }
+
+  const notices = [
+    ...[...new Set(unknownNames)].map((name) =>
+      translate('assistant.notices.nameNotFound', { name }),
+    ),
+    ...describeNotices(translate, trip),
+  ];
+  if (!hasChanged(currentTrip, trip)) {
+    const conclusion = translate(
+      notices.length > 0 ? 'assistant.revision.notChanged' : 'assistant.revision.alreadyFits',
+    );
+    return { kind: 'answer', text: [...notices, conclusion].join(' '), chips };
+  }
+
+  const text = describeRevision(translate, currentTrip, trip);
+  return createItineraryReply(context, trip, { text, notices, previousTrip: currentTrip });
+}

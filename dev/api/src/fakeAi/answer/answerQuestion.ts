@@ -1,0 +1,87 @@
+import type {
+  AnswerQuestionInput,
+  DestinationFacts,
+} from '@wayfinch/backend/src/clients/aiClient.ts';
+import type { Answer } from '@wayfinch/backend/src/clients/aiOutput.schema.ts';
+import type { Message, MessageReader } from '../message/readMessage.ts';
+import { SENTENCES } from '../sentences.ts';
+import { NEAR_USER_PHRASES } from '../vocabulary/destinations.ts';
+import {
+  GREETING_PHRASES,
+  THANKS_PHRASES,
+  UNSUPPORTED_TOPIC_PHRASES,
+} from '../vocabulary/questions.ts';
+import { answerAboutDestination } from './answerAboutDestination.ts';
+import { answerAboutPlace } from './answerAboutPlace.ts';
+
+const MAX_SMALL_TALK_WORD_COUNT = 6;
+
+function listFactualAnswers(
+  { text, mentions }: Message,
+  destinations: DestinationFacts[],
+): Answer[] {
+  if (UNSUPPORTED_TOPIC_PHRASES.test(text)) return [];
+
+  const namedPlaces = destinations
+    .flatMap(({ places }) => places)
+    .filter((place) => mentions.some(({ kind, name }) => kind === 'place' && name === place.name));
+  if (namedPlaces.length > 0) {
+    return namedPlaces.map((place) => ({
+      text: answerAboutPlace(text, place),
+      mentionedPlaceNames: [place.name],
+    }));
+  }
+
+  const districtNames = mentions.filter(({ kind }) => kind === 'district').map(({ name }) => name);
+  return destinations.flatMap((destination) => {
+    const places = destination.places.filter(
+      ({ district }) => districtNames.length === 0 || districtNames.includes(district ?? ''),
+    );
+    return answerAboutDestination(text, { ...destination, places }, destinations.length) ?? [];
+  });
+}
+
+/** Says which of the named cities and regions the answer does not cover in full. */
+function describeCoverage({ mentions }: Message, destinations: DestinationFacts[]): string[] {
+  const coveredNames = destinations.map(({ name }) => name);
+  const isCovered = (name: string) =>
+    coveredNames.some((coveredName) => name.startsWith(coveredName));
+  const hasUncoveredName = mentions.some(
+    ({ kind, name }) => (kind === 'city' || kind === 'region') && !isCovered(name),
+  );
+  return hasUncoveredName ? [SENTENCES.limitedCoverage(coveredNames)] : [];
+}
+
+function explainMissingAnswer(
+  { text, mentions }: Message,
+  destinations: DestinationFacts[],
+): string {
+  const isShort = text.split(' ').length <= MAX_SMALL_TALK_WORD_COUNT;
+  if (isShort && THANKS_PHRASES.test(text)) return SENTENCES.thanks;
+  if (isShort && GREETING_PHRASES.test(text)) return SENTENCES.greeting;
+  if (destinations.length > 0) return SENTENCES.notInGuide(destinations.map(({ name }) => name));
+  if (mentions.length > 0) return SENTENCES.noGuide([...new Set(mentions.map(({ name }) => name))]);
+  return NEAR_USER_PHRASES.test(text) ? SENTENCES.noPlacesNearby : SENTENCES.noGeneralAnswer;
+}
+
+/** Answers only from the facts in `input`, and says so when they do not cover the question. */
+export async function answerQuestion(
+  readMessage: MessageReader,
+  input: AnswerQuestionInput,
+): Promise<Answer> {
+  const destinations = input.destinations.filter(({ places }) => places.length > 0);
+  const message = await readMessage(input.question, {
+    destinationNames: destinations.map(({ name }) => name),
+    stopNames: input.itinerary?.flatMap(({ placeNames }) => placeNames) ?? [],
+  });
+  const answers = listFactualAnswers(message, destinations);
+  if (answers.length === 0)
+    return { text: explainMissingAnswer(message, destinations), mentionedPlaceNames: [] };
+
+  return {
+    text: [...describeCoverage(message, destinations), ...answers.map(({ text }) => text)].join(
+      '\n\n',
+    ),
+    mentionedPlaceNames: answers.flatMap(({ mentionedPlaceNames }) => mentionedPlaceNames),
+  };
+}

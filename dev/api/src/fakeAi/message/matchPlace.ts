@@ -1,0 +1,67 @@
+import type { IndexedPlace } from '../catalogIndex.ts';
+import { isVocabularyWord } from './isVocabularyWord.ts';
+import type { Mention, MentionContext } from './mention.ts';
+import { joinSources, joinWords, type Token } from './tokenize.ts';
+
+function findContextPlace(
+  places: IndexedPlace[],
+  { destinationNames }: MentionContext,
+): IndexedPlace | undefined {
+  return places.find(({ destinationName }) => destinationNames.includes(destinationName));
+}
+
+/** Returns the first place, unless the name also belongs to another destination or to a city. */
+function findUnambiguousPlace(
+  places: IndexedPlace[],
+  alias: string,
+  context: MentionContext,
+): IndexedPlace | undefined {
+  const destinationCount = new Set(places.map(({ destinationName }) => destinationName)).size;
+  const [place] = places;
+  if (destinationCount !== 1) return undefined;
+  return context.cityWeightByName.has(alias) ? undefined : place;
+}
+
+/** Matches a stop of the current itinerary or a catalog place. */
+export function matchPlace(span: Token[], context: MentionContext): Mention | undefined {
+  const alias = joinWords(span);
+  const stopName = context.stopNameByAlias.get(alias);
+  if (stopName) return { kind: 'place', name: stopName, destinationName: null };
+
+  const places = context.catalog.placesByAlias.get(alias) ?? [];
+  const isProperNoun = span.some((token) => token.isProperNoun);
+  if (places.length === 0 || (!isProperNoun && span.every(isVocabularyWord))) return undefined;
+
+  const contextPlace = findContextPlace(places, context);
+  if (contextPlace)
+    return {
+      kind: 'place',
+      name: contextPlace.name,
+      destinationName: contextPlace.destinationName,
+    };
+
+  // Outside its destination, a lone word in lower case is rarely a name: "rules", "bills".
+  const topSight = places.length === 1 ? places.find(({ isTopSight }) => isTopSight) : undefined;
+  const isDistinctive = isProperNoun || span.length > 1;
+  const place =
+    topSight ?? (isDistinctive ? findUnambiguousPlace(places, alias, context) : undefined);
+  if (!place) return undefined;
+
+  const name = context.destinationNames.length > 0 ? joinSources(span) : place.name;
+  return { kind: 'place', name, destinationName: place.destinationName };
+}
+
+export function matchDistrict(span: Token[], context: MentionContext): Mention | undefined {
+  const alias = joinWords(span);
+  const places = context.catalog.placesByDistrict.get(alias) ?? [];
+  if (places.length === 0 || span.every(isVocabularyWord)) return undefined;
+
+  const place = findContextPlace(places, context) ?? findUnambiguousPlace(places, alias, context);
+  if (!place?.district) return undefined;
+  return {
+    kind: 'district',
+    name: place.district,
+    destinationName: place.destinationName,
+    topPlaceName: place.name,
+  };
+}

@@ -1,0 +1,51 @@
+import { LOCATION_CUES, NAME_PARTICLES, STAY_CUES } from '../vocabulary/destinations.ts';
+import { CALENDAR_WORDS, PRONOUN_I_WORDS } from '../vocabulary/grammar.ts';
+import { endsWithPhrase } from '../vocabulary/phrases.ts';
+import { MUST_SEE_CUES } from '../vocabulary/preferences.ts';
+import { isVocabularyWord } from './isVocabularyWord.ts';
+import type { MentionContext, MentionMatch } from './mention.ts';
+import { joinSources, takeWhile, type Token } from './tokenize.ts';
+
+function isNameWord(token: Token | undefined): boolean {
+  return (
+    token !== undefined &&
+    token.isProperNoun &&
+    !CALENDAR_WORDS.test(token.word) &&
+    !PRONOUN_I_WORDS.test(token.word)
+  );
+}
+
+/** Returns the capitalized words at the start of `tokens`: "Lake Tahoe", "Tasca da Esquina". */
+export function takeProperName(tokens: Token[]): Token[] {
+  const span = takeWhile(
+    tokens,
+    (token, index) =>
+      isNameWord(token) ||
+      (index > 0 && NAME_PARTICLES.test(token.word) && isNameWord(tokens[index + 1])),
+  );
+  return span.every(isVocabularyWord) ? [] : span;
+}
+
+/** Reads a name that is in no index, by its position in the sentence. */
+export function matchUnknownName(
+  tokens: Token[],
+  { precedingText }: MentionContext,
+): MentionMatch | undefined {
+  const isPlaceCued = endsWithPhrase(precedingText, MUST_SEE_CUES);
+  const isStayCued = endsWithPhrase(precedingText, STAY_CUES);
+  if (!isPlaceCued && !isStayCued && !endsWithPhrase(precedingText, LOCATION_CUES))
+    return undefined;
+
+  const properName = takeProperName(tokens);
+  const span =
+    properName.length === 0 && isStayCued
+      ? takeWhile(tokens, (token) => !isVocabularyWord(token))
+      : properName;
+  if (span.length === 0) return undefined;
+
+  const name = joinSources(span);
+  return {
+    mention: isPlaceCued ? { kind: 'place', name, destinationName: null } : { kind: 'city', name },
+    tokenCount: span.length,
+  };
+}

@@ -1,0 +1,92 @@
+import {
+  addCalendarDays,
+  calendarDateSchema,
+  getCalendarDayDifference,
+  getWeekday,
+  normalizeText,
+  type CalendarDate,
+} from '@wayfinch/common';
+import { casual as englishParser, type ParsedComponents, type ParsedResult } from 'chrono-node';
+import type { Message } from '../message/readMessage.ts';
+import { findValue, startsWithPhrase } from '../vocabulary/phrases.ts';
+import {
+  FALSE_DATE_PATTERN,
+  RELATIVE_DATE_PHRASES,
+  START_WEEKDAY_BY_PHRASE,
+  TODAY_PHRASES,
+  UNIT_WORDS,
+} from '../vocabulary/time.ts';
+
+const DAYS_PER_WEEK = 7;
+
+interface TripDates {
+  startDate: CalendarDate | null;
+  /** Set when the message also gives an end date. */
+  dayCount: number | null;
+}
+
+function toCalendarDate(components: ParsedComponents): CalendarDate {
+  return components.date().toISOString().slice(0, 10);
+}
+
+function namesDay(result: ParsedResult, source: string): boolean {
+  if (result.tags().has('result/relativeDate'))
+    return RELATIVE_DATE_PHRASES.test(normalizeText(result.text));
+
+  // In "in June 3 days", the number belongs to the unit.
+  const isCount =
+    /\d$/.test(result.text) &&
+    startsWithPhrase(normalizeText(source.slice(result.index + result.text.length)), UNIT_WORDS);
+  const hasDay = result.start.isCertain('day') || result.start.isCertain('weekday');
+  return hasDay && !isCount && !FALSE_DATE_PATTERN.test(result.text);
+}
+
+function getNextWeekdayDate(earliestDate: CalendarDate, weekday: number): CalendarDate {
+  return addCalendarDays(
+    earliestDate,
+    (weekday - getWeekday(earliestDate) + DAYS_PER_WEEK) % DAYS_PER_WEEK,
+  );
+}
+
+/** An end given as a weekday is the next such day after the start, whatever today is. */
+function countDays(startDate: CalendarDate, end: ParsedComponents): number | null {
+  const parsedDate = toCalendarDate(end);
+  const endDate = end.isCertain('day')
+    ? parsedDate
+    : getNextWeekdayDate(startDate, getWeekday(parsedDate));
+  const dayCount = getCalendarDayDifference(endDate, startDate) + 1;
+  return dayCount >= 1 ? dayCount : null;
+}
+
+function findStartDate(
+  text: string,
+  results: ParsedResult[],
+  dayResult: ParsedResult | undefined,
+  today: CalendarDate,
+): CalendarDate | null {
+  const weekday = findValue(text, START_WEEKDAY_BY_PHRASE);
+  if (dayResult) return toCalendarDate(dayResult.start);
+  if (weekday === null) return TODAY_PHRASES.test(text) ? today : null;
+
+  // A weekend with no date is the next one, or the first one of the named month.
+  const monthResult = results.find(
+    ({ start }) => start.isCertain('month') && !start.isCertain('day'),
+  );
+  return getNextWeekdayDate(monthResult ? toCalendarDate(monthResult.start) : today, weekday);
+}
+
+export function parseDates({ source, text }: Message, today: CalendarDate): TripDates {
+  const results = englishParser.parse(
+    source,
+    { instant: new Date(today), timezone: 0 },
+    { forwardDate: true },
+  );
+  const [firstResult, ...laterResults] = results.filter((result) => namesDay(result, source));
+  const { data: startDate } = calendarDateSchema.safeParse(
+    findStartDate(text, results, firstResult, today),
+  );
+  if (!startDate) return { startDate: null, dayCount: null };
+
+  const end = laterResults.at(-1)?.start ?? firstResult?.end;
+  return { startDate, dayCount: end ? countDays(startDate, end) : null };
+}

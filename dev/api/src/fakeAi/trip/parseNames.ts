@@ -1,0 +1,72 @@
+import type { TripRequest } from '@wayfinch/backend/src/clients/aiRequest.schema.ts';
+import { locateMentions, type LocatedMention } from '../message/clauses.ts';
+import type { Message } from '../message/readMessage.ts';
+import {
+  DAY_TRIP_CUES,
+  ORIGIN_CUES,
+  STAY_LENGTH_AFTER_PHRASES,
+  STAY_LENGTH_BEFORE_PHRASES,
+} from '../vocabulary/destinations.ts';
+import { endsWithPhrase, findNumber } from '../vocabulary/phrases.ts';
+
+type MessagePart = Pick<Message, 'text' | 'mentions'>;
+
+/** Returns the cities and regions that the traveler is going to. */
+export function locateDestinations(message: MessagePart): LocatedMention[] {
+  return locateMentions(message)
+    .filter(({ mention }) => mention.kind === 'city' || mention.kind === 'region')
+    .filter(({ isNegated, textBefore }) => !isNegated && !endsWithPhrase(textBefore, ORIGIN_CUES));
+}
+
+/** Returns the destinations in which the named places and districts lie. */
+export function listImpliedDestinationNames({ mentions }: MessagePart): string[] {
+  const names = mentions.flatMap((mention) =>
+    'destinationName' in mention ? (mention.destinationName ?? []) : [],
+  );
+  return [...new Set(names)];
+}
+
+/** One length among several destinations is that of the whole trip: "5 days in Lisbon and Porto". */
+function listStayLengths(destinations: LocatedMention[]): (number | null)[] {
+  const lengthsBefore = destinations.map(({ textBefore }) =>
+    findNumber(textBefore.trim(), STAY_LENGTH_BEFORE_PHRASES),
+  );
+  const lengthsAfter = destinations.map(({ textAfter }) =>
+    findNumber(textAfter.trim(), STAY_LENGTH_AFTER_PHRASES),
+  );
+  const countLengths = (lengths: (number | null)[]) => lengths.filter(Boolean).length;
+  const lengths =
+    countLengths(lengthsAfter) > countLengths(lengthsBefore) ? lengthsAfter : lengthsBefore;
+  if (countLengths(lengths) > 1) return lengths;
+  return destinations.map(({ textBefore }, index) =>
+    index > 0 && endsWithPhrase(textBefore, DAY_TRIP_CUES) ? 1 : null,
+  );
+}
+
+export function parseDestinations(message: MessagePart): TripRequest['destinations'] {
+  const destinations = locateDestinations(message);
+  if (destinations.length === 0)
+    return listImpliedDestinationNames(message).map((name) => ({ name, dayCount: null }));
+
+  const lengths = listStayLengths(destinations);
+  return destinations.map(({ mention }, index) => ({
+    name: mention.name,
+    dayCount: lengths[index] || null,
+  }));
+}
+
+export function parsePlaceNames(
+  message: MessagePart,
+): Pick<TripRequest, 'requiredPlaceNames' | 'excludedPlaceNames'> {
+  const places = locateMentions(message).filter(
+    ({ mention }) => mention.kind === 'place' || mention.kind === 'district',
+  );
+  return {
+    requiredPlaceNames: places
+      .filter(({ isNegated }) => !isNegated)
+      .map(({ mention }) => (mention.kind === 'district' ? mention.topPlaceName : mention.name)),
+    excludedPlaceNames: places
+      .filter(({ isNegated }) => isNegated)
+      .map(({ mention }) => mention.name),
+  };
+}
