@@ -68,7 +68,5 @@ export function listAnswerChips(
 
   const chips = [...planTexts, ...questionTexts].slice(0, MAX_FOLLOW_UP_COUNT).map(createChip);
   if (chips.length > 0) return chips;
-  return currentTrip
-    ? listItineraryChips(translate, currentTrip.itinerary)
-    : listStarterChips(translate);
+  return currentTrip ? listItineraryChips(translate, currentTrip) : listStarterChips(translate);
 }

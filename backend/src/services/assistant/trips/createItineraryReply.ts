@@ -129,7 +129,7 @@ export async function createItineraryReply(
     },
     suggestions: listSuggestions(trip),
     unresolvedSuggestions: listUnresolvedSuggestions(trip),
-    chips: listItineraryChips(translate, trip.itinerary),
+    chips: listItineraryChips(translate, trip),
     bookingLinks: await listTripBookingLinks(context, trip),
     areas: tripState.areas,
     trip: tripState,

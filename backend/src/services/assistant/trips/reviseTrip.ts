@@ -133,7 +133,7 @@ export async function reviseTrip(
     currentTrip,
     operations.slice(0, MAX_OPERATION_COUNT),
   );
-  const chips = listItineraryChips(translate, currentTrip.itinerary);
+  const chips = listItineraryChips(translate, currentTrip);
   if (listScheduledPlaces(trip).length === 0) {
     return { kind: 'answer', text: translate('assistant.revision.nothingLeft'), chips };
   }
