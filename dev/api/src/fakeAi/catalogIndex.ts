@@ -1,4 +1,5 @@
 import type { Database } from '@wayfinch/backend/src/database/database.ts';
+import { listDayTripDestinations } from '@wayfinch/backend/src/itinerary/dayTrips.ts';
 import { listDestinationOutlines } from '@wayfinch/backend/src/models/destination.model.ts';
 import { listCandidatePlaces } from '@wayfinch/backend/src/models/place.model.ts';
 import {
@@ -14,9 +15,11 @@ export interface IndexedPlace {
   isTopSight: boolean;
 }
 
-/** What the fake knows in place of a model's training. Every key is in `normalizeText` form. */
+/** What the fake knows in place of a model's training. Aliases are in `normalizeText` form. */
 export interface CatalogIndex {
   destinationNameByAlias: Map<string, string>;
+  /** By the name of the destination that the day trip starts from. */
+  dayTripNames: Map<string, string>;
   placesByAlias: Map<string, IndexedPlace[]>;
   /** Most prominent first within a destination. */
   placesByDistrict: Map<string, IndexedPlace[]>;
@@ -34,10 +37,14 @@ function addPlace(
 export async function loadCatalogIndex(database: Database): Promise<CatalogIndex> {
   const index: CatalogIndex = {
     destinationNameByAlias: new Map(),
+    dayTripNames: new Map(),
     placesByAlias: new Map(),
     placesByDistrict: new Map(),
   };
-  for (const destination of await listDestinationOutlines(database)) {
+  const destinations = await listDestinationOutlines(database);
+  for (const destination of destinations) {
+    const [dayTrip] = listDayTripDestinations(destination, destinations);
+    if (dayTrip) index.dayTripNames.set(destination.name, dayTrip.name);
     for (const alias of listDestinationNames(destination)) {
       index.destinationNameByAlias.set(alias, destination.name);
     }

@@ -5,11 +5,13 @@ import type { Message } from './message/readMessage.ts';
 import type { CurrentItinerary } from './revision/command.ts';
 import { parseRevision } from './revision/parseRevision.ts';
 import { SENTENCES } from './sentences.ts';
-import { listImpliedDestinationNames, locateDestinations } from './trip/parseNames.ts';
+import { listTopicNames, locateDestinations } from './trip/parseNames.ts';
 import { getStatedFields, mergeTrips, parseTrip } from './trip/parseTrip.ts';
 import { PROPOSAL_OPENERS, QUESTION_OPENERS } from './vocabulary/grammar.ts';
 import { findValue, startsWithPhrase } from './vocabulary/phrases.ts';
 import {
+  COMPARISON_PHRASES,
+  DESTINATION_ADVICE_PHRASES,
   GREETING_PHRASES,
   GUIDE_TOPIC_PHRASES,
   HARMFUL_PHRASES,
@@ -42,7 +44,8 @@ function asksForFacts({ text, mentions }: Message): boolean {
   return (
     asksAboutPlace ||
     findValue(text, GUIDE_TOPIC_PHRASES) !== null ||
-    UNSUPPORTED_TOPIC_PHRASES.test(text)
+    UNSUPPORTED_TOPIC_PHRASES.test(text) ||
+    COMPARISON_PHRASES.test(text)
   );
 }
 
@@ -90,14 +93,13 @@ function createQuestion(
   const hasContext = history.length > 0 || currentItinerary !== null;
   if (!hasContext && !isAboutTravel(message, trip)) return { kind: 'refusal' };
 
-  const namedDestinations = message.mentions
-    .filter(({ kind }) => kind === 'city' || kind === 'region')
-    .map(({ name }) => name);
-  const destinationNames =
-    namedDestinations.length > 0 ? namedDestinations : listImpliedDestinationNames(message);
+  const destinationNames = listTopicNames(message);
+  const lacksDestination = destinationNames.length === 0 && !trip.isNearUser && !hasContext;
+  if (lacksDestination && DESTINATION_ADVICE_PHRASES.test(message.text))
+    return { kind: 'itinerary', trip };
+
   const isShort = message.source.split(/\s+/).length <= MAX_SHORT_QUESTION_WORD_COUNT;
-  const needsDestination = isShort && findValue(message.text, GUIDE_TOPIC_PHRASES) !== null;
-  if (needsDestination && destinationNames.length === 0 && !trip.isNearUser && !hasContext) {
+  if (lacksDestination && isShort && findValue(message.text, GUIDE_TOPIC_PHRASES)) {
     return {
       kind: 'clarification',
       question: SENTENCES.whichDestination,

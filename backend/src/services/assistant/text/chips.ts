@@ -3,7 +3,7 @@ import type { TripState } from '../../../database/tables/assistant.tables.ts';
 import type { Translator } from '../../../locales/getTranslator.ts';
 import type { Conversation } from '../conversation.ts';
 import type { ReplyContext } from '../replyContext.ts';
-import { DEFAULT_STAY_DAY_COUNT } from '../trips/allocateDays.ts';
+import { DEFAULT_STAY_DAY_COUNT, isOuting } from '../trips/allocateDays.ts';
 import { getAreaId, type TripDestination } from '../trips/tripDestinations.ts';
 
 const MAX_FOLLOW_UP_COUNT = 4;

@@ -2,9 +2,11 @@ import {
   MAX_ITINERARY_DAY_COUNT,
   type Area,
   type Coordinates,
+  type Interest,
+  type Language,
   type ReplyChip,
 } from '@wayfinch/common';
-import { listDestinations } from '../../../models/destination.model.ts';
+import { listDestinationsByInterests } from '../../../models/destinationRanking.model.ts';
 import { getCountryName } from '../../../search/countries.ts';
 import type { ReplyContext, ReplyDraft } from '../replyContext.ts';
 import { createChip } from '../text/chips.ts';
@@ -13,66 +15,72 @@ import { sortByDistance } from './tripDestinations.ts';
 const MAX_DESTINATION_CHIP_COUNT = 6;
 const OFFERED_DAY_COUNTS = [MAX_ITINERARY_DAY_COUNT, 7, 3];
 
+/** `resolveDestination` accepts this form. */
+function getQualifiedName({ name, region, countryCode }: Area, language: Language): string {
+  return `${name}, ${region ?? getCountryName(countryCode, language)}`;
+}
+
 function listNameChips(destinations: { name: string }[]): ReplyChip[] {
   return destinations.slice(0, MAX_DESTINATION_CHIP_COUNT).map(({ name }) => createChip(name));
 }
 
-/** Returns the names of all catalog destinations, and chips for the nearest or else the largest. */
-async function loadOffer(
-  { database, location }: ReplyContext,
-  origin: Coordinates | null = location,
-) {
-  const destinations = await listDestinations(database);
-  return {
-    names: destinations.map(({ name }) => name).sort(),
-    chips: listNameChips(
-      origin
-        ? sortByDistance(destinations, origin)
-        : destinations.toSorted((first, second) => second.placeCount - first.placeCount),
-    ),
-  };
-}
-
-export async function askForDestination(context: ReplyContext): Promise<ReplyDraft> {
-  const { chips } = await loadOffer(context);
+export async function askForDestination(
+  { database, translate }: ReplyContext,
+  interests: Interest[],
+): Promise<ReplyDraft> {
   return {
     kind: 'clarification',
-    text: context.translate('assistant.clarification.missingDestination'),
-    chips,
+    text: translate('assistant.clarification.missingDestination'),
+    chips: listNameChips(await listDestinationsByInterests(database, interests)),
   };
 }
 
-export async function askForLocation(context: ReplyContext): Promise<ReplyDraft> {
-  const { chips } = await loadOffer(context);
+export async function askForLocation({ database, translate }: ReplyContext): Promise<ReplyDraft> {
   return {
     kind: 'locationRequest',
-    text: context.translate('assistant.clarification.missingLocation'),
-    chips,
+    text: translate('assistant.clarification.missingLocation'),
+    chips: listNameChips(await listDestinationsByInterests(database, [])),
   };
 }
 
-/** `explanation` says why the requested destination cannot be planned. */
+/** Follows `explanation` with every catalog destination, and chips for those nearest to `origin`. */
 export async function offerCatalogDestinations(
-  context: ReplyContext,
+  { database, translate }: ReplyContext,
   explanation: string,
   origin?: Coordinates,
 ): Promise<ReplyDraft> {
-  const { names, chips } = await loadOffer(context, origin);
-  const offer = context.translate('assistant.clarification.offer', { names });
-  return { kind: 'clarification', text: `${explanation}\n\n${offer}`, chips };
+  const destinations = await listDestinationsByInterests(database, []);
+  const names = destinations.map(({ name }) => name).sort();
+  return {
+    kind: 'clarification',
+    text: `${explanation}\n\n${translate('assistant.clarification.offer', { names })}`,
+    chips: listNameChips(origin ? sortByDistance(destinations, origin) : destinations),
+  };
+}
+
+export function explainMissingPlaces(context: ReplyContext, areas: Area[]): Promise<ReplyDraft> {
+  const names = areas.map((area) => getQualifiedName(area, context.language));
+  const explanation = context.translate('assistant.clarification.noPlaces', { names });
+  return offerCatalogDestinations(context, explanation, areas[0]);
+}
+
+export function explainEmptySchedule({ translate }: ReplyContext): ReplyDraft {
+  return {
+    kind: 'clarification',
+    text: translate('assistant.clarification.nothingFits'),
+    chips: [createChip(translate('assistant.chips.planFullDay'))],
+  };
 }
 
 export async function askForCityInCountry(
   context: ReplyContext,
-  countryCode: string,
   destinations: Area[],
 ): Promise<ReplyDraft> {
-  const { translate, language } = context;
-  const country = getCountryName(countryCode, language);
+  const { translate } = context;
   if (destinations.length === 0) {
     return offerCatalogDestinations(
       context,
-      translate('assistant.clarification.countryWithoutGuides', { country }),
+      translate('assistant.clarification.countryWithoutGuides'),
     );
   }
 
@@ -83,19 +91,20 @@ export async function askForCityInCountry(
   };
   return {
     kind: 'clarification',
-    text: translate('assistant.clarification.country', { country, names, count: names.length }),
+    text: translate('assistant.clarification.country', { names, count: names.length }),
     chips: [...listNameChips(destinations), ...(names.length > 1 ? [combinedChip] : [])],
   };
 }
 
-export function askWhichCity({ translate, language }: ReplyContext, areas: Area[]): ReplyDraft {
-  const labels = areas.map(
-    ({ name, region, countryCode }) =>
-      `${name}, ${region ?? getCountryName(countryCode, language)}`,
-  );
+export function askWhichCity(
+  { translate, language }: ReplyContext,
+  requestedName: string,
+  areas: Area[],
+): ReplyDraft {
+  const labels = areas.map((area) => getQualifiedName(area, language));
   return {
     kind: 'clarification',
-    text: translate('assistant.clarification.ambiguousDestination', { name: areas[0]?.name }),
+    text: translate('assistant.clarification.ambiguousDestination', { name: requestedName }),
     chips: [...new Set(labels)].map(createChip),
   };
 }

@@ -3,11 +3,10 @@ import type { TripRequest } from '../../../clients/aiRequest.schema.ts';
 import { buildItinerary } from '../../../itinerary/buildItinerary.ts';
 import type { ItineraryPreferences } from '../../../itinerary/itinerary.types.ts';
 import type { ReplyContext, ReplyDraft } from '../replyContext.ts';
-import { createChip } from '../text/chips.ts';
 import { describeItinerary, describeMissedInterests } from '../text/describeItinerary.ts';
 import { describeNotices } from '../text/describeNotices.ts';
 import { allocateDays, sumDayCounts } from './allocateDays.ts';
-import { askForShorterTrip, offerCatalogDestinations } from './clarifications.ts';
+import { askForShorterTrip, explainEmptySchedule, explainMissingPlaces } from './clarifications.ts';
 import { createItineraryReply } from './createItineraryReply.ts';
 import { resolveNamedPlaces } from './resolveNamedPlaces.ts';
 import {
@@ -110,34 +109,17 @@ function describeSkippedAreas(
   return names.length > 0 ? [translate('assistant.notices.destinationsSkipped', { names })] : [];
 }
 
-function explainMissingPlaces(
-  context: ReplyContext,
-  { requestedAreas }: TripAreas,
-): Promise<ReplyDraft> {
-  const names = requestedAreas.map(({ area }) => area.name);
-  const explanation = context.translate('assistant.clarification.noPlaces', { names });
-  return offerCatalogDestinations(context, explanation, requestedAreas[0]?.area);
-}
-
-function explainEmptySchedule({ translate }: ReplyContext): ReplyDraft {
-  return {
-    kind: 'clarification',
-    text: translate('assistant.clarification.nothingFits'),
-    chips: [createChip(translate('assistant.chips.planFullDay'))],
-  };
-}
-
 export async function planTripInAreas(
   context: ReplyContext,
   request: TripRequest,
   tripAreas: TripAreas,
 ): Promise<ReplyDraft> {
   const { database, translate } = context;
-  const areas = await addDayTripAreas(
+  const areas = tripAreas.requestedAreas.map(({ area }) => area);
+  const storedDestinations = await loadTripDestinations(
     database,
-    tripAreas.requestedAreas.map(({ area }) => area),
+    await addDayTripAreas(database, areas),
   );
-  const storedDestinations = await loadTripDestinations(database, areas);
   const suggestions = await suggestPlaces(
     context,
     request,
@@ -148,7 +130,7 @@ export async function planTripInAreas(
     suggestions.rankedPlaces.map(({ place }) => place),
   ).filter(({ candidates }) => candidates.length > 0);
   const stays = listStays(request, tripAreas, destinations);
-  if (stays.length === 0) return explainMissingPlaces(context, tripAreas);
+  if (stays.length === 0) return explainMissingPlaces(context, areas);
 
   await context.reportStage('scheduling');
   const trip = await scheduleTrip(context, { request, stays, destinations, suggestions });

@@ -41,6 +41,7 @@ async function resolveUserArea(context: ReplyContext): Promise<TripAreas | Reply
     return offerCatalogDestinations(
       context,
       context.translate('assistant.clarification.nothingNearby'),
+      context.location,
     );
   return { requestedAreas: [{ area, dayCount: null }], skippedNames: [] };
 }
@@ -64,7 +65,7 @@ function askAboutName(
   { name, resolution }: ResolvedName,
 ): Promise<ReplyDraft> {
   if (resolution.kind === 'country') {
-    return askForCityInCountry(context, resolution.countryCode, resolution.destinations);
+    return askForCityInCountry(context, resolution.destinations);
   }
   return offerCatalogDestinations(
     context,
@@ -92,12 +93,11 @@ export async function resolveTripAreas(
       }),
   );
   const [firstName] = resolvedNames;
-  if (!firstName) return askForDestination(context);
+  if (!firstName) return askForDestination(context, trip.interests);
 
-  const ambiguity = resolvedNames
-    .map(({ resolution }) => resolution)
-    .find((resolution) => resolution.kind === 'ambiguous');
-  if (ambiguity) return askWhichCity(context, ambiguity.areas);
+  for (const { name, resolution } of resolvedNames) {
+    if (resolution.kind === 'ambiguous') return askWhichCity(context, name, resolution.areas);
+  }
 
   const requestedAreas = listRequestedAreas(resolvedNames);
   if (requestedAreas.length === 0) return askAboutName(context, firstName);

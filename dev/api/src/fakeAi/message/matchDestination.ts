@@ -4,6 +4,7 @@ import { findUsStateCode } from '@wayfinch/backend/src/search/usStates.ts';
 import { normalizeText } from '@wayfinch/common';
 import {
   COUNTRY_BY_REGION,
+  DAY_TRIP_ORIGIN_CUES,
   DESTINATION_CONNECTORS,
   LOCATION_CUES,
   STAY_CUES,
@@ -39,6 +40,15 @@ export function matchCatalogDestination(
 ): Mention | undefined {
   const name = catalog.destinationNameByAlias.get(normalizeText(joinSources(span)));
   return name === undefined ? undefined : { kind: 'city', name };
+}
+
+/** "A day trip from Lisbon" goes to Sintra. */
+export function matchDayTripOrigin(span: Token[], context: MentionContext): Mention | undefined {
+  const origin = matchCatalogDestination(span, context);
+  const name = origin && context.catalog.dayTripNames.get(origin.name);
+  return name && endsWithPhrase(context.precedingText, DAY_TRIP_ORIGIN_CUES)
+    ? { kind: 'city', name }
+    : undefined;
 }
 
 /** "OR", "IN" and "US" are also words, so a code counts only in capitals or when it is no word. */

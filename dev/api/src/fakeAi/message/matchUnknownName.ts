@@ -44,8 +44,7 @@ export function matchUnknownName(
   if (span.length === 0) return undefined;
 
   const name = joinSources(span);
-  return {
-    mention: isPlaceCued ? { kind: 'place', name, destinationName: null } : { kind: 'city', name },
-    tokenCount: span.length,
-  };
+  const tokenCount = span.length;
+  if (isPlaceCued) return { mention: { kind: 'place', name, destinationName: null }, tokenCount };
+  return { mention: { kind: isStayCued ? 'city' : 'unknown', name }, tokenCount };
 }

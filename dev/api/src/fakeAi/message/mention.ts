@@ -1,8 +1,11 @@
 import type { CatalogIndex } from '../catalogIndex.ts';
 
-/** A name in a message. A "region" is a country, a state or a province. */
+/**
+ * A name in a message. A "region" is a country, a state or a province. An "unknown" name is
+ * capitalized like a destination, but may be a person or an event.
+ */
 export type Mention =
-  | { kind: 'city' | 'region'; name: string }
+  | { kind: 'city' | 'region' | 'unknown'; name: string }
   | { kind: 'place'; name: string; destinationName: string | null }
   | { kind: 'district'; name: string; destinationName: string; topPlaceName: string };
 

@@ -5,6 +5,7 @@ import { NUMBER_REWRITES } from '../vocabulary/grammar.ts';
 import { isVocabularyWord } from './isVocabularyWord.ts';
 import {
   matchCatalogDestination,
+  matchDayTripOrigin,
   matchGazetteerCity,
   matchMisspelledDestination,
   matchRegion,
@@ -16,6 +17,7 @@ import { CLAUSE_SEPARATOR, joinWords, listNameSpans, tokenize, type Token } from
 
 /** Among names of one length, the first matcher wins. */
 const MATCHERS = [
+  matchDayTripOrigin,
   matchCatalogDestination,
   matchPlace,
   matchDistrict,
@@ -80,8 +82,9 @@ function matchMention(tokens: Token[], context: MentionContext): MentionMatch | 
 function appendMention(words: string[], mentions: Mention[], mention: Mention): void {
   const previousMention = mentions.at(-1);
   const placeholderIndex = words.findLastIndex((word) => word !== CLAUSE_SEPARATOR);
+  const isQualifiable = previousMention?.kind === 'city' || previousMention?.kind === 'unknown';
   const isAdjacent = words[placeholderIndex] === `@${mentions.length - 1}`;
-  if (mention.kind === 'region' && previousMention?.kind === 'city' && isAdjacent) {
+  if (mention.kind === 'region' && isQualifiable && isAdjacent) {
     previousMention.name += `, ${mention.name}`;
     words.length = placeholderIndex + 1;
     return;

@@ -15,6 +15,7 @@ import {
   START_WEEKDAY_BY_PHRASE,
   TODAY_PHRASES,
   UNIT_WORDS,
+  VAGUE_DATE_PHRASES,
 } from '../vocabulary/time.ts';
 
 const DAYS_PER_WEEK = 7;
@@ -67,6 +68,7 @@ function findStartDate(
   const weekday = findValue(text, START_WEEKDAY_BY_PHRASE);
   if (dayResult) return toCalendarDate(dayResult.start);
   if (weekday === null) return TODAY_PHRASES.test(text) ? today : null;
+  if (VAGUE_DATE_PHRASES.test(text)) return null;
 
   // A weekend with no date is the next one, or the first one of the named month.
   const monthResult = results.find(

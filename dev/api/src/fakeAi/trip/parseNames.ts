@@ -1,5 +1,6 @@
 import type { TripRequest } from '@wayfinch/backend/src/clients/aiRequest.schema.ts';
 import { locateMentions, type LocatedMention } from '../message/clauses.ts';
+import type { Mention } from '../message/mention.ts';
 import type { Message } from '../message/readMessage.ts';
 import {
   DAY_TRIP_CUES,
@@ -13,9 +14,15 @@ type MessagePart = Pick<Message, 'text' | 'mentions'>;
 
 /** Returns the cities and regions that the traveler is going to. */
 export function locateDestinations(message: MessagePart): LocatedMention[] {
-  return locateMentions(message)
-    .filter(({ mention }) => mention.kind === 'city' || mention.kind === 'region')
-    .filter(({ isNegated, textBefore }) => !isNegated && !endsWithPhrase(textBefore, ORIGIN_CUES));
+  const targets = locateMentions(message).filter(
+    ({ isNegated, textBefore }) => !isNegated && !endsWithPhrase(textBefore, ORIGIN_CUES),
+  );
+  const knownTargets = targets.filter(
+    ({ mention }) => mention.kind === 'city' || mention.kind === 'region',
+  );
+  return knownTargets.length > 0
+    ? knownTargets
+    : targets.filter(({ mention }) => mention.kind === 'unknown');
 }
 
 /** Returns the destinations in which the named places and districts lie. */
@@ -24,6 +31,19 @@ export function listImpliedDestinationNames({ mentions }: MessagePart): string[]
     'destinationName' in mention ? (mention.destinationName ?? []) : [],
   );
   return [...new Set(names)];
+}
+
+/** Returns the destinations that a question is about. Beside a town, a region only locates it. */
+export function listTopicNames(message: MessagePart): string[] {
+  const listNames = (kind: Mention['kind']) =>
+    message.mentions.filter((mention) => mention.kind === kind).map(({ name }) => name);
+  const nameLists = [
+    listNames('city'),
+    listImpliedDestinationNames(message),
+    listNames('unknown'),
+    listNames('region'),
+  ];
+  return nameLists.find((names) => names.length > 0) ?? [];
 }
 
 /** One length among several destinations is that of the whole trip: "5 days in Lisbon and Porto". */

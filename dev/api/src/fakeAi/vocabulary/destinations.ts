@@ -7,14 +7,15 @@ export const STAY_CUES = definePhrases(`
 
 /** What follows is a destination when it looks like a name. */
 export const LOCATION_CUES = definePhrases(`
-  (?:in|to|at|for|of|around|near|about|from|across|through|visit|visiting|explore|exploring|plan|is|makes)(?: the)?`);
+  (?:in|to|at|for|of|around|near|about|from|across|through|visit|visiting|explore|exploring|plan|is|makes|on|into|via|why)(?: the)?,
+  northern, southern, eastern, western, central, downtown`);
 
 /** Joins the destinations of a list. */
 export const DESTINATION_CONNECTORS = definePhrases('and then, and, then, or, plus, vs, versus');
 
 /** What follows is where the traveler comes from. */
 export const ORIGIN_CUES = definePhrases(
-  'from(?: the)?, (?:live|living|based) in, (?:home|back) to, instead of',
+  '(?<!day trips? )from(?: the)?, (?:live|living|based) in, (?:home|back) to, (?:depart|end|ending) at, instead of',
 );
 
 export const NEAR_USER_PHRASES = definePhrases(`
@@ -40,3 +41,4 @@ export const STAY_LENGTH_AFTER_PHRASES = definePhrases(
   '^(?:\\W )?(?:for )?([0-9]+) (?:days?|nights?), ^for ([0-9]+)',
 );
 export const DAY_TRIP_CUES = definePhrases('day trip to');
+export const DAY_TRIP_ORIGIN_CUES = definePhrases('day trips? (?:from|near|outside)');

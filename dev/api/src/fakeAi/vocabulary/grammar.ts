@@ -48,7 +48,7 @@ export const QUESTION_OPENERS = definePhrases(`
 
 /** Opens like a question, but asks for a change. */
 export const PROPOSAL_OPENERS = definePhrases(
-  '(?:what|how) about, what if, why not, is it possible to',
+  '(?:what|how) about, what if, why not, is it possible to (?:add|swap|skip|drop|remove|move|start|make)',
 );
 
 /** Capitalized in English without being names, like PRONOUN_I_WORDS. */
@@ -71,5 +71,6 @@ export const COMMON_WORDS = definePhrases(`
   different, perfect, famous, popular, local, main, early, late, free, time, times, things?, places?, spots?,
   stops?, sights?, parts?, ports?, city, cities, town, country, countries, world, area, center, centre, downtown,
   home, work, school, total, general, mind, order, advance, person, style, love, ideas?, tips?, way, ways,
-  days?, nights?, weeks?, months?, years?, hours?, north, south, east, west, yes, ok, okay, sure, maybe,
+  days?, nights?, weeks?, months?, years?, hours?, (?:north|south|east|west)(?:ern)?, central,
+  yes, ok, okay, sure, maybe,
   actually, surprise, romantic, honeymoon, friends?, walking, reading, mobile, split, [0-9]\\S*`);

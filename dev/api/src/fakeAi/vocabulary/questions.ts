@@ -56,7 +56,8 @@ export const SIGHTS_PHRASES = definePhrases(`
   activities, sightseeing, recommend(?:ations?)?, suggestions?, not (?:to )?miss, where(?: [a-z]+)* (?:go|visit), cities, tips, whats (?:near|around|nearby)`);
 
 export const OVERVIEW_PHRASES = definePhrases(`
-  why, worth, appeal, tell me about, what makes, (?:known|famous) for, describe, convince, better, like$, overview`);
+  why, worth, appeal, tell me about, what makes, (?:known|famous) for, describe, convince, better, like$, overview,
+  reasons, vacation, holiday, should (?:i|we) visit, compare, versus, vs`);
 
 /** Subjects on which the catalog has no facts. */
 export const UNSUPPORTED_TOPIC_PHRASES = definePhrases(`
@@ -72,6 +73,13 @@ export const PLANNING_PHRASES = definePhrases(
 export const TRIP_WISH_PHRASES = definePhrases(`
   (?:plan|planning|organi[sz]e|fill)(?: me| in)? (?:a|an|my|our|the|this|it|something), itinerary, start (?:over|again), surprise me,
   (?:want|need|like)(?: a| to)? (?:travel|trip|holiday|vacation|go somewhere|get away), (?:new|another|different) trip`);
+
+/** Asks where to travel at all. */
+export const DESTINATION_ADVICE_PHRASES = definePhrases(`
+  where(?: [a-z]+)* (?:go|travel), (?:places?|cities|countr(?:y|ies)|destinations?|location) (?:to|for|i could)(?: [a-z]+)? (?:go|visit|travel|vacation),
+  (?:vacation|holiday) (?:ideas|spots|destinations)`);
+
+export const COMPARISON_PHRASES = definePhrases('pros and cons, compare, versus, vs');
 
 /** Asks for a list of places rather than for a schedule. */
 export const LIST_REQUEST_PHRASES = definePhrases(`

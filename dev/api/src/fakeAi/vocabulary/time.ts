@@ -45,6 +45,11 @@ export const OPEN_ENDED_DATE_CUES = definePhrases(
   'from, start(?:s|ing)?, arriv(?:e|es|ing), land(?:s|ing)?, weeks?, trip, going to',
 );
 
+/** With one of these, "a weekend" is not the next one. */
+export const VAGUE_DATE_PHRASES = definePhrases(
+  'spring, summer, autumn, fall, winter, christmas, easter, next (?:month|year), some ?time, someday',
+);
+
 export const HOUR_COUNT_PHRASES = definePhrases(
   '([0-9]+(?:[.][0-9]+)?) (?:[a-z]+ )?(?:hours?|hrs?|h)',
 );
