@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { ScalePressable } from '../../components/ScalePressable';
 import { colors, sizes, spacing } from '../../config/theme';
+import { PlanAvatars } from '../Folder/PlanAvatars';
 import { usePlanTexts } from '../Plans/usePlanTexts';
 import { EditPlanSheet } from './EditPlanSheet';
 
@@ -32,6 +33,7 @@ export function PlanTitleBlock({ plan }: { plan: Plan }) {
           <Icon name="pencil" size={14} color={colors.link} />
         </View>
       </ScalePressable>
+      <PlanAvatars plan={plan} />
       <EditPlanSheet plan={plan} isOpen={isEditing} onClose={() => setIsEditing(false)} />
     </View>
   );

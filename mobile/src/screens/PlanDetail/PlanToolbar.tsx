@@ -5,6 +5,8 @@ import type { SheetAction } from '../../components/ActionSheet';
 import { IconButton } from '../../components/IconButton';
 import { FloatingHeader } from '../../components/ScreenHeader';
 import { useRootNavigation } from '../../navigation/routes';
+import { InviteButton } from '../Folder/InviteButton';
+import { ReconnectingMark } from '../Folder/ReconnectingMark';
 import { PlanMenuButton } from '../Plans/PlanMenuButton';
 import { EditPlanSheet } from './EditPlanSheet';
 import { useSharePlan } from './useSharePlan';
@@ -48,6 +50,7 @@ export function PlanToolbar({ plan, onOpenRoute, onAddStop }: PlanToolbarProps) 
                 onPress={onOpenRoute}
               />
             )}
+            <InviteButton plan={plan} />
             <PlanMenuButton
               plan={summarizePlan(plan)}
               variant="frosted"
@@ -56,7 +59,9 @@ export function PlanToolbar({ plan, onOpenRoute, onAddStop }: PlanToolbarProps) 
             />
           </>
         }
-      />
+      >
+        <ReconnectingMark />
+      </FloatingHeader>
       <EditPlanSheet plan={plan} isOpen={isEditing} onClose={() => setIsEditing(false)} />
     </>
   );

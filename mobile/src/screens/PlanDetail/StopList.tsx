@@ -5,6 +5,7 @@ import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import { LegRow } from '../../components/LegRow';
 import { sizes, spacing } from '../../config/theme';
+import { usePlanCollaboration } from '../Folder/usePlanCollaboration';
 import { StepLegRow } from './StepLegRow';
 import { StopRow } from './StopRow';
 import { useMoveStop } from './useMoveStop';
@@ -42,6 +43,7 @@ export function StopList({
   const listRef = useRef<FlatList<ScheduleStep<Stop>>>(null);
   const dragGesture = useMemo(() => createDragGesture(), []);
   const moveStop = useMoveStop(plan.id, day);
+  const getStopActivity = usePlanCollaboration(plan);
   const { steps, returnLeg } = day.schedule;
 
   const scrollToStop = useEffectEvent((stopId: string | null) => {
@@ -62,6 +64,7 @@ export function StopList({
         <StopRow
           step={step}
           number={index + 1}
+          activity={getStopActivity(step.stop)}
           isSelected={step.stop.id === selectedStopId}
           onPress={() => onStopPress(step.stop)}
           onMove={(indexOffset) => moveStop(index, index + indexOffset)}

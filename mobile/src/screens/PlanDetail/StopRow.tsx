@@ -7,17 +7,19 @@ import { Tag } from '../../components/Tag';
 import { getDayColor, spacing } from '../../config/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useScheduleTexts } from '../../hooks/useScheduleTexts';
+import { StopActivity, type StopActivityProps } from '../Folder/StopActivity';
 import { DragHandle } from './DragHandle';
 
 interface StopRowProps {
   step: ScheduleStep<Stop>;
   number: number;
+  activity: StopActivityProps;
   isSelected: boolean;
   onPress: () => void;
   onMove: (indexOffset: -1 | 1) => void;
 }
 
-export function StopRow({ step, number, isSelected, onPress, onMove }: StopRowProps) {
+export function StopRow({ step, number, activity, isSelected, onPress, onMove }: StopRowProps) {
   const { t } = useTranslation('plans');
   const { formatMinutes, formatPlaceType } = useFormatters();
   const { formatStepTime } = useScheduleTexts();
@@ -48,6 +50,7 @@ export function StopRow({ step, number, isSelected, onPress, onMove }: StopRowPr
       {place.origin === 'approximate' && (
         <Tag label={t('stop.approximate')} tone="cardWarning" style={styles.tag} />
       )}
+      <StopActivity {...activity} />
     </PlaceRow>
   );
 }

@@ -7,6 +7,7 @@ import { Tag } from '../../components/Tag';
 import { colors, radii, spacing } from '../../config/theme';
 import { useToday } from '../../hooks/useToday';
 import { useRootNavigation } from '../../navigation/routes';
+import { PlanAvatars } from '../Folder/PlanAvatars';
 import { PlanCardCaption } from './PlanCardCaption';
 import { PlanCover } from './PlanCover';
 import { PlanMenuButton } from './PlanMenuButton';
@@ -44,6 +45,7 @@ export function FeaturedPlanCard({ plan }: { plan: PlanSummary }) {
             </AppText>
             <PlanCardCaption plan={plan} />
           </View>
+          <PlanAvatars plan={plan} backgroundColor={colors.card} />
         </View>
       </Card>
       <View style={styles.menu}>

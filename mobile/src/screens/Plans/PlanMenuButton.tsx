@@ -6,6 +6,8 @@ import type { ButtonVariant } from '../../components/buttonVariants';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconButton } from '../../components/IconButton';
 import { useEditPlan } from '../../hooks/useEditPlan';
+import { useCanManagePlan } from '../../hooks/useFolders';
+import { MoveToFolderSheet } from '../Folder/MoveToFolderSheet';
 import { RenamePlanSheet } from './RenamePlanSheet';
 import { useDuplicatePlan } from './useDuplicatePlan';
 import { usePlanTexts } from './usePlanTexts';
@@ -29,7 +31,8 @@ export function PlanMenuButton({
   const { formatPlanSummary } = usePlanTexts();
   const editPlan = useEditPlan();
   const duplicatePlan = useDuplicatePlan();
-  const [openSheet, setOpenSheet] = useState<'menu' | 'rename' | 'delete' | null>(null);
+  const canManagePlan = useCanManagePlan(plan);
+  const [openSheet, setOpenSheet] = useState<'menu' | 'rename' | 'move' | 'delete' | null>(null);
   const closeSheet = () => setOpenSheet(null);
 
   const editorActions: SheetAction[] = [
@@ -37,6 +40,7 @@ export function PlanMenuButton({
     { label: t('menu.duplicate'), icon: 'copy', onPress: () => duplicatePlan(plan.id) },
   ];
   const ownerActions: SheetAction[] = [
+    { label: t('menu.moveToFolder'), icon: 'folder', onPress: () => setOpenSheet('move') },
     {
       label: t('menu.delete'),
       icon: 'trash',
@@ -64,9 +68,10 @@ export function PlanMenuButton({
         onClose={closeSheet}
         title={plan.title}
         subtitle={formatPlanSummary(plan)}
-        actions={[...leadingActions, ...editorActions, ...ownerActions]}
+        actions={[...leadingActions, ...editorActions, ...(canManagePlan ? ownerActions : [])]}
       />
       <RenamePlanSheet plan={plan} isOpen={openSheet === 'rename'} onClose={closeSheet} />
+      <MoveToFolderSheet plan={plan} isOpen={openSheet === 'move'} onClose={closeSheet} />
       <ConfirmSheet
         isOpen={openSheet === 'delete'}
         onClose={closeSheet}

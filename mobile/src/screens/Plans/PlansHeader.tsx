@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { LargeTitleHeader } from '../../components/ScreenHeader';
 import { useRootNavigation } from '../../navigation/routes';
+import { CreateFolderButton } from '../Folder/CreateFolderButton';
 import { CreatePlanSheet } from './CreatePlanSheet';
 
 export function PlansHeader() {
@@ -21,6 +22,7 @@ export function PlansHeader() {
               label={t('list.settings')}
               onPress={() => navigation.navigate('Settings')}
             />
+            <CreateFolderButton />
             <IconButton
               icon="add"
               label={t('form.createTitle')}

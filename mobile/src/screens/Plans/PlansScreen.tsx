@@ -14,6 +14,8 @@ import { colors, radii, spacing } from '../../config/theme';
 import { useAdSlots } from '../../hooks/useAdSlots';
 import { usePlanList } from '../../hooks/usePlanList';
 import { useToday } from '../../hooks/useToday';
+import { FolderSection } from '../Folder/FolderSection';
+import { SyncStatusBanner } from '../Folder/SyncStatusBanner';
 import { FeaturedPlanCard } from './FeaturedPlanCard';
 import { groupPlans, type PlanListRow } from './groupPlans';
 import { PlanRow } from './PlanRow';
@@ -43,7 +45,9 @@ export function PlansScreen() {
         renderItem={({ item, index }) => <PlanListItem item={item} index={index} />}
         ListHeaderComponent={
           <View style={styles.listHeader}>
+            <SyncStatusBanner />
             {featuredPlan && <FeaturedPlanCard key={featuredPlan.id} plan={featuredPlan} />}
+            <FolderSection />
           </View>
         }
         ListEmptyComponent={renderEmptyList()}
