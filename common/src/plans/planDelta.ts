@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { idSchema } from '../api/id.schema.ts';
 import { pickChangedFields } from './changedFields.ts';
+import { listRestoredStopIds } from './editContents.ts';
 import { planSchema, stopsOverviewSchema, type Plan } from './plan.schema.ts';
+import type { ContentEdit } from './planEdit.schema.ts';
 import { getStopIds, hasStopOrder, indexStopsById, summarizeStops } from './planSelectors.ts';
 import { stopSchema } from './stop.schema.ts';
 
@@ -16,6 +18,8 @@ export const planDeltaSchema = z.object({
   /** Every stop id in its new order, or null when the order is unchanged. */
   orderedStopIds: z.array(idSchema).nullable(),
   overview: stopsOverviewSchema,
+  /** Set for users other than the author, who have to fetch `visited` of a restored stop. */
+  hasRestoredStops: z.boolean().optional(),
 });
 export type PlanDelta = z.infer<typeof planDeltaSchema>;
 
@@ -37,11 +41,11 @@ export function computePlanDelta(before: Plan, after: Plan): PlanDelta {
 }
 
 /** Returns `delta` for users other than its author: without `visited`, which is per user. */
-export function toSharedDelta(delta: PlanDelta): PlanDelta {
+export function toSharedDelta(delta: PlanDelta, edit: ContentEdit): PlanDelta {
   const stops = delta.stops
     .filter((stop) => stop.updatedVersion === delta.version)
     .map(({ visited, ...sharedFields }) => sharedFields);
-  return { ...delta, stops };
+  return { ...delta, stops, hasRestoredStops: listRestoredStopIds(edit).length > 0 };
 }
 
 /** Requires `plan.version` to be `delta.version - 1`. */

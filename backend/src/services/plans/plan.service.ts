@@ -124,7 +124,7 @@ export function editPlan(
     await saveStopChanges(transaction, userId, previousPlan, plan);
 
     const delta = computePlanDelta(previousPlan, plan);
-    const change = { authorId: userId, previousPlan, plan, delta };
+    const change = { authorId: userId, edit: request.edit, previousPlan, plan, delta };
     return { response: delta, onCommit: () => broadcastPlanChange(dependencies, change) };
   });
 }

@@ -2,6 +2,7 @@ import {
   indexStopsById,
   summarizePlan,
   toSharedDelta,
+  type ContentEdit,
   type Plan,
   type PlanDelta,
   type PlanDeltaEvent,
@@ -13,6 +14,7 @@ import { pushAddedStops } from '../folders/push.service.ts';
 
 interface PlanChange {
   authorId: string;
+  edit: ContentEdit;
   previousPlan: Plan;
   plan: Plan;
   delta: PlanDelta;
@@ -39,7 +41,7 @@ export function broadcastPlanRemoved({ socketServer }: Dependencies, plan: Plan)
 
 export function broadcastPlanChange(
   dependencies: Dependencies,
-  { authorId, previousPlan, plan, delta }: PlanChange,
+  { authorId, edit, previousPlan, plan, delta }: PlanChange,
 ): void {
   const { socketServer } = dependencies;
   const previousStopsById = indexStopsById(previousPlan.stops);
@@ -48,7 +50,8 @@ export function broadcastPlanChange(
   const authorRoom = getUserRoom(authorId);
 
   if (plan.folderId) {
-    socketServer.to(listPlanRooms(plan)).except(authorRoom).emit(eventName, toSharedDelta(delta));
+    const otherUsers = socketServer.to(listPlanRooms(plan)).except(authorRoom);
+    otherUsers.emit(eventName, toSharedDelta(delta, edit));
   }
   socketServer.to(authorRoom).emit(eventName, delta);
 

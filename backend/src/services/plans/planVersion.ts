@@ -15,7 +15,7 @@ import {
   type Stop,
 } from '@wayfinch/common';
 import type { Database } from '../../database/database.ts';
-import { insertPrivatePlaces } from '../../models/place.model.ts';
+import { insertPrivatePlaces, listPlacesByIds } from '../../models/place.model.ts';
 import { listAccessiblePlaces } from '../../models/placeAccess.model.ts';
 import {
   listRemovedStops,
@@ -40,6 +40,16 @@ function locateCustomPlace(customPlace: CustomPlace): Place {
   };
 }
 
+/** Returns the pins that did not exist. An existing id is subject to the access check. */
+async function createNewPins(transaction: Database, pins: CustomPlace[]): Promise<Place[]> {
+  if (pins.length === 0) return [];
+  const pinIds = pins.map(({ id }) => id);
+  const existingIds = (await listPlacesByIds(transaction, pinIds)).map(({ id }) => id);
+  const newPins = pins.filter(({ id }) => !existingIds.includes(id)).map(locateCustomPlace);
+  await insertPrivatePlaces(transaction, newPins);
+  return newPins;
+}
+
 /** Creates the pins that `edit` names, and returns its places to which the user has access. */
 async function resolveEditPlaces(
   transaction: Database,
@@ -47,9 +57,9 @@ async function resolveEditPlaces(
 ): Promise<Place[]> {
   const placeIds = listEditPlaceIds(edit);
   if (placeIds.length === 0) return [];
-  const pins = customPlaces.filter(({ id }) => placeIds.includes(id)).map(locateCustomPlace);
-  if (pins.length > 0) await insertPrivatePlaces(transaction, pins);
-  return listAccessiblePlaces(transaction, userId, placeIds);
+  const pins = customPlaces.filter(({ id }) => placeIds.includes(id));
+  const newPins = await createNewPins(transaction, pins);
+  return [...newPins, ...(await listAccessiblePlaces(transaction, userId, placeIds))];
 }
 
 export async function buildNextVersion(

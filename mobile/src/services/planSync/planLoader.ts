@@ -48,7 +48,8 @@ export function createPlanLoader(
     const { planId } = delta;
     // The response to a first fetch that is still running may be older than `delta`.
     const isAwaitingCopy = refetchByPlanId.has(planId) && !replica.getPlan(planId);
-    if (!replica.applyDelta(delta) || isAwaitingCopy) await refetchPlan(planId);
+    const isApplied = replica.applyDelta(delta);
+    if (!isApplied || isAwaitingCopy || delta.hasRestoredStops) await refetchPlan(planId);
   }
 
   return { loadCachedPlan, refetchPlan, refetchPlanList, receiveDelta };
