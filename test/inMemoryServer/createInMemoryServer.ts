@@ -1,5 +1,6 @@
-import { ApiError, type User } from '@wayfinch/common';
+import { ApiError, type Folder, type User } from '@wayfinch/common';
 import axios, { AxiosError, type InternalAxiosRequestConfig } from 'axios';
+import { createFolderRoutes } from './folder.routes.ts';
 import { createInMemoryAdapter, type InMemoryRoutes } from './inMemoryRouter.ts';
 import { createPlaceDetail, createPlaceRoutes } from './place.routes.ts';
 import { LISBON_PLACES } from './placeFixtures.ts';
@@ -14,10 +15,12 @@ export function createInMemoryServer(userFields: Partial<User> = {}) {
   const places = LISBON_PLACES.map((place) => createPlaceDetail(place));
   const plans = createInMemoryPlans(account, places);
   const assistant = createInMemoryAssistant();
+  const folders: Folder[] = [];
   const routes: InMemoryRoutes = {
     ...createUserRoutes(account),
     ...travelMatrixRoutes,
     ...createPlanRoutes(plans),
+    ...createFolderRoutes(folders, account),
     ...createThreadRoutes(assistant, account),
     ...createPlaceRoutes(places, account),
   };
@@ -33,7 +36,7 @@ export function createInMemoryServer(userFields: Partial<User> = {}) {
 
   const httpClient = axios.create({ adapter: createInMemoryAdapter(routes, checkRequest) });
   // A test replaces an entry of `routes` to simulate a slow or failing route.
-  return { httpClient, routes, account, places, plans, assistant, network };
+  return { httpClient, routes, account, places, plans, folders, assistant, network };
 }
 
 export type InMemoryServer = ReturnType<typeof createInMemoryServer>;
