@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { reportReasonSchema, type ReportReason, type ReportTarget } from '@wayfinch/common';
 import { useTranslation } from 'react-i18next';
 import { useShowErrorToast } from '../hooks/useShowErrorToast';
-import { useShowToast } from '../hooks/useShowErrorToast';
+import { useShowToast } from '../hooks/useShowToast';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { createReport } from '../services/report.api';
 import { ActionSheet } from './ActionSheet';

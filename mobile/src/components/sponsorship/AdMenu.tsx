@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { colors } from '../../config/theme';
 import { ADS_QUERY_KEY } from '../../hooks/useAdSlots';
 import { useShowErrorToast } from '../../hooks/useShowErrorToast';
-import { useShowToast } from '../../hooks/useShowErrorToast';
+import { useShowToast } from '../../hooks/useShowToast';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { hideAd } from '../../services/sponsorship.api';
 import { ActionSheet } from '../ActionSheet';
