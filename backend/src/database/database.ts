@@ -19,6 +19,8 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
     connectionString: databaseUrl,
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // JIT compilation adds 50 ms or more to spatial queries, whose cost PostgreSQL overestimates.
+    options: '-c jit=off',
   });
   // Without both listeners, a PostgreSQL restart ends the process with an unhandled error event.
   const logConnectionError = (error: Error) => logger.warn('PostgreSQL connection lost', { error });
