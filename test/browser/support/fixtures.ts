@@ -14,11 +14,16 @@ export const test = baseTest.extend<object, { server: TestApi }>({
     { scope: 'worker' },
   ],
 
-  // An uncaught exception in the app fails the test.
+  // An uncaught exception or a console error fails the test.
   page: async ({ page }, provideFixture) => {
-    const pageErrors: Error[] = [];
-    page.on('pageerror', (error) => pageErrors.push(error));
+    const errorMessages: string[] = [];
+    page.on('pageerror', (error) => errorMessages.push(error.stack ?? error.message));
+    page.on('console', (message) => {
+      // Chromium itself logs every failed request, which offline and error tests cause on purpose.
+      const isFromApp = message.args().length > 0;
+      if (message.type() === 'error' && isFromApp) errorMessages.push(message.text());
+    });
     await provideFixture(page);
-    expect(pageErrors).toEqual([]);
+    expect(errorMessages).toEqual([]);
   },
 });

@@ -22,3 +22,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 configure({ asyncUtilTimeout: 20_000 });
+
+/** Warnings that libraries print in every test, because Jest has no native views. */
+const LIBRARY_WARNING_PATTERN = /scrollable node handle|InteractionManager has been deprecated/;
+const printWarning = console.warn;
+console.warn = (...values: unknown[]) => {
+  if (!LIBRARY_WARNING_PATTERN.test(String(values[0]))) printWarning(...values);
+};
