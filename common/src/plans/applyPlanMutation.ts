@@ -51,10 +51,10 @@ export function applyPlanMutation(plan: Plan | null, mutation: UnkeyedMutation):
   return plan && applyEditContents(plan, mutation);
 }
 
-export function assertStopLimit({ stops }: Plan): void {
-  if (stops.length <= MAX_PLAN_STOP_COUNT) return;
+export function assertStopLimit(stopCount: number): void {
+  if (stopCount <= MAX_PLAN_STOP_COUNT) return;
   throw new ApiError(
     'STOP_LIMIT_REACHED',
-    `stopCount must be <= ${MAX_PLAN_STOP_COUNT}, received ${stops.length}`,
+    `stopCount must be <= ${MAX_PLAN_STOP_COUNT}, received ${stopCount}`,
   );
 }

@@ -1,6 +1,7 @@
 import { ApiError } from '../api/errors.ts';
 import { applyEditContents, assertStopLimit, type UnkeyedMutation } from './applyPlanMutation.ts';
 import { hasFields, pickChangedFields } from './changedFields.ts';
+import { countInsertedStops } from './editContents.ts';
 import type { Plan } from './plan.schema.ts';
 import type { EditRequest } from './planRequest.schema.ts';
 import { indexStopsById } from './planSelectors.ts';
@@ -25,8 +26,10 @@ function hasSharedChanges(previousStop: Stop | undefined, stop: Stop): boolean {
 
 /** Applies `mutation` as the server does. Throws STOP_LIMIT_REACHED. */
 export function createNextVersion(plan: Plan, mutation: UnkeyedMutation): Plan {
+  // Checked first, because the time to insert stops grows with the square of their number.
+  assertStopLimit(countInsertedStops(mutation.edit));
   const editedPlan = applyEditContents(plan, mutation);
-  assertStopLimit(editedPlan);
+  assertStopLimit(editedPlan.stops.length);
 
   const version = plan.version + 1;
   const previousStopsById = indexStopsById(plan.stops);

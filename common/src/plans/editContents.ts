@@ -33,3 +33,9 @@ export function listRestoredStopIds(edit: PlanEdit): string[] {
     singleEdit.type === 'restoreStops' ? singleEdit.stops.map((stop) => stop.id) : [],
   );
 }
+
+export function countInsertedStops(edit: PlanEdit): number {
+  return listSingleEdits(edit)
+    .filter((singleEdit) => singleEdit.type === 'addStops' || singleEdit.type === 'restoreStops')
+    .reduce((stopCount, { stops }) => stopCount + stops.length, 0);
+}

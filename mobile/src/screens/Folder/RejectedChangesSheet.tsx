@@ -3,6 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Sheet } from '../../components/Sheet';
 import { TextLink } from '../../components/TextLink';
@@ -19,9 +20,9 @@ export function RejectedChangesSheet() {
   const isOpen = usePlanStore((state) => state.isRejectionListOpen);
   const setIsOpen = usePlanStore((state) => state.setRejectionListOpen);
 
-  function handleDismiss(rejection: RejectedMutation) {
-    if (rejections.length === 1) setIsOpen(false);
-    dismissRejection(rejection);
+  function handleDismiss(dismissedRejections: RejectedMutation[]) {
+    if (dismissedRejections.length === rejections.length) setIsOpen(false);
+    dismissedRejections.forEach(dismissRejection);
   }
 
   return (
@@ -35,9 +36,16 @@ export function RejectedChangesSheet() {
         <RejectionCard
           key={rejection.id}
           rejection={rejection}
-          onDismiss={() => handleDismiss(rejection)}
+          onDismiss={() => handleDismiss([rejection])}
         />
       ))}
+      {rejections.length > 1 && (
+        <Button
+          label={t('rejected.dismissAll')}
+          variant="secondary"
+          onPress={() => handleDismiss(rejections)}
+        />
+      )}
     </Sheet>
   );
 }

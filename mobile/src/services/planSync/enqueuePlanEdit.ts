@@ -35,8 +35,9 @@ export function enqueuePlanEdit(
 
   const previousPlan = view.getPlan(planId) ?? null;
   const plan = applyPlanMutation(previousPlan, mutation);
+  const stopCount = plan?.stops.length ?? 0;
   // Merged with additions by others, a plan can exceed the limit; removals must still pass.
-  if (plan && plan.stops.length > (previousPlan?.stops.length ?? 0)) assertStopLimit(plan);
+  if (stopCount > (previousPlan?.stops.length ?? 0)) assertStopLimit(stopCount);
 
   const planTitle = (view.getSummary(planId) ?? plan)?.title ?? '';
   queue.appendMutation({ ...mutation, planTitle });

@@ -43,7 +43,8 @@ export function createPlanView(replica: PlanReplica, queue: MutationQueue) {
   function computePlan(planId: string, mutations: PlanMutation[]): Plan | null | undefined {
     const serverPlan = replica.getPlan(planId);
     const plan = applyMutations(serverPlan ?? null, mutations);
-    if (!plan) return serverPlan === undefined ? undefined : null;
+    const isDeleted = mutations.some(({ edit }) => edit.type === 'deletePlan');
+    if (!plan) return isDeleted ? null : serverPlan;
     const previousPlan = plans[planId];
     return previousPlan ? reuseEqualParts(previousPlan, plan) : plan;
   }
