@@ -43,7 +43,10 @@ async function loadCatalogFile(
   const { slug, places, facts, stayAreas, ...columns } = destination;
   const placeRows = places
     .map((place) => createCuratedPlace(destination, place))
-    .map((place) => ({ ...place, ...createSearchColumns(place, destination.alternateNames) }));
+    .map((place) => ({
+      place,
+      searchColumns: createSearchColumns(place, destination.alternateNames),
+    }));
 
   await database.transaction().execute(async (transaction) => {
     await upsertDestination(transaction, {

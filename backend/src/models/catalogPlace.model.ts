@@ -45,34 +45,48 @@ const PUBLIC_PLACE_COLUMNS = [
   'sources',
 ] as const;
 
-const WRITTEN_COLUMNS = [
-  ...PUBLIC_PLACE_COLUMNS,
-  'searchNames',
-  'searchContext',
-  'searchVector',
-] as const;
-
-const COLUMN_NAME_PAIRS = WRITTEN_COLUMNS.map((property) => ({
-  property,
-  sqlName: property.replace(/[A-Z]/g, '_$&').toLowerCase(),
-}));
+/** Every other column is `text`. */
+const SQL_TYPE_BY_COLUMN: Partial<Record<keyof PublicPlace, string>> = {
+  id: 'uuid',
+  alternateNames: 'text[]',
+  interests: 'text[]',
+  lat: 'float8',
+  lng: 'float8',
+  openingIntervals: 'jsonb',
+  durationMinutes: 'integer',
+  priceLevel: 'smallint',
+  isIndoor: 'boolean',
+  isChildFriendly: 'boolean',
+  isReservationRecommended: 'boolean',
+  isTopSight: 'boolean',
+  mealTypes: 'text[]',
+  rating: 'float8',
+  isCurated: 'boolean',
+  isListed: 'boolean',
+  prominence: 'float8',
+  sources: 'jsonb',
+};
 
 /** Writes whole rows and adds their lexemes to `search_words`. The ids must be distinct. */
 export async function upsertPublicPlaces(
   database: Database,
-  places: (PublicPlace & SearchColumns)[],
+  rows: { place: PublicPlace; searchColumns: SearchColumns }[],
 ): Promise<void> {
-  const records = places.map((place) =>
-    Object.fromEntries(
-      COLUMN_NAME_PAIRS.map(({ property, sqlName }) => [sqlName, place[property]]),
-    ),
+  const columnNames = [...PUBLIC_PLACE_COLUMNS, 'searchNames', 'searchContext', 'searchVector'];
+  const columns = sql.join(columnNames.map((column) => sql.ref(column)));
+  const newValues = sql.join(columnNames.map((column) => sql.ref(`excluded.${column}`)));
+  const placeFields = PUBLIC_PLACE_COLUMNS.map((column) =>
+    sql.raw(`"${column}" ${SQL_TYPE_BY_COLUMN[column] ?? 'text'}`),
   );
-  const columns = sql.join(WRITTEN_COLUMNS.map((column) => sql.ref(column)));
-  const newValues = sql.join(WRITTEN_COLUMNS.map((column) => sql.ref(`excluded.${column}`)));
   await sql`
     WITH written_places AS (
       INSERT INTO places (${columns})
-      SELECT ${columns} FROM jsonb_populate_recordset(NULL::places, ${JSON.stringify(records)})
+      SELECT * FROM ROWS FROM (
+        json_to_recordset(${JSON.stringify(rows.map((row) => row.place))})
+          AS (${sql.join(placeFields)}),
+        json_to_recordset(${JSON.stringify(rows.map((row) => row.searchColumns))})
+          AS ("searchNames" text[], "searchContext" text[], "searchVector" tsvector)
+      )
       ON CONFLICT (id) DO UPDATE SET (${columns}) = (${newValues}) WHERE places.origin = 'catalog'
       RETURNING search_vector
     )
@@ -82,7 +96,7 @@ export async function upsertPublicPlaces(
   `.execute(database);
 }
 
-/** Returns the stored places that share an id, a Wikidata id, or a name within `maxDistanceM`. */
+/** Returns the places with the same id or Wikidata id, and the nearby curated or same-named ones. */
 export function listPossibleDuplicates(
   database: Database,
   places: PublicPlace[],
@@ -95,7 +109,7 @@ export function listPossibleDuplicates(
   // OFFSET 0 keeps each lookup a parameterized index scan while the table statistics are stale.
   const duplicateIds = sql<string>`ANY(ARRAY(
     SELECT duplicate.id
-    FROM jsonb_to_recordset(${JSON.stringify(keys)})
+    FROM json_to_recordset(${JSON.stringify(keys)})
       AS incoming(id uuid, "wikidataId" text, lat float8, lng float8, names text[]),
     LATERAL (
       SELECT incoming.id
@@ -103,7 +117,7 @@ export function listPossibleDuplicates(
       SELECT id FROM places WHERE wikidata_id = incoming."wikidataId"
       UNION ALL
       SELECT id FROM places
-      WHERE search_names && incoming.names AND location <@ circle(
+      WHERE (is_curated OR search_names && incoming.names) AND location <@ circle(
         project_mercator(incoming.lat, incoming.lng),
         ${maxDistanceM / METERS_PER_DEGREE} / greatest(cosd(incoming.lat), 0.01)
       )

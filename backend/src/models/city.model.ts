@@ -27,13 +27,13 @@ export async function insertCities(
   await sql`
     WITH inserted_cities AS (
       INSERT INTO cities (id, name, region, country_code, time_zone, lat, lng, radius_m, is_district)
-      SELECT * FROM jsonb_to_recordset(${JSON.stringify(cities)}) AS city(
+      SELECT * FROM json_to_recordset(${JSON.stringify(cities)}) AS city(
         id integer, name text, region text, "countryCode" text, "timeZone" text,
         lat float8, lng float8, "radiusM" integer, "isDistrict" boolean
       )
     )
     INSERT INTO city_names (city_id, name, weight)
-    SELECT * FROM jsonb_to_recordset(${JSON.stringify(cityNames)})
+    SELECT * FROM json_to_recordset(${JSON.stringify(cityNames)})
       AS city_name("cityId" integer, name text, weight integer)
   `.execute(database);
 }

@@ -20,8 +20,13 @@ const latParameterSchema = numberParameterSchema.pipe(coordinatesSchema.shape.la
 const lngParameterSchema = numberParameterSchema.pipe(coordinatesSchema.shape.lng);
 const limitParameterSchema = numberParameterSchema.pipe(z.int().min(1).max(MAX_PLACE_PAGE_SIZE));
 
+const emptyParameterSchema = z.literal('').transform(() => undefined);
+
 const optionalPositionSchema = z
-  .object({ lat: latParameterSchema.optional(), lng: lngParameterSchema.optional() })
+  .object({
+    lat: latParameterSchema.or(emptyParameterSchema).optional(),
+    lng: lngParameterSchema.or(emptyParameterSchema).optional(),
+  })
   .refine(
     ({ lat, lng }) => (lat === undefined) === (lng === undefined),
     'lat and lng must be given together',

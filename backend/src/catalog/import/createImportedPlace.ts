@@ -29,18 +29,33 @@ function listMealTypes({ category, type }: PlaceRecord['kind']): MealType[] {
 
 /** Completes a record with what its position gives: destination, city, country and time zone. */
 export function createImportedPlace(
-  { externalId, kind, source, ...record }: PlaceRecord,
+  record: PlaceRecord,
   { destinations, city }: { destinations: DestinationOutline[]; city: CityRow | undefined },
 ): PublicPlace {
-  const { lat, lng, openingHours } = record;
+  const { externalId, kind, source, lat, lng, openingHours } = record;
   const destination = findEnclosingCircle(destinations, record);
   const countryCode = record.countryCode ?? iso1A2Code([lng, lat], { level: 'territory' });
   const cityName = city?.countryCode === countryCode ? city.name : null;
   return {
-    ...record,
-    ...kind,
     id: getCatalogPlaceId(IMPORTED_ID_SCOPE, externalId),
     origin: 'catalog',
+    name: record.name,
+    localName: record.localName,
+    alternateNames: record.alternateNames,
+    wikidataId: record.wikidataId,
+    address: record.address,
+    rating: record.rating,
+    reason: record.reason,
+    description: record.description,
+    isListed: record.isListed,
+    prominence: record.prominence,
+    category: kind.category,
+    type: kind.type,
+    interests: kind.interests,
+    durationMinutes: kind.durationMinutes,
+    lat,
+    lng,
+    openingHours,
     destinationId: destination?.id ?? null,
     city: record.city ?? destination?.name ?? cityName,
     district: null,

@@ -35,7 +35,7 @@ interface ImportContext {
   report: ImportReport;
 }
 
-function readRecords(filePath: string): AsyncGenerator<PlaceRecord | SkippedRow> {
+export function readPlaceRecords(filePath: string): AsyncGenerator<PlaceRecord | SkippedRow> {
   switch (path.extname(filePath).toLowerCase()) {
     case '.geojson':
     case '.json':
@@ -52,7 +52,7 @@ async function* readPlaceBatches(
   { database, destinations, report }: ImportContext,
   filePath: string,
 ): AsyncGenerator<PublicPlace[]> {
-  for await (const rows of groupIntoBatches(readRecords(filePath), BATCH_SIZE)) {
+  for await (const rows of groupIntoBatches(readPlaceRecords(filePath), BATCH_SIZE)) {
     const records: PlaceRecord[] = [];
     for (const row of rows) {
       if ('cause' in row) recordSkippedRow(report, row);
@@ -77,7 +77,7 @@ async function writePlaces(
   const { changedPlaces, outcomes } = mergePlaces(storedPlaces, places);
   const rows = changedPlaces.map((place) => {
     const destination = destinations.find(({ id }) => id === place.destinationId);
-    return { ...place, ...createSearchColumns(place, destination?.alternateNames ?? []) };
+    return { place, searchColumns: createSearchColumns(place, destination?.alternateNames ?? []) };
   });
   await upsertPublicPlaces(database, rows);
   for (const outcome of outcomes) recordOutcome(report, outcome);

@@ -15,16 +15,18 @@ const NO_LONGER_STANDING_PATTERN = createWordPattern(
   'demolished|no longer (exists?|extant|standing)|(that|which) (once )?stood',
 );
 
-const PRESENT_USE_PATTERN = createWordPattern('now|today|ruins?');
+const PRESENT_USE_PATTERN = createWordPattern('now|today|current(ly)?|ruins?');
 
 /** A former capital or abbey still stands as a rule. A former zoo or fortress does not. */
 const SURVIVING_FORMER_SITE_PATTERN = createWordPattern(
-  'capital|city(?! gate)|temple|monastery|abbey|convent|priory|cathedral|imperial palace',
+  'capital|city(?! gate)|temple|monastery|abbey|convent|priory|cathedral|imperial palace|royal residence',
 );
 
 /** Returns "marble mausoleum" for "Marble mausoleum in Agra, India". */
 export function getSummarySubject(summary: string): string {
-  return normalizeText(summary.replace(/([,;(]| (in|on|at|near|by|to|for|that|which) ).*/, ''));
+  return normalizeText(
+    summary.replace(/([,;(]| (in|on|at|near|across|over|off|by|to|for|that|which) ).*/, ''),
+  );
 }
 
 /** Judges from a one-line English summary, such as Wikidata's, whether there is a site to visit. */

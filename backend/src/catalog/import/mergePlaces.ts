@@ -69,7 +69,11 @@ function mergeDuplicate(stored: PublicPlace, incoming: PublicPlace): PublicPlace
 }
 
 function listMatchKeys(place: PublicPlace): string[] {
-  return [place.id, place.wikidataId ?? [], listSearchNames(place)].flat();
+  const names = listSearchNames(place);
+  // The catalog has short names: its "To-ji" is "To-ji Temple" in open data.
+  const suffixes = place.isCurated ? [place.type, place.category] : [];
+  const longNames = suffixes.flatMap((suffix) => names.map((name) => `${name} ${suffix}`));
+  return [place.id, place.wikidataId ?? place.id, ...names, ...longNames];
 }
 
 /** Merges each incoming place into a stored place or an earlier incoming one, or else adds it. */

@@ -87,7 +87,12 @@ const KIND_ROWS: [PlaceCategory, KindRow[]][] = [
       ['library', 30, ['architecture'], 'library'],
       ['stadium', 60, ['architecture'], 'stadium|bullring'],
       ['monument', 30, ['religion'], 'sacred|place of worship'],
-      ['monument', 20, ['history'], 'monument|memorial|statue|mausoleum|tomb|gate|attraction'],
+      [
+        'monument',
+        20,
+        ['history'],
+        'monument|memorial|statue|mausoleum|tomb|gate|structure|attraction',
+      ],
     ],
   ],
 ];
@@ -101,6 +106,7 @@ const KINDS = KIND_ROWS.flatMap(([category, rows]) =>
 
 /** Returns the kind that a keyword in `text` names, within `category` when given. */
 export function findPlaceKind(text: string, category?: PlaceCategory): PlaceKind | undefined {
+  if (!text) return undefined;
   const normalizedText = normalizeText(text);
   return KINDS.find(
     ({ kind, pattern }) =>

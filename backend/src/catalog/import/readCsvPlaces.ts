@@ -107,17 +107,16 @@ const headersByField: Record<keyof Row, string[]> = {
 };
 
 /** The category column fixes the category. The type, the summary or the name then refine it. */
-function classifyRow(
-  { category = '', type = '', name }: Row,
-  summary: string,
-): PlaceKind | undefined {
+function classifyRow({ category = '', type = '', name }: Row, summary: string): PlaceKind {
   const broadKind = findPlaceKind(category);
   const kind =
     findPlaceKind(type.replace(/(?<=[a-z])[A-Z]/g, ' $&'), broadKind?.category) ??
     findPlaceKind(getSummarySubject(summary), broadKind?.category) ??
     findPlaceKind(name, broadKind?.category ?? (category ? DEFAULT_KIND.category : undefined)) ??
-    broadKind;
-  return kind && { ...kind, type: placeTypeSchema.catch(kind.type).parse(type) };
+    broadKind ??
+    DEFAULT_KIND;
+  const explicitType = placeTypeSchema.options.find((option) => option === type);
+  return explicitType ? { ...kind, type: explicitType } : kind;
 }
 
 function getSource({ source, sourceUrl, wikidataId }: Row, filePath: string): PlaceSource {
@@ -136,9 +135,11 @@ function createRecord(row: Row, filePath: string): PlaceRecord {
   const { name, lat, lng, wikidataId, description = '' } = row;
   const isSummary = description.length <= MAX_SUMMARY_LENGTH;
   const summary = isSummary ? description : '';
+  const kind = classifyRow(row, summary);
   const isKnownSite =
     !RARELY_VISITABLE_CATEGORIES.includes(normalizeText(row.category ?? '')) ||
-    findPlaceKind(getSummarySubject(summary), DEFAULT_KIND.category) !== undefined;
+    findPlaceKind(getSummarySubject(summary), DEFAULT_KIND.category) !== undefined ||
+    kind.type === 'cemetery';
   return {
     externalId: wikidataId ?? createFallbackId(row),
     name,
@@ -147,7 +148,7 @@ function createRecord(row: Row, filePath: string): PlaceRecord {
     wikidataId: wikidataId ?? null,
     lat,
     lng,
-    kind: classifyRow(row, summary) ?? DEFAULT_KIND,
+    kind,
     city: row.city ?? null,
     address: row.address ?? null,
     countryCode: parseCountry(row.country),

@@ -31,10 +31,16 @@ const MAX_AMBIGUOUS_AREA_COUNT = 4;
 /** A typo is corrected only to a city of at least this weight. */
 const MIN_CORRECTED_CITY_WEIGHT = 30_000;
 
-const MIN_MAJOR_CITY_WEIGHT = 500_000;
+const MIN_MAJOR_CITY_WEIGHT = 200_000;
 
 /** Below this weight, an exact name such as "Pari" is more likely a typo of a destination. */
 const MIN_TRUSTED_CITY_WEIGHT = 5000;
+
+const CITY_NAME_BY_NICKNAME = new Map([
+  ['la', 'los angeles'],
+  ['dc', 'washington'],
+  ['vegas', 'las vegas'],
+]);
 
 export type DestinationResolution =
   | { kind: 'destination'; area: Area }
@@ -195,7 +201,7 @@ export async function resolveDestination(
   text: string,
 ): Promise<DestinationResolution> {
   const gazetteer = { database, destinations: await listDestinationOutlines(database) };
-  const name = normalizeText(text);
+  const name = CITY_NAME_BY_NICKNAME.get(normalizeText(text)) ?? normalizeText(text);
   const resolution =
     (await resolveExactName(gazetteer, name)) ??
     (await resolveQualifiedText(gazetteer, text)) ??
