@@ -163,8 +163,47 @@ describe('destination page', () => {
   it('moves the Explore map to the destination', async () => {
     await openLisbon();
 
-    await pressLabel('See all 7');
+    await pressLabel('See all');
 
     expect(await screen.findByText('Places in Lisbon')).toBeOnTheScreen();
+  });
+});
+
+describe('drop a pin', () => {
+  async function dropPin(name: string) {
+    const server = createServer();
+    const planId = randomUUID();
+    server.plans.createPlan(planId, {
+      title: 'Long weekend',
+      stops: [{ id: randomUUID(), placeId: SAO_JORGE_CASTLE.id }],
+    });
+    await renderApp({ server });
+    await pressLabel('Plans');
+    await pressText('Long weekend');
+    await pressLabel('Add a stop');
+    await pressText('Drop a pin');
+    fireEvent(await screen.findByLabelText('Map for the pin'), 'press', { lat: 38.72, lng: -9.15 });
+    fireEvent.changeText(screen.getByLabelText('Name'), name);
+    await pressLabel('Use this spot');
+    return () => server.plans.getPlan(planId).stops[1]?.place;
+  }
+
+  it('creates a custom place at the pressed point', async () => {
+    const getNewPlace = await dropPin(' Picnic ');
+
+    await waitFor(() =>
+      expect(getNewPlace()).toMatchObject({
+        origin: 'custom',
+        name: 'Picnic',
+        lat: 38.72,
+        lng: -9.15,
+      }),
+    );
+  });
+
+  it('refuses a blank name', async () => {
+    await dropPin('  ');
+
+    expect(screen.getByText('Give the pin a name.')).toBeOnTheScreen();
   });
 });

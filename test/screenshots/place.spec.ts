@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
+import { getCatalogPlaceId } from '@wayfinch/backend/src/catalog/catalogFiles.ts';
 import { placeDetailSchema, type PlaceDetail } from '@wayfinch/common';
 import { openExplore, openSearchResult } from '../browser/support/exploreSteps.ts';
 import { test } from '../browser/support/fixtures.ts';
+import { openNewPlan } from '../browser/support/planSteps.ts';
 import { createUser } from '../support/createUser.ts';
 import { saveScreenshot } from './saveScreenshot.ts';
 
@@ -23,15 +25,13 @@ async function overridePlaceDetail(page: Page, fields: Partial<PlaceDetail>): Pr
 
 test('catalog place', async ({ page, server }) => {
   const user = await createUser(server);
-  await user.api
-    .post('/plans')
-    .send({
-      id: randomUUID(),
-      title: 'Lisbon in May',
-      startDate: '2027-05-21',
-      dayCount: 3,
-      stops: [],
-    });
+  await user.api.post('/plans').send({
+    id: randomUUID(),
+    title: 'Lisbon in May',
+    startDate: '2027-05-21',
+    dayCount: 3,
+    stops: [],
+  });
   await openExplore(page, server, user);
   await openSearchResult(page, 'São Jorge Castle');
   await page.getByRole('button', { name: 'Listen' }).waitFor();
@@ -114,4 +114,22 @@ test('destination loading', async ({ page, server }) => {
   await page.getByText('Rome guide').click();
   await page.getByRole('progressbar').waitFor();
   await saveScreenshot(page, 'destination-loading');
+});
+
+test('place picker', async ({ page, server }) => {
+  const stops = [{ id: randomUUID(), placeId: getCatalogPlaceId('lisbon', 'carmo-convent') }];
+  await openNewPlan(page, server, { title: 'Lisbon in May', stops });
+  await page.getByRole('button', { name: 'Add a stop' }).click();
+  await page.getByRole('dialog').getByText('Nearby in Lisbon').waitFor();
+  await saveScreenshot(page, 'place-picker');
+
+  await page.getByText('Drop a pin').click();
+  await page.getByRole('button', { name: 'Use this spot' }).click();
+  await page.getByText('Give the pin a name.').waitFor();
+  await saveScreenshot(page, 'place-picker-pin');
+
+  await page.getByRole('textbox', { name: 'Name' }).fill('Picnic with Rui');
+  await page.getByRole('button', { name: 'Use this spot' }).click();
+  await page.getByRole('button', { name: 'Reorder Picnic with Rui' }).waitFor();
+  await saveScreenshot(page, 'place-picker-added');
 });

@@ -10,7 +10,7 @@ import { TextLink } from '../TextLink';
 
 const COLLAPSED_SENTENCE_COUNT = 2;
 
-/** The start of a guide, with "More". During playback it shows in full, with the spoken sentence highlighted. */
+/** The start of a guide. "More" or playback expands it, and the spoken sentence is highlighted. */
 export function GuideText({ text }: { text: string }) {
   const { t } = useTranslation('place', { keyPrefix: 'description' });
   const [isExpanded, setIsExpanded] = useState(false);

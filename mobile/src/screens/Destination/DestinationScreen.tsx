@@ -31,7 +31,7 @@ export function DestinationScreen({ navigation, route }: RootScreenProps<'Destin
   const { destinationId } = route.params;
   const { t } = useTranslation(['place', 'explore']);
   const { apiClient } = useRuntime();
-  const { formatCountryName, formatNumber } = useFormatters();
+  const { formatCountryName } = useFormatters();
   const openPlace = useOpenPlace();
   const {
     data: destination,
@@ -47,7 +47,6 @@ export function DestinationScreen({ navigation, route }: RootScreenProps<'Destin
   const openMap = () => navigation.popTo('Tabs', { screen: 'Explore', params: { destinationId } });
   const planTrip = () =>
     navigation.push('Assistant', { draftText: t('explore:tripDraft', { name }) });
-  const seeAllLabel = t('destination.seeAll', { placeCount: formatNumber(destination.placeCount) });
 
   const footer = (
     <BottomActionBar>
@@ -85,7 +84,7 @@ export function DestinationScreen({ navigation, route }: RootScreenProps<'Destin
       <View>
         <SectionHeader
           title={t('destination.topPlaces')}
-          trailing={<TextLink label={seeAllLabel} onPress={openMap} />}
+          trailing={<TextLink label={t('destination.seeAll')} onPress={openMap} />}
         />
         <PlaceSummaryList
           places={destination.topPlaces}

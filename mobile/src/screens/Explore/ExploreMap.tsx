@@ -6,20 +6,28 @@ import { AppMap } from '../../components/map/AppMap';
 import { ClusterPin } from '../../components/map/ClusterPin';
 import { createPlaceMarker, MARKER_Z_INDEX } from '../../components/map/createPlaceMarker';
 import type { MapPosition } from '../../utils/mapCamera';
+import { getWorldSize, projectCoordinates, unprojectPoint } from '../../utils/mercator';
 import { createClusterIndex, queryClusterIndex, type Cluster } from './clusterIndex';
 import { getAreaPosition } from './useExploreCamera';
+import { useExploreLayout } from './useExploreLayout';
 
-interface ExploreMapProps extends Pick<
-  MapViewProps,
-  'camera' | 'userLocation' | 'onViewportChange' | 'onPress'
-> {
+interface ExploreMapProps extends Pick<MapViewProps, 'camera' | 'userLocation' | 'onPress'> {
   viewport: MapViewport | null;
   places?: Place[];
   destinations?: Destination[];
   /** Never part of a cluster. */
   selectedPlace?: Place;
+  /** The bounds exclude the area under the search field and the chips. */
+  onViewportChange: (viewport: MapViewport) => void;
   onPressPlace: (place: Place) => void;
   onMoveCamera: (position: MapPosition) => void;
+}
+
+function cropViewportTop(viewport: MapViewport, topInset: number): MapViewport {
+  const { bounds, zoom } = viewport;
+  const { x, y } = projectCoordinates({ lat: bounds.north, lng: bounds.west });
+  const north = unprojectPoint({ x, y: y + topInset / getWorldSize(zoom) }).lat;
+  return { ...viewport, bounds: { ...bounds, north: Math.max(north, viewport.center.lat) } };
 }
 
 function useClusters<Item extends Coordinates>(
@@ -35,11 +43,13 @@ export function ExploreMap({
   places,
   destinations,
   selectedPlace,
+  onViewportChange,
   onPressPlace,
   onMoveCamera,
   ...mapProps
 }: ExploreMapProps) {
   const { t } = useTranslation('explore');
+  const { topBarBottom } = useExploreLayout();
   const unselectedPlaces = useMemo(
     () => places?.filter(({ id }) => id !== selectedPlace?.id),
     [places, selectedPlace],
@@ -79,5 +89,14 @@ export function ExploreMap({
   ];
   if (selectedPlace) markers.push(toPlaceMarker(selectedPlace));
 
-  return <AppMap label={t('mapLabel')} markers={markers} {...mapProps} />;
+  return (
+    <AppMap
+      label={t('mapLabel')}
+      markers={markers}
+      onViewportChange={(nextViewport) =>
+        onViewportChange(cropViewportTop(nextViewport, topBarBottom))
+      }
+      {...mapProps}
+    />
+  );
 }

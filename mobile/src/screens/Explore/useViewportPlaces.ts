@@ -9,7 +9,18 @@ import { isInBounds } from './isInBounds';
 /** Every movement has its own key, so a longer time would only accumulate results. */
 const CACHE_TIME_MS = 30_000;
 
-/** While the next result loads, or while offline, keeps the previous one if any of it is in view. */
+function filterResult(
+  result: ViewportPlaces,
+  bounds: MapBounds,
+  category: PlaceCategory | undefined,
+): ViewportPlaces | undefined {
+  const items = result.items.filter(
+    (place) => isInBounds(place, bounds) && (!category || place.category === category),
+  );
+  return items.length > 0 ? { ...result, items } : undefined;
+}
+
+/** While a result loads, and while offline, shows the matching places of the previous one. */
 export function useViewportPlaces(
   bounds: MapBounds | undefined,
   category: PlaceCategory | undefined,
@@ -24,7 +35,6 @@ export function useViewportPlaces(
       : skipToken,
     enabled: isOnline,
     gcTime: CACHE_TIME_MS,
-    placeholderData: (previous) =>
-      bounds && previous?.items.some((place) => isInBounds(place, bounds)) ? previous : undefined,
+    placeholderData: (previous) => previous && bounds && filterResult(previous, bounds, category),
   });
 }

@@ -13,13 +13,14 @@ import { useRuntime } from '../../runtime/RuntimeContext';
 interface PhotoCarouselProps {
   placeName: string;
   photos: PlacePhoto[];
+  height: number;
   onPhotoError: (photo: PlacePhoto) => void;
 }
 
 /** Keeps the dark status bar readable over a dark photo. */
 const STATUS_BAR_GRADIENT = [applyOpacity(colors.card, 0.7), applyOpacity(colors.card, 0)] as const;
 
-export function PhotoCarousel({ placeName, photos, onPhotoError }: PhotoCarouselProps) {
+export function PhotoCarousel({ placeName, photos, height, onPhotoError }: PhotoCarouselProps) {
   const { t } = useTranslation('place', { keyPrefix: 'photos' });
   const { apiUrl } = useRuntime().adapters;
   const { width } = useSafeAreaFrame();
@@ -51,7 +52,7 @@ export function PhotoCarousel({ placeName, photos, onPhotoError }: PhotoCarousel
             })}
             source={{ uri: apiUrl + photo.url }}
             onError={() => onPhotoError(photo)}
-            style={{ width }}
+            style={{ width, height }}
           />
         )}
       />

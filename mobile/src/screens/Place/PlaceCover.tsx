@@ -36,6 +36,7 @@ export function PlaceCover({ place, photos, height }: PlaceCoverProps) {
       <PhotoCarousel
         placeName={place.name}
         photos={usablePhotos}
+        height={height}
         onPhotoError={({ imageId }) => setFailedImageIds((imageIds) => [...imageIds, imageId])}
       />
     </Cover>
