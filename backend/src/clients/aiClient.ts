@@ -4,8 +4,10 @@ import type {
   ChatMessage,
   Interest,
   Language,
+  MealType,
   PlaceCategory,
   PlaceType,
+  ReplyChip,
 } from '@wayfinch/common';
 import type { DestinationFile } from '../catalog/destinationFile.schema.ts';
 import type { Answer, GuideText, PlaceExtraction, PlaceRanking } from './aiOutput.schema.ts';
@@ -19,8 +21,14 @@ export interface AiCallOptions {
 
 export type ConversationTurn = Pick<ChatMessage, 'role' | 'text'>;
 
-/** The place names of each day, in visiting order. */
-export type ItineraryOutline = { dayNumber: number; placeNames: string[] }[];
+interface DayOutline {
+  dayNumber: number;
+  /** In visiting order, including the meals. */
+  placeNames: string[];
+  mealPlaceNames: Record<MealType, string | null>;
+}
+
+export type ItineraryOutline = DayOutline[];
 
 export interface ParseTripRequestInput {
   message: string;
@@ -31,6 +39,8 @@ export interface ParseTripRequestInput {
   currentItinerary: { trip: TripRequest; days: ItineraryOutline } | null;
   /** The incomplete request that the last reply asked a question about. */
   pendingTrip: TripRequest | null;
+  /** The chips of the last reply, when that reply was a question. */
+  offeredAnswers: ReplyChip[];
   /** The plan that the thread saves to. */
   plan: { title: string; startDate: CalendarDate | null; endDate: CalendarDate | null } | null;
 }

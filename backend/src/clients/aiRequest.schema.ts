@@ -5,11 +5,21 @@ import { z } from 'zod';
 
 const countSchema = z.int().min(1);
 
+// Strict JSON Schema allows one pattern per string, so the full checks run as refinements.
+const dateSchema = z
+  .string()
+  .regex(/^[0-9]{4}-[0-9]{2}-[0-9]{2}$/)
+  .refine((date) => calendarDateSchema.safeParse(date).success);
+const timeSchema = z
+  .string()
+  .regex(/^[0-9]{2}:[0-9]{2}$/)
+  .refine((time) => localTimeSchema.safeParse(time).success);
+
 const timeConditionFields = {
-  arrivalTime: localTimeSchema.nullable(),
-  departureTime: localTimeSchema.nullable(),
-  dayStartTime: localTimeSchema.nullable(),
-  dayEndTime: localTimeSchema.nullable(),
+  arrivalTime: timeSchema.nullable(),
+  departureTime: timeSchema.nullable(),
+  dayStartTime: timeSchema.nullable(),
+  dayEndTime: timeSchema.nullable(),
 };
 
 const tripRequestSchema = z.object({
@@ -20,7 +30,7 @@ const tripRequestSchema = z.object({
   dayCount: countSchema.nullable(),
   /** The length of an outing that is shorter than a day. */
   durationMinutes: countSchema.nullable(),
-  startDate: calendarDateSchema.nullable(),
+  startDate: dateSchema.nullable(),
   ...timeConditionFields,
   partySize: countSchema.nullable(),
   hasChildren: z.boolean(),
@@ -71,11 +81,12 @@ const requestedOperationSchema = z.discriminatedUnion('type', [
       .nullable(),
   }),
   z.object({ type: z.literal('addPlace'), placeName: z.string(), dayNumber: z.int().nullable() }),
+  z.object({ type: z.literal('replacePlace'), placeName: z.string(), newPlaceName: z.string() }),
   z.object({ type: z.literal('removePlace'), placeName: z.string() }),
   z.object({ type: z.literal('movePlace'), placeName: z.string(), dayNumber: z.int() }),
   z.object({ type: z.literal('addDay'), destinationName: z.string().nullable() }),
   z.object({ type: z.literal('setPace'), pace: paceSchema }),
-  z.object({ type: z.literal('setStartDate'), startDate: calendarDateSchema.nullable() }),
+  z.object({ type: z.literal('setStartDate'), startDate: dateSchema.nullable() }),
   z.object({ type: z.literal('setPartySize'), partySize: countSchema }),
   z.object({
     type: z.literal('setConditions'),

@@ -11,6 +11,7 @@ export type Turn = Selectable<Tables['threadTurns']>;
 export interface TurnSummary extends Pick<Turn, 'userText' | 'state'> {
   replyKind: Reply['kind'];
   replyText: string;
+  replyChips: Reply['chips'];
 }
 
 export function toUserMessage(turn: Turn): UserMessage {
@@ -121,6 +122,7 @@ export function listTurnSummaries(
       'state',
       sql<Reply['kind']>`content ->> 'kind'`.as('replyKind'),
       sql<string>`content ->> 'text'`.as('replyText'),
+      sql<Reply['chips']>`content -> 'chips'`.as('replyChips'),
     ])
     .where('threadId', '=', threadId)
     .where('status', '=', 'done')

@@ -7,7 +7,7 @@ export const PARSE_TRIP_REQUEST_TASK: ModelTask<{ request: ParsedRequest }> = {
   // A strict schema needs an object at its root, not a union.
   outputSchema: z.object({ request: parsedRequestSchema }),
   maxCompletionTokens: 4000,
-  instructions: `Turn the traveler's "message" into one typed request. "history" holds the earlier messages. You only interpret: the app finds the places and schedules them. Record what the traveler said and invent nothing.
+  instructions: `Turn the traveler's "message" into one typed request. "history" holds the earlier messages, and "offeredAnswers" the options shown under the last question. You only interpret: the app finds the places and schedules them. Record what the traveler said and invent nothing.
 
 ## itinerary
 The traveler wants a new trip or outing planned.
@@ -26,7 +26,7 @@ The traveler wants a new trip or outing planned.
 - Copy the placeName of an existing stop exactly from currentItinerary.
 - Operations apply in order, so remove later days first.
 - A null dayNumber means the whole trip, or for addPlace the day that suits it.
-- "Swap X for something outdoors" is swapPlace. "Swap X for Y" is removePlace, then addPlace on the day of X.
+- "Swap X for something outdoors" is swapPlace. "Swap X for Y" is replacePlace.
 - Each addDay adds one day. Its destinationName is null unless the day is somewhere else.
 - A lighter or fuller day is lightenDay or fillDay; a lighter or fuller trip is setPace.
 - In setConditions, null leaves a condition as it is.

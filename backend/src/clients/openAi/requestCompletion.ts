@@ -109,7 +109,9 @@ export async function requestCompletion<Output>(
   config: AiConfig,
   request: CompletionRequest<Output>,
 ): Promise<Output> {
-  const { task, signal } = request;
+  const { task } = request;
+  // The SDK leaves a listener on the signal of each call, and all calls of a reply share one.
+  const signal = AbortSignal.any([request.signal]);
   const responseBody = await openAi.chat.completions
     .create(createRequestBody(config, request), { signal })
     .catch((error: unknown) => {

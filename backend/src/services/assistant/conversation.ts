@@ -1,4 +1,4 @@
-import type { Area, Itinerary, Plan, Suggestion } from '@wayfinch/common';
+import type { Area, Itinerary, Plan, ReplyChip, Suggestion } from '@wayfinch/common';
 import type { ConversationTurn, ItineraryOutline } from '../../clients/aiClient.ts';
 import type { TripRequest } from '../../clients/aiRequest.schema.ts';
 import type { TripState } from '../../database/tables/assistant.tables.ts';
@@ -17,7 +17,7 @@ const HISTORY_TURN_COUNT = 6;
 export interface CurrentTrip extends TripState {
   /** Null when the trip was read from the plan. */
   messageId: string | null;
-  stops: Pick<Suggestion, 'placeId' | 'name' | 'dayNumber' | 'reason' | 'localTip'>[];
+  stops: Pick<Suggestion, 'placeId' | 'name' | 'dayNumber' | 'mealType' | 'reason' | 'localTip'>[];
   previousStops: Itinerary['previousStops'];
 }
 
@@ -26,15 +26,23 @@ export interface Conversation {
   plan: Plan | null;
   currentTrip: CurrentTrip | null;
   pendingTrip: TripRequest | null;
+  offeredAnswers: ReplyChip[];
   /** The destinations that were talked about last. */
   areas: Area[];
 }
 
 export function getItineraryOutline({ itinerary, stops }: CurrentTrip): ItineraryOutline {
-  return itinerary.days.map(({ dayNumber }) => ({
-    dayNumber,
-    placeNames: stops.filter((stop) => stop.dayNumber === dayNumber).map((stop) => stop.name),
-  }));
+  return itinerary.days.map(({ dayNumber }) => {
+    const dayStops = stops.filter((stop) => stop.dayNumber === dayNumber);
+    return {
+      dayNumber,
+      placeNames: dayStops.map(({ name }) => name),
+      mealPlaceNames: {
+        lunch: dayStops.find(({ mealType }) => mealType === 'lunch')?.name ?? null,
+        dinner: dayStops.find(({ mealType }) => mealType === 'dinner')?.name ?? null,
+      },
+    };
+  });
 }
 
 function readStoredTrip(turn: Turn | undefined): CurrentTrip | null {
@@ -47,10 +55,18 @@ function readStoredTrip(turn: Turn | undefined): CurrentTrip | null {
   };
 }
 
-function readPendingTrip(turn: TurnSummary | undefined): TripRequest | null {
-  const request = turn?.state?.request;
-  const isAwaitingAnswer = request?.kind === 'itinerary' && turn?.replyKind !== 'itinerary';
-  return isAwaitingAnswer ? request.trip : null;
+function readOpenQuestion(
+  lastTurn: TurnSummary | undefined,
+): Pick<Conversation, 'pendingTrip' | 'offeredAnswers'> {
+  const isQuestion =
+    lastTurn?.replyKind === 'clarification' || lastTurn?.replyKind === 'locationRequest';
+  if (!isQuestion) return { pendingTrip: null, offeredAnswers: [] };
+
+  const request = lastTurn.state?.request;
+  return {
+    pendingTrip: request?.kind === 'itinerary' ? request.trip : null,
+    offeredAnswers: lastTurn.replyChips,
+  };
 }
 
 export async function loadConversation(context: ReplyContext): Promise<Conversation> {
@@ -72,7 +88,7 @@ export async function loadConversation(context: ReplyContext): Promise<Conversat
     ]),
     plan,
     currentTrip,
-    pendingTrip: readPendingTrip(turns[0]),
+    ...readOpenQuestion(turns[0]),
     areas: latestAreas ?? currentTrip?.areas ?? [],
   };
 }

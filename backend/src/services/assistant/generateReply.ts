@@ -24,12 +24,13 @@ function parseMessage(
   today: CalendarDate,
 ): Promise<ParsedRequest> {
   const { aiClient, messageText, language, signal } = context;
-  const { history, currentTrip, pendingTrip, plan } = conversation;
+  const { history, currentTrip, pendingTrip, offeredAnswers, plan } = conversation;
   const input = {
     message: messageText,
     history,
     today,
     pendingTrip,
+    offeredAnswers,
     currentItinerary: currentTrip && {
       trip: currentTrip.request,
       days: getItineraryOutline(currentTrip),

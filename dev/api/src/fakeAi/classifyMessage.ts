@@ -136,8 +136,11 @@ function classifyFollowUp(
     revision.operations.some(
       (operation) => operation.type === 'addDay' && operation.destinationName !== null,
     );
-  if (!addsDestination && startsNewTrip(message, trip, itinerary))
-    return { kind: 'itinerary', trip };
+  if (!addsDestination && startsNewTrip(message, trip, itinerary)) {
+    // "What about Porto?" keeps the length and the preferences.
+    const earlierTrip = { ...itinerary.trip, requiredPlaceNames: [], excludedPlaceNames: [] };
+    return { kind: 'itinerary', trip: hasLength(trip) ? trip : mergeTrips(earlierTrip, trip) };
+  }
   if (revision) return revision;
   if (TRIP_WISH_PHRASES.test(message.text)) return { kind: 'itinerary', trip };
 

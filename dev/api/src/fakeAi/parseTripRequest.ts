@@ -2,26 +2,9 @@ import type { ParseTripRequestInput } from '@wayfinch/backend/src/clients/aiClie
 import type { ParsedRequest, TripRequest } from '@wayfinch/backend/src/clients/aiRequest.schema.ts';
 import { getCalendarDayDifference } from '@wayfinch/common';
 import { classifyMessage } from './classifyMessage.ts';
-import { isVocabularyWord } from './message/isVocabularyWord.ts';
+import { completeAnswer } from './completeAnswer.ts';
 import type { KnownNames, MessageReader } from './message/readMessage.ts';
-import { tokenize } from './message/tokenize.ts';
-import { SENTENCES } from './sentences.ts';
 import { parseDestinations } from './trip/parseNames.ts';
-
-const MAX_ANSWER_WORD_COUNT = 7;
-
-/** Joins a short answer to what it answers, so that the two are read as one message. */
-function completeAnswer({ message, history, pendingTrip }: ParseTripRequestInput): string {
-  const tokens = tokenize(message);
-  const [previousMessage, previousReply] = history.slice(-2).map(({ text }) => text);
-  if (tokens.length > MAX_ANSWER_WORD_COUNT) return message;
-  if (previousReply === SENTENCES.whichStop) return `${message} ${previousMessage}`;
-
-  const startsWithName = tokens[0] !== undefined && !isVocabularyWord(tokens[0]);
-  if (previousReply === SENTENCES.whichDestination && !/\d/.test(message))
-    return `${SENTENCES.tripTo(message)}, ${previousMessage}`;
-  return pendingTrip && startsWithName ? SENTENCES.tripTo(message) : message;
-}
 
 /** A thread that was started from an empty plan takes the dates and the destination from it. */
 async function applyPlanDefaults(

@@ -8,6 +8,7 @@ export const SENTENCES = {
   whichChange: "I didn't catch what to change. Name a stop or a day, or try one of these.",
   changeExamples: ['Make day 1 lighter', 'More food', 'Add a day'],
   tripTo: (answer: string) => `A trip to ${answer}`,
+  tripLength: (answer: string) => `${answer} days`,
   greeting:
     "Hi! Tell me where you're going, for how long and what you love, and I'll plan the days.",
   thanks: "Glad to help. Tell me if you'd like anything changed.",
@@ -22,6 +23,8 @@ export const SENTENCES = {
   noMatchingPlaces: (name: string) => `I know no place of that kind in ${name}.`,
   places: (name: string, placeNames: string[]) =>
     `In ${name}, I'd start with ${listFormat.format(placeNames)}.`,
+  day: (dayNumber: number, placeNames: string[]) =>
+    `Day ${dayNumber} has ${listFormat.format(placeNames)}.`,
   hours: (name: string, hours: string) => `${name} is usually open ${hours}.`,
   alwaysOpen: 'at all hours',
   unknownFact: (name: string) => `I don't know that about ${name}.`,
@@ -45,5 +48,5 @@ export const OPENING_HOURS_WORDS: Record<string, string> = {
   PH: 'public holidays',
   off: 'closed',
   '-': ' to ',
-  ',': ' and ',
+  ',': ', ',
 };

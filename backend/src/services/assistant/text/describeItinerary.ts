@@ -13,7 +13,7 @@ import {
 
 const MAX_NAMED_DISTRICT_COUNT = 5;
 
-function listInterestNames(translate: Translator, interests: Interest[]): string[] {
+export function listInterestNames(translate: Translator, interests: Interest[]): string[] {
   return interests.map((interest) => translate(`assistant.interests.${interest}`));
 }
 
@@ -65,20 +65,6 @@ function describeInterests(translate: Translator, trip: ScheduledTrip): string |
     count: matchingPlaces.length,
     interests: listInterestNames(translate, coveredInterests),
   });
-}
-
-/** Returns the notice for the requested interests that no stop serves, if there are any. */
-export function describeMissedInterests(translate: Translator, trip: ScheduledTrip): string[] {
-  const coveredInterests = listScheduledPlaces(trip).flatMap((place) => place.interests);
-  const missedInterests = trip.request.interests.filter(
-    (interest) => !coveredInterests.includes(interest),
-  );
-  if (missedInterests.length === 0) return [];
-  return [
-    translate('assistant.notices.interestsNotCovered', {
-      interests: listInterestNames(translate, missedInterests),
-    }),
-  ];
 }
 
 function describeConditions(translate: Translator, trip: ScheduledTrip): string[] {

@@ -91,7 +91,11 @@ export function describeRevision(
     ...describeStopChanges(translate, previousTrip, trip),
   ].filter((sentence) => sentence !== null);
 
-  const summary = changes.join(' ') || translate('assistant.revision.retimed');
+  const isRetimed = itinerary.days.some(
+    ({ startTime }, index) => startTime !== previousTrip.itinerary.days[index]?.startTime,
+  );
+  const summary =
+    changes.join(' ') || translate(`assistant.revision.${isRetimed ? 'retimed' : 'sameStops'}`);
   const unchangedDays = describeUnchangedDays(translate, previousTrip, trip);
   return unchangedDays ? `${summary} ${unchangedDays}` : summary;
 }

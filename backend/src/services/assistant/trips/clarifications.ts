@@ -98,27 +98,21 @@ export async function askForCityInCountry(
 
 export function askWhichCity(
   { translate, language }: ReplyContext,
-  requestedName: string,
+
   areas: Area[],
 ): ReplyDraft {
   const labels = areas.map((area) => getQualifiedName(area, language));
   return {
     kind: 'clarification',
-    text: translate('assistant.clarification.ambiguousDestination', { name: requestedName }),
+    text: translate('assistant.clarification.ambiguousDestination'),
     chips: [...new Set(labels)].map(createChip),
   };
 }
 
-export function askForShorterTrip(
-  { translate }: ReplyContext,
-  requestedDayCount: number,
-): ReplyDraft {
+export function askForShorterTrip({ translate }: ReplyContext): ReplyDraft {
   return {
     kind: 'clarification',
-    text: translate('assistant.clarification.tooManyDays', {
-      requestedDayCount,
-      limit: MAX_ITINERARY_DAY_COUNT,
-    }),
+    text: translate('assistant.clarification.tooManyDays', { limit: MAX_ITINERARY_DAY_COUNT }),
     chips: OFFERED_DAY_COUNTS.map((count) =>
       createChip(translate('assistant.chips.planDays', { count })),
     ),

@@ -3,8 +3,9 @@ import type { TripRequest } from '../../../clients/aiRequest.schema.ts';
 import { buildItinerary } from '../../../itinerary/buildItinerary.ts';
 import type { ItineraryPreferences } from '../../../itinerary/itinerary.types.ts';
 import type { ReplyContext, ReplyDraft } from '../replyContext.ts';
-import { describeItinerary, describeMissedInterests } from '../text/describeItinerary.ts';
+import { describeItinerary } from '../text/describeItinerary.ts';
 import { describeNotices } from '../text/describeNotices.ts';
+import { describeUnmetRequest } from '../text/describeUnmetRequest.ts';
 import { allocateDays, sumDayCounts } from './allocateDays.ts';
 import { askForShorterTrip, explainEmptySchedule, explainMissingPlaces } from './clarifications.ts';
 import { createItineraryReply } from './createItineraryReply.ts';
@@ -97,18 +98,6 @@ async function scheduleTrip(context: ReplyContext, input: SchedulingInput): Prom
   };
 }
 
-function describeSkippedAreas(
-  { translate }: ReplyContext,
-  tripAreas: TripAreas,
-  stays: DestinationStay[],
-): string[] {
-  const unplannedNames = tripAreas.requestedAreas
-    .filter(({ area }) => !stays.some(({ destination }) => destination.id === getAreaId(area)))
-    .map(({ area }) => area.name);
-  const names = [...tripAreas.skippedNames, ...unplannedNames];
-  return names.length > 0 ? [translate('assistant.notices.destinationsSkipped', { names })] : [];
-}
-
 export async function planTripInAreas(
   context: ReplyContext,
   request: TripRequest,
@@ -139,8 +128,7 @@ export async function planTripInAreas(
   return createItineraryReply(context, trip, {
     text: describeItinerary(translate, trip),
     notices: [
-      ...describeSkippedAreas(context, tripAreas, stays),
-      ...describeMissedInterests(translate, trip),
+      ...describeUnmetRequest(context, trip, tripAreas),
       ...describeNotices(translate, trip),
     ],
     previousTrip: null,
@@ -166,6 +154,6 @@ export async function planTrip(
       tripAreas.requestedAreas.map((area) => area.dayCount),
     ),
   );
-  if (dayCount > MAX_ITINERARY_DAY_COUNT) return askForShorterTrip(context, dayCount);
+  if (dayCount > MAX_ITINERARY_DAY_COUNT) return askForShorterTrip(context);
   return planTripInAreas(context, request, tripAreas);
 }

@@ -4,72 +4,99 @@ import type { Database } from '../../../database/database.ts';
 import type { RevisionOperation, TripConditions } from '../../../itinerary/itinerary.types.ts';
 import type { CandidatePlace } from '../../../models/place.model.ts';
 import { resolveDestination } from '../../places/area.service.ts';
+import type { CurrentTrip } from '../conversation.ts';
 import { matchPlaceNames } from './matchPlaceNames.ts';
 import { sanitizeName } from './resolveSuggestions.ts';
 import { getAreaId, type TripDestination } from './tripDestinations.ts';
 
-type ConditionsOperation = Extract<RequestedOperation, { type: 'setConditions' }>;
-
-export interface ResolvedOperations {
-  operations: RevisionOperation[];
-  namedPlaces: CandidatePlace[];
-  /** The place and destination names that were not found. Their operations are dropped. */
-  unknownNames: string[];
+/** The value is undefined for a name that was not found. */
+export interface ResolvedNames {
+  areaByName: Map<string, Area | undefined>;
+  placeByName: Map<string, CandidatePlace | undefined>;
 }
 
-/** Resolves the destinations of the "addDay" operations. A name that is not one city is left out. */
-export async function resolveAddedAreas(
+export async function resolveAreaNames(
   database: Database,
   operations: RequestedOperation[],
-): Promise<Map<string, Area>> {
-  const areaByName = new Map<string, Area>();
-  for (const operation of operations) {
-    if (operation.type !== 'addDay' || operation.destinationName === null) continue;
-    const resolution = await resolveDestination(database, sanitizeName(operation.destinationName));
-    if ('area' in resolution) areaByName.set(operation.destinationName, resolution.area);
+): Promise<ResolvedNames['areaByName']> {
+  const names = operations.flatMap((operation) =>
+    operation.type === 'addDay' ? (operation.destinationName ?? []) : [],
+  );
+  const areaByName: ResolvedNames['areaByName'] = new Map();
+  for (const name of new Set(names)) {
+    const resolution = await resolveDestination(database, sanitizeName(name));
+    areaByName.set(name, 'area' in resolution ? resolution.area : undefined);
   }
   return areaByName;
 }
 
-function toConditionsOperation({
-  type,
-  dayNumber,
-  ...fields
-}: ConditionsOperation): RevisionOperation {
-  const conditions: Partial<TripConditions> = Object.fromEntries(
-    Object.entries(fields).filter(([, value]) => value !== null),
-  );
-  return { type, dayNumber, conditions };
+function listPlaceNames(operation: RequestedOperation): string[] {
+  if (operation.type === 'replacePlace') return [operation.placeName, operation.newPlaceName];
+  return 'placeName' in operation ? [operation.placeName] : [];
 }
 
-/** Replaces the names in `requestedOperations` with the ids that the scheduler works with. */
-export async function resolveOperations(
+export async function resolvePlaceNames(
   database: Database,
-  requestedOperations: RequestedOperation[],
   destinations: TripDestination[],
-  addedAreaByName: Map<string, Area>,
-): Promise<ResolvedOperations> {
-  const result: ResolvedOperations = { operations: [], namedPlaces: [], unknownNames: [] };
-  for (const operation of requestedOperations) {
-    if ('placeName' in operation) {
-      const placeName = sanitizeName(operation.placeName);
-      const [place] = await matchPlaceNames(database, destinations, [placeName]);
-      if (place) {
-        result.operations.push({ ...operation, placeId: place.id });
-        result.namedPlaces.push(place);
-      } else {
-        result.unknownNames.push(placeName);
-      }
-    } else if (operation.type === 'addDay') {
-      const { destinationName } = operation;
-      const area = destinationName === null ? null : addedAreaByName.get(destinationName);
-      if (area === undefined) result.unknownNames.push(sanitizeName(destinationName ?? ''));
-      else result.operations.push({ type: 'addDay', destinationId: area && getAreaId(area) });
-    } else if (operation.type === 'setConditions') {
-      result.operations.push(toConditionsOperation(operation));
-    } else if (operation.type !== 'setPartySize') {
-      result.operations.push(operation);
+  operations: RequestedOperation[],
+): Promise<ResolvedNames['placeByName']> {
+  const names = operations.flatMap(listPlaceNames);
+  const places = await matchPlaceNames(database, destinations, names.map(sanitizeName));
+  return new Map(names.map((name, index) => [name, places[index]]));
+}
+
+export function listUnknownNames({ areaByName, placeByName }: ResolvedNames): string[] {
+  return [...areaByName, ...placeByName]
+    .filter(([, match]) => !match)
+    .map(([name]) => sanitizeName(name));
+}
+
+function replacePlace(
+  { stops }: CurrentTrip,
+  oldPlaceId: string,
+  newPlaceId: string,
+): RevisionOperation[] {
+  const dayNumber = stops.find(({ placeId }) => placeId === oldPlaceId)?.dayNumber ?? null;
+  return [
+    { type: 'removePlace', placeId: oldPlaceId },
+    { type: 'addPlace', placeId: newPlaceId, dayNumber },
+  ];
+}
+
+/** Returns the scheduler's form of `operation`, or nothing when one of its names was not found. */
+export function toRevisionOperations(
+  operation: RequestedOperation,
+  { areaByName, placeByName }: ResolvedNames,
+  currentTrip: CurrentTrip,
+): RevisionOperation[] {
+  switch (operation.type) {
+    case 'replacePlace': {
+      const oldPlace = placeByName.get(operation.placeName);
+      const newPlace = placeByName.get(operation.newPlaceName);
+      return oldPlace && newPlace ? replacePlace(currentTrip, oldPlace.id, newPlace.id) : [];
     }
+    case 'addPlace':
+    case 'movePlace':
+    case 'removePlace':
+    case 'swapPlace': {
+      const place = placeByName.get(operation.placeName);
+      return place ? [{ ...operation, placeId: place.id }] : [];
+    }
+    case 'addDay': {
+      if (operation.destinationName === null) return [{ type: 'addDay', destinationId: null }];
+      const area = areaByName.get(operation.destinationName);
+      return area ? [{ type: 'addDay', destinationId: getAreaId(area) }] : [];
+    }
+    case 'setConditions': {
+      const { type, dayNumber, ...fields } = operation;
+      const statedFields = Object.entries(fields).filter(([, value]) => value !== null);
+      const conditions: Partial<TripConditions> = Object.fromEntries(statedFields);
+      return [{ type, dayNumber, conditions }];
+    }
+    // The party size affects only the booking links.
+    case 'setPartySize':
+      return [];
+    default:
+      return [operation];
   }
-  return result;
 }

@@ -95,8 +95,8 @@ export async function resolveTripAreas(
   const [firstName] = resolvedNames;
   if (!firstName) return askForDestination(context, trip.interests);
 
-  for (const { name, resolution } of resolvedNames) {
-    if (resolution.kind === 'ambiguous') return askWhichCity(context, name, resolution.areas);
+  for (const { resolution } of resolvedNames) {
+    if (resolution.kind === 'ambiguous') return askWhichCity(context, resolution.areas);
   }
 
   const requestedAreas = listRequestedAreas(resolvedNames);

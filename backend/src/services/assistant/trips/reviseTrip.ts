@@ -10,7 +10,12 @@ import { listItineraryChips, listStarterChips } from '../text/chips.ts';
 import { describeNotices } from '../text/describeNotices.ts';
 import { describeRevision } from '../text/describeRevision.ts';
 import { createItineraryReply } from './createItineraryReply.ts';
-import { resolveAddedAreas, resolveOperations } from './resolveOperations.ts';
+import {
+  listUnknownNames,
+  resolveAreaNames,
+  resolvePlaceNames,
+  toRevisionOperations,
+} from './resolveOperations.ts';
 import { suggestPlaces, type DestinationStay } from './resolveSuggestions.ts';
 import { listScheduledPlaces, type ScheduledTrip } from './scheduledTrip.ts';
 import {
@@ -76,10 +81,9 @@ async function applyOperations(
 ): Promise<Revision> {
   const { database } = context;
   await context.reportStage('searching');
-  const addedAreaByName = await resolveAddedAreas(database, requestedOperations);
-  const storedDestinations = await loadRevisionDestinations(database, currentTrip, [
-    ...addedAreaByName.values(),
-  ]);
+  const areaByName = await resolveAreaNames(database, requestedOperations);
+  const addedAreas = [...areaByName.values()].filter((area) => area !== undefined);
+  const storedDestinations = await loadRevisionDestinations(database, currentTrip, addedAreas);
   const stays = listStaysNeedingPlaces(currentTrip, storedDestinations, requestedOperations);
   const { rankedPlaces } = await suggestPlaces(context, currentTrip.request, stays);
   const rankedDestinations = addCandidates(
@@ -88,12 +92,12 @@ async function applyOperations(
   );
 
   await context.reportStage('scheduling');
-  const { operations, namedPlaces, unknownNames } = await resolveOperations(
-    database,
-    requestedOperations,
-    rankedDestinations,
-    addedAreaByName,
+  const placeByName = await resolvePlaceNames(database, rankedDestinations, requestedOperations);
+  const names = { areaByName, placeByName };
+  const operations = requestedOperations.flatMap((operation) =>
+    toRevisionOperations(operation, names, currentTrip),
   );
+  const namedPlaces = [...placeByName.values()].filter((place) => place !== undefined);
   const destinations = addCandidates(rankedDestinations, namedPlaces);
   const itinerary = reviseItinerary({ itinerary: currentTrip.itinerary, operations, destinations });
   const { partySize } =
@@ -103,7 +107,7 @@ async function applyOperations(
   const suggestionTexts = [...currentTrip.stops, ...rankedPlaces];
   return {
     trip: { request, itinerary, destinations, suggestionTexts, unresolvedNames: [] },
-    unknownNames,
+    unknownNames: listUnknownNames(names),
   };
 }
 
@@ -139,9 +143,7 @@ export async function reviseTrip(
   }
 
   const notices = [
-    ...[...new Set(unknownNames)].map((name) =>
-      translate('assistant.notices.nameNotFound', { name }),
-    ),
+    ...unknownNames.map((name) => translate('assistant.notices.nameNotFound', { name })),
     ...describeNotices(translate, trip),
   ];
   if (!hasChanged(currentTrip, trip)) {

@@ -98,10 +98,11 @@ export async function createTripFromPlan(
     itinerary,
     messageId: null,
     stops: days.flatMap(({ dayNumber, stops }) =>
-      stops.map(({ placeId, place, localTip }) => ({
+      stops.map(({ placeId, place, mealType, localTip }) => ({
         placeId,
         name: place.name,
         dayNumber,
+        mealType,
         reason: '',
         localTip,
       })),

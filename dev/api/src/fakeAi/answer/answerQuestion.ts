@@ -1,16 +1,19 @@
 import type {
   AnswerQuestionInput,
   DestinationFacts,
+  ItineraryOutline,
 } from '@wayfinch/backend/src/clients/aiClient.ts';
 import type { Answer } from '@wayfinch/backend/src/clients/aiOutput.schema.ts';
 import type { Message, MessageReader } from '../message/readMessage.ts';
 import { SENTENCES } from '../sentences.ts';
 import { NEAR_USER_PHRASES } from '../vocabulary/destinations.ts';
+import { findNumber } from '../vocabulary/phrases.ts';
 import {
   GREETING_PHRASES,
   THANKS_PHRASES,
   UNSUPPORTED_TOPIC_PHRASES,
 } from '../vocabulary/questions.ts';
+import { DAY_NUMBER_PHRASES } from '../vocabulary/revisions.ts';
 import { answerAboutDestination } from './answerAboutDestination.ts';
 import { answerAboutPlace } from './answerAboutPlace.ts';
 
@@ -39,6 +42,17 @@ function listFactualAnswers(
     );
     return answerAboutDestination(text, { ...destination, places }, destinations.length) ?? [];
   });
+}
+
+function describeDay({ text }: Message, itinerary: ItineraryOutline | null): Answer | undefined {
+  const day = itinerary?.find(
+    ({ dayNumber }) => dayNumber === findNumber(text, DAY_NUMBER_PHRASES),
+  );
+  if (!day || day.placeNames.length === 0) return undefined;
+  return {
+    text: SENTENCES.day(day.dayNumber, day.placeNames),
+    mentionedPlaceNames: day.placeNames,
+  };
 }
 
 /** Says which of the named cities and regions the answer does not cover in full. */
@@ -75,8 +89,10 @@ export async function answerQuestion(
     stopNames: input.itinerary?.flatMap(({ placeNames }) => placeNames) ?? [],
   });
   const answers = listFactualAnswers(message, destinations);
-  if (answers.length === 0)
-    return { text: explainMissingAnswer(message, destinations), mentionedPlaceNames: [] };
+  if (answers.length === 0) {
+    const text = explainMissingAnswer(message, destinations);
+    return describeDay(message, input.itinerary) ?? { text, mentionedPlaceNames: [] };
+  }
 
   return {
     text: [...describeCoverage(message, destinations), ...answers.map(({ text }) => text)].join(

@@ -47,7 +47,7 @@ export function matchDayTripOrigin(span: Token[], context: MentionContext): Ment
   const origin = matchCatalogDestination(span, context);
   const name = origin && context.catalog.dayTripNames.get(origin.name);
   return name && endsWithPhrase(context.precedingText, DAY_TRIP_ORIGIN_CUES)
-    ? { kind: 'city', name }
+    ? { kind: 'city', name, isDayTrip: true }
     : undefined;
 }
 

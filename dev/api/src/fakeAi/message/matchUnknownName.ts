@@ -1,10 +1,18 @@
-import { LOCATION_CUES, NAME_PARTICLES, STAY_CUES } from '../vocabulary/destinations.ts';
+import {
+  DESTINATION_CONNECTORS,
+  LOCATION_CUES,
+  NAME_PARTICLES,
+  STAY_CUES,
+} from '../vocabulary/destinations.ts';
 import { CALENDAR_WORDS, PRONOUN_I_WORDS } from '../vocabulary/grammar.ts';
 import { endsWithPhrase } from '../vocabulary/phrases.ts';
 import { MUST_SEE_CUES } from '../vocabulary/preferences.ts';
 import { isVocabularyWord } from './isVocabularyWord.ts';
 import type { MentionContext, MentionMatch } from './mention.ts';
 import { joinSources, takeWhile, type Token } from './tokenize.ts';
+
+/** A name that continues a list is of the same kind as the one before it. */
+const LIST_ITEM_PATTERN = new RegExp(`@\\d+ ${DESTINATION_CONNECTORS.source}$`);
 
 function isNameWord(token: Token | undefined): boolean {
   return (
@@ -29,11 +37,13 @@ export function takeProperName(tokens: Token[]): Token[] {
 /** Reads a name that is in no index, by its position in the sentence. */
 export function matchUnknownName(
   tokens: Token[],
-  { precedingText }: MentionContext,
+  { precedingText, previousMention }: MentionContext,
 ): MentionMatch | undefined {
-  const isPlaceCued = endsWithPhrase(precedingText, MUST_SEE_CUES);
+  const listKind = LIST_ITEM_PATTERN.test(precedingText) ? previousMention?.kind : undefined;
+  const isPlaceCued = listKind === 'place' || endsWithPhrase(precedingText, MUST_SEE_CUES);
   const isStayCued = endsWithPhrase(precedingText, STAY_CUES);
-  if (!isPlaceCued && !isStayCued && !endsWithPhrase(precedingText, LOCATION_CUES))
+  const isCityCued = listKind === 'city' || isStayCued;
+  if (!isPlaceCued && !isCityCued && !endsWithPhrase(precedingText, LOCATION_CUES))
     return undefined;
 
   const properName = takeProperName(tokens);
@@ -46,5 +56,5 @@ export function matchUnknownName(
   const name = joinSources(span);
   const tokenCount = span.length;
   if (isPlaceCued) return { mention: { kind: 'place', name, destinationName: null }, tokenCount };
-  return { mention: { kind: isStayCued ? 'city' : 'unknown', name }, tokenCount };
+  return { mention: { kind: isCityCued ? 'city' : 'unknown', name }, tokenCount };
 }

@@ -5,7 +5,7 @@ import type { CatalogIndex } from '../catalogIndex.ts';
  * capitalized like a destination, but may be a person or an event.
  */
 export type Mention =
-  | { kind: 'city' | 'region' | 'unknown'; name: string }
+  | { kind: 'city' | 'region' | 'unknown'; name: string; isDayTrip?: boolean }
   | { kind: 'place'; name: string; destinationName: string | null }
   | { kind: 'district'; name: string; destinationName: string; topPlaceName: string };
 
@@ -24,4 +24,5 @@ export interface MentionContext {
   stopNameByAlias: Map<string, string>;
   /** The words before the position that is being read, with placeholders for mentions. */
   precedingText: string;
+  previousMention: Mention | undefined;
 }

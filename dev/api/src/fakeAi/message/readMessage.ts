@@ -93,7 +93,7 @@ function appendMention(words: string[], mentions: Mention[], mention: Mention): 
   mentions.push(mention);
 }
 
-function rewriteNumbers(text: string): string {
+export function rewriteNumbers(text: string): string {
   return NUMBER_REWRITES.reduce(
     (result, [pattern, replacement]) => result.replace(new RegExp(pattern, 'g'), replacement),
     text,
@@ -121,7 +121,11 @@ export async function readMessage(
   const words: string[] = [];
   const mentions: Mention[] = [];
   while (tokens[0]) {
-    const match = matchMention(tokens, { ...context, precedingText: words.join(' ') });
+    const match = matchMention(tokens, {
+      ...context,
+      precedingText: words.join(' '),
+      previousMention: mentions.at(-1),
+    });
     if (match) appendMention(words, mentions, match.mention);
     else words.push(tokens[0].word);
     tokens.splice(0, match?.tokenCount ?? 1);

@@ -9,6 +9,7 @@ import {
   DAY_NUMBER_PHRASES,
   LAST_DAY_PHRASES,
   LAST_STOP_PHRASES,
+  MEAL_PHRASES,
   STOP_NUMBER_PHRASES,
   WEEKDAY_PHRASES,
 } from '../vocabulary/revisions.ts';
@@ -47,7 +48,7 @@ export function listNamedPlaces(command: Command): string[] {
 }
 
 /** A plural is an interest ("museums"), not a misspelling of one stop. */
-function isSameWord(typedWord: string, nameWord: string): boolean {
+export function isSameWord(typedWord: string, nameWord: string): boolean {
   if (typedWord === nameWord) return true;
   return (
     typedWord.length >= MIN_TYPO_WORD_LENGTH &&
@@ -72,9 +73,11 @@ function listBestMatchingNames(text: string, names: string[]): string[] {
 export function listDescribedStops(command: Command): string[] {
   const { text, itinerary } = command;
   const dayNumber = findDayNumber(command);
-  const names = itinerary.days
-    .filter((day) => dayNumber === null || day.dayNumber === dayNumber)
-    .flatMap((day) => day.placeNames);
+  const days = itinerary.days.filter((day) => dayNumber === null || day.dayNumber === dayNumber);
+  const mealType = findValue(text, MEAL_PHRASES);
+  if (mealType) return days.flatMap((day) => day.mealPlaceNames[mealType] ?? []);
+
+  const names = days.flatMap((day) => day.placeNames);
   if (LAST_STOP_PHRASES.test(text)) return names.slice(-1);
 
   const stopNumber = findNumber(text, STOP_NUMBER_PHRASES);

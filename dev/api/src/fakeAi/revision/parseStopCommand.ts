@@ -8,6 +8,7 @@ import { INTEREST_PHRASES } from '../vocabulary/preferences.ts';
 import {
   ADD_WORDS,
   DEFINITE_ARTICLES,
+  INDEFINITE_WORDS,
   LESS_WORDS,
   MOVE_WORDS,
   PLACE_KIND_PHRASES,
@@ -31,6 +32,13 @@ export interface StopCommandResult {
 }
 
 const NO_RESULT: StopCommandResult = { operations: [] };
+
+function joinUnknownWords(text: string): string {
+  return text
+    .split(' ')
+    .filter((word) => /^\p{L}/u.test(word) && !isVocabularyWord({ word }))
+    .join(' ');
+}
 
 function applyToStops(
   subject: Command,
@@ -66,21 +74,15 @@ function swapInterests(subject: Command, replacement: Command): RequestedOperati
 }
 
 function parseSwap(subject: Command, replacement: Command): StopCommandResult {
-  const [newPlaceName] = listNamedPlaces(replacement);
-  const result = applyToStops(subject, (placeName) => {
-    if (!newPlaceName)
-      return [
-        { type: 'swapPlace', placeName, kind: findValue(replacement.text, PLACE_KIND_PHRASES) },
-      ];
-    return [
-      { type: 'removePlace', placeName },
-      {
-        type: 'addPlace',
-        placeName: newPlaceName,
-        dayNumber: findStopDayNumber(subject.itinerary, placeName),
-      },
-    ];
-  });
+  const kind = findValue(replacement.text, PLACE_KIND_PHRASES);
+  const isDescription = INDEFINITE_WORDS.test(replacement.text);
+  const newPlaceName =
+    listNamedPlaces(replacement)[0] ?? (isDescription ? '' : joinUnknownWords(replacement.text));
+  const result = applyToStops(subject, (placeName) => [
+    newPlaceName
+      ? { type: 'replacePlace', placeName, newPlaceName }
+      : { type: 'swapPlace', placeName, kind },
+  ]);
   return result.operations.length > 0 || result.ambiguousStopNames
     ? result
     : { operations: swapInterests(subject, replacement) };
@@ -146,10 +148,6 @@ export function parseStopCommand(command: Command): StopCommandResult {
 export function parseUnknownAddition(command: Command): RequestedOperation[] {
   if (!startsWithPhrase(command.text, ADD_WORDS)) return [];
 
-  const placeName = command.text
-    .replace(ADD_WORDS, '')
-    .split(' ')
-    .filter((word) => /^\p{L}/u.test(word) && !isVocabularyWord({ word }))
-    .join(' ');
+  const placeName = joinUnknownWords(command.text.replace(ADD_WORDS, ''));
   return placeName ? [{ type: 'addPlace', placeName, dayNumber: findDayNumber(command) }] : [];
 }

@@ -8,8 +8,10 @@ import {
 } from '@wayfinch/common';
 import { casual as englishParser, type ParsedComponents, type ParsedResult } from 'chrono-node';
 import type { Message } from '../message/readMessage.ts';
-import { findValue, startsWithPhrase } from '../vocabulary/phrases.ts';
+import { findNumber, findValue, startsWithPhrase } from '../vocabulary/phrases.ts';
 import {
+  DATE_ARTICLE_PATTERN,
+  DAY_OF_MONTH_PHRASES,
   FALSE_DATE_PATTERN,
   RELATIVE_DATE_PHRASES,
   START_WEEKDAY_BY_PHRASE,
@@ -19,6 +21,7 @@ import {
 } from '../vocabulary/time.ts';
 
 const DAYS_PER_WEEK = 7;
+const DAY_OF_MONTH_SEARCH_DAY_COUNT = 62;
 
 interface TripDates {
   startDate: CalendarDate | null;
@@ -59,14 +62,23 @@ function countDays(startDate: CalendarDate, end: ParsedComponents): number | nul
   return dayCount >= 1 ? dayCount : null;
 }
 
-function findStartDate(
+function findNextDayOfMonth(today: CalendarDate, dayOfMonth: number): CalendarDate | null {
+  const dates = Array.from({ length: DAY_OF_MONTH_SEARCH_DAY_COUNT }, (_date, dayOffset) =>
+    addCalendarDays(today, dayOffset),
+  );
+  return dates.find((date) => Number(date.slice(-2)) === dayOfMonth) ?? null;
+}
+
+/** Reads the start dates that chrono-node does not. */
+function inferStartDate(
   text: string,
   results: ParsedResult[],
-  dayResult: ParsedResult | undefined,
   today: CalendarDate,
 ): CalendarDate | null {
+  const dayOfMonth = findNumber(text, DAY_OF_MONTH_PHRASES);
+  if (dayOfMonth) return findNextDayOfMonth(today, dayOfMonth);
+
   const weekday = findValue(text, START_WEEKDAY_BY_PHRASE);
-  if (dayResult) return toCalendarDate(dayResult.start);
   if (weekday === null) return TODAY_PHRASES.test(text) ? today : null;
   if (VAGUE_DATE_PHRASES.test(text)) return null;
 
@@ -77,7 +89,8 @@ function findStartDate(
   return getNextWeekdayDate(monthResult ? toCalendarDate(monthResult.start) : today, weekday);
 }
 
-export function parseDates({ source, text }: Message, today: CalendarDate): TripDates {
+export function parseDates(message: Message, today: CalendarDate): TripDates {
+  const source = message.source.replace(DATE_ARTICLE_PATTERN, '');
   const results = englishParser.parse(
     source,
     { instant: new Date(today), timezone: 0 },
@@ -85,7 +98,7 @@ export function parseDates({ source, text }: Message, today: CalendarDate): Trip
   );
   const [firstResult, ...laterResults] = results.filter((result) => namesDay(result, source));
   const { data: startDate } = calendarDateSchema.safeParse(
-    findStartDate(text, results, firstResult, today),
+    firstResult ? toCalendarDate(firstResult.start) : inferStartDate(message.text, results, today),
   );
   if (!startDate) return { startDate: null, dayCount: null };
 

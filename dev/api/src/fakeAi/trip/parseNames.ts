@@ -15,7 +15,8 @@ type MessagePart = Pick<Message, 'text' | 'mentions'>;
 /** Returns the cities and regions that the traveler is going to. */
 export function locateDestinations(message: MessagePart): LocatedMention[] {
   const targets = locateMentions(message).filter(
-    ({ isNegated, textBefore }) => !isNegated && !endsWithPhrase(textBefore, ORIGIN_CUES),
+    ({ mention, isNegated, textBefore }) =>
+      !isNegated && ('isDayTrip' in mention || !endsWithPhrase(textBefore, ORIGIN_CUES)),
   );
   const knownTargets = targets.filter(
     ({ mention }) => mention.kind === 'city' || mention.kind === 'region',

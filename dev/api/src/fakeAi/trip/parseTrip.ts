@@ -69,6 +69,7 @@ export function mergeTrips(pendingTrip: TripRequest, answer: TripRequest): TripR
     ...pendingTrip,
     ...getStatedFields(answer),
     destinations: answer.isNearUser ? [] : destinations,
+    isNearUser: answer.isNearUser || (pendingTrip.isNearUser && destinations.length === 0),
   };
   if (answer.dayCount === null) return trip;
 

@@ -15,7 +15,7 @@ export const DESTINATION_CONNECTORS = definePhrases('and then, and, then, or, pl
 
 /** What follows is where the traveler comes from. */
 export const ORIGIN_CUES = definePhrases(
-  '(?<!day trips? )from(?: the)?, (?:live|living|based) in, (?:home|back) to, (?:depart|end|ending) at, instead of',
+  'from(?: the)?, (?:live|living|based) in, (?:home|back) to, (?:depart|end|ending) at, instead of',
 );
 
 export const NEAR_USER_PHRASES = definePhrases(`

@@ -15,6 +15,8 @@ export const NUMBER_REWRITES: [pattern: RegExp, replacement: string][] = [
   [definePhrases('(?:a )?couple(?: of)?(?= (?:more )?(?:days|nights|hours|weeks))'), '2'],
   [definePhrases('(?:a few|few|several)(?= (?:more |free )?(?:days|nights|hours|weeks))'), '3'],
   [definePhrases('an?(?: single)?(?= (?:[a-z]+ )?(?:day|week|month|hour)\\b)'), '1'],
+  [definePhrases('([0-9]+) (?:hours? and a half|and 1 half hours?)'), '$1.5 hours'],
+  [definePhrases('half 1 hour'), '30 minutes'],
 ];
 
 /** A word that is one edit from one of these is read as that word. */
@@ -26,7 +28,7 @@ export const SPELLCHECKED_WORDS =
 
 export const NEGATIONS = definePhrases(`
   (?:dont|doesnt|not|never|wont|no)(?: really| much| very| that| a| big)*(?: like| love| want| enjoy| into| interested| interest| keen| fan| fans| need| more| include| add)?,
-  without, skip, skipping, avoid, avoiding, except, exclude, excluding, hates?, dislikes?, cant stand,
+  without, w o, skip, skipping, avoid, avoiding, except, exclude, excluding, hates?, dislikes?, cant stand,
   (?:anything|everything) but, nothing, none, neither, (?:tired|sick|bored) of, already, been to,
   (?:ive|weve|have) (?:seen|done|visited), leave out, take out, remove, drop, delete, cut, ditch, cancel, get rid of, minus`);
 
@@ -50,6 +52,10 @@ export const QUESTION_OPENERS = definePhrases(`
 export const PROPOSAL_OPENERS = definePhrases(
   '(?:what|how) about, what if, why not, is it possible to (?:add|swap|skip|drop|remove|move|start|make)',
 );
+
+export const AGREEMENT_PHRASES = definePhrases('^(?:yes|yeah|yep|sure|ok|okay)(?: please)?$');
+export const OPTION_NUMBER_PHRASES = definePhrases('^(?:the )?([0-9]+)th(?: 1| option)?$');
+export const OPTION_FILLER_WORDS = definePhrases('the, one, in, please');
 
 /** Capitalized in English without being names, like PRONOUN_I_WORDS. */
 export const CALENDAR_WORDS = definePhrases(`

@@ -53,7 +53,7 @@ export const PACE_PHRASES: PhraseTable<Pace> = [
   [
     'relaxed',
     definePhrases(`
-      (?:not|nothing|no|dont|without|less)(?: want| to| be| too| so| very| being)* (?:rush(?:ed|ing)?|busy|packed|hectic|intense|tiring|(?:much )?walking|walk (?:too )?much),
+      (?:not|nothing|no|dont|cant|cannot|without|less)(?: want| to| be| too| so| very| being)* (?:rush(?:ed|ing)?|busy|packed|hectic|intense|tiring|(?:much )?walking|walk (?:too |very )?(?:much|far)),
       too (?:busy|packed|full|much|long|tiring|hectic|intense|many (?:stops|things|places)), relax(?:ed|ing)?, slow(?:ly|er)?,
       easy, easier, easygoing, lazy, leisurely, chill(?:ed)?, laid back, gentle, calm(?:er)?, light(?:er|en)?, unhurried,
       (?:fewer|less) (?:stops|things|places|stuff), elderly`),

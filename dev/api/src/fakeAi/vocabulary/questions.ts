@@ -35,7 +35,7 @@ export const GUIDE_TOPIC_PHRASES: PhraseTable<GuideTopic> = [
   [
     'dishes',
     definePhrases(
-      'what(?: [a-z]+)* (?:eat|drink), dish(?:es)?, (?:local|typical|traditional|what) foods?, foods? (?:to try|like), special(?:i)?t(?:y|ies), cuisine',
+      'whats?(?: (?!places|spots|restaurants)[a-z]+)* (?:eat|drink), dish(?:es)?, (?:local|typical|traditional|what) foods?, foods? (?:to try|like), special(?:i)?t(?:y|ies), cuisine',
     ),
   ],
   ['history', definePhrases('(?:the|its|@[0-9]+) history, history of, founded, how old')],

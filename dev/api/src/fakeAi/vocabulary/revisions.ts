@@ -1,4 +1,5 @@
 import type { PlaceKind } from '@wayfinch/backend/src/itinerary/itinerary.types.ts';
+import type { MealType } from '@wayfinch/common';
 import { definePhrases, type PhraseTable } from './phrases.ts';
 import {
   CHILDREN_PHRASES,
@@ -27,6 +28,9 @@ export const REVERSED_REPLACEMENT_SEPARATORS = definePhrases(
 
 /** Stands between a stop and the day that it moves to. */
 export const TARGET_DAY_SEPARATORS = definePhrases('to, on(?! .* to ), into');
+export const INDEFINITE_WORDS = definePhrases(
+  'a, an, another, some, something, somewhere, anything',
+);
 export const DEFINITE_ARTICLES = definePhrases('the, that, this');
 
 /** Separates two commands, where a plain "and" would only join two objects. */
@@ -41,6 +45,11 @@ export const STOP_NUMBER_PHRASES = definePhrases(
   '(?:stop|number) ([0-9]+), ([0-9]+)th (?:stop|place|1)',
 );
 export const LAST_STOP_PHRASES = definePhrases('(?:last|final) (?:stop|place|1)');
+
+export const MEAL_PHRASES: PhraseTable<MealType> = [
+  ['lunch', definePhrases('lunch')],
+  ['dinner', definePhrases('dinner, supper')],
+];
 
 export const WEEKDAY_PHRASES: PhraseTable<number> = [
   [1, definePhrases('monday')],

@@ -64,6 +64,11 @@ export const RELATIVE_DATE_PHRASES = definePhrases('next week, from now, in [a-z
 
 /** chrono-node reads these as dates, although alone they rarely are. */
 export const FALSE_DATE_PATTERN = /^(?:the |on )?(?:sun|sat|wed|mon|now|weekend|weekday)$/i;
+/** chrono-node misses the start of a range with an article: "the 12th to the 15th of May". */
+export const DATE_ARTICLE_PATTERN = /\bthe (?=\d)/gi;
+export const DAY_OF_MONTH_PHRASES = definePhrases(
+  '(?:on|from|starting) the ([0-9]+)th(?! (?:day|morning|afternoon|evening|night|stop))',
+);
 export const UNIT_WORDS = definePhrases('days?, nights?, weeks?, hours?, adults?, people, kids?');
 
 interface PartOfDay {
