@@ -58,14 +58,16 @@ export async function findInvitePreview(
     .selectFrom('folders')
     .innerJoin('users', 'users.id', 'folders.ownerId')
     .select(['folders.id as folderId', 'name', 'users.id', 'displayName', 'avatarImageId'])
-    .select(({ selectFrom, fn }) => [
-      selectFrom('folderMembers')
-        .select(fn.countAll<number>().as('count'))
+    .select((builder) => [
+      builder
+        .selectFrom('folderMembers')
+        .select(builder.fn.countAll<number>().as('count'))
         .whereRef('folderMembers.folderId', '=', 'folders.id')
         .$asScalar()
         .as('memberCount'),
-      selectFrom('plans')
-        .select(fn.countAll<number>().as('count'))
+      builder
+        .selectFrom('plans')
+        .select(builder.fn.countAll<number>().as('count'))
         .whereRef('plans.folderId', '=', 'folders.id')
         .$asScalar()
         .as('planCount'),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { ErrorCode } from '../api/errors.ts';
+import { errorCodeSchema } from '../api/errors.ts';
 import { idSchema } from '../api/id.schema.ts';
 import type { PlanSummary } from './plan.schema.ts';
 import type { PlanDelta } from './planDelta.ts';
@@ -16,6 +16,8 @@ export type PlanDeltaEvent = z.infer<typeof planDeltaEventSchema>;
 
 export const folderReferenceSchema = z.object({ folderId: idSchema });
 type FolderReference = z.infer<typeof folderReferenceSchema>;
+
+export const joinResultSchema = z.object({ errorCode: errorCodeSchema.nullable() });
 
 export const viewedPlanSchema = folderReferenceSchema.extend({ planId: idSchema }).nullable();
 export type ViewedPlan = z.infer<typeof viewedPlanSchema>;
@@ -42,7 +44,7 @@ export interface PlanClientEvents {
   /** Joins the room `folder:{folderId}`. */
   'folder:join': (
     request: FolderReference,
-    acknowledge: (result: { errorCode: ErrorCode | null }) => void,
+    acknowledge: (result: z.infer<typeof joinResultSchema>) => void,
   ) => void;
   'plan:view': (viewedPlan: ViewedPlan) => void;
 }

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useRootNavigation } from '../../navigation/routes';
 import { useRuntime } from '../../runtime/RuntimeContext';
@@ -9,13 +9,15 @@ import { usePushMessages } from './usePushMessages';
 export function CollaborationHost() {
   const navigation = useRootNavigation();
   const { pendingInviteCode, setPendingInviteCode } = useStore(useRuntime().inviteStore);
+  // Null in the first commit, in which the mounting navigator would overwrite a navigation.
+  const inviteCode = useDeferredValue(pendingInviteCode, null);
   usePushMessages();
 
   useEffect(() => {
-    if (!pendingInviteCode) return;
-    navigation.navigate('JoinFolder', { inviteCode: pendingInviteCode });
+    if (!inviteCode) return;
+    navigation.navigate('JoinFolder', { inviteCode });
     setPendingInviteCode(null);
-  }, [navigation, pendingInviteCode, setPendingInviteCode]);
+  }, [navigation, inviteCode, setPendingInviteCode]);
 
   return <RejectedChangesSheet />;
 }

@@ -42,7 +42,7 @@ export function InviteSheet({
   return (
     <Sheet {...sheetProps} title={t('invite.title')}>
       <View style={styles.intro}>
-        <Illustration name="envelope" size={64} />
+        <Illustration name="handshake" size={64} />
         <AppText color={colors.textSecondary} style={styles.text}>
           {folder ? t('invite.folderMessage', { name: folder.name }) : t('invite.planMessage')}
         </AppText>
@@ -50,7 +50,7 @@ export function InviteSheet({
       {folder ? (
         <View style={styles.link}>
           <Icon name="link" color={colors.link} />
-          <AppText selectable variant="caption" style={styles.text}>
+          <AppText selectable variant="caption" numberOfLines={1} style={styles.text}>
             {folder.inviteUrl}
           </AppText>
         </View>

@@ -1,4 +1,10 @@
-import { ApiError, type PresenceEntry, type ServerEvents, type ViewedPlan } from '@wayfinch/common';
+import {
+  ApiError,
+  joinResultSchema,
+  type PresenceEntry,
+  type ServerEvents,
+  type ViewedPlan,
+} from '@wayfinch/common';
 import type { SyncContext } from './syncContext';
 
 const JOIN_TIMEOUT_MS = 10_000;
@@ -26,9 +32,9 @@ export function createFolderRooms(
   }
 
   async function joinRoom(folderId: string): Promise<void> {
-    const { errorCode } = await socket
-      .timeout(JOIN_TIMEOUT_MS)
-      .emitWithAck('folder:join', { folderId });
+    const { errorCode } = joinResultSchema.parse(
+      await socket.timeout(JOIN_TIMEOUT_MS).emitWithAck('folder:join', { folderId }),
+    );
     if (errorCode) throw new ApiError(errorCode, `Joining the room of folder ${folderId} failed`);
     joinedFolderIds.add(folderId);
     if (viewedPlan?.folderId === folderId) socket.emit('plan:view', viewedPlan);
