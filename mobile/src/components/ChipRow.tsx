@@ -1,16 +1,19 @@
+import type { Ref } from 'react';
 import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { spacing } from '../config/theme';
 
 interface ChipRowProps extends ViewProps {
   /** Wraps onto more lines, with no gutter. Otherwise the row scrolls edge to edge. */
   isWrapping?: boolean;
+  scrollRef?: Ref<ScrollView>;
 }
 
-export function ChipRow({ isWrapping = false, style, ...viewProps }: ChipRowProps) {
+export function ChipRow({ isWrapping = false, scrollRef, style, ...viewProps }: ChipRowProps) {
   if (isWrapping) return <View style={[styles.wrappingRow, style]} {...viewProps} />;
 
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
