@@ -1,5 +1,4 @@
 import {
-  addCalendarDays,
   formatLocalTime,
   type DaySchedule,
   type ScheduleConflict,
@@ -8,19 +7,26 @@ import {
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from './useFormatters';
 
-/** Adding an ISO weekday number to it gives a date on that weekday. */
-const REFERENCE_SUNDAY = '2023-01-01';
+/** In ISO order. */
+const WEEKDAY_KEYS = [
+  'monday',
+  'tuesday',
+  'wednesday',
+  'thursday',
+  'friday',
+  'saturday',
+  'sunday',
+] as const;
 const MIN_FREE_TIME_MINUTES = 30;
 
-/** Describes the result of `computeDaySchedule`. A function returns null when it has nothing to say. */
+/** Describes the result of `computeDaySchedule`. Null means that no text applies. */
 export function useScheduleTexts() {
   const { t } = useTranslation('plans');
-  const { formatDate, formatDistance, formatMinutes, formatSeconds } = useFormatters();
+  const { formatDistance, formatMinutes, formatSeconds } = useFormatters();
 
   function formatWeekdays(weekdays: number[]): string {
-    const style = weekdays.length > 1 ? 'weekday' : 'weekdayLong';
-    return weekdays
-      .map((weekday) => formatDate(addCalendarDays(REFERENCE_SUNDAY, weekday), style))
+    return WEEKDAY_KEYS.filter((_, index) => weekdays.includes(index + 1))
+      .map((key) => t(`schedule.weekdays.${key}`))
       .join(', ');
   }
 
@@ -47,7 +53,7 @@ export function useScheduleTexts() {
     }
   }
 
-  /** For a day with no date: "Closed every Monday". */
+  /** For a day with no date: "Closed Mondays". */
   function formatUsualClosures({ closedWeekdays, limitedWeekdays, isSeasonal }: ScheduleStep) {
     const texts = [
       closedWeekdays.length > 0 &&

@@ -1,7 +1,6 @@
 import type { Coordinates, Place, Plan } from '@wayfinch/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { ActionSheet } from '../../components/ActionSheet';
 import { Chip } from '../../components/Chip';
 import { PlacePickerSheet } from '../../components/places/PlacePickerSheet';
@@ -32,9 +31,8 @@ export function AccommodationChip({ plan, center }: { plan: Plan; center: Coordi
     <>
       <Chip
         icon="bed-outline"
-        label={accommodation?.name ?? t('accommodation.add')}
+        label={t(accommodation ? 'accommodation.label' : 'accommodation.add')}
         onPress={() => setOpenSheet(accommodation ? 'menu' : 'picker')}
-        style={styles.chip}
       />
       {accommodation && (
         <ActionSheet
@@ -73,7 +71,3 @@ export function AccommodationChip({ plan, center }: { plan: Plan; center: Coordi
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  chip: { maxWidth: 150 },
-});

@@ -6,6 +6,9 @@ import { EmptyState } from '../../components/EmptyState';
 import { colors, spacing } from '../../config/theme';
 import { useRootNavigation } from '../../navigation/routes';
 
+/** Lets the buttons scroll clear of a toast. */
+const BOTTOM_PADDING = 76;
+
 interface DayActionsProps {
   planId: string;
   day: PlanDay;
@@ -53,7 +56,7 @@ export function DayActions({ planId, day, onAddStop }: DayActionsProps) {
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xxl },
+  container: { paddingHorizontal: spacing.gutter, paddingBottom: BOTTOM_PADDING },
   buttons: { flexDirection: 'row', gap: spacing.sm },
   button: { flex: 1 },
 });

@@ -19,6 +19,8 @@ export function TravelCard({ plan, days, selectedDay }: TravelCardProps) {
   const { formatTravelTotals } = useScheduleTexts();
   const tripTotals = sumTravelTotals(days);
   const hasRoute = selectedDay.path.length > 1;
+  const hasTripTotals =
+    selectedDay.dayNumber !== null && days.length > 1 && tripTotals.distanceM > 0;
 
   return (
     <ListGroup style={styles.card}>
@@ -28,7 +30,7 @@ export function TravelCard({ plan, days, selectedDay }: TravelCardProps) {
           <AppText variant="label" align="right" color={hasRoute ? colors.text : colors.textMuted}>
             {hasRoute ? formatTravelTotals(selectedDay.schedule) : t('detail.noRoute')}
           </AppText>
-          {days.length > 1 && tripTotals.distanceM > 0 && (
+          {hasTripTotals && (
             <AppText variant="footnote" color={colors.textMuted} align="right">
               {t('detail.tripTotals', { totals: formatTravelTotals(tripTotals) })}
             </AppText>

@@ -45,6 +45,8 @@ function RouteView({ plan, route, navigation }: RootScreenProps<'Route'> & { pla
   const closeScreen = () => navigation.goBack();
 
   function acceptRoute(acceptedDay: PlanDay) {
+    // Prevents optimizing the accepted order again during the closing transition.
+    navigation.setParams({ shouldOptimize: false });
     closeScreen();
     editWithUndo(
       { type: 'acceptRoute', routeResult: createRouteResult(acceptedDay, clock.now()) },

@@ -18,9 +18,12 @@ export function useOptimizedDay(plan: Plan, day: PlanDay, isEnabled: boolean) {
   const isOnline = useIsOnline();
 
   async function loadMatrix(request: TravelMatrixRequest): Promise<DurationMatrix> {
-    const apiMatrix =
-      isOnline && (await fetchDurationMatrix(apiClient, request).catch(adapters.logError));
-    return apiMatrix || computeDurationMatrix(request.points, request.travelMode);
+    try {
+      if (isOnline) return await fetchDurationMatrix(apiClient, request);
+    } catch (error) {
+      adapters.logError(error);
+    }
+    return computeDurationMatrix(request.points, request.travelMode);
   }
 
   return useQuery({
