@@ -5,8 +5,14 @@ import { colors, fontFamilies } from '../config/theme';
 import { MAX_FONT_SCALE } from './AppText';
 import { IsInsideSheetContext } from './Sheet';
 
+export type FocusableInput = Pick<TextInput, 'focus'> | null | undefined;
+
+interface AppTextInputProps extends TextInputProps {
+  ref?: (input: FocusableInput) => void;
+}
+
 /** An unframed themed input. Inside a `Sheet` it lifts the sheet above the keyboard. */
-export function AppTextInput({ style, ...inputProps }: TextInputProps) {
+export function AppTextInput({ style, ...inputProps }: AppTextInputProps) {
   const Input = use(IsInsideSheetContext) ? BottomSheetTextInput : TextInput;
 
   return (
