@@ -1,5 +1,7 @@
 import { MAX_PLAN_DAY_COUNT, type Plan, type PlanDay } from '@wayfinch/common';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { LayoutChangeEvent, ScrollView } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
 import { IconButton } from '../../components/IconButton';
@@ -7,6 +9,9 @@ import { getDayColor, sizes } from '../../config/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useUndoableEdit } from '../../hooks/useUndoableEdit';
 import { usePlanTexts } from '../Plans/usePlanTexts';
+
+/** Leaves the tab before the selected one in view. */
+const SELECTED_TAB_OFFSET = 140;
 
 interface DayTabsProps {
   plan: Plan;
@@ -19,6 +24,11 @@ interface DayTabsProps {
 export function DayTabs({ plan, days, selectedDayNumber, onSelect }: DayTabsProps) {
   const { t } = useTranslation('plans');
   const editWithUndo = useUndoableEdit(plan.id);
+  const scrollRef = useRef<ScrollView>(null);
+
+  function scrollToTab({ nativeEvent }: LayoutChangeEvent) {
+    scrollRef.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - SELECTED_TAB_OFFSET) });
+  }
 
   function addDay() {
     const dayNumber = plan.dayCount + 1;
@@ -30,12 +40,13 @@ export function DayTabs({ plan, days, selectedDayNumber, onSelect }: DayTabsProp
   }
 
   return (
-    <ChipRow>
+    <ChipRow scrollRef={scrollRef}>
       {days.map((day) => (
         <DayTab
           key={day.dayNumber ?? 'ideas'}
           day={day}
           isSelected={day.dayNumber === selectedDayNumber}
+          onLayout={day.dayNumber === selectedDayNumber ? scrollToTab : undefined}
           onPress={() => onSelect(day.dayNumber)}
         />
       ))}
@@ -55,6 +66,7 @@ export function DayTabs({ plan, days, selectedDayNumber, onSelect }: DayTabsProp
 interface DayTabProps {
   day: PlanDay;
   isSelected: boolean;
+  onLayout?: (event: LayoutChangeEvent) => void;
   onPress: () => void;
 }
 
