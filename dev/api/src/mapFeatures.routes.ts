@@ -3,6 +3,7 @@ import type { Dependencies } from '@wayfinch/backend/src/dependencies.ts';
 import { Router } from 'express';
 
 const LAND_TOPOLOGY_PATH = createRequire(import.meta.url).resolve('world-atlas/land-10m.json');
+const CITY_LABEL_COUNT = 3000;
 
 async function listMapFeatures({ database }: Dependencies) {
   const catalogPlaces = database
@@ -18,7 +19,12 @@ async function listMapFeatures({ database }: Dependencies) {
       .groupBy(['destinationId', 'district'])
       .orderBy(({ fn }) => fn.countAll(), 'desc')
       .execute(),
-    database.selectFrom('destinations').select(['name', 'lat', 'lng']).orderBy('name').execute(),
+    database
+      .selectFrom('cities')
+      .select(['name', 'lat', 'lng'])
+      .orderBy('population', 'desc')
+      .limit(CITY_LABEL_COUNT)
+      .execute(),
   ]);
   return { places, districts, cities };
 }

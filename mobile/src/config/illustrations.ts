@@ -7,7 +7,7 @@ import camera from '@lobehub/fluent-emoji-3d/assets/1f4f8.webp';
 import clapperboard from '@lobehub/fluent-emoji-3d/assets/1f3ac.webp';
 import cloud from '@lobehub/fluent-emoji-3d/assets/2601-fe0f.webp';
 import compass from '@lobehub/fluent-emoji-3d/assets/1f9ed.webp';
-import envelope from '@lobehub/fluent-emoji-3d/assets/1f48c.webp';
+import envelope from '@lobehub/fluent-emoji-3d/assets/1f4e8.webp';
 import finishFlag from '@lobehub/fluent-emoji-3d/assets/1f3c1.webp';
 import folder from '@lobehub/fluent-emoji-3d/assets/1f4c1.webp';
 import globe from '@lobehub/fluent-emoji-3d/assets/1f30d.webp';

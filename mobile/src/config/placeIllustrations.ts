@@ -47,7 +47,7 @@ import zoo from '@lobehub/fluent-emoji-3d/assets/1f992.webp';
 import baths from '@lobehub/fluent-emoji-3d/assets/2668-fe0f.webp';
 import amusementPark from '@lobehub/fluent-emoji-3d/assets/1f3a1.webp';
 import market from '@lobehub/fluent-emoji-3d/assets/1f958.webp';
-import restaurant from '@lobehub/fluent-emoji-3d/assets/1f37d-fe0f.webp';
+import restaurant from '@lobehub/fluent-emoji-3d/assets/1f372.webp';
 import cafe from '@lobehub/fluent-emoji-3d/assets/2615.webp';
 import bakery from '@lobehub/fluent-emoji-3d/assets/1f950.webp';
 import dessert from '@lobehub/fluent-emoji-3d/assets/1f368.webp';

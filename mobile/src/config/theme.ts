@@ -7,7 +7,7 @@ export const colors = {
   border: 'rgba(255, 255, 255, 0.08)',
   borderStrong: 'rgba(255, 255, 255, 0.14)',
   track: 'rgba(255, 255, 255, 0.2)',
-  frosted: 'rgba(23, 25, 31, 0.92)',
+  frosted: 'rgba(23, 25, 31, 0.97)',
   scrim: 'rgba(15, 17, 21, 0.72)',
   backdrop: 'rgba(0, 0, 0, 0.6)',
 

@@ -12,7 +12,8 @@ interface MapLabelsProps {
   toPixel: (coordinates: Coordinates) => Point;
 }
 
-const MIN_DISTRICT_ZOOM = 11.5;
+const MIN_DISTRICT_ZOOM = 10.5;
+const MAX_CITY_ZOOM = 13;
 const CHARACTER_WIDTH = 7.5;
 const MARKER_RADIUS = 22;
 const MIN_VERTICAL_GAP = 28;
@@ -29,7 +30,9 @@ export function MapLabels({
 
   const occupiedAreas = markerPixels.map(([x, y]) => ({ x, y, halfWidth: MARKER_RADIUS }));
   const visibleLabels = [];
-  for (const label of zoom >= MIN_DISTRICT_ZOOM ? content.districts : content.cities) {
+  const districts = zoom >= MIN_DISTRICT_ZOOM ? content.districts : [];
+  const cities = zoom <= MAX_CITY_ZOOM ? content.cities : [];
+  for (const label of [...cities, ...districts]) {
     const [x, y] = toPixel(label);
     const halfWidth = (label.name.length * CHARACTER_WIDTH) / 2 + 4;
     const isInView =
