@@ -13,6 +13,7 @@ import {
   SAO_JORGE_CASTLE,
   TIME_OUT_MARKET,
 } from '../inMemoryServer/placeFixtures.ts';
+import { pressLabel, pressText } from './support/exploreSteps';
 import { FakeMapView } from './support/FakeMapView';
 import { renderApp } from './support/renderApp';
 
@@ -26,14 +27,6 @@ function createStops(places: Place[], fields: Partial<NewStop> = {}): NewStop[] 
 
 function getNames(places: Place[]): string[] {
   return places.map((place) => place.name);
-}
-
-async function pressLabel(label: string | RegExp) {
-  fireEvent.press(await screen.findByLabelText(label));
-}
-
-async function pressText(text: string) {
-  fireEvent.press(await screen.findByText(text));
 }
 
 async function pickValue(fieldName: string, value: string) {

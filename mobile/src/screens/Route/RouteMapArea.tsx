@@ -9,6 +9,8 @@ import { useOpenPlace } from '../../hooks/useOpenPlace';
 import { useScheduleTexts } from '../../hooks/useScheduleTexts';
 import { DayMap } from '../PlanDetail/DayMap';
 
+const SELECTED_STOP_CARD_HEIGHT = 84;
+
 interface RouteMapAreaProps {
   day: PlanDay;
   /** The order before optimization, drawn as a dashed line. */
@@ -39,7 +41,7 @@ export function RouteMapArea({ day, previousDay }: RouteMapAreaProps) {
         day={day}
         padding={{
           top: insets.top + sizes.button,
-          bottom: radii.sheet + spacing.sm,
+          bottom: radii.sheet + (selectedStep ? SELECTED_STOP_CARD_HEIGHT : spacing.sm),
           left: spacing.gutter,
           right: spacing.gutter,
         }}

@@ -48,6 +48,8 @@ const styles = StyleSheet.create({
     maxHeight: '64%',
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
+    borderTopWidth: 1,
+    borderColor: colors.borderStrong,
     backgroundColor: colors.surface,
   },
   content: { paddingHorizontal: spacing.xl, paddingTop: spacing.xxl, paddingBottom: spacing.sm },
