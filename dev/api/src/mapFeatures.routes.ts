@@ -22,7 +22,8 @@ async function listMapFeatures({ database }: Dependencies) {
     database
       .selectFrom('cities')
       .select(['name', 'lat', 'lng'])
-      .orderBy('population', 'desc')
+      .where('isDistrict', '=', false)
+      .orderBy('radiusM', 'desc')
       .limit(CITY_LABEL_COUNT)
       .execute(),
   ]);
