@@ -11,7 +11,7 @@ import { outlineStay } from './trip/outlineStay.ts';
 import { planDays, type DayDraft } from './trip/planDays.ts';
 import type { TripRequest } from './trip/tripRequest.ts';
 
-const MIN_DAY_SIGHT_MINUTES = 120;
+const MIN_DAY_SIGHT_MINUTES = 135;
 /** A day with a short window needs sights for only this share of it. */
 const MIN_WINDOW_SHARE = 0.25;
 
@@ -43,7 +43,10 @@ function planUnlockedDays(contexts: DayContext[], { lockedDays, getRegion }: Tri
 /** The day of an arrival or a departure stays, even when it is empty, to keep the dates. */
 function isUnderfilled({ route, context }: DayDraft): boolean {
   if (context.isTravelDay) return false;
-  if (route.some(({ candidate }) => isRequired(candidate, context.preferences))) return false;
+  const hasMainSight = route.some(
+    ({ candidate }) => candidate.isTopSight || isRequired(candidate, context.preferences),
+  );
+  if (hasMainSight) return false;
   const windowMinutes = context.endMinute - context.startMinute;
   return getSightMinutes(route) < Math.min(MIN_DAY_SIGHT_MINUTES, windowMinutes * MIN_WINDOW_SHARE);
 }

@@ -22,9 +22,9 @@ export function canVisitWithoutMeal({ mealTypes, type }: Candidate): boolean {
 
 /** True for a place that a day is planned around; other eateries are chosen by the route. */
 export function isAttraction(candidate: Candidate, preferences: ItineraryPreferences): boolean {
-  return (
-    candidate.mealTypes.length === 0 || candidate.isTopSight || isRequired(candidate, preferences)
-  );
+  if (candidate.isTopSight || isRequired(candidate, preferences)) return true;
+  if (preferences.interests.includes('food')) return canVisitWithoutMeal(candidate);
+  return candidate.mealTypes.length === 0;
 }
 
 export function matchesKind(candidate: Candidate, kind: PlaceKind): boolean {
@@ -55,6 +55,13 @@ const CATEGORY_INTERESTS: Record<Candidate['category'], Interest[]> = {
 /** An imported place may have no interests: its category stands in for them. */
 export function getInterests({ interests, category }: Candidate): Interest[] {
   return interests.length > 0 ? interests : CATEGORY_INTERESTS[category];
+}
+
+export function matchesInterests(
+  candidate: Candidate,
+  { interests }: ItineraryPreferences,
+): boolean {
+  return interests.some((interest) => matchesKind(candidate, interest));
 }
 
 function hasExcludedInterest(candidate: Candidate, preferences: ItineraryPreferences): boolean {

@@ -1,6 +1,7 @@
 import { addCalendarDays, paceSchema, type LocalTime, type Pace } from '@wayfinch/common';
 import { keyBy } from 'es-toolkit';
 import { getDayDistricts } from './day/dayDistricts.ts';
+import { listSights } from './day/visits.ts';
 import { DEFAULT_PREFERENCES } from './defaultPreferences.ts';
 import type {
   BuildItineraryInput,
@@ -16,7 +17,7 @@ interface CreateItineraryInput extends Pick<BuildItineraryInput, 'destinations' 
 
 /** Returns `minPace`, or the first faster pace that allows as many sights as `stops` has. */
 function inferPace(stops: ItineraryStop[], minPace: Pace): Pace {
-  const sightCount = stops.filter(({ mealType }) => mealType === null).length;
+  const sightCount = listSights(stops).length;
   const minLimit = Math.max(sightCount, PACE_LIMITS[minPace].maxSightCount);
   return paceSchema.options.find((pace) => PACE_LIMITS[pace].maxSightCount >= minLimit) ?? 'packed';
 }

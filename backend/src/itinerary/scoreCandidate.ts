@@ -12,9 +12,10 @@ const REQUIRED_SCORE = 100;
 const MIN_RATING_SCORE = 0.2;
 const RATING_BASELINE = 3.5;
 const DEFAULT_RATING = 4.1;
-const TOP_SIGHT_BONUS = 1.8;
-const PRIMARY_INTEREST_BONUS = 2;
-const SECONDARY_INTEREST_BONUS = 1.2;
+const TOP_SIGHT_FACTOR = 2.6;
+const MIN_TOP_SIGHT_SCORE = 2.3;
+const PRIMARY_INTEREST_BONUS = 2.5;
+const SECONDARY_INTEREST_BONUS = 1.6;
 const FIRST_RANK_BONUS = 1.5;
 const CHILD_ATTRACTION_BONUS = 1.5;
 const RAIN_OUTDOOR_FACTOR = 0.2;
@@ -58,8 +59,8 @@ export function scoreCandidate(candidate: Candidate, preferences: ItineraryPrefe
   if (isRequired(candidate, preferences)) return REQUIRED_SCORE;
 
   let score = Math.max(MIN_RATING_SCORE, (candidate.rating ?? DEFAULT_RATING) - RATING_BASELINE);
+  if (candidate.isTopSight) score = Math.max(MIN_TOP_SIGHT_SCORE, score * TOP_SIGHT_FACTOR);
   score += getInterestBonus(candidate, preferences) + getRankBonus(candidate, preferences);
-  if (candidate.isTopSight) score += TOP_SIGHT_BONUS;
   if (preferences.hasChildren && CHILD_ATTRACTION_TYPES.includes(candidate.type)) {
     score += CHILD_ATTRACTION_BONUS;
   }

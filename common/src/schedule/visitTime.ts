@@ -6,7 +6,7 @@ export const TIME_STEP_MINUTES = 5;
 
 export const EARLIEST_MEAL_MINUTE: Record<MealType, number> = {
   lunch: 12 * 60,
-  dinner: 18 * 60 + 30,
+  dinner: 19 * 60,
 };
 
 export type ScheduleConflict =

@@ -1,15 +1,16 @@
 import type { MealType } from '@wayfinch/common';
 import { minBy } from 'es-toolkit';
-import { isEligible } from '../candidateRules.ts';
+import { EXPENSIVE_PRICE_LEVEL, isEligible } from '../candidateRules.ts';
 import type { Candidate } from '../itinerary.types.ts';
 import type { DayContext } from './dayContext.ts';
-import { getRadiiFromRoute, insertVisit } from './insertVisit.ts';
+import { insertVisit } from './insertVisit.ts';
 import { getRouteCost } from './routeCost.ts';
+import { getRadiiFromRoute, isOnWayToCenter } from './routeProximity.ts';
 import { createVisit, type Route } from './visits.ts';
 
-/** In units of `areaRadiusM`. Dinner ends the day, so it may lie on the way back to town. */
+/** The farthest that an eatery may lie from the route, in units of `areaRadiusM`. */
 const MAX_EATERY_RADII: Record<MealType, number> = { lunch: 1.5, dinner: 3 };
-const MAX_ADDED_COST: Record<MealType, number> = { lunch: 3, dinner: 5 };
+const MAX_ADDED_COST: Record<MealType, number> = { lunch: 2.5, dinner: Infinity };
 const MAX_COMPARED_EATERY_COUNT = 8;
 /** The route cost that one point of an eatery's score outweighs. */
 const SCORE_WEIGHT = 0.5;
@@ -18,7 +19,9 @@ const SINGLE_MEAL_BONUS = 0.3;
 const EVENING_EATERY_LUNCH_COST = 0.6;
 
 function getEateryValue(candidate: Candidate, mealType: MealType, context: DayContext): number {
-  const isMistimed = mealType === 'lunch' && candidate.bestTimeOfDay === 'evening';
+  const isEveningEatery =
+    candidate.bestTimeOfDay === 'evening' || candidate.priceLevel === EXPENSIVE_PRICE_LEVEL;
+  const isMistimed = mealType === 'lunch' && isEveningEatery;
   return (
     context.getScore(candidate) * SCORE_WEIGHT +
     (candidate.mealTypes.length === 1 ? SINGLE_MEAL_BONUS : 0) -
@@ -34,6 +37,7 @@ export function addMeal(
   context: DayContext,
 ): Route {
   if (!context.mealTypes.includes(mealType)) return route;
+  if (route.some((visit) => visit.mealType === mealType)) return route;
 
   const maxCost = getRouteCost(route, context) + MAX_ADDED_COST[mealType];
   const options = candidates
@@ -41,7 +45,11 @@ export function addMeal(
     .filter((candidate) => isEligible(candidate, context.preferences))
     .filter((candidate) => route.every((visit) => visit.candidate.id !== candidate.id))
     .map((candidate) => ({ candidate, radii: getRadiiFromRoute(candidate, route, context) }))
-    .filter(({ radii }) => radii <= MAX_EATERY_RADII[mealType])
+    .filter(
+      ({ candidate, radii }) =>
+        radii <= MAX_EATERY_RADII[mealType] ||
+        (mealType === 'dinner' && isOnWayToCenter(candidate, route, context)),
+    )
     .sort((first, second) => first.radii - second.radii)
     .slice(0, MAX_COMPARED_EATERY_COUNT)
     .flatMap(({ candidate }) => {

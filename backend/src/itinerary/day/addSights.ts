@@ -2,22 +2,26 @@ import { isAttraction, isEligible } from '../candidateRules.ts';
 import type { Candidate } from '../itinerary.types.ts';
 import { getVarietyFactor } from '../scoreCandidate.ts';
 import type { DayContext } from './dayContext.ts';
-import { getRadiiFromRoute, getSightMinutes, insertCandidate } from './insertVisit.ts';
+import { getSightMinutes, insertCandidate } from './insertVisit.ts';
 import { getRouteCost } from './routeCost.ts';
+import {
+  getMaxSightRadii,
+  getRadiiFromRoute,
+  isOnWayToCenter,
+  isSparseDay,
+  MAX_SIGHT_RADII,
+} from './routeProximity.ts';
 import { listSights, type Route } from './visits.ts';
 
-/** The farthest that a sight may lie from the other stops, in units of `areaRadiusM`. */
-export const MAX_SIGHT_RADII = { usual: 1.5, requested: 3, sparseDay: 5 };
-/** A day is sparse below this share of its pace's sightseeing time. */
-const SPARSE_DAY_SHARE = 0.55;
-
-export function getMaxSightRadii(sightMinutes: number, context: DayContext): number {
-  const availableMinutes = Math.min(
-    context.limits.maxSightMinutes,
-    context.endMinute - context.startMinute,
+function isWithinRange(candidate: Candidate, route: Route, context: DayContext): boolean {
+  const sightMinutes = getSightMinutes(route);
+  const maxRadii = getMaxSightRadii(candidate, sightMinutes, context);
+  if (getRadiiFromRoute(candidate, route, context) <= maxRadii) return true;
+  return (
+    !context.origin &&
+    isSparseDay(sightMinutes, context) &&
+    isOnWayToCenter(candidate, route, context)
   );
-  const isSparse = sightMinutes < availableMinutes * SPARSE_DAY_SHARE;
-  return isSparse ? MAX_SIGHT_RADII.sparseDay : MAX_SIGHT_RADII.usual;
 }
 
 /** Adds the candidate with the best ratio of value to added cost. Returns null when none fits. */
@@ -25,7 +29,7 @@ export function addBestSight(
   route: Route,
   candidates: Candidate[],
   context: DayContext,
-  maxRadii = getMaxSightRadii(getSightMinutes(route), context),
+  { isRequested } = { isRequested: false },
 ): Route | null {
   const { preferences, limits, getScore } = context;
   const sights = listSights(route).map((visit) => visit.candidate);
@@ -48,7 +52,9 @@ export function addBestSight(
   for (const { candidate, value } of options) {
     // A gain never exceeds its value, so no later option can be better.
     if (value <= bestGain) break;
-    if (getRadiiFromRoute(candidate, route, context) > maxRadii) continue;
+    const isRequestedNearby =
+      isRequested && getRadiiFromRoute(candidate, route, context) <= MAX_SIGHT_RADII.requested;
+    if (!isRequestedNearby && !isWithinRange(candidate, route, context)) continue;
     const insertion = insertCandidate(route, candidate, context);
     if (!insertion) continue;
     const gain = value / (1 + Math.max(0, insertion.cost - currentCost));

@@ -1,32 +1,10 @@
 import { formatLocalTime, getVisitStartMinute } from '@wayfinch/common';
-import { minBy, range, sumBy } from 'es-toolkit';
 import type { ItineraryDay, ItineraryStop } from '../itinerary.types.ts';
 import type { DayContext } from './dayContext.ts';
 import { getDayDistricts } from './dayDistricts.ts';
-import { getRouteCost, MAX_START_DELAY_MINUTES } from './routeCost.ts';
-import { computeRouteSteps, type RouteStep } from './routeStep.ts';
+import { distributeSlack } from './distributeSlack.ts';
+import type { RouteStep } from './routeStep.ts';
 import type { Route } from './visits.ts';
-
-const START_DELAY_STEP_MINUTES = 15;
-const IDLE_COST_PER_MINUTE = 1 / 400;
-
-/** Starts the day later where that shortens its waits. */
-function computeDelayedSteps(route: Route, context: DayContext): RouteStep[] {
-  const maxDelayMinutes = context.preferences.dayStartTime ? 0 : MAX_START_DELAY_MINUTES;
-  const options = range(0, maxDelayMinutes + 1, START_DELAY_STEP_MINUTES).flatMap((delay) => {
-    const delayedContext = { ...context, startMinute: context.startMinute + delay };
-    const steps = computeRouteSteps(route, delayedContext);
-    if (!steps) return [];
-    const idleMinutes = sumBy(steps.slice(1), ({ waitMinutes }) => waitMinutes);
-    return {
-      steps,
-      cost: getRouteCost(route, delayedContext) + idleMinutes * IDLE_COST_PER_MINUTE,
-    };
-  });
-  const bestOption = minBy(options, ({ cost }) => cost);
-  if (!bestOption) throw new Error(`route of dayNumber ${context.dayNumber} must be feasible`);
-  return bestOption.steps;
-}
 
 /** Fixes the start time wherever `computeDaySchedule` would otherwise derive another one. */
 function createStop(step: RouteStep, stepIndex: number): ItineraryStop {
@@ -44,7 +22,7 @@ function createStop(step: RouteStep, stepIndex: number): ItineraryStop {
 }
 
 export function createItineraryDay(route: Route, context: DayContext): ItineraryDay {
-  const steps = computeDelayedSteps(route, context);
+  const steps = distributeSlack(route, context);
   return {
     ...context.outline,
     dayNumber: context.dayNumber,

@@ -28,6 +28,8 @@ export interface DayContext extends DayWindow {
   /** The preferences of the trip, with the pace and conditions of this day. */
   preferences: ItineraryPreferences;
   limits: SightLimits;
+  /** The travel distance that equals a route cost of 1. */
+  costUnitM: number;
   mealTypes: MealType[];
   sunsetMinute: number;
   origin: Coordinates | null;
@@ -79,6 +81,7 @@ export function createDayContexts(
       region,
       preferences,
       limits: PACE_LIMITS[pace],
+      costUnitM: region.areaRadiusM,
       mealTypes: listWindowMealTypes(window),
       sunsetMinute: getSunsetMinute(region, date),
       origin,

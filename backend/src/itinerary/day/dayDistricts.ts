@@ -1,11 +1,13 @@
 import { orderBy, sumBy, uniq } from 'es-toolkit';
-import type { PlannedVisit } from './visits.ts';
+import { listSights, type Visit } from './visits.ts';
 
 const MAX_TITLE_DISTRICT_COUNT = 2;
 
 /** Returns the districts in which the day spends the most time, in visiting order. */
-export function getDayDistricts(route: PlannedVisit[]): string[] {
-  const sights = route.filter(({ mealType }) => mealType === null);
+export function getDayDistricts(
+  route: Pick<Visit, 'candidate' | 'mealType' | 'durationMinutes'>[],
+): string[] {
+  const sights = listSights(route);
   const visits = sights.length > 0 ? sights : route;
   const districts = uniq(visits.flatMap(({ candidate }) => candidate.district ?? []));
   const sumMinutes = (district: string) =>

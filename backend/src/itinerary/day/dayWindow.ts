@@ -22,7 +22,7 @@ const MIN_LUNCH_WINDOW_MINUTES = 3.5 * 60;
 /** The windows that include each meal. */
 const MEAL_COVERAGE = {
   lunch: { maxStartMinute: 12.5 * 60, minEndMinute: 13.5 * 60 },
-  dinner: { maxStartMinute: 21 * 60, minEndMinute: 20 * 60 },
+  dinner: { maxStartMinute: 21 * 60, minEndMinute: 20.5 * 60 },
 };
 
 export interface DayWindow {

@@ -1,4 +1,3 @@
-import { computeDistanceM } from '@wayfinch/common';
 import { sumBy } from 'es-toolkit';
 import type { Candidate } from '../itinerary.types.ts';
 import type { DayContext } from './dayContext.ts';
@@ -22,17 +21,6 @@ export function isWithinLimits(route: Route, { limits }: DayContext): boolean {
   return sightCount === 1 || getSightMinutes(route) <= limits.maxSightMinutes;
 }
 
-/** Returns the distance to the nearest stop, in units of the region's `areaRadiusM`. */
-export function getRadiiFromRoute(
-  candidate: Candidate,
-  route: Route,
-  { region }: DayContext,
-): number {
-  if (route.length === 0) return 0;
-  const distancesM = route.map((visit) => computeDistanceM(visit.candidate, candidate));
-  return Math.min(...distancesM) / region.areaRadiusM;
-}
-
 /** True when the day could hold `candidate` as its only stop. */
 export function isVisitable(candidate: Candidate, context: DayContext): boolean {
   return listVisits(candidate, context).some((visit) => computeRouteSteps([visit], context));
@@ -54,23 +42,15 @@ export function insertVisit(route: Route, visit: Visit, context: DayContext): In
   return cheapestInsertion;
 }
 
-/** Inserts the first of `alternativeVisits` that fits. */
-export function insertFirstVisit(
-  route: Route,
-  alternativeVisits: Visit[],
-  context: DayContext,
-): Insertion | null {
-  for (const visit of alternativeVisits) {
-    const insertion = insertVisit(route, visit, context);
-    if (insertion) return insertion;
-  }
-  return null;
-}
-
+/** Inserts the first way to visit `candidate` that fits. */
 export function insertCandidate(
   route: Route,
   candidate: Candidate,
   context: DayContext,
 ): Insertion | null {
-  return insertFirstVisit(route, listVisits(candidate, context), context);
+  for (const visit of listVisits(candidate, context)) {
+    const insertion = insertVisit(route, visit, context);
+    if (insertion) return insertion;
+  }
+  return null;
 }

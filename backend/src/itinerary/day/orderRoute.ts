@@ -1,12 +1,20 @@
-import { minBy } from 'es-toolkit';
+import { clamp, minBy, sumBy } from 'es-toolkit';
 import type { DayContext } from './dayContext.ts';
 import { getRouteCost, getStepCost } from './routeCost.ts';
-import { createRouteStep, needsLunchBreak, type RouteStep } from './routeStep.ts';
-import type { Route } from './visits.ts';
+import {
+  computeRouteSteps,
+  createRouteStep,
+  needsLunchBreak,
+  type RouteStep,
+} from './routeStep.ts';
+import type { Route, Visit } from './visits.ts';
 
-const BEAM_WIDTH = 60;
+const BEAM_WIDTH = 40;
 /** `visitMask` has one bit for each visit. */
 const MAX_VISIT_COUNT = 25;
+/** While ordering, a cost of 1 equals this share of the day's travel. */
+const COST_UNIT_SHARE = 0.085;
+const MIN_COST_UNIT_M = 100;
 
 interface PartialRoute {
   previous?: PartialRoute;
@@ -19,7 +27,7 @@ function listRouteVisits({ previous, lastStep }: PartialRoute): Route {
   return previous && lastStep ? [...listRouteVisits(previous), lastStep.visit] : [];
 }
 
-function getStartDeadline(visit: Route[number]): number {
+function getStartDeadline(visit: Visit): number {
   const closeMinute = visit.openingRanges?.at(-1)?.closeMinute ?? Infinity;
   return (
     visit.fixedStartMinute ?? Math.min(visit.latestStartMinute, closeMinute - visit.durationMinutes)
@@ -54,10 +62,22 @@ function extendBeam(beam: PartialRoute[], route: Route, context: DayContext): Pa
     .slice(0, BEAM_WIDTH);
 }
 
+/** Scales the penalties to the day, so that none of them justifies backtracking on a short route. */
+function scaleCostUnit(route: Route, context: DayContext): DayContext {
+  const steps = computeRouteSteps(route, context);
+  if (!steps) return context;
+  const distanceM = sumBy(steps, ({ leg }) => leg?.distanceM ?? 0);
+  return {
+    ...context,
+    costUnitM: clamp(distanceM * COST_UNIT_SHARE, MIN_COST_UNIT_M, context.costUnitM),
+  };
+}
+
 /** Returns the cheapest order that a beam search finds; never a costlier one than `route`. */
-export function orderRoute(route: Route, context: DayContext): Route {
+export function orderRoute(route: Route, dayContext: DayContext): Route {
   if (route.length > MAX_VISIT_COUNT) return route;
 
+  const context = scaleCostUnit(route, dayContext);
   let beam: PartialRoute[] = [{ visitMask: 0, cost: 0 }];
   for (let visitCount = 0; visitCount < route.length; visitCount++) {
     beam = extendBeam(beam, route, context);

@@ -1,76 +1,114 @@
+import { EARLIEST_MEAL_MINUTE } from '@wayfinch/common';
+import { clamp } from 'es-toolkit';
+import { matchesInterests } from '../candidateRules.ts';
 import type { DayContext } from './dayContext.ts';
 import { computeRouteSteps, type RouteStep } from './routeStep.ts';
-import type { Route } from './visits.ts';
+import { getIdealLateStartMinute, type Route } from './visits.ts';
 
 /** A day may start this much later than its window to avoid waiting. */
-export const MAX_START_DELAY_MINUTES = 90;
+export const MAX_START_DELAY_MINUTES = 60;
 
-// A cost of 1 equals a leg as long as the region's areaRadiusM.
-const WAIT_COST_PER_MINUTE = 1 / 60;
+// A cost of 1 equals a leg of the context's costUnitM.
+const WAIT_COST_PER_MINUTE = 1 / 40;
 const FREE_TIME_COST_PER_MINUTE = 1 / 240;
-const LATE_LUNCH_COST_PER_MINUTE = 1 / 180;
-const MISSED_MORNING_COST = 0.25;
+const MISTIMED_LUNCH_COST_PER_MINUTE = 1 / 180;
+const EMPTY_MORNING_COST = 2;
+const UNRELATED_FIRST_STOP_COST = 0.3;
+const MISSED_MORNING_COST = 0.2;
+const MISSED_EVENING_COST = 0.6;
 const CONSECUTIVE_MUSEUMS_COST = 0.1;
-const CONSECUTIVE_FOOD_COST = 0.6;
+const SNACK_BEFORE_MEAL_COST = 0.6;
 
 const TOLERATED_WAIT_MINUTES = 15;
+const TOLERATED_EARLINESS_MINUTES = 45;
 const MORNING_END_MINUTE = 11.5 * 60;
-const LATE_LUNCH_MINUTE = 13.5 * 60;
-const AFTERNOON_END_MINUTE = 17 * 60;
+const IDEAL_LUNCH = { earliestMinute: 12.5 * 60, latestMinute: 13.5 * 60 };
+const AFTERNOON_END_MINUTE = 17.5 * 60;
 
-export function isEveningStep({ visit }: RouteStep): boolean {
-  return visit.isDeferred || visit.mealType === 'dinner';
+/** A wait for the evening is free time, and a later start absorbs some of a wait for lunch. */
+function getWaitCost({ visit, waitMinutes, startMinute }: RouteStep): number {
+  if (visit.mealType === 'dinner' || visit.candidate.bestTimeOfDay === 'evening') {
+    const lateMinutes = Math.max(0, startMinute - EARLIEST_MEAL_MINUTE.dinner);
+    return Math.min(waitMinutes, lateMinutes) * FREE_TIME_COST_PER_MINUTE;
+  }
+  const toleratedMinutes =
+    visit.mealType === 'lunch' ? MAX_START_DELAY_MINUTES : TOLERATED_WAIT_MINUTES;
+  return Math.max(0, waitMinutes - toleratedMinutes) * WAIT_COST_PER_MINUTE;
 }
 
-/** The wait before the evening is free time. Before the first stop, a later start absorbs it. */
-function getWaitCost(previousStep: RouteStep, step: RouteStep): number {
-  if (isEveningStep(step) && !isEveningStep(previousStep)) return 0;
-
-  const isAbsorbable = step.visit.mealType === 'lunch';
-  const toleratedMinutes = isAbsorbable ? MAX_START_DELAY_MINUTES : TOLERATED_WAIT_MINUTES;
-  return Math.max(0, step.waitMinutes - toleratedMinutes) * WAIT_COST_PER_MINUTE;
-}
-
-function getRepetitionCost(previousStep: RouteStep, step: RouteStep): number {
-  const { category } = step.visit.candidate;
+function getRepetitionCost(previousStep: RouteStep, { visit }: RouteStep): number {
+  const { category } = visit.candidate;
   if (category !== previousStep.visit.candidate.category) return 0;
   if (category === 'museum') return CONSECUTIVE_MUSEUMS_COST;
-  // A dessert may follow a meal; a meal should not follow a snack.
-  return category === 'food' && step.visit.mealType ? CONSECUTIVE_FOOD_COST : 0;
+  return category === 'food' && visit.mealType ? SNACK_BEFORE_MEAL_COST : 0;
 }
 
-function getTimeOfDayCost({ visit, startMinute }: RouteStep): number {
+function getStartTimeCost({ visit, startMinute }: RouteStep): number {
   if (visit.mealType === 'lunch') {
-    return Math.max(0, startMinute - LATE_LUNCH_MINUTE) * LATE_LUNCH_COST_PER_MINUTE;
+    const idealMinute = clamp(startMinute, IDEAL_LUNCH.earliestMinute, IDEAL_LUNCH.latestMinute);
+    return Math.abs(startMinute - idealMinute) * MISTIMED_LUNCH_COST_PER_MINUTE;
   }
   const isMorningMissed =
     visit.candidate.bestTimeOfDay === 'morning' && startMinute > MORNING_END_MINUTE;
   return isMorningMissed ? MISSED_MORNING_COST : 0;
 }
 
+/** True for a sunset or evening sight that starts well before its best time. */
+export function isTooEarly({ visit, startMinute }: RouteStep, context: DayContext): boolean {
+  const idealMinute = getIdealLateStartMinute(visit.candidate, context);
+  if (visit.mealType || idealMinute === null) return false;
+  return startMinute < idealMinute - TOLERATED_EARLINESS_MINUTES;
+}
+
+export function isDaytimeStep({ visit }: RouteStep, context: DayContext): boolean {
+  if (visit.mealType) return visit.mealType === 'lunch';
+  return getIdealLateStartMinute(visit.candidate, context) === null;
+}
+
+function getFirstStepCost(
+  { visit, waitMinutes, startMinute }: RouteStep,
+  { preferences }: DayContext,
+): number {
+  if (waitMinutes > 0 && startMinute > MORNING_END_MINUTE) return EMPTY_MORNING_COST;
+  const isUnrelated =
+    preferences.interests.length > 0 && !matchesInterests(visit.candidate, preferences);
+  return isUnrelated ? UNRELATED_FIRST_STOP_COST : 0;
+}
+
 export function getStepCost(
   previousStep: RouteStep | undefined,
   step: RouteStep,
-  { region }: DayContext,
+  context: DayContext,
 ): number {
-  const ownCost = (step.leg?.distanceM ?? 0) / region.areaRadiusM + getTimeOfDayCost(step);
-  if (!previousStep) return ownCost;
-  return ownCost + getWaitCost(previousStep, step) + getRepetitionCost(previousStep, step);
+  const cost = (step.leg?.distanceM ?? 0) / context.costUnitM + getStartTimeCost(step);
+  if (!previousStep) return cost + getFirstStepCost(step, context);
+
+  // With no daytime stop after it, an early sight can still be deferred to its best time.
+  const isEveningMissed = isTooEarly(previousStep, context) && isDaytimeStep(step, context);
+  return (
+    cost +
+    getWaitCost(step) +
+    getRepetitionCost(previousStep, step) +
+    (isEveningMissed ? MISSED_EVENING_COST : 0)
+  );
 }
 
 function getFreeTimeCost(steps: RouteStep[], context: DayContext): number {
-  const daytimeEndMinute =
-    steps.findLast((step) => !isEveningStep(step))?.endMinute ?? context.startMinute;
-  return Math.max(0, AFTERNOON_END_MINUTE - daytimeEndMinute) * FREE_TIME_COST_PER_MINUTE;
+  const lastStep = steps.findLast(({ startMinute }) => startMinute < AFTERNOON_END_MINUTE);
+  const freeMinutes = AFTERNOON_END_MINUTE - (lastStep?.endMinute ?? context.startMinute);
+  return Math.max(0, freeMinutes) * FREE_TIME_COST_PER_MINUTE;
 }
 
 /** Returns the travel distance plus penalties, or Infinity when `route` breaks a constraint. */
 export function getRouteCost(route: Route, context: DayContext): number {
   const steps = computeRouteSteps(route, context);
   if (!steps) return Infinity;
-  return steps.reduce(
-    (cost, step, index) =>
-      cost + getStepCost(index > 0 ? steps[index - 1] : undefined, step, context),
-    getFreeTimeCost(steps, context),
-  );
+
+  let cost = getFreeTimeCost(steps, context);
+  let previousStep: RouteStep | undefined;
+  for (const step of steps) {
+    cost += getStepCost(previousStep, step, context);
+    previousStep = step;
+  }
+  return cost;
 }

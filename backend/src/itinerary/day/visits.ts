@@ -1,62 +1,60 @@
-import {
-  EARLIEST_MEAL_MINUTE,
-  parseLocalTime,
-  type MealType,
-  type VisitConstraints,
-} from '@wayfinch/common';
+import { parseLocalTime, type MealType, type VisitConstraints } from '@wayfinch/common';
 import { canVisitWithoutMeal, isRequired } from '../candidateRules.ts';
 import type { Candidate } from '../itinerary.types.ts';
 import type { DayContext } from './dayContext.ts';
 
 const LATEST_MEAL_MINUTE: Record<MealType, number> = { lunch: 14.5 * 60, dinner: 21 * 60 };
-const LATEST_DAYTIME_START_MINUTE = 18.5 * 60;
+const LATEST_DAYTIME_START_MINUTE = 19 * 60;
 /** A day that starts late still has this long for daytime sights. */
 const MIN_DAYTIME_MINUTES = 3 * 60;
 const EVENING_START_MINUTE = 17.5 * 60;
 const TWILIGHT_MINUTES = 20;
-/** A sunset visit ends at most this long before the sunset. */
-const GOLDEN_HOUR_MINUTES = 45;
 
-interface StartWindow {
+/** One way to include a candidate in a day. */
+export interface Visit extends VisitConstraints {
+  candidate: Candidate;
   earliestStartMinute: number;
   latestStartMinute: number;
 }
 
-/** One way to include a candidate in a day. */
-export interface Visit extends VisitConstraints, StartWindow {
-  candidate: Candidate;
-  /** True when the start window holds the visit until the sunset or the evening. */
-  isDeferred: boolean;
-}
-
-/** The part of a visit that a stop stores. */
-export type PlannedVisit = Pick<Visit, 'candidate' | 'mealType' | 'durationMinutes'>;
-
 /** The visits of one day, in order. */
 export type Route = Visit[];
 
-export function listSights(route: Route): Visit[] {
-  return route.filter(({ mealType }) => mealType === null);
+export function listSights<Stop extends Pick<Visit, 'mealType'>>(stops: Stop[]): Stop[] {
+  return stops.filter(({ mealType }) => mealType === null);
 }
 
-function getStartWindow(
-  { category, isIndoor, bestTimeOfDay, durationMinutes }: Candidate,
-  mealType: MealType | null,
-  context: DayContext,
-): StartWindow {
-  if (mealType) {
-    return {
-      earliestStartMinute: EARLIEST_MEAL_MINUTE[mealType],
-      latestStartMinute: LATEST_MEAL_MINUTE[mealType],
-    };
-  }
-  const needsDaylight = category === 'nature' && !isIndoor && bestTimeOfDay !== 'evening';
+/** Returns null for a place that is not best at sunset or in the evening. */
+export function getIdealLateStartMinute(candidate: Candidate, context: DayContext): number | null {
+  if (candidate.bestTimeOfDay === 'evening') return EVENING_START_MINUTE;
+  if (candidate.bestTimeOfDay !== 'sunset' || context.preferences.isRainy) return null;
+  return context.sunsetMinute - candidate.durationMinutes;
+}
+
+function getLatestSightStartMinute(candidate: Candidate, context: DayContext): number {
+  const { category, isIndoor, bestTimeOfDay, durationMinutes } = candidate;
+  if (bestTimeOfDay === 'evening') return Infinity;
+
+  const daylightLimit = context.sunsetMinute + TWILIGHT_MINUTES - durationMinutes;
+  const daytimeLimit = Math.max(
+    LATEST_DAYTIME_START_MINUTE,
+    context.startMinute + MIN_DAYTIME_MINUTES,
+    bestTimeOfDay === 'sunset' ? daylightLimit : 0,
+  );
+  const needsDaylight = category === 'nature' && !isIndoor;
+  return needsDaylight ? Math.min(daylightLimit, daytimeLimit) : daytimeLimit;
+}
+
+function getStartWindow(candidate: Candidate, mealType: MealType | null, context: DayContext) {
+  if (mealType) return { earliestStartMinute: 0, latestStartMinute: LATEST_MEAL_MINUTE[mealType] };
+
+  const isNightSpot =
+    candidate.bestTimeOfDay === 'evening' &&
+    candidate.interests[0] === 'nightlife' &&
+    !isRequired(candidate, context.preferences);
   return {
-    earliestStartMinute: 0,
-    latestStartMinute: Math.min(
-      Math.max(LATEST_DAYTIME_START_MINUTE, context.startMinute + MIN_DAYTIME_MINUTES),
-      needsDaylight ? context.sunsetMinute + TWILIGHT_MINUTES - durationMinutes : Infinity,
-    ),
+    earliestStartMinute: isNightSpot ? EVENING_START_MINUTE : 0,
+    latestStartMinute: getLatestSightStartMinute(candidate, context),
   };
 }
 
@@ -66,7 +64,7 @@ export function createVisit(
   context: DayContext,
 ): Visit {
   const fixedStartTime = context.preferences.fixedStartTimes[candidate.id];
-  const window = fixedStartTime
+  const { earliestStartMinute, latestStartMinute } = fixedStartTime
     ? { earliestStartMinute: 0, latestStartMinute: Infinity }
     : getStartWindow(candidate, mealType, context);
   return {
@@ -75,36 +73,9 @@ export function createVisit(
     durationMinutes: candidate.durationMinutes,
     openingRanges: context.region.getOpeningRanges(candidate, context.date),
     fixedStartMinute: fixedStartTime ? parseLocalTime(fixedStartTime) : null,
-    isDeferred: false,
-    ...window,
+    earliestStartMinute,
+    latestStartMinute,
   };
-}
-
-function getDeferredWindow(candidate: Candidate, context: DayContext): StartWindow | null {
-  if (candidate.bestTimeOfDay === 'evening') {
-    return { earliestStartMinute: EVENING_START_MINUTE, latestStartMinute: Infinity };
-  }
-  if (candidate.bestTimeOfDay !== 'sunset' || context.preferences.isRainy) return null;
-
-  const idealStartMinute = context.sunsetMinute - candidate.durationMinutes;
-  return {
-    earliestStartMinute: idealStartMinute - GOLDEN_HOUR_MINUTES,
-    latestStartMinute: idealStartMinute + TWILIGHT_MINUTES,
-  };
-}
-
-/** Returns the ways to visit `candidate` between meals, the preferred one first. */
-export function listSightVisits(candidate: Candidate, context: DayContext): Visit[] {
-  const visit = createVisit(candidate, null, context);
-  const deferredWindow = visit.fixedStartMinute === null && getDeferredWindow(candidate, context);
-  if (!deferredWindow) return [visit];
-
-  const deferredVisit = { ...visit, ...deferredWindow, isDeferred: true };
-  const isNightlifeOnly =
-    candidate.bestTimeOfDay === 'evening' &&
-    candidate.interests[0] === 'nightlife' &&
-    !isRequired(candidate, context.preferences);
-  return isNightlifeOnly ? [deferredVisit] : [deferredVisit, visit];
 }
 
 /** Returns every way to include `candidate`, the preferred one first. */
@@ -113,6 +84,6 @@ export function listVisits(candidate: Candidate, context: DayContext): Visit[] {
     .filter((mealType) => context.mealTypes.includes(mealType))
     .map((mealType) => createVisit(candidate, mealType, context));
   return canVisitWithoutMeal(candidate)
-    ? [...mealVisits, ...listSightVisits(candidate, context)]
+    ? [...mealVisits, createVisit(candidate, null, context)]
     : mealVisits;
 }

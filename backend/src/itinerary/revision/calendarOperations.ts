@@ -2,6 +2,7 @@ import { MAX_ITINERARY_DAY_COUNT, type CalendarDate } from '@wayfinch/common';
 import { sortBy } from 'es-toolkit';
 import { buildItinerary } from '../buildItinerary.ts';
 import { addSights, limitSightCount } from '../day/addSights.ts';
+import { listSights } from '../day/visits.ts';
 import type { ItineraryDay, Stay } from '../itinerary.types.ts';
 import { assignDates, groupEquivalentDays } from '../trip/assignDates.ts';
 import { editDays } from './editDays.ts';
@@ -17,7 +18,7 @@ import { addMissingMeals } from './routeEdits.ts';
 
 /** Replaces the stops that the day's new date rules out. */
 function repairDay(state: RevisionState, day: ItineraryDay): RevisionState {
-  const sightCount = day.stops.filter(({ mealType }) => mealType === null).length;
+  const sightCount = listSights(day.stops).length;
   return editDays(state, day.dayNumber, (route, context, unused) => {
     if (route.length === day.stops.length) return route;
     const refilledRoute = addSights(route, unused, limitSightCount(context, sightCount));
@@ -87,7 +88,7 @@ export function addDay(state: RevisionState, requestedId: string | null): Revisi
     preferences,
   });
   const addedDay = itinerary.days[dayIndex];
-  if (!addedDay?.stops.some(({ mealType }) => mealType === null)) return 'noMatchingPlace';
+  if (!addedDay || listSights(addedDay.stops).length === 0) return 'noMatchingPlace';
 
   const dayNotices = itinerary.notices.filter((notice) => 'dayNumber' in notice);
   return redateDays(addNotices({ ...state, days: itinerary.days }, dayNotices), dayIndex + 1);

@@ -1,7 +1,7 @@
 import type { Interest } from '@wayfinch/common';
 import { union, without } from 'es-toolkit';
 import { isEligible, matchesKind } from '../candidateRules.ts';
-import { addBestSight, MAX_SIGHT_RADII } from '../day/addSights.ts';
+import { addBestSight } from '../day/addSights.ts';
 import type { DayContext } from '../day/dayContext.ts';
 import type { Route } from '../day/visits.ts';
 import type { Candidate } from '../itinerary.types.ts';
@@ -35,7 +35,7 @@ function addMatchingSight(
     .map((visit) => removeVisits(route, [visit], context));
 
   for (const baseRoute of [route, ...reducedRoutes]) {
-    const extendedRoute = addBestSight(baseRoute, matches, context, MAX_SIGHT_RADII.requested);
+    const extendedRoute = addBestSight(baseRoute, matches, context, { isRequested: true });
     if (extendedRoute) return extendedRoute;
   }
   return route;

@@ -1,5 +1,5 @@
 import type { Pace } from '@wayfinch/common';
-import { addBestSight, addSights, MAX_SIGHT_RADII } from '../day/addSights.ts';
+import { addBestSight, addSights } from '../day/addSights.ts';
 import type { DayContext } from '../day/dayContext.ts';
 import { isWithinLimits } from '../day/insertVisit.ts';
 import { listSights, type Route } from '../day/visits.ts';
@@ -38,7 +38,7 @@ export function lightenDay(state: RevisionState, dayNumber: number): RevisionRes
 export function fillDay(state: RevisionState, dayNumber: number): RevisionResult {
   const fasterState = updateDays(state, dayNumber, ({ pace }) => ({ pace: FASTER_PACE[pace] }));
   const revisedState = editDays(fasterState, dayNumber, (route, context, unused) => {
-    const longerRoute = addBestSight(route, unused, context, MAX_SIGHT_RADII.requested);
+    const longerRoute = addBestSight(route, unused, context, { isRequested: true });
     if (!longerRoute) return route;
     return addMissingMeals(addSights(longerRoute, unused, context), unused, context);
   });

@@ -1,9 +1,10 @@
 import { sortBy, zip } from 'es-toolkit';
 import { isRequired, matchesKind } from '../candidateRules.ts';
 import { addMeal } from '../day/addMeal.ts';
-import { addBestSight, MAX_SIGHT_RADII } from '../day/addSights.ts';
+import { addBestSight } from '../day/addSights.ts';
 import type { DayContext } from '../day/dayContext.ts';
-import { getRadiiFromRoute, insertCandidate, isVisitable } from '../day/insertVisit.ts';
+import { getRadiiFromRoute } from '../day/routeProximity.ts';
+import { insertCandidate, isVisitable } from '../day/insertVisit.ts';
 import type { Route } from '../day/visits.ts';
 import type { Candidate, PlaceKind } from '../itinerary.types.ts';
 import { getUnscheduledCause } from '../notices.ts';
@@ -116,7 +117,7 @@ export function swapPlace(
       const reducedRoute = removeFromRoute(route, placeId, context);
       const swappedRoute = mealType
         ? addMeal(reducedRoute, mealType, matches, context)
-        : addBestSight(reducedRoute, matches, context, MAX_SIGHT_RADII.requested);
+        : addBestSight(reducedRoute, matches, context, { isRequested: true });
       return swappedRoute && swappedRoute !== reducedRoute ? swappedRoute : route;
     },
   );

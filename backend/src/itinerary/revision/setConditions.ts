@@ -1,5 +1,5 @@
-import { zip } from 'es-toolkit';
-import { EXPENSIVE_PRICE_LEVEL, isEligible, matchesKind } from '../candidateRules.ts';
+import { omitBy, zip } from 'es-toolkit';
+import { EXPENSIVE_PRICE_LEVEL, isEligible, isRequired, matchesKind } from '../candidateRules.ts';
 import { addSights } from '../day/addSights.ts';
 import type { Candidate, TripConditions } from '../itinerary.types.ts';
 import { editDays } from './editDays.ts';
@@ -9,7 +9,7 @@ import {
   updatePreferences,
   type RevisionState,
 } from './revisionState.ts';
-import { addMissingMeals, listOptionalSights, replaceVisits } from './routeEdits.ts';
+import { addMissingMeals, replaceVisits } from './routeEdits.ts';
 
 interface ConditionsChange {
   conditions: Partial<TripConditions>;
@@ -22,10 +22,15 @@ function isUnsuitable(candidate: Candidate, conditions: Partial<TripConditions>)
   return conditions.isLowBudget === true && isExpensive && !candidate.isTopSight;
 }
 
+/** A condition of the whole trip replaces the same condition on any single day. */
 function storeConditions(state: RevisionState, { conditions, dayNumber }: ConditionsChange) {
-  const updatedState = dayNumber === null ? updatePreferences(state, conditions) : state;
-  return updateDays(updatedState, dayNumber, (day) => ({
-    conditions: { ...day.conditions, ...conditions },
+  if (dayNumber !== null) {
+    return updateDays(state, dayNumber, (day) => ({
+      conditions: { ...day.conditions, ...conditions },
+    }));
+  }
+  return updateDays(updatePreferences(state, conditions), null, (day) => ({
+    conditions: omitBy(day.conditions, (_value, name) => name in conditions),
   }));
 }
 
@@ -40,11 +45,10 @@ export function setConditions(state: RevisionState, change: ConditionsChange): R
     .map(([{ dayNumber }]) => dayNumber);
 
   return editDays(updatedState, change.dayNumber, (route, context, unused) => {
-    const optionalSights = listOptionalSights(route, context);
     const removedVisits = route.filter(
-      (visit) =>
-        !isEligible(visit.candidate, context.preferences) ||
-        (optionalSights.includes(visit) && isUnsuitable(visit.candidate, change.conditions)),
+      ({ candidate }) =>
+        !isEligible(candidate, context.preferences) ||
+        (isUnsuitable(candidate, change.conditions) && !isRequired(candidate, context.preferences)),
     );
     const replacements = unused.filter((candidate) => !isUnsuitable(candidate, change.conditions));
     const suitableRoute = replaceVisits(route, removedVisits, replacements, context);

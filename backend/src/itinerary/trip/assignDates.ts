@@ -5,6 +5,14 @@ import type { Candidate } from '../itinerary.types.ts';
 
 /** Smaller differences are floating-point error. */
 const MIN_IMPROVEMENT = 1e-6;
+/** Between equal assignments, favors the one nearest to the original order. */
+const DISPLACEMENT_LOSS = 0.01;
+
+function getClosureLoss(candidates: Candidate[], context: DayContext): number {
+  return sumBy(candidates, (candidate) =>
+    isVisitable(candidate, context) ? 0 : context.getScore(candidate),
+  );
+}
 
 /** Groups the days that differ only in date: the day at the origin first, then the longest. */
 export function groupEquivalentDays(contexts: DayContext[]): DayContext[][] {
@@ -32,10 +40,10 @@ export function assignDates<Item>(
   const assignments = zip(items, contexts).map(([item, context]) => ({
     item,
     context,
-    getLoss: memoize((day: DayContext) =>
-      sumBy(listCandidates(item), (candidate) =>
-        isVisitable(candidate, day) ? 0 : day.getScore(candidate),
-      ),
+    getLoss: memoize(
+      (day: DayContext) =>
+        getClosureLoss(listCandidates(item), day) +
+        (day.dayNumber - context.dayNumber) ** 2 * DISPLACEMENT_LOSS,
     ),
   }));
 

@@ -1,19 +1,21 @@
-import { computeDistanceM, type MealType } from '@wayfinch/common';
-import { difference, sortBy } from 'es-toolkit';
+import { difference, orderBy, sortBy } from 'es-toolkit';
 import { isAttraction, isEligible, isRequired } from '../candidateRules.ts';
 import { addMeal } from '../day/addMeal.ts';
-import { addSights, limitSightCount } from '../day/addSights.ts';
+import { addSights } from '../day/addSights.ts';
 import type { DayContext } from '../day/dayContext.ts';
-import { insertCandidate } from '../day/insertVisit.ts';
+import { getMaxSightRadii, getNearestDistanceM, getRadiiFromRoute } from '../day/routeProximity.ts';
+import { getSightMinutes, insertCandidate } from '../day/insertVisit.ts';
 import { orderRoute } from '../day/orderRoute.ts';
-import { computeRouteSteps } from '../day/routeStep.ts';
-import type { Route } from '../day/visits.ts';
+import { listSights, type Route } from '../day/visits.ts';
 import type { Candidate } from '../itinerary.types.ts';
+import { getVarietyFactor } from '../scoreCandidate.ts';
 import { assignDates, groupEquivalentDays } from './assignDates.ts';
 import { selectAreas, type Area } from './selectAreas.ts';
 
 /** These sights are scheduled before any meal, so that no eatery takes their time. */
 const CORE_SIGHT_COUNT = 2;
+/** A top sight joins a day whose area lies within this many times `areaRadiusM`. */
+const MAX_TOP_SIGHT_RADII = 2.5;
 
 export interface DayDraft {
   context: DayContext;
@@ -45,13 +47,31 @@ function listUnused(candidates: Candidate[], drafts: DayDraft[]): Candidate[] {
   );
 }
 
+function getRadiiFromArea(candidate: Candidate, { area, context }: DayDraft): number {
+  return getNearestDistanceM(candidate, area) / context.region.areaRadiusM;
+}
+
+function belongsToDay(candidate: Candidate, draft: DayDraft): boolean {
+  const { area, route, context } = draft;
+  if (!isEligible(candidate, context.preferences)) return false;
+  if (isRequired(candidate, context.preferences)) return true;
+
+  const sights = listSights(route).map((visit) => visit.candidate);
+  if (getVarietyFactor(candidate, sights, context.preferences) === 0) return false;
+  if (candidate.isTopSight) return getRadiiFromArea(candidate, draft) <= MAX_TOP_SIGHT_RADII;
+  const maxRadii = getMaxSightRadii(candidate, getSightMinutes(route), context);
+  return area.includes(candidate) && getRadiiFromRoute(candidate, route, context) <= maxRadii;
+}
+
 /** Adds `candidate` to the day with the nearest area that has room for it. */
-function addToNearestDay(candidate: Candidate, drafts: DayDraft[]): void {
-  const getAreaDistanceM = ({ area }: DayDraft) =>
-    Math.min(...area.map((member) => computeDistanceM(member, candidate)));
-  for (const draft of sortBy(drafts, [getAreaDistanceM])) {
-    const { preferences } = draft.context;
-    if (!isRequired(candidate, preferences) || !isEligible(candidate, preferences)) return;
+function addToNearestDay(candidate: Candidate, drafts: DayDraft[], maxSightCount: number): void {
+  const nearestDrafts = sortBy(
+    drafts.filter((draft) => belongsToDay(candidate, draft)),
+    [(draft) => getRadiiFromArea(candidate, draft)],
+  );
+  for (const draft of nearestDrafts) {
+    const isOptional = !isRequired(candidate, draft.context.preferences);
+    if (isOptional && listSights(draft.route).length >= maxSightCount) return;
     const insertion = insertCandidate(draft.route, candidate, draft.context);
     if (insertion) {
       draft.route = insertion.route;
@@ -60,24 +80,33 @@ function addToNearestDay(candidate: Candidate, drafts: DayDraft[]): void {
   }
 }
 
-function addAreaMembers(route: Route, members: Candidate[], context: DayContext): Route {
-  return members.reduce(
-    (current, member) => insertCandidate(current, member, context)?.route ?? current,
-    route,
-  );
+/** Schedules the required places, the top sights and the members of the areas, the best first. */
+function addMainSights(candidates: Candidate[], drafts: DayDraft[], maxSightCount: number): void {
+  const options = listUnused(candidates, drafts).flatMap((candidate) => {
+    const draft = drafts.find(
+      ({ area, context }) =>
+        candidate.isTopSight ||
+        area.includes(candidate) ||
+        isRequired(candidate, context.preferences),
+    );
+    return draft ? { candidate, score: draft.context.getScore(candidate) } : [];
+  });
+  for (const { candidate } of orderBy(options, ['score'], ['desc'])) {
+    addToNearestDay(candidate, drafts, maxSightCount);
+  }
 }
 
-/** Chooses the eatery again, now that the sights around it are known. */
-function replaceMeal(draft: DayDraft, mealType: MealType, unused: Candidate[]): Route {
-  const { route, context } = draft;
-  const meal = route.find((visit) => visit.mealType === mealType);
-  if (!meal) return addMeal(route, mealType, unused, context);
-  if (isAttraction(meal.candidate, context.preferences)) return route;
+/** Orders the sights without the provisional eatery, and then chooses the eatery to suit them. */
+function reselectMeal({ route, context }: DayDraft, unused: Candidate[]): Route {
+  const meal = route.find(({ candidate }) => !isAttraction(candidate, context.preferences));
+  const sightRoute = orderRoute(
+    route.filter((visit) => visit !== meal),
+    context,
+  );
+  if (!meal?.mealType) return sightRoute;
 
-  const otherVisits = route.filter((visit) => visit !== meal);
-  if (!computeRouteSteps(otherVisits, context)) return route;
-  const revisedRoute = addMeal(otherVisits, mealType, [meal.candidate, ...unused], context);
-  return revisedRoute.length === route.length ? revisedRoute : route;
+  const revisedRoute = addMeal(sightRoute, meal.mealType, [meal.candidate, ...unused], context);
+  return revisedRoute === sightRoute ? route : revisedRoute;
 }
 
 /**
@@ -90,20 +119,15 @@ export function planDays(candidates: Candidate[], contexts: DayContext[]): DayDr
     for (const draft of drafts) draft.route = reviseRoute(draft, listUnused(candidates, drafts));
   };
 
-  const requiredCandidates = candidates.filter((candidate) =>
-    contexts.some(({ preferences }) => isRequired(candidate, preferences)),
-  );
-  for (const candidate of requiredCandidates) addToNearestDay(candidate, drafts);
-  runPhase(({ route, area, context }) =>
-    addAreaMembers(route, listUnused(area, drafts), limitSightCount(context, CORE_SIGHT_COUNT)),
-  );
+  addMainSights(candidates, drafts, CORE_SIGHT_COUNT);
   runPhase(({ route, context }, unused) =>
     addMeal(route, context.mealTypes[0] ?? 'lunch', unused, context),
   );
-  runPhase(({ route, area, context }) => addAreaMembers(route, listUnused(area, drafts), context));
-  runPhase(({ route, context }, unused) => addSights(orderRoute(route, context), unused, context));
-  runPhase((draft, unused) => replaceMeal(draft, 'lunch', unused));
-  runPhase((draft, unused) => replaceMeal(draft, 'dinner', unused));
+  addMainSights(candidates, drafts, Infinity);
+  runPhase(reselectMeal);
+  runPhase(({ route, context }, unused) => addSights(route, unused, context));
+  runPhase(({ route, context }, unused) => addMeal(route, 'lunch', unused, context));
+  runPhase(({ route, context }, unused) => addMeal(route, 'dinner', unused, context));
   runPhase(({ route, context }) => orderRoute(route, context));
   return drafts;
 }

@@ -1,21 +1,27 @@
 import { computeDistanceM } from '@wayfinch/common';
-import { difference, maxBy, meanBy, sumBy } from 'es-toolkit';
-import { isAttraction, isEligible } from '../candidateRules.ts';
-import { getMaxSightRadii } from '../day/addSights.ts';
+import { difference, maxBy, mean, pull, sumBy, without } from 'es-toolkit';
+import { isAttraction, isEligible, matchesInterests } from '../candidateRules.ts';
+import { getMaxSightRadii, getNearestDistanceM } from '../day/routeProximity.ts';
 import { getProximityFactor, type DayContext } from '../day/dayContext.ts';
 import { isVisitable } from '../day/insertVisit.ts';
 import type { Candidate } from '../itinerary.types.ts';
 import type { SightLimits } from '../paceLimits.ts';
 import { getVarietyFactor } from '../scoreCandidate.ts';
 
-const MAX_ANCHOR_COUNT = 8;
+const MAX_ANCHOR_COUNT = 6;
 /** An anchor scores at least this share of the best unused sight. */
 const MIN_ANCHOR_SCORE_SHARE = 0.6;
 /** The share of a day's window that remains for sights after travel and meals. */
 const SIGHTSEEING_SHARE = 0.7;
 /** When sights are scarce, an area may exceed an equal share of them by this factor. */
 const EQUAL_SHARE_TOLERANCE = 1.1;
-const MAX_NEIGHBOR_COUNT = 30;
+/** Scarce sights make fewer days rather than days below this share of the pace. */
+const MIN_PACE_SHARE = 0.7;
+/** A sight moves to another area that is nearer by this factor. */
+const RELOCATION_DISTANCE_RATIO = 3;
+/** Favors matches of the stated interests until they are half of a day's sights. */
+const MISSING_INTEREST_FACTOR = 4;
+const MAX_NEIGHBOR_COUNT = 20;
 
 /** Sights that lie together and fill one day, the most important first. */
 export type Area = Candidate[];
@@ -26,31 +32,39 @@ function sumMinutes(candidates: Candidate[]): number {
 
 function getAreaLimits(sights: Candidate[], dayCount: number, context: DayContext): SightLimits {
   const { limits, startMinute, endMinute } = context;
+  const equalShareMinutes = (sumMinutes(sights) / dayCount) * EQUAL_SHARE_TOLERANCE;
   return {
     maxSightCount: limits.maxSightCount,
     maxSightMinutes: Math.min(
       limits.maxSightMinutes,
       (endMinute - startMinute) * SIGHTSEEING_SHARE,
-      (sumMinutes(sights) / dayCount) * EQUAL_SHARE_TOLERANCE,
+      Math.max(equalShareMinutes, limits.maxSightMinutes * MIN_PACE_SHARE),
     ),
   };
 }
 
-/** A long visit counts for more than a short one, so that one great site can justify a day. */
+/** Favors high scores and long visits, so that one great site outweighs several minor ones. */
 function getSightValue(candidate: Candidate, { getScore }: DayContext): number {
-  return getScore(candidate) * Math.sqrt(candidate.durationMinutes / 60);
+  return getScore(candidate) ** 2 * Math.sqrt(candidate.durationMinutes / 60);
+}
+
+function getInterestFactor(
+  candidate: Candidate,
+  area: Area,
+  { preferences, limits }: DayContext,
+): number {
+  if (!matchesInterests(candidate, preferences)) return 1;
+  const matchCount = area.filter((member) => matchesInterests(member, preferences)).length;
+  return matchCount < limits.maxSightCount / 2 ? MISSING_INTEREST_FACTOR : 1;
 }
 
 function getMemberFactor(candidate: Candidate, area: Area, context: DayContext): number {
   const { region, preferences } = context;
   const distancesM = area.map((member) => computeDistanceM(member, candidate));
-  const maxDistanceM = getMaxSightRadii(sumMinutes(area), context) * region.areaRadiusM;
+  const maxDistanceM = getMaxSightRadii(candidate, sumMinutes(area), context) * region.areaRadiusM;
   if (Math.min(...distancesM) > maxDistanceM) return 0;
   return (
-    getProximityFactor(
-      meanBy(distancesM, (distanceM) => distanceM),
-      region,
-    ) * getVarietyFactor(candidate, area, preferences)
+    getProximityFactor(mean(distancesM), region) * getVarietyFactor(candidate, area, preferences)
   );
 }
 
@@ -78,7 +92,11 @@ function growArea(
     const options = neighbors
       .filter((candidate) => !area.includes(candidate) && candidate.durationMinutes <= freeMinutes)
       .map((candidate) => ({ candidate, factor: getMemberFactor(candidate, area, context) }));
-    const best = maxBy(options, ({ candidate, factor }) => context.getScore(candidate) * factor);
+    const best = maxBy(
+      options,
+      ({ candidate, factor }) =>
+        context.getScore(candidate) * factor * getInterestFactor(candidate, area, context),
+    );
     if (!best || best.factor === 0) break;
     area.push(best.candidate);
     value += getSightValue(best.candidate, context) * best.factor;
@@ -99,6 +117,25 @@ function selectBestArea(sights: Candidate[], limits: SightLimits, context: DayCo
   return maxBy(options, ({ value }) => value)?.area ?? [];
 }
 
+/** A late area may hold a sight that lies within an earlier one, which still has room for it. */
+function relocateOutliers(areas: Area[], limits: SightLimits): void {
+  for (const area of areas) {
+    for (const sight of area.slice(1)) {
+      const maxDistanceM =
+        getNearestDistanceM(sight, without(area, sight)) / RELOCATION_DISTANCE_RATIO;
+      const nearerArea = areas.find(
+        (other) =>
+          other.length < limits.maxSightCount &&
+          sumMinutes([...other, sight]) <= limits.maxSightMinutes &&
+          getNearestDistanceM(sight, other) < maxDistanceM,
+      );
+      if (!nearerArea) continue;
+      pull(area, [sight]);
+      nearerArea.push(sight);
+    }
+  }
+}
+
 /** Returns one area for each of `contexts`, which differ only in date; the best area first. */
 export function selectAreas(candidates: Candidate[], contexts: DayContext[]): Area[] {
   let sights = candidates.filter((candidate) =>
@@ -109,10 +146,12 @@ export function selectAreas(candidates: Candidate[], contexts: DayContext[]): Ar
         isVisitable(candidate, context),
     ),
   );
-  return contexts.map((context, index) => {
+  const areas = contexts.map((context, index) => {
     const limits = getAreaLimits(sights, contexts.length - index, context);
     const area = selectBestArea(sights, limits, context);
     sights = difference(sights, area);
     return area;
   });
+  if (contexts[0]) relocateOutliers(areas, contexts[0].limits);
+  return areas;
 }
