@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing } from '../../config/theme';
+import { spacing } from '../../config/theme';
 import { ErrorState } from '../ErrorState';
 import { Screen } from '../Screen';
 import { FloatingHeader, ScreenHeader } from '../ScreenHeader';
