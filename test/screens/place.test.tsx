@@ -201,9 +201,12 @@ describe('drop a pin', () => {
     );
   });
 
-  it('refuses a blank name', async () => {
-    await dropPin('  ');
+  it.each([
+    ['blank', '  ', 'Give the pin a name.'],
+    ['too long', 'a'.repeat(121), 'Use up to 120 characters.'],
+  ])('refuses a name that is %s', async (_, name, expectedMessage) => {
+    await dropPin(name);
 
-    expect(screen.getByText('Give the pin a name.')).toBeOnTheScreen();
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 });

@@ -1,7 +1,7 @@
 import {
   createPrivatePlace,
-  placeNameSchema,
-  MAX_PLACE_NAME_LENGTH,
+  customPlaceNameSchema,
+  MAX_CUSTOM_PLACE_NAME_LENGTH,
   type Coordinates,
   type Place,
 } from '@wayfinch/common';
@@ -54,9 +54,11 @@ export function PinPicker({
       ? { type: 'center', center: initialCenter, zoom: INITIAL_ZOOM }
       : { type: 'fit', points: [] },
   );
-  const validName = placeNameSchema.safeParse(name).data;
+  const validName = customPlaceNameSchema.safeParse(name).data;
   const nameError =
-    name.trim() === '' ? t('nameRequired') : t('nameTooLong', { limit: MAX_PLACE_NAME_LENGTH });
+    name.trim() === ''
+      ? t('nameRequired')
+      : t('nameTooLong', { limit: MAX_CUSTOM_PLACE_NAME_LENGTH });
   const appearance: PlaceAppearance = { category: 'viewpoint', type: pinType };
   const isZoomedOut = viewport !== null && viewport.zoom < MIN_PIN_ZOOM;
   useHardwareBack(onBack);
@@ -85,7 +87,7 @@ export function PinPicker({
         label={t('nameLabel')}
         placeholder={t(`namePlaceholder.${pinType}`)}
         value={name}
-        characterLimit={MAX_PLACE_NAME_LENGTH}
+        characterLimit={MAX_CUSTOM_PLACE_NAME_LENGTH}
         error={isSubmitted && validName === undefined ? nameError : null}
         enterKeyHint="done"
         onChangeText={setName}
