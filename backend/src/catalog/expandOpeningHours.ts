@@ -1,5 +1,5 @@
 import { MINUTES_PER_DAY, type OpeningInterval, type OpeningRange } from '@wayfinch/common';
-import { differenceInCalendarDays, eachDayOfInterval, getISODay } from 'date-fns';
+import { eachDayOfInterval, getISODay } from 'date-fns';
 import OpeningHours, { type opening_hours_warning_type as WarningType } from 'opening_hours';
 
 /** Non-leap years that start on seven different weekdays, so each date falls on every weekday. */
@@ -37,11 +37,15 @@ interface DatedRange extends OpeningRange {
   day: Date;
 }
 
+/** Minutes since 1970 as a wall clock shows them, so a daylight saving change adds none. */
+function getWallClockMinutes(date: Date): number {
+  return date.getTime() / 60_000 - date.getTimezoneOffset();
+}
+
 /** A period shorter than a day stays one range, even across midnight. A longer one is split. */
 function splitIntoDays(start: Date, end: Date): DatedRange[] {
   const openMinute = start.getHours() * 60 + start.getMinutes();
-  const closeMinute =
-    differenceInCalendarDays(end, start) * MINUTES_PER_DAY + end.getHours() * 60 + end.getMinutes();
+  const closeMinute = openMinute + getWallClockMinutes(end) - getWallClockMinutes(start);
   if (closeMinute - openMinute < MINUTES_PER_DAY) return [{ day: start, openMinute, closeMinute }];
 
   return eachDayOfInterval({ start, end })

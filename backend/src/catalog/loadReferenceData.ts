@@ -6,6 +6,7 @@ import {
   type PublicPlace,
 } from '../models/catalogPlace.model.ts';
 import { listCatalogFileHashes, upsertDestination } from '../models/destination.model.ts';
+import { findCountryCodeAt } from '../search/countries.ts';
 import { createSearchColumns } from '../search/searchColumns.ts';
 import { getCatalogPlaceId, readCatalogFiles, type CatalogFile } from './catalogFiles.ts';
 import type { CatalogPlace, DestinationFile } from './destinationFile.schema.ts';
@@ -26,7 +27,8 @@ function createCuratedPlace(
     origin: 'catalog',
     destinationId: destination.slug,
     city: destination.name,
-    countryCode: destination.countryCode,
+    // The country of the position, because some places of Rome lie in the Vatican.
+    countryCode: findCountryCodeAt(place) ?? destination.countryCode,
     timeZone: destination.timeZone,
     openingIntervals: place.openingHours ? expandOpeningHours(place.openingHours) : null,
     isCurated: true,

@@ -10,6 +10,10 @@ export const MAX_CITY_RADIUS_M = 25_000;
 /** Splits the position index in two, so that a lookup scans a small box for the many towns. */
 const MAX_TOWN_RADIUS_M = 4000;
 
+/** A lighter name is found only when it is typed in full. */
+const MIN_PREFIX_MATCH_WEIGHT = 15_000;
+const MAX_PREFIX_MATCH_COUNT = 40;
+
 export type CityRow = Tables['cities'];
 export type CityNameRow = Tables['cityNames'];
 export type WeightedCity = CityRow & Pick<CityNameRow, 'weight'>;
@@ -42,12 +46,18 @@ export async function insertCities(
 export async function createCityIndexes(database: Database): Promise<void> {
   await sql`
     CREATE INDEX IF NOT EXISTS city_names_name_idx ON city_names (name);
+    CREATE INDEX IF NOT EXISTS large_city_names_name_idx ON city_names (name)
+      INCLUDE (city_id, weight) WHERE weight >= ${sql.lit(MIN_PREFIX_MATCH_WEIGHT)};
     CREATE INDEX IF NOT EXISTS cities_position_idx ON cities
       USING gist (project_mercator(lat, lng));
     CREATE INDEX IF NOT EXISTS large_cities_position_idx ON cities
       USING gist (project_mercator(lat, lng)) WHERE radius_m > ${sql.lit(MAX_TOWN_RADIUS_M)};
-    ANALYZE cities, city_names;
   `.execute(database);
+}
+
+/** Enables index-only scans and collects planner statistics. Cannot run in a transaction. */
+export async function vacuumCities(database: Database): Promise<void> {
+  await sql`VACUUM (ANALYZE) cities, city_names`.execute(database);
 }
 
 /** Returns one row for each matching name, heaviest first. */
@@ -63,18 +73,14 @@ export function listCitiesByNames(database: Database, names: string[]): Promise<
     .execute();
 }
 
-export function listCitiesByPrefix(
-  database: Database,
-  prefix: string,
-  { minWeight, limit }: { minWeight: number; limit: number },
-): Promise<WeightedCity[]> {
+export function listCitiesByPrefix(database: Database, prefix: string): Promise<WeightedCity[]> {
   const heaviestNames = database
     .selectFrom('cityNames')
     .select(['cityId', 'weight'])
     .where('name', 'like', `${prefix}%`)
-    .where('weight', '>=', minWeight)
+    .where('weight', '>=', MIN_PREFIX_MATCH_WEIGHT)
     .orderBy('weight', 'desc')
-    .limit(limit);
+    .limit(MAX_PREFIX_MATCH_COUNT);
   return database
     .selectFrom(heaviestNames.as('names'))
     .innerJoin('cities', 'cities.id', 'names.cityId')

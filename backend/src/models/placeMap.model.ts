@@ -38,14 +38,17 @@ export async function listNearestPlaces(database: Database, query: NearbyQuery):
 }
 
 async function isDense(database: Database, bounds: Bounds): Promise<boolean> {
-  const row = await database
-    .selectFrom('places')
-    .select(sql.lit(1).as('one'))
-    .where(isLocationInBounds(bounds))
-    .offset(MAX_SORTED_PLACE_COUNT)
-    .limit(1)
-    .executeTakeFirst();
-  return row !== undefined;
+  for (const part of splitAtAntimeridian(bounds)) {
+    const row = await database
+      .selectFrom('places')
+      .select(sql.lit(1).as('one'))
+      .where(isLocationInBounds(part))
+      .offset(MAX_SORTED_PLACE_COUNT)
+      .limit(1)
+      .executeTakeFirst();
+    if (row) return true;
+  }
+  return false;
 }
 
 /** Tests `lat` and `lng`, which the prominence index holds and the GiST index does not serve. */

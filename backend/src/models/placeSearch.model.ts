@@ -5,19 +5,21 @@ import { computeCircleBounds, type Circle } from '../geo/bounds.ts';
 import type { SearchText } from '../search/searchColumns.ts';
 import { createAnyOperand, isLocationInBounds, measureLocationDistance } from './sqlExpressions.ts';
 
-/** A query with this many matches is a common word or a short prefix, and is not read in full. */
-export const MAX_MATCH_COUNT = 200;
-
 /** Equals the bound of the partial index in the migration. */
 const MIN_PROMINENT_VALUE = 0.4;
-const NEAREST_SCAN_COUNT = 1500;
-const SHORTLIST_SIZE = 50;
+const NEAREST_SCAN_COUNT = 800;
+export const SHORTLIST_SIZE = 30;
 
 /** What ranking needs of a place. Private places have no search vector, so they never match. */
 export interface SearchRow extends SearchText, Coordinates {
   id: string;
   prominence: number;
   isListed: boolean;
+}
+
+interface MatchOptions {
+  circle?: Circle;
+  limit: number;
 }
 
 const SEARCH_ROW_COLUMNS = [
@@ -34,15 +36,10 @@ function matchesTsQuery(tsQuery: string) {
   return sql<boolean>`search_vector @@ ${tsQuery}::tsquery`;
 }
 
-/** Returns up to MAX_MATCH_COUNT matches in no order, from the bounds of `circle` when given. */
-export function listMatches(
-  database: Database,
-  tsQuery: string,
-  circle?: Circle,
-): Promise<SearchRow[]> {
+function selectMatches(database: Database, tsQuery: string, { circle, limit }: MatchOptions) {
   let matches = database
     .selectFrom('places')
-    .select(SEARCH_ROW_COLUMNS)
+    .select([...SEARCH_ROW_COLUMNS, 'searchVector'])
     .where(matchesTsQuery(tsQuery));
   if (circle) matches = matches.where(isLocationInBounds(computeCircleBounds(circle)));
 
@@ -53,9 +50,32 @@ export function listMatches(
       () => matches,
     )
     .selectFrom('matches')
-    .selectAll()
-    .limit(MAX_MATCH_COUNT)
+    .select(SEARCH_ROW_COLUMNS)
+    .limit(limit);
+}
+
+/** Returns up to `limit` matches in no order, from the bounds of `circle` when given. */
+export function listMatches(
+  database: Database,
+  tsQuery: string,
+  options: MatchOptions,
+): Promise<SearchRow[]> {
+  return selectMatches(database, tsQuery, options).execute();
+}
+
+/**
+ * Looks up `broadTsQuery` in the index, and tests `tsQuery` on the rows found.
+ * Returns undefined when `broadTsQuery` has `limit` matches or more.
+ */
+export async function filterBroadMatches(
+  database: Database,
+  { broadTsQuery, tsQuery }: { broadTsQuery: string; tsQuery: string },
+  options: MatchOptions,
+): Promise<SearchRow[] | undefined> {
+  const rows = await selectMatches(database, broadTsQuery, options)
+    .select(matchesTsQuery(tsQuery).as('isMatch'))
     .execute();
+  return rows.length < options.limit ? rows.filter((row) => row.isMatch) : undefined;
 }
 
 export function listProminentMatches(database: Database, tsQuery: string): Promise<SearchRow[]> {

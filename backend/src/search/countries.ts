@@ -1,5 +1,5 @@
-import { borders } from '@rapideditor/country-coder';
-import { languageSchema, normalizeText, type Language } from '@wayfinch/common';
+import { borders, iso1A2Code } from '@rapideditor/country-coder';
+import { languageSchema, normalizeText, type Coordinates, type Language } from '@wayfinch/common';
 
 const REGION_NAMES_BY_LANGUAGE = new Map(
   languageSchema.options.map((language) => [
@@ -24,9 +24,12 @@ const INFORMAL_NAMES_BY_COUNTRY_CODE = {
     'inglaterra',
     'escocia',
   ],
+  HK: ['hong kong'],
   KR: ['korea', 'corea', 'coreia'],
   MM: ['myanmar', 'burma'],
+  MO: ['macau', 'macao'],
   NL: ['holland', 'holanda'],
+  PS: ['palestine'],
   TR: ['turkey'],
   US: ['us', 'usa', 'u s', 'u s a', 'america', 'united states of america', 'eeuu', 'eua'],
 };
@@ -35,14 +38,10 @@ export function getCountryName(countryCode: string, language: Language): string 
   return REGION_NAMES_BY_LANGUAGE.get(language)?.of(countryCode) ?? countryCode;
 }
 
-/** False for a withdrawn alias such as FX, which has the same display name as FR. */
-function isCanonicalCode(countryCode: string): boolean {
-  return new Intl.Locale('und', { region: countryCode }).region === countryCode;
-}
-
+/** Without the exceptionally reserved codes, such as EU, and EA for Ceuta and Melilla. */
 const COUNTRY_CODES = borders.features
-  .flatMap((feature) => feature.properties.iso1A2 ?? [])
-  .filter(isCanonicalCode);
+  .filter((feature) => feature.properties.isoStatus !== 'excRes')
+  .flatMap((feature) => feature.properties.iso1A2 ?? []);
 
 function indexCountryCodesByName(): Map<string, string> {
   const countryCodeByName = new Map<string, string>();
@@ -58,6 +57,12 @@ function indexCountryCodesByName(): Map<string, string> {
 }
 
 const COUNTRY_CODE_BY_NAME = indexCountryCodesByName();
+
+/** Returns null on the open sea. A territory such as Hong Kong has its own code. */
+export function findCountryCodeAt({ lat, lng }: Coordinates): string | null {
+  const territoryCode = iso1A2Code([lng, lat], { level: 'territory' });
+  return territoryCode && isCountryCode(territoryCode) ? territoryCode : iso1A2Code([lng, lat]);
+}
 
 export function isCountryCode(text: string): boolean {
   return COUNTRY_CODES.includes(text);

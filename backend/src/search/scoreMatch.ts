@@ -8,9 +8,6 @@ export const ALL_WORDS_SCORE = 0.95;
 const PREFIX_SCORE = 0.85;
 const TYPO_SCORE = 0.8;
 
-/** One edit turns a shorter name into too many other names. */
-export const MIN_TYPO_TEXT_LENGTH = 4;
-
 /** The weight of "museum" or "lisbon" in a name, relative to a distinctive word. */
 const COMMON_WORD_WEIGHT = 0.3;
 

@@ -1,5 +1,8 @@
 const LATIN_LETTERS = 'abcdefghijklmnopqrstuvwxyz';
 
+/** One edit turns a shorter name into too many other names. */
+export const MIN_TYPO_TEXT_LENGTH = 4;
+
 /** Bounds the variant count, which is about 54 per character. */
 const MAX_VARIED_TEXT_LENGTH = 40;
 
@@ -21,6 +24,11 @@ export function listOneEditVariants(text: string): string[] {
   }
   variants.delete(text);
   return [...variants];
+}
+
+export function listDeletionVariants(text: string): string[] {
+  const characters = [...text];
+  return characters.map((_character, index) => characters.toSpliced(index, 1).join(''));
 }
 
 export function isOneEditApart(first: string, second: string): boolean {

@@ -8,7 +8,7 @@ import { placeTypeSchema } from './placeTaxonomy.ts';
 /** The language of every text in the catalog files. */
 export const CATALOG_LANGUAGE = 'en';
 
-export const destinationSchema = coordinatesSchema.extend({
+const destinationSchema = coordinatesSchema.extend({
   /** A slug, such as "new-york". */
   id: z.string(),
   name: z.string(),

@@ -8,7 +8,7 @@ export const MAX_PLACE_NAME_LENGTH = 200;
 export const placeNameSchema = z.string().trim().min(1).max(MAX_PLACE_NAME_LENGTH);
 
 /** Only `catalog` places are public. The others are readable through their plan or thread. */
-export const placeOriginSchema = z.enum(['catalog', 'approximate', 'custom']);
+const placeOriginSchema = z.enum(['catalog', 'approximate', 'custom']);
 export type PlaceOrigin = z.infer<typeof placeOriginSchema>;
 
 /** What a row, a pin and the schedule need. Stops and suggestions embed it. */

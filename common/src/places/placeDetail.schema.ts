@@ -6,7 +6,7 @@ import { placeSchema } from './place.schema.ts';
 
 export const MAX_DESCRIPTIONS_PER_DAY = 30;
 
-export const placePhotoSchema = z.object({
+const placePhotoSchema = z.object({
   imageId: idSchema,
   /** A path on the API. */
   url: z.string(),
@@ -18,7 +18,7 @@ export const placePhotoSchema = z.object({
 export type PlacePhoto = z.infer<typeof placePhotoSchema>;
 
 /** The open data that a place was imported from. */
-export const placeSourceSchema = z.object({ credit: z.string(), url: z.string().nullable() });
+const placeSourceSchema = z.object({ credit: z.string(), url: z.string().nullable() });
 export type PlaceSource = z.infer<typeof placeSourceSchema>;
 
 export const placeDetailSchema = placeSchema.extend({

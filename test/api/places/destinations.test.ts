@@ -68,6 +68,7 @@ describe('resolveDestination', () => {
     ['Geneva', { countryCode: 'CH' }],
     ['Luxembourg', { countryCode: 'LU' }],
     ['Washington', { region: 'DC' }],
+    ['Hong Kong, China', { countryCode: 'HK' }],
     ['LA', { name: 'Los Angeles' }],
     ['Córdoba, España', { countryCode: 'ES' }],
     ['Paris, Texas', { region: 'TX' }],

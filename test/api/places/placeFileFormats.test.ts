@@ -102,6 +102,12 @@ describe('an OSM GeoJSON file', () => {
     expect(records).toMatchObject([{ lat: 41, lng: 11 }]);
   });
 
+  it('may write coordinates as strings', async () => {
+    const records = await readFeature(MUSEUM_TAGS, { coordinates: ['-9.1', '38.7'] });
+
+    expect(records).toMatchObject([{ lat: 38.7, lng: -9.1 }]);
+  });
+
   it('prefers the English name', async () => {
     const records = await readFeature({ ...MUSEUM_TAGS, 'name:en': 'Water Museum' });
 

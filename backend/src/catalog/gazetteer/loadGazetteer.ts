@@ -3,7 +3,12 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import { groupIntoBatches, writeBatches } from '../../database/batches.ts';
 import type { Database } from '../../database/database.ts';
-import { createCityIndexes, hasCities, insertCities } from '../../models/city.model.ts';
+import {
+  createCityIndexes,
+  hasCities,
+  insertCities,
+  vacuumCities,
+} from '../../models/city.model.ts';
 import { parseGeoNamesLine, type GazetteerEntry } from './parseGeoNamesLine.ts';
 
 const BATCH_SIZE = 2000;
@@ -35,4 +40,5 @@ export async function loadGazetteer(database: Database): Promise<void> {
     );
     await createCityIndexes(transaction);
   });
+  await vacuumCities(database);
 }

@@ -1,10 +1,11 @@
 import findTimeZone from '@photostructure/tz-lookup';
-import { iso1A2Code } from '@rapideditor/country-coder';
+
 import type { MealType, PlaceCategory, PlaceType } from '@wayfinch/common';
 import { findEnclosingCircle } from '../../geo/circles.ts';
 import type { PublicPlace } from '../../models/catalogPlace.model.ts';
 import type { CityRow } from '../../models/city.model.ts';
 import type { DestinationOutline } from '../../models/destination.model.ts';
+import { findCountryCodeAt } from '../../search/countries.ts';
 import { getCatalogPlaceId } from '../catalogFiles.ts';
 import { expandOpeningHours } from '../expandOpeningHours.ts';
 import type { PlaceRecord } from './placeRecord.ts';
@@ -34,7 +35,7 @@ export function createImportedPlace(
 ): PublicPlace {
   const { externalId, kind, source, lat, lng, openingHours } = record;
   const destination = findEnclosingCircle(destinations, record);
-  const countryCode = record.countryCode ?? iso1A2Code([lng, lat], { level: 'territory' });
+  const countryCode = record.countryCode ?? findCountryCodeAt(record);
   const cityName = city?.countryCode === countryCode ? city.name : null;
   return {
     id: getCatalogPlaceId(IMPORTED_ID_SCOPE, externalId),

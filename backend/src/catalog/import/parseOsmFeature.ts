@@ -57,6 +57,11 @@ function listPositions(coordinates: unknown): unknown[][] {
   return Array.isArray(coordinates[0]) ? coordinates.flatMap(listPositions) : [coordinates];
 }
 
+/** Converters from spreadsheets write coordinates as strings. */
+function parseCoordinate(value: unknown): unknown {
+  return typeof value === 'string' && value.trim() ? Number(value) : value;
+}
+
 function computeMidpoint(values: number[]): number {
   const min = values.reduce((first, second) => Math.min(first, second));
   const max = values.reduce((first, second) => Math.max(first, second));
@@ -68,7 +73,10 @@ const positionsSchema = z.array(coordinatesSchema).min(1);
 /** Returns the center of the bounding box of a point, line or polygon. */
 function computeCenter(coordinates: unknown): Coordinates | undefined {
   const { data: positions } = positionsSchema.safeParse(
-    listPositions(coordinates).map(([lng, lat]) => ({ lat, lng })),
+    listPositions(coordinates).map(([lng, lat]) => ({
+      lat: parseCoordinate(lat),
+      lng: parseCoordinate(lng),
+    })),
   );
   return (
     positions && {

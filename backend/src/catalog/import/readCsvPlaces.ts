@@ -31,7 +31,7 @@ const RARELY_VISITABLE_CATEGORIES = ['macabre', 'military'];
 
 /** Reads a decimal comma and a typographic minus sign. */
 function parseDecimal(text: string): number {
-  return Number(text.replace(',', '.').replace(/^[−–]/, '-'));
+  return Number(text.normalize('NFKC').replace(',', '.').replace(/^[−–]/, '-'));
 }
 
 /** Reads "-9.14" and "9.14° W". */

@@ -3,7 +3,7 @@ import type { Database } from '../../database/database.ts';
 import { listCitiesByNames, listCitiesByPrefix } from '../../models/city.model.ts';
 import { listDestinationOutlines } from '../../models/destination.model.ts';
 import { findCountryCode } from '../../search/countries.ts';
-import { resolveDestination, type DestinationResolution } from './area.service.ts';
+import { resolveDestination } from './area.service.ts';
 import {
   createDestinationArea,
   createWeightedAreas,
@@ -11,10 +11,10 @@ import {
   rankAreas,
   type WeightedArea,
 } from './areaMapping.ts';
+import type { DestinationResolution } from './destinationResolution.ts';
 
 const MAX_AREA_COUNT = 4;
 const MIN_PREFIX_LENGTH = 2;
-const PREFIX_OPTIONS = { minWeight: 15_000, limit: 20 };
 
 /** Weights are populations. A catalog destination outranks every city that is only a prefix match. */
 const DESTINATION_WEIGHT = 50_000_000;
@@ -29,7 +29,7 @@ async function listAreasByPrefix(database: Database, prefix: string): Promise<We
   const [destinations, exactCities, prefixCities] = await Promise.all([
     listDestinationOutlines(database),
     listCitiesByNames(database, [prefix]),
-    listCitiesByPrefix(database, prefix, PREFIX_OPTIONS),
+    listCitiesByPrefix(database, prefix),
   ]);
   const destinationAreas = destinations.flatMap((destination) =>
     listDestinationNames(destination)

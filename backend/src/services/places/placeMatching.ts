@@ -1,19 +1,15 @@
 import { computeDistanceM, type Coordinates } from '@wayfinch/common';
 import type { Database } from '../../database/database.ts';
-import type { Circle } from '../../geo/bounds.ts';
 import { isInsideCircle } from '../../geo/circles.ts';
+import { listIndexedWords, type SearchRow } from '../../models/placeSearch.model.ts';
+import { EXACT_NAME_SCORE, scoreMatch } from '../../search/scoreMatch.ts';
+import type { SearchQuery } from '../../search/searchQuery.ts';
 import {
-  listIndexedWords,
-  listMatches,
-  listNearestMatches,
-  listProminentMatches,
-  MAX_MATCH_COUNT,
-  type SearchRow,
-} from '../../models/placeSearch.model.ts';
-import { EXACT_NAME_SCORE, MIN_TYPO_TEXT_LENGTH, scoreMatch } from '../../search/scoreMatch.ts';
-import { formatTsQuery, type SearchQuery } from '../../search/searchQuery.ts';
-import { listOneEditVariants } from '../../search/typos.ts';
-import { createLexeme } from '../../search/words.ts';
+  listDeletionVariants,
+  listOneEditVariants,
+  MIN_TYPO_TEXT_LENGTH,
+} from '../../search/typos.ts';
+import { listRankableRows, type SearchScope } from './listRankableRows.ts';
 
 /** A query with this many matches as typed is not retried with corrections. */
 const SUFFICIENT_MATCH_COUNT = 5;
@@ -22,13 +18,6 @@ const SUFFICIENT_MATCH_COUNT = 5;
 const PROMINENCE_WEIGHT = 0.5;
 const PROXIMITY_WEIGHT = 0.5;
 const MAX_DISTANCE_KM = 20_000;
-
-export interface SearchScope {
-  /** Ranks nearer places higher. */
-  position?: Coordinates;
-  /** Excludes the places outside it. */
-  circle?: Circle;
-}
 
 export interface PlaceMatch extends SearchRow {
   score: number;
@@ -53,31 +42,15 @@ function rankRows(rows: SearchRow[], query: SearchQuery, scope: SearchScope): Pl
     .sort((first, second) => second.rank - first.rank);
 }
 
-/** Of too many matches, reads those that can rank high: by name, by prominence or by distance. */
-async function listRankableRows(
-  database: Database,
-  { tsQuery, compactText }: { tsQuery: string; compactText: string },
-  { position, circle }: SearchScope,
-): Promise<SearchRow[]> {
-  const rows = await listMatches(database, tsQuery, circle);
-  if (rows.length < MAX_MATCH_COUNT) return rows;
-
-  const center = circle ?? position;
-  const shortlists = await Promise.all([
-    listMatches(database, createLexeme(compactText), circle),
-    listProminentMatches(database, tsQuery),
-    center ? listNearestMatches(database, tsQuery, center) : [],
-  ]);
-  return [...rows, ...shortlists.flat()];
-}
-
 async function listCorrections(database: Database, query: SearchQuery): Promise<string[]> {
   if (query.compactText.length < MIN_TYPO_TEXT_LENGTH) return [];
   // "Tram 25" is not a misspelling of "Tram 28".
   const correctableWords = query.words.filter((word) => !/^\d+$/.test(word));
-  // The variants of the whole text cover a typo in the position of a space.
-  const texts = new Set([...correctableWords, query.compactText]);
-  return listIndexedWords(database, [...texts].flatMap(listOneEditVariants));
+  return listIndexedWords(database, [
+    ...correctableWords.flatMap(listOneEditVariants),
+    // Covers a letter typed instead of a space.
+    ...listDeletionVariants(query.compactText),
+  ]);
 }
 
 /** Returns the public places that match `query` as typed, then those that match once corrected. */
@@ -88,10 +61,8 @@ export async function matchPlaces(
 ): Promise<PlaceMatch[]> {
   if (query.words.length === 0) return [];
 
-  const listRankedMatches = async (corrections: string[]) => {
-    const tsQuery = formatTsQuery(query, corrections);
-    return rankRows(await listRankableRows(database, { ...query, tsQuery }, scope), query, scope);
-  };
+  const listRankedMatches = async (corrections: string[]) =>
+    rankRows(await listRankableRows(database, { ...query, corrections }, scope), query, scope);
 
   const matches = await listRankedMatches([]);
   const hasExactName = matches.some(({ score }) => score === EXACT_NAME_SCORE);
