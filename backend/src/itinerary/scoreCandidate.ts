@@ -16,6 +16,8 @@ const TOP_SIGHT_FACTOR = 2.6;
 const MIN_TOP_SIGHT_SCORE = 2.3;
 const PRIMARY_INTEREST_BONUS = 2.5;
 const SECONDARY_INTEREST_BONUS = 1.6;
+/** Smaller, so that one matching top sight does not outweigh a whole district. */
+const TOP_SIGHT_INTEREST_BONUS = 0.9;
 const FIRST_RANK_BONUS = 1.5;
 const CHILD_ATTRACTION_BONUS = 1.5;
 const RAIN_OUTDOOR_FACTOR = 0.2;
@@ -41,6 +43,7 @@ const CHILD_ATTRACTION_TYPES: PlaceType[] = [
 function getInterestBonus(candidate: Candidate, { interests }: ItineraryPreferences): number {
   const matchIndex = getInterests(candidate).findIndex((interest) => interests.includes(interest));
   if (matchIndex === -1) return 0;
+  if (candidate.isTopSight) return TOP_SIGHT_INTEREST_BONUS;
   return matchIndex === 0 ? PRIMARY_INTEREST_BONUS : SECONDARY_INTEREST_BONUS;
 }
 

@@ -5,7 +5,7 @@ import type { DayContext } from './dayContext.ts';
 import type { Route } from './visits.ts';
 
 /** The farthest that a sight may lie from the other stops, in units of `areaRadiusM`. */
-export const MAX_SIGHT_RADII = { usual: 1.5, requested: 3, sparseDay: 5 };
+export const MAX_SIGHT_RADII = { usual: 1.5, interest: 2, requested: 3, sparseDay: 5 };
 /** A day is sparse below this share of its pace's sightseeing time. */
 const SPARSE_DAY_SHARE = 0.55;
 const MAX_RETURN_DETOUR_SHARE = 0.2;
@@ -25,7 +25,7 @@ export function getMaxSightRadii(
   context: DayContext,
 ): number {
   if (isSparseDay(sightMinutes, context)) return MAX_SIGHT_RADII.sparseDay;
-  return MAX_SIGHT_RADII[matchesInterests(candidate, context.preferences) ? 'requested' : 'usual'];
+  return MAX_SIGHT_RADII[matchesInterests(candidate, context.preferences) ? 'interest' : 'usual'];
 }
 
 export function getNearestDistanceM(candidate: Candidate, others: Candidate[]): number {

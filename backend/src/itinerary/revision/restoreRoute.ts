@@ -28,7 +28,7 @@ export function scheduleDay(state: CandidateSource, { stops, startTime, date }: 
 }
 
 /** Returns `route` if it is feasible, else another order, else the most valuable visits that fit. */
-export function repairRoute(route: Route, context: DayContext): Route {
+function repairRoute(route: Route, context: DayContext): Route {
   if (computeRouteSteps(route, context)) return route;
   const reorderedRoute = orderRoute(route, context);
   if (computeRouteSteps(reorderedRoute, context)) return reorderedRoute;
