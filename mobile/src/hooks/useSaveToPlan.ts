@@ -34,7 +34,8 @@ export function useSaveToPlan(): (request: SaveRequest) => Promise<SaveResult | 
   const showErrorToast = useShowErrorToast();
   const isSavingRef = useRef(false);
 
-  async function loadTargetPlan(planId: string): Promise<Plan> {
+  async function loadTargetPlan(planId: string | null): Promise<Plan | null> {
+    if (planId === null) return null;
     const plan = await planStore.getState().loadPlan(planId);
     if (!plan) throw new ApiError('NOT_FOUND', `Plan ${planId} does not exist`);
     return plan;
@@ -65,7 +66,7 @@ export function useSaveToPlan(): (request: SaveRequest) => Promise<SaveResult | 
     if (isSavingRef.current) return null;
     isSavingRef.current = true;
     try {
-      const plan = planId === null ? null : await loadTargetPlan(planId);
+      const plan = await loadTargetPlan(planId);
       const stops = allowsDuplicates ? draft.stops : omitDuplicateStops(plan, draft.stops);
       return saveDraft(plan, { ...draft, stops }, draft.stops.length - stops.length);
     } catch (error) {

@@ -16,7 +16,7 @@ export function ChatHeader({ threadId, title }: { threadId: string; title?: stri
   return (
     <View style={styles.header}>
       <BackButton backIcon="chevron-down" />
-      <Mascot size={38} />
+      <Mascot size={36} />
       <View style={styles.titles}>
         <AppText role="heading" variant="rowTitle" numberOfLines={1}>
           {title ?? t('title')}
@@ -44,10 +44,10 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: 9,
     paddingHorizontal: spacing.gutter,
     paddingTop: 6,
-    paddingBottom: 10,
+    paddingBottom: 9,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },

@@ -39,7 +39,7 @@ export function ChatWelcome({ plan }: { plan: Plan | null }) {
       contentContainerStyle={styles.content}
     >
       <View style={styles.topSpacer} />
-      <Mascot size={84} hasGlow />
+      <Mascot size={80} hasGlow />
       <AppText role="heading" variant="title" style={styles.title}>
         {hasStops ? t('welcome.planTitle') : t('welcome.title')}
       </AppText>
@@ -78,7 +78,7 @@ export function ChatWelcome({ plan }: { plan: Plan | null }) {
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: spacing.xl, paddingVertical: spacing.md },
   topSpacer: { flexGrow: 1, maxHeight: 38 },
-  title: { marginTop: 14 },
+  title: { marginTop: spacing.xl },
   message: { marginTop: spacing.sm, marginBottom: spacing.xxl },
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   promptCard: { flexGrow: 1, flexBasis: '40%', gap: spacing.sm, padding: 14 },

@@ -1,8 +1,9 @@
 import { MAX_MESSAGE_LENGTH, messageTextSchema } from '@wayfinch/common';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { AppTextInput } from '../../components/AppTextInput';
+import { AppTextInput, type FocusableInput } from '../../components/AppTextInput';
 import { FieldError } from '../../components/FieldError';
 import { IconButton } from '../../components/IconButton';
 import { colors, spacing } from '../../config/theme';
@@ -23,19 +24,22 @@ export function Composer({ isNewTrip }: ComposerProps) {
   const { threadId, canSend, sendText } = useChatContext();
   const draftText = useLocalChat(threadId, (chat) => chat.draftText);
   const updateChat = useUpdateLocalChat(threadId);
+  const [input, setInput] = useState<FocusableInput>();
   const validText = messageTextSchema.safeParse(draftText).data;
   const { length } = draftText.trim();
+  const isTooLong = length > MAX_MESSAGE_LENGTH;
 
   return (
     <>
       <LengthNotice length={length} />
       <View style={styles.row}>
-        <View style={[styles.field, length > MAX_MESSAGE_LENGTH && styles.invalidField]}>
+        <View style={[styles.field, isTooLong && styles.invalidField]}>
           {/* The input fills the field, whose height follows this invisible copy of its text. */}
           <AppText aria-hidden numberOfLines={5} style={[styles.text, styles.sizingText]}>
             {`${draftText} `}
           </AppText>
           <AppTextInput
+            ref={setInput}
             aria-label={t('composer.label')}
             placeholder={isNewTrip ? t('composer.firstPlaceholder') : t('composer.nextPlaceholder')}
             value={draftText}
@@ -50,8 +54,8 @@ export function Composer({ isNewTrip }: ComposerProps) {
           label={t('composer.send')}
           size={CONTROL_HEIGHT}
           variant={isNewTrip || validText ? 'primary' : 'secondary'}
-          isDisabled={!canSend || !validText}
-          onPress={() => validText && sendText(validText)}
+          isDisabled={!canSend || isTooLong}
+          onPress={() => (validText ? sendText(validText) : input?.focus())}
         />
       </View>
     </>

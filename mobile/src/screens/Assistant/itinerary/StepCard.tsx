@@ -10,12 +10,17 @@ import { useOpenPlace } from '../../../hooks/useOpenPlace';
 import { useScheduleTexts } from '../../../hooks/useScheduleTexts';
 import { usePlaceSelection, type SelectionScope } from './usePlaceSelection';
 
-interface StepCardProps extends Pick<
-  ComponentProps<typeof PlaceRow>,
-  'children' | 'footer' | 'isHighlighted' | 'style'
-> {
+export interface NumberedStep {
   step: ScheduleStep<Suggestion>;
   number: number;
+}
+
+type RowProps = Pick<
+  ComponentProps<typeof PlaceRow>,
+  'children' | 'footer' | 'isHighlighted' | 'style'
+>;
+
+interface StepCardProps extends NumberedStep, RowProps {
   scope: SelectionScope;
 }
 

@@ -1,4 +1,3 @@
-import type { ScheduleStep, Suggestion } from '@wayfinch/common';
 import { useEffect, useRef } from 'react';
 import {
   FlatList,
@@ -8,13 +7,8 @@ import {
 } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { spacing } from '../../../config/theme';
-import { StepCard } from './StepCard';
+import { StepCard, type NumberedStep } from './StepCard';
 import type { SelectionScope } from './usePlaceSelection';
-
-export interface NumberedStep {
-  step: ScheduleStep<Suggestion>;
-  number: number;
-}
 
 interface StepCarouselProps {
   steps: NumberedStep[];

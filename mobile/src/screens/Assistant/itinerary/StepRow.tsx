@@ -1,16 +1,21 @@
-import type { ScheduleStep, Suggestion } from '@wayfinch/common';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { AppText } from '../../../components/AppText';
 import { LegRow } from '../../../components/LegRow';
 import { PlaceRowNote } from '../../../components/PlaceRowNote';
 import { Tag } from '../../../components/Tag';
-import { spacing } from '../../../config/theme';
+import { colors, spacing } from '../../../config/theme';
 import { useScheduleTexts } from '../../../hooks/useScheduleTexts';
 import { useChatContext } from '../ChatContext';
-import { StepCard } from './StepCard';
+import { StepCard, type NumberedStep } from './StepCard';
+
+interface StepRowProps extends NumberedStep {
+  /** True for a place that a revision added. */
+  isNew: boolean;
+}
 
 /** The leg that arrives at a step, then the step. */
-export function StepRow({ step, number }: { step: ScheduleStep<Suggestion>; number: number }) {
+export function StepRow({ step, number, isNew }: StepRowProps) {
   const { t } = useTranslation('assistant');
   const { formatConflict, formatUsualClosures, formatFreeTime } = useScheduleTexts();
   const scope = useChatContext();
@@ -33,18 +38,20 @@ export function StepRow({ step, number }: { step: ScheduleStep<Suggestion>; numb
         footer={
           <>
             {conflict && <PlaceRowNote tone="warning" text={formatConflict(conflict)} />}
-            {closures ? <PlaceRowNote tone="info" icon="time" text={closures} /> : null}
             {stop.localTip ? <PlaceRowNote text={stop.localTip} /> : null}
           </>
         }
       >
+        {closures ? (
+          <AppText variant="overline" color={colors.cardWarning} style={styles.closures}>
+            {closures}
+          </AppText>
+        ) : null}
         {stop.place.origin === 'approximate' && (
-          <Tag
-            label={t('itinerary.approximate')}
-            tone="cardNeutral"
-            icon="locate"
-            style={styles.approximate}
-          />
+          <Tag label={t('itinerary.approximate')} tone="cardWarning" style={styles.tag} />
+        )}
+        {isNew && (
+          <Tag label={t('itinerary.new')} tone="cardPrimary" icon="sparkles" style={styles.tag} />
         )}
       </StepCard>
     </>
@@ -53,5 +60,6 @@ export function StepRow({ step, number }: { step: ScheduleStep<Suggestion>; numb
 
 const styles = StyleSheet.create({
   freeTime: { marginVertical: 6 },
-  approximate: { marginTop: spacing.xs },
+  closures: { marginTop: 2 },
+  tag: { marginTop: spacing.xs },
 });

@@ -37,7 +37,7 @@ export function ChatRowView({ row }: { row: ChatRow }) {
     case 'day':
       return <DayHeader day={row.day} />;
     case 'step':
-      return <StepRow step={row.step} number={row.number} />;
+      return <StepRow step={row.step} number={row.number} isNew={row.isNew} />;
     case 'unresolved':
       return <UnresolvedRow suggestion={row.suggestion} />;
     case 'mentionedPlace':

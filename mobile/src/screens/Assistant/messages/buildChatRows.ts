@@ -23,7 +23,7 @@ type RowContent =
   | { type: 'collapsedItinerary'; reply: ItineraryReply }
   | { type: 'map'; reply: ItineraryReply }
   | { type: 'day'; day: ScheduledDay }
-  | { type: 'step'; step: ScheduleStep<Suggestion>; number: number }
+  | { type: 'step'; step: ScheduleStep<Suggestion>; number: number; isNew: boolean }
   | { type: 'unresolved'; suggestion: UnresolvedSuggestion }
   | { type: 'mentionedPlace'; mention: MentionedPlace }
   | { type: 'booking'; links: BookingLink[] }
@@ -39,28 +39,25 @@ interface ChatRowsInput {
   isQuotaExhausted: boolean;
 }
 
-function buildDayRows(day: ScheduledDay): RowContent[] {
-  return [
-    { type: 'day', day },
-    ...day.schedule.steps.map((step, index): RowContent => ({
-      type: 'step',
-      step,
-      number: index + 1,
-    })),
-    ...day.unresolvedSuggestions.map((suggestion): RowContent => ({
-      type: 'unresolved',
-      suggestion,
-    })),
-  ];
+function buildItineraryRows(reply: ItineraryReply): RowContent[] {
+  const previousPlaceIds = new Set(reply.itinerary.previousStops.map((stop) => stop.placeId));
+  const rows: RowContent[] = [{ type: 'map', reply }];
+  for (const day of scheduleItinerary(reply)) {
+    rows.push({ type: 'day', day });
+    for (const [index, step] of day.schedule.steps.entries()) {
+      const isNew = previousPlaceIds.size > 0 && !previousPlaceIds.has(step.stop.placeId);
+      rows.push({ type: 'step', step, number: index + 1, isNew });
+    }
+    for (const suggestion of day.unresolvedSuggestions)
+      rows.push({ type: 'unresolved', suggestion });
+  }
+  return rows;
 }
 
 function buildPlaceRows(reply: Reply, expandedReply: ItineraryReply | null): RowContent[] {
   const rows: RowContent[] = [];
   if (reply.id === expandedReply?.id) {
-    rows.push(
-      { type: 'map', reply: expandedReply },
-      ...scheduleItinerary(expandedReply).flatMap(buildDayRows),
-    );
+    rows.push(...buildItineraryRows(expandedReply));
   } else if (isItineraryReply(reply)) {
     return [{ type: 'collapsedItinerary', reply }];
   }

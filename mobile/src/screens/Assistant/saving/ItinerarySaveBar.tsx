@@ -5,7 +5,7 @@ import { SaveBar, type SaveBarAction } from '../../../components/plans/SaveBar';
 import { SaveResultBar } from '../../../components/plans/SaveResultBar';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { usePlanList } from '../../../hooks/usePlanList';
-import { useViewPlan } from '../../../hooks/useSaveToast';
+import { useViewPlan } from '../../../hooks/useViewPlan';
 import { omitDuplicateStops } from '../../../utils/createSaveEdit';
 import type { ItineraryReply } from '../itinerary/scheduleItinerary';
 import { createPlanUpdate, type PlanUpdate } from './createPlanUpdate';

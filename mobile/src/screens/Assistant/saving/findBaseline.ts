@@ -19,17 +19,20 @@ export function findBaseline(
   savedMessageId: string | null,
 ): Baseline | null {
   if (reply.id === savedMessageId) return null;
-  const partialBaseline = { stops: reply.itinerary.previousStops, itinerary: null };
   const repliesById = new Map(loadedReplies.map((loadedReply) => [loadedReply.id, loadedReply]));
 
   let { itinerary } = reply;
   while (itinerary.previousMessageId) {
     const ancestor = repliesById.get(itinerary.previousMessageId);
-    if (!ancestor) return { ...partialBaseline, isPlan: false };
+    if (!ancestor) break;
     itinerary = ancestor.itinerary;
     if (ancestor.id === savedMessageId) {
       return { stops: ancestor.suggestions, itinerary, isPlan: false };
     }
   }
-  return itinerary.previousStops.length > 0 ? { ...partialBaseline, isPlan: true } : null;
+
+  // `itinerary` is now the oldest loaded version, and none since it has been saved.
+  const { previousStops, previousMessageId } = itinerary;
+  if (previousStops.length === 0) return null;
+  return { stops: previousStops, itinerary: null, isPlan: previousMessageId === null };
 }
