@@ -149,6 +149,7 @@ describe('a clarification', () => {
     ['a missing destination', [], { interests: [] }, 'Lisbon'],
     ['an unknown destination', ['Qwxzvy'], {}, 'Lisbon'],
     ['an ambiguous destination', ['Springfield'], {}, 'Springfield, IL'],
+    ['a name that only resembles a city', ['Chicagoo'], {}, 'Chicago, IL'],
     ['a country', ['Japan'], {}, 'Tokyo'],
     ['a city with no places', ['Boston'], {}, 'New York'],
     ['15 days', ['Lisbon'], { dayCount: 15 }, 'Plan 14 days'],

@@ -3,13 +3,14 @@ import type { DestinationFacts } from '../../clients/aiClient.ts';
 import type { QuestionRequest } from '../../clients/aiRequest.schema.ts';
 import { sanitizeModelText } from '../../clients/sanitizeModelText.ts';
 import type { Database } from '../../database/database.ts';
-import { findAreaAt, resolveDestination } from '../places/area.service.ts';
+import { findAreaAt } from '../places/area.service.ts';
 import { getItineraryOutline, type Conversation } from './conversation.ts';
 import { toPlaceSummary } from './placeSummary.ts';
 import type { ReplyContext, ReplyDraft } from './replyContext.ts';
 import { listAnswerChips } from './text/chips.ts';
 import { askForLocation } from './trips/clarifications.ts';
 import { matchPlaceNames } from './trips/matchPlaceNames.ts';
+import { resolveDestinationName } from './trips/resolveDestinationName.ts';
 import {
   loadTripDestinations,
   removeDuplicateAreas,
@@ -25,7 +26,7 @@ const MAX_GROUNDING_PLACE_COUNT = 60;
 const NEARBY_GROUNDING_PLACE_COUNT = 12;
 
 async function listAreasNamed(database: Database, name: string): Promise<Area[]> {
-  const resolution = await resolveDestination(database, name);
+  const resolution = await resolveDestinationName(database, name);
   if (resolution.kind === 'country') return resolution.destinations;
   return 'area' in resolution ? [resolution.area] : [];
 }

@@ -11,7 +11,7 @@ import {
   OPTION_FILLER_WORDS,
   OPTION_NUMBER_PHRASES,
 } from './vocabulary/grammar.ts';
-import { findNumber } from './vocabulary/phrases.ts';
+import { findNumber, findValue } from './vocabulary/phrases.ts';
 import { MEAL_PHRASES } from './vocabulary/revisions.ts';
 
 const MAX_ANSWER_WORD_COUNT = 7;
@@ -39,7 +39,10 @@ function insertStopName(message: string, stopName: string): string {
     .filter((word) => !COMMON_WORDS.test(word));
   const description = message.match(/\p{L}+/gu)?.find((source) => {
     const word = normalizeText(source);
-    return MEAL_PHRASES.test(word) || nameWords.some((nameWord) => isSameWord(word, nameWord));
+    return (
+      findValue(word, MEAL_PHRASES) !== null ||
+      nameWords.some((nameWord) => isSameWord(word, nameWord))
+    );
   });
   return description ? message.replace(description, () => stopName) : `${message} ${stopName}`;
 }

@@ -104,7 +104,10 @@ export function askWhichCity(
   const labels = areas.map((area) => getQualifiedName(area, language));
   return {
     kind: 'clarification',
-    text: translate('assistant.clarification.ambiguousDestination'),
+    text: translate('assistant.clarification.ambiguousDestination', {
+      labels,
+      count: areas.length,
+    }),
     chips: [...new Set(labels)].map(createChip),
   };
 }

@@ -3,9 +3,9 @@ import type { RequestedOperation } from '../../../clients/aiRequest.schema.ts';
 import type { Database } from '../../../database/database.ts';
 import type { RevisionOperation, TripConditions } from '../../../itinerary/itinerary.types.ts';
 import type { CandidatePlace } from '../../../models/place.model.ts';
-import { resolveDestination } from '../../places/area.service.ts';
 import type { CurrentTrip } from '../conversation.ts';
 import { matchPlaceNames } from './matchPlaceNames.ts';
+import { resolveDestinationName } from './resolveDestinationName.ts';
 import { sanitizeName } from './resolveSuggestions.ts';
 import { getAreaId, type TripDestination } from './tripDestinations.ts';
 
@@ -24,7 +24,7 @@ export async function resolveAreaNames(
   );
   const areaByName: ResolvedNames['areaByName'] = new Map();
   for (const name of new Set(names)) {
-    const resolution = await resolveDestination(database, sanitizeName(name));
+    const resolution = await resolveDestinationName(database, name);
     areaByName.set(name, 'area' in resolution ? resolution.area : undefined);
   }
   return areaByName;

@@ -1,10 +1,6 @@
 import { MAX_ITINERARY_DAY_COUNT, type Area } from '@wayfinch/common';
 import type { TripRequest } from '../../../clients/aiRequest.schema.ts';
-import {
-  findAreaAt,
-  resolveDestination,
-  type DestinationResolution,
-} from '../../places/area.service.ts';
+import { findAreaAt, type DestinationResolution } from '../../places/area.service.ts';
 import type { ReplyContext, ReplyDraft } from '../replyContext.ts';
 import {
   askForCityInCountry,
@@ -13,6 +9,7 @@ import {
   askWhichCity,
   offerCatalogDestinations,
 } from './clarifications.ts';
+import { resolveDestinationName } from './resolveDestinationName.ts';
 import { sanitizeName } from './resolveSuggestions.ts';
 import { getAreaId } from './tripDestinations.ts';
 
@@ -88,7 +85,7 @@ export async function resolveTripAreas(
         return {
           ...destination,
           name,
-          resolution: await resolveDestination(context.database, name),
+          resolution: await resolveDestinationName(context.database, name),
         };
       }),
   );

@@ -65,7 +65,10 @@ export function matchRegion(span: Token[], context: MentionContext): Mention | u
   const alias = joinWords(span);
   const [countryName] =
     COUNTRY_BY_REGION.find(([, phrases]) => phrases.exec(alias)?.[0] === alias) ?? [];
-  if (countryName) return { kind: 'region', name: countryName };
+  if (countryName) {
+    const isQualifier = FOLLOWS_MENTION_PATTERN.test(context.precedingText);
+    return { kind: 'region', name: isQualifier ? countryName : joinSources(span) };
+  }
   if (!findCountryCode(alias) && !findUsStateCode(alias)) return undefined;
 
   const isAccepted =

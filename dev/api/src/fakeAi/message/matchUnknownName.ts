@@ -5,11 +5,11 @@ import {
   STAY_CUES,
 } from '../vocabulary/destinations.ts';
 import { CALENDAR_WORDS, PRONOUN_I_WORDS } from '../vocabulary/grammar.ts';
-import { endsWithPhrase } from '../vocabulary/phrases.ts';
+import { endsWithPhrase, startsWithPhrase } from '../vocabulary/phrases.ts';
 import { MUST_SEE_CUES } from '../vocabulary/preferences.ts';
 import { isVocabularyWord } from './isVocabularyWord.ts';
 import type { MentionContext, MentionMatch } from './mention.ts';
-import { joinSources, takeWhile, type Token } from './tokenize.ts';
+import { joinSources, joinWords, takeWhile, type Token } from './tokenize.ts';
 
 /** A name that continues a list is of the same kind as the one before it. */
 const LIST_ITEM_PATTERN = new RegExp(`@\\d+ ${DESTINATION_CONNECTORS.source}$`);
@@ -31,7 +31,9 @@ export function takeProperName(tokens: Token[]): Token[] {
       isNameWord(token) ||
       (index > 0 && NAME_PARTICLES.test(token.word) && isNameWord(tokens[index + 1])),
   );
-  return span.every(isVocabularyWord) ? [] : span;
+  // In "Northern Italy", the first word is a cue for the name that follows.
+  const startsWithCue = startsWithPhrase(joinWords(span), LOCATION_CUES);
+  return startsWithCue || span.every(isVocabularyWord) ? [] : span;
 }
 
 /** Reads a name that is in no index, by its position in the sentence. */

@@ -86,7 +86,8 @@ function inferStartDate(
   const monthResult = results.find(
     ({ start }) => start.isCertain('month') && !start.isCertain('day'),
   );
-  return getNextWeekdayDate(monthResult ? toCalendarDate(monthResult.start) : today, weekday);
+  const earliestDate = monthResult ? toCalendarDate(monthResult.start) : addCalendarDays(today, 1);
+  return getNextWeekdayDate(earliestDate, weekday);
 }
 
 export function parseDates(message: Message, today: CalendarDate): TripDates {

@@ -75,7 +75,7 @@ export const RAIN_PHRASES = definePhrases(
 );
 
 export const LOW_BUDGET_PHRASES = definePhrases(`
-  (?<!(?:big|high|large|unlimited|including) )budget, cheap(?:er|ly)?, inexpensive, affordable, low cost, shoestring, broke,
+  (?<!(?:big|high|large|unlimited|including|include a) )budget, cheap(?:er|ly)?, inexpensive, affordable, low cost, shoestring, broke,
   backpack(?:er|ers|ing), students?, free (?:things|stuff|sights|activities|attractions|places|museums|entry), for free,
   (?:too|less|nothing|not) (?:expensive|pricey), (?:little|no|not much|save|dont have much) money`);
 
