@@ -35,15 +35,17 @@ function findBestSegmentEnd(matrix: DurationMatrix, path: number[], start: numbe
 /** Reverses inner segments until none shortens the path. `matrix` must be symmetric. */
 export function improveWithTwoOpt(matrix: DurationMatrix, initialPath: number[]): number[] {
   const path = [...initialPath];
-  let hasImproved = true;
+  const maxStart = path.length - 3;
+  let unimprovedStartCount = 0;
 
-  while (hasImproved) {
-    hasImproved = false;
-    for (let start = 1; start < path.length - 2; start++) {
-      const end = findBestSegmentEnd(matrix, path, start);
-      if (end === null) continue;
+  // Cycles through the start positions until all of them in a row yield no improvement.
+  for (let start = 1; unimprovedStartCount < maxStart; start = (start % maxStart) + 1) {
+    const end = findBestSegmentEnd(matrix, path, start);
+    if (end === null) {
+      unimprovedStartCount++;
+    } else {
       reverseSegment(path, start, end);
-      hasImproved = true;
+      unimprovedStartCount = 0;
     }
   }
   return path;
