@@ -24,8 +24,15 @@ const STOP_COLUMNS = [
 
 /** Returns the arguments of json_build_object for columns written as `table.name`. */
 function listJsonFields(columns: readonly string[]) {
-  return sql.join(columns.flatMap((column) => [sql.lit(column.split('.')[1]), sql.ref(column)]));
+  const fields = columns.map((column) => {
+    const snakeCaseColumn = column.replace(/[A-Z]/g, '_$&').toLowerCase();
+    return `'${column.split('.')[1]}', ${snakeCaseColumn}`;
+  });
+  // One raw node, because Kysely transforms and compiles every node again for each query.
+  return sql.raw(fields.join(', '));
 }
+
+const STOP_JSON_FIELDS = listJsonFields(STOP_COLUMNS);
 
 export const PLACE_JSON = sql<Place>`json_build_object(${listJsonFields(PLACE_COLUMNS)})`;
 
@@ -36,7 +43,7 @@ export function selectStopsJson(planId: string, userId: string, removedStopIds?:
     : sql`stops.removed_at IS NULL`;
   return sql<Stop[]>`(
     SELECT coalesce(json_agg(json_build_object(
-      ${listJsonFields(STOP_COLUMNS)},
+      ${STOP_JSON_FIELDS},
       'place', ${PLACE_JSON},
       'visited', EXISTS (SELECT FROM visited_stops WHERE stop_id = stops.id AND user_id = ${userId})
     ) ORDER BY stops.day_number, stops.index_in_day), '[]')
