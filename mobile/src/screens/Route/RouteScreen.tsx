@@ -7,7 +7,7 @@ import { BottomActionBar } from '../../components/BottomActionBar';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { FloatingHeader } from '../../components/ScreenHeader';
-import { colors, radii, sizes, spacing } from '../../config/theme';
+import { colors, radii, sizes } from '../../config/theme';
 import { useUndoableEdit } from '../../hooks/useUndoableEdit';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useRuntime } from '../../runtime/RuntimeContext';
