@@ -15,7 +15,7 @@ const SMALL_PHONE_INSETS = { top: 24, right: 0, bottom: 0, left: 0 };
 const phoneCss = `
   :root { color-scheme: dark; -webkit-font-smoothing: antialiased; }
   /* A browser scrolls an overflow: hidden box to a focused input, which would displace a sheet. */
-  #phone, #phone [role='dialog'] > div { overflow: clip; }
+  #phone, #phone [role='dialog'] > div { overflow: clip !important; }
   #phone * { scrollbar-width: none; }
   [data-testid='drag-handle'] { touch-action: none; cursor: grab; }
 `;
