@@ -13,6 +13,9 @@ import {
 } from './routeProximity.ts';
 import { listSights, type Route } from './visits.ts';
 
+/** Rules out a sight that lies near the route but fits only by going back for it. */
+const MAX_ADDED_COST = 2;
+
 function isWithinRange(candidate: Candidate, route: Route, context: DayContext): boolean {
   const sightMinutes = getSightMinutes(route);
   const maxRadii = getMaxSightRadii(candidate, sightMinutes, context);
@@ -47,6 +50,8 @@ export function addBestSight(
     .sort((first, second) => second.value - first.value);
 
   const currentCost = getRouteCost(route, context);
+  const isDetourAllowed = isRequested || isSparseDay(getSightMinutes(route), context);
+  const maxCost = isDetourAllowed ? Infinity : currentCost + MAX_ADDED_COST;
   let bestRoute: Route | null = null;
   let bestGain = 0;
   for (const { candidate, value } of options) {
@@ -56,7 +61,7 @@ export function addBestSight(
       isRequested && getRadiiFromRoute(candidate, route, context) <= MAX_SIGHT_RADII.requested;
     if (!isRequestedNearby && !isWithinRange(candidate, route, context)) continue;
     const insertion = insertCandidate(route, candidate, context);
-    if (!insertion) continue;
+    if (!insertion || insertion.cost > maxCost) continue;
     const gain = value / (1 + Math.max(0, insertion.cost - currentCost));
     if (gain > bestGain) [bestRoute, bestGain] = [insertion.route, gain];
   }

@@ -7,19 +7,22 @@ import {
   needsLunchBreak,
   type RouteStep,
 } from './routeStep.ts';
+import { createSpanningDistanceLookup } from './spanningDistance.ts';
 import type { Route, Visit } from './visits.ts';
 
-const BEAM_WIDTH = 40;
+const BEAM_WIDTH = 60;
 /** `visitMask` has one bit for each visit. */
 const MAX_VISIT_COUNT = 25;
 /** While ordering, a cost of 1 equals this share of the day's travel. */
-const COST_UNIT_SHARE = 0.085;
+const COST_UNIT_SHARE = 0.07;
 const MIN_COST_UNIT_M = 100;
 
 interface PartialRoute {
   previous?: PartialRoute;
   lastStep?: RouteStep;
   visitMask: number;
+  /** The last visit and those still to come. */
+  remainingMask: number;
   cost: number;
 }
 
@@ -53,13 +56,12 @@ function extendBeam(beam: PartialRoute[], route: Route, context: DayContext): Pa
       const cost = previous.cost + getStepCost(previous.lastStep, lastStep, context);
       const stateKey = visitMask * route.length + visitIndex;
       if (cost < (cheapestByState.get(stateKey)?.cost ?? Infinity)) {
-        cheapestByState.set(stateKey, { previous, lastStep, visitMask, cost });
+        const remainingMask = ~previous.visitMask;
+        cheapestByState.set(stateKey, { previous, lastStep, visitMask, remainingMask, cost });
       }
     });
   }
-  return [...cheapestByState.values()]
-    .sort((first, second) => first.cost - second.cost)
-    .slice(0, BEAM_WIDTH);
+  return [...cheapestByState.values()];
 }
 
 /** Scales the penalties to the day, so that none of them justifies backtracking on a short route. */
@@ -78,9 +80,20 @@ export function orderRoute(route: Route, dayContext: DayContext): Route {
   if (route.length > MAX_VISIT_COUNT) return route;
 
   const context = scaleCostUnit(route, dayContext);
-  let beam: PartialRoute[] = [{ visitMask: 0, cost: 0 }];
+  const getSpanningDistanceM = createSpanningDistanceLookup(
+    route.map(({ candidate }) => candidate),
+  );
+  let beam: PartialRoute[] = [{ visitMask: 0, remainingMask: ~0, cost: 0 }];
   for (let visitCount = 0; visitCount < route.length; visitCount++) {
-    beam = extendBeam(beam, route, context);
+    beam = extendBeam(beam, route, context)
+      .map((partial) => ({
+        partial,
+        minTotalCost:
+          partial.cost + getSpanningDistanceM(partial.remainingMask) / context.costUnitM,
+      }))
+      .sort((first, second) => first.minTotalCost - second.minTotalCost)
+      .slice(0, BEAM_WIDTH)
+      .map(({ partial }) => partial);
   }
   return minBy([route, ...beam.map(listRouteVisits)], (order) => getRouteCost(order, context));
 }

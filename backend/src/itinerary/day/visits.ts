@@ -1,10 +1,10 @@
 import { parseLocalTime, type MealType, type VisitConstraints } from '@wayfinch/common';
-import { canVisitWithoutMeal, isRequired } from '../candidateRules.ts';
+import { canVisitWithoutMeal, isRequired, matchesKind } from '../candidateRules.ts';
 import type { Candidate } from '../itinerary.types.ts';
 import type { DayContext } from './dayContext.ts';
 
 const LATEST_MEAL_MINUTE: Record<MealType, number> = { lunch: 14.5 * 60, dinner: 21 * 60 };
-const LATEST_DAYTIME_START_MINUTE = 19 * 60;
+const LATEST_DAYTIME_START_MINUTE = 19.5 * 60;
 /** A day that starts late still has this long for daytime sights. */
 const MIN_DAYTIME_MINUTES = 3 * 60;
 const EVENING_START_MINUTE = 17.5 * 60;
@@ -41,7 +41,7 @@ function getLatestSightStartMinute(candidate: Candidate, context: DayContext): n
     context.startMinute + MIN_DAYTIME_MINUTES,
     bestTimeOfDay === 'sunset' ? daylightLimit : 0,
   );
-  const needsDaylight = category === 'nature' && !isIndoor;
+  const needsDaylight = !isIndoor && (category === 'nature' || matchesKind(candidate, 'nature'));
   return needsDaylight ? Math.min(daylightLimit, daytimeLimit) : daytimeLimit;
 }
 
