@@ -1,0 +1,5 @@
+import type { InMemoryRoutes } from './inMemoryRouter.ts';
+
+export const tileSourceRoutes: InMemoryRoutes = {
+  'GET /tile-source': () => ({ tileSource: null }),
+};
