@@ -19,6 +19,7 @@ import { createSignInRouter } from './routes/signIn.routes.ts';
 import { createSponsorshipRouter } from './routes/sponsorship.routes.ts';
 import { createStopRouter } from './routes/stop.routes.ts';
 import { createThreadRouter } from './routes/thread.routes.ts';
+import { createTileSourceRouter } from './routes/tileSource.routes.ts';
 import { createTravelMatrixRouter } from './routes/travelMatrix.routes.ts';
 import { createUserRouter } from './routes/user.routes.ts';
 
@@ -45,6 +46,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(createThreadRouter(dependencies));
   app.use(createSponsorshipRouter(dependencies));
   app.use(createReportRouter(dependencies));
+  app.use(createTileSourceRouter(dependencies));
   app.use(createTravelMatrixRouter());
 
   app.use((request) => {

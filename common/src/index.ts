@@ -7,6 +7,7 @@ export * from './geo/coordinates.ts';
 export * from './geo/travel.ts';
 export * from './limits.ts';
 export * from './moderation/index.ts';
+export * from './offline/tileSource.schema.ts';
 export * from './places/index.ts';
 export * from './plans/index.ts';
 export * from './routes/index.ts';

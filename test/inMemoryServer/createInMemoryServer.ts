@@ -6,6 +6,7 @@ import { createPlaceDetail, createPlaceRoutes } from './place.routes.ts';
 import { LISBON_PLACES } from './placeFixtures.ts';
 import { createInMemoryPlans, createPlanRoutes } from './plan.routes.ts';
 import { createInMemoryAssistant, createThreadRoutes } from './thread.routes.ts';
+import { tileSourceRoutes } from './tileSource.routes.ts';
 import { travelMatrixRoutes } from './travelMatrix.routes.ts';
 import { createInMemoryAccount, createUserRoutes } from './user.routes.ts';
 
@@ -18,6 +19,7 @@ export function createInMemoryServer(userFields: Partial<User> = {}) {
   const folders: Folder[] = [];
   const routes: InMemoryRoutes = {
     ...createUserRoutes(account),
+    ...tileSourceRoutes,
     ...travelMatrixRoutes,
     ...createPlanRoutes(plans),
     ...createFolderRoutes(folders, account),

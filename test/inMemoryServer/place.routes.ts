@@ -5,6 +5,7 @@ import {
   nearbyQuerySchema,
   normalizeText,
   parseRequest,
+  placeDetailsQuerySchema,
   placeSearchQuerySchema,
   viewportQuerySchema,
   type Area,
@@ -89,6 +90,10 @@ export function createPlaceRoutes(places: PlaceDetail[], account: InMemoryAccoun
         .filter((place) => !category || place.category === category);
       const area = findArea({ lat: (south + north) / 2, lng: (west + east) / 2 });
       return { items, area, isTruncated: false, nextCursor: null };
+    },
+    'GET /places/details': ({ query }) => {
+      const { ids } = parseRequest(placeDetailsQuerySchema, query);
+      return { items: places.filter(({ id }) => ids.includes(id)), nextCursor: null };
     },
     'GET /places/:id': ({ id }) => getById(places, id),
     'POST /places/:id/descriptions': ({ id, headers }) => {

@@ -1,3 +1,4 @@
+import { tileUrlTemplateSchema } from '@wayfinch/common';
 import { z } from 'zod';
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
@@ -16,6 +17,8 @@ export const serverConfigSchema = databaseEnvironmentSchema
     TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
     MAX_REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(600),
     MAX_SIGN_IN_CODES_PER_IP_PER_HOUR: z.coerce.number().int().positive().default(100),
+    TILE_URL_TEMPLATE: tileUrlTemplateSchema.optional(),
+    TILE_ATTRIBUTION: z.string().optional(),
     LOG_LEVEL: z.enum(['error', 'warn', 'info', 'http']).default('http'),
   })
   .transform((environment) => ({
@@ -28,6 +31,12 @@ export const serverConfigSchema = databaseEnvironmentSchema
     trustedProxyCount: environment.TRUSTED_PROXY_COUNT,
     maxRequestsPerMinute: environment.MAX_REQUESTS_PER_MINUTE,
     maxSignInCodesPerIpPerHour: environment.MAX_SIGN_IN_CODES_PER_IP_PER_HOUR,
+    tileSource: environment.TILE_URL_TEMPLATE
+      ? {
+          urlTemplate: environment.TILE_URL_TEMPLATE,
+          attribution: environment.TILE_ATTRIBUTION ?? null,
+        }
+      : null,
     logLevel: environment.LOG_LEVEL,
   }));
 export type ServerConfig = z.output<typeof serverConfigSchema>;

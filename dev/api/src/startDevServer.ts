@@ -22,6 +22,7 @@ import { createInboxRouter } from './inbox.routes.ts';
 import { createMapFeaturesRouter } from './mapFeatures.routes.ts';
 import { createPartnerPageRouter } from './partnerPage.routes.ts';
 import type { SmtpInbox } from './smtpInbox.ts';
+import { createTileRouter, SCHEMATIC_TILE_ENVIRONMENT } from './tile.routes.ts';
 
 const PREVIEW_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 
@@ -31,6 +32,7 @@ function createDevApp(dependencies: Dependencies, inbox: SmtpInbox, pushRouter: 
   app.use(createInboxRouter(inbox));
   app.use(pushRouter);
   app.use(createMapFeaturesRouter(dependencies));
+  app.use(createTileRouter());
   app.use(createPartnerPageRouter());
   app.use(createApp(dependencies));
   app.use(createErrorHandler(dependencies.logger));
@@ -42,7 +44,8 @@ export async function startDevServer(
   environment: Environment,
   inbox: SmtpInbox,
 ): Promise<RunningServer> {
-  const config = createDevConfig({ ...environment, SMTP_URL: inbox.smtpUrl });
+  const tileEnvironment = 'TILE_URL_TEMPLATE' in environment ? {} : SCHEMATIC_TILE_ENVIRONMENT;
+  const config = createDevConfig({ ...tileEnvironment, ...environment, SMTP_URL: inbox.smtpUrl });
   const logger = createLogger(config.logLevel);
   const pool = createPool(config.databaseUrl, logger);
   const pushService = createFakePushService();

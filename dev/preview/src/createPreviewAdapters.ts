@@ -5,6 +5,7 @@ import { PreviewDateTimePicker } from './dateTimePicker/PreviewDateTimePicker';
 import { createFakePushReceiver } from './fakePushReceiver';
 import { PreviewMapView } from './map/PreviewMapView';
 import { previewExternalApps } from './previewExternalApps';
+import { previewFileStorage } from './previewFileStorage';
 import { grantSimulatedPermission, previewLocationSource } from './previewLocationSource';
 import { previewSpeechSynthesizer } from './previewSpeechSynthesizer';
 import { previewTokenStorage } from './previewTokenStorage';
@@ -21,6 +22,7 @@ export function createPreviewAdapters(): AppAdapters {
     ...portableAdapters,
     pushService: createFakePushReceiver(portableAdapters),
     tokenStorage: previewTokenStorage,
+    fileStorage: previewFileStorage,
     locationSource: previewLocationSource,
     speechSynthesizer: previewSpeechSynthesizer,
     MapView: PreviewMapView,

@@ -4,6 +4,7 @@ import type { ComponentType } from 'react';
 import type { Socket } from 'socket.io-client';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { ExternalApps } from './externalApps';
+import type { FileStorage } from './fileStorage';
 import type { LocationSource } from './locationSource';
 import type { MapViewProps } from './mapView';
 import type { NetworkMonitor } from './networkMonitor';
@@ -23,6 +24,7 @@ export interface AppAdapters {
   deviceLanguageTags: string[];
   storage: KeyValueStorage;
   tokenStorage: TokenStorage;
+  fileStorage: FileStorage;
   locationSource: LocationSource;
   speechSynthesizer: SpeechSynthesizer;
   MapView: ComponentType<MapViewProps>;

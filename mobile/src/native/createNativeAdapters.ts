@@ -3,6 +3,7 @@ import type { AppAdapters } from '../adapters/appAdapters';
 import { createPortableAdapters } from './createPortableAdapters';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { nativeExternalApps } from './nativeExternalApps';
+import { nativeFileStorage } from './nativeFileStorage';
 import { nativeLocationSource } from './nativeLocationSource';
 import { NativeMapView } from './NativeMapView';
 import { nativeSpeechSynthesizer } from './nativeSpeechSynthesizer';
@@ -12,6 +13,7 @@ export function createNativeAdapters(apiUrl: string): AppAdapters {
   return {
     ...createPortableAdapters(apiUrl),
     tokenStorage: secureTokenStorage,
+    fileStorage: nativeFileStorage,
     locationSource: nativeLocationSource,
     speechSynthesizer: nativeSpeechSynthesizer,
     MapView: NativeMapView,

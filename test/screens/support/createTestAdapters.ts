@@ -2,6 +2,7 @@ import type { AppAdapters, AppSocket } from '@wayfinch/mobile/src/adapters/appAd
 import { io } from 'socket.io-client';
 import type { InMemoryServer } from '../../inMemoryServer/createInMemoryServer.ts';
 import { createFakeClock } from '../../support/fakeClock.ts';
+import { createMemoryFileStorage } from '../../support/memoryFileStorage.ts';
 import { createMemoryStorage, createMemoryTokenStorage } from '../../support/memoryStorage.ts';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { createFakeLocationSource } from './fakeLocationSource';
@@ -32,6 +33,7 @@ export function createTestAdapters(server: InMemoryServer): AppAdapters {
     deviceLanguageTags: ['en-GB'],
     storage: createMemoryStorage(),
     tokenStorage: createMemoryTokenStorage(),
+    fileStorage: createMemoryFileStorage(),
     locationSource: createFakeLocationSource(),
     speechSynthesizer: createFakeSpeechSynthesizer(),
     MapView: FakeMapView,

@@ -20,6 +20,7 @@ import { Map as PigeonMap, type Point } from 'pigeon-maps';
 import { useRef } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { apiUrl } from '../apiUrl';
+import { createDownloadedTileProps } from './DownloadedTile';
 import { fetchMapData } from './mapData';
 import { mapLabelCss } from './MapLabels';
 import { MapOverlay } from './MapOverlay';
@@ -46,7 +47,7 @@ function useTileContent({ offlineBaseLayer }: MapViewProps): TileContent {
     structuralSharing: false,
     retry: false,
   });
-  if (offlineBaseLayer?.type === 'plain') return 'blank';
+  if (offlineBaseLayer) return 'blank';
   return data ?? (isError ? 'streetsOnly' : 'blank');
 }
 
@@ -74,6 +75,10 @@ function offsetCenter(
 function MeasuredMap(props: MapViewProps & { size: MapSize }) {
   const { camera, size, isInteractive = true, onViewportChange } = props;
   const tileContent = useTileContent(props);
+  const tileProps =
+    props.offlineBaseLayer?.type === 'tiles'
+      ? createDownloadedTileProps(props.offlineBaseLayer.cacheDirectoryUri)
+      : { provider: formatTileUrl, tileComponent: SchematicTile };
   const isMotionReduced = useReducedMotion();
   const mapRef = useRef<PigeonMap>(null);
   const layout = computeMapLayout(size, camera.padding);
@@ -113,8 +118,7 @@ function MeasuredMap(props: MapViewProps & { size: MapSize }) {
           attribution={false}
           mouseEvents={isInteractive}
           touchEvents={isInteractive}
-          provider={formatTileUrl}
-          tileComponent={SchematicTile}
+          {...tileProps}
           boxClassname={typeof tileContent === 'string' ? 'map-tiles-land' : 'map-tiles-water'}
           onBoundsChanged={handleBoundsChanged}
         >

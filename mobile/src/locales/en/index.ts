@@ -3,6 +3,7 @@ import common from './common.json';
 import errors from './errors.json';
 import explore from './explore.json';
 import moderation from './moderation.json';
+import offline from './offline.json';
 import onboarding from './onboarding.json';
 import place from './place.json';
 import placeTypes from './placeTypes.json';
@@ -18,6 +19,7 @@ export const en = {
   errors,
   explore,
   moderation,
+  offline,
   onboarding,
   place,
   placeTypes,
