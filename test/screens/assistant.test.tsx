@@ -208,9 +208,11 @@ describe('history', () => {
     await pressText('Tipping in Rome');
     await screen.findByText('Answer 11');
 
-    fireEvent.scroll(screen.getByTestId('message-list'), {
-      nativeEvent: { contentOffset: { y: 0 } },
-    });
+    for (const y of [3000, 0]) {
+      fireEvent.scroll(screen.getByTestId('message-list'), {
+        nativeEvent: { contentOffset: { y } },
+      });
+    }
 
     expect(await screen.findByText('Answer 1')).toBeOnTheScreen();
   });

@@ -17,6 +17,7 @@ interface ComposerProps {
 }
 
 const CONTROL_HEIGHT = 48;
+const MAX_LINE_COUNT = 5;
 const MIN_COUNTER_LENGTH = MAX_MESSAGE_LENGTH * 0.8;
 
 export function Composer({ isNewTrip }: ComposerProps) {
@@ -28,20 +29,19 @@ export function Composer({ isNewTrip }: ComposerProps) {
   const validText = messageTextSchema.safeParse(draftText).data;
   const { length } = draftText.trim();
   const isTooLong = length > MAX_MESSAGE_LENGTH;
+  const placeholder = isNewTrip ? t('composer.firstPlaceholder') : t('composer.nextPlaceholder');
 
   return (
     <>
       <LengthNotice length={length} />
       <View style={styles.row}>
         <View style={[styles.field, isTooLong && styles.invalidField]}>
-          {/* The input fills the field, whose height follows this invisible copy of its text. */}
-          <AppText aria-hidden numberOfLines={5} style={[styles.text, styles.sizingText]}>
-            {`${draftText} `}
-          </AppText>
+          <SizingText text={draftText} placeholder={placeholder} />
           <AppTextInput
             ref={setInput}
             aria-label={t('composer.label')}
-            placeholder={isNewTrip ? t('composer.firstPlaceholder') : t('composer.nextPlaceholder')}
+            placeholder={placeholder}
+            placeholderTextColor="transparent"
             value={draftText}
             onChangeText={(text) => updateChat(() => ({ draftText: text }))}
             multiline
@@ -59,6 +59,23 @@ export function Composer({ isNewTrip }: ComposerProps) {
         />
       </View>
     </>
+  );
+}
+
+/**
+ * Lies behind the input and gives the field its height. It also draws the placeholder, because a
+ * multiline input wraps its own instead of truncating it.
+ */
+function SizingText({ text, placeholder }: { text: string; placeholder: string }) {
+  return (
+    <AppText
+      aria-hidden
+      color={colors.textMuted}
+      numberOfLines={text ? MAX_LINE_COUNT : 1}
+      style={[styles.text, styles.sizingText, text !== '' && styles.invisible]}
+    >
+      {text ? `${text} ` : placeholder}
+    </AppText>
   );
 }
 
@@ -93,6 +110,7 @@ const styles = StyleSheet.create({
   },
   invalidField: { borderColor: colors.error },
   text: { fontSize: 15, lineHeight: 22, paddingLeft: 18, paddingRight: spacing.sm },
-  sizingText: { marginVertical: spacing.md, opacity: 0 },
+  sizingText: { marginVertical: spacing.md },
+  invisible: { opacity: 0 },
   input: { paddingTop: spacing.md, paddingBottom: spacing.md },
 });

@@ -14,7 +14,7 @@ import { scheduleItinerary } from './itinerary/scheduleItinerary';
 import { StepCarousel } from './itinerary/StepCarousel';
 
 const HEADER_HEIGHT = 56;
-const BOTTOM_CONTROLS_HEIGHT = 160;
+const BOTTOM_CONTROLS_HEIGHT = 176;
 
 export function ItineraryMapScreen({ route }: RootScreenProps<'ItineraryMap'>) {
   const { t } = useTranslation('assistant');

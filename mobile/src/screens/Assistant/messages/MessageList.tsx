@@ -41,6 +41,8 @@ export function MessageList({ rows, focusedReply, query }: MessageListProps) {
   const [initialIndex] = useState(() => findStartIndex(rows, focusedReply));
   const focusKey = `${focusedReply?.userMessageId}:${focusedReply?.status}`;
   const scrolledFocusKeyRef = useRef(focusKey);
+  // FlashList also calls onStartReached on mount, before it applies initialScrollIndex.
+  const [hasScrolled, setHasScrolled] = useState(false);
 
   const revealFocusedReply = useEffectEvent(() => {
     const index = findStartIndex(rows, focusedReply);
@@ -65,7 +67,8 @@ export function MessageList({ rows, focusedReply, query }: MessageListProps) {
       keyExtractor={getRowKey}
       getItemType={getRowType}
       initialScrollIndex={initialIndex}
-      onStartReached={() => loadNextPage(query)}
+      onScroll={() => setHasScrolled(true)}
+      onStartReached={() => hasScrolled && loadNextPage(query)}
       ListHeaderComponent={
         <View style={styles.row}>
           <NextPageStatus query={query} errorMessage={t('reply.olderFailed')} />

@@ -1,7 +1,6 @@
 import {
   getDayStartTime,
   getDayStops,
-  getStopIds,
   hasFields,
   hasStopOrder,
   pickChangedFields,
