@@ -22,6 +22,7 @@ export const MAX_ITINERARY_DAY_COUNT = 14;
 export const AI_TIMEOUT_MS = 90_000;
 
 export const MAX_IMAGE_BYTES = 10 * 1024 * 1024;
+export const MAX_IMAGE_PIXEL_COUNT = 50_000_000;
 export const MIN_PRESELECTED_CONFIDENCE = 0.4;
 
 export const MIN_ALERT_RADIUS_M = 50;

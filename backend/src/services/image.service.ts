@@ -1,9 +1,8 @@
-import { ApiError } from '@wayfinch/common';
+import { ApiError, MAX_IMAGE_PIXEL_COUNT } from '@wayfinch/common';
 import sharp from 'sharp';
 import type { Dependencies } from '../dependencies.ts';
 import { findVisibleJpeg } from '../models/image.model.ts';
 
-const MAX_IMAGE_PIXEL_COUNT = 50_000_000;
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 
 export interface NormalizedImage {

@@ -7,6 +7,7 @@ import { PreviewMapView } from './map/PreviewMapView';
 import { previewExternalApps } from './previewExternalApps';
 import { previewFileStorage } from './previewFileStorage';
 import { grantSimulatedPermission, previewLocationSource } from './previewLocationSource';
+import { previewImagePicker } from './previewImagePicker';
 import { previewSpeechSynthesizer } from './previewSpeechSynthesizer';
 import { previewTokenStorage } from './previewTokenStorage';
 
@@ -28,6 +29,7 @@ export function createPreviewAdapters(): AppAdapters {
     MapView: PreviewMapView,
     DateTimePicker: PreviewDateTimePicker,
     externalApps: previewExternalApps,
+    imagePicker: previewImagePicker,
     openSystemSettings: openSimulatedSettings,
   };
 }

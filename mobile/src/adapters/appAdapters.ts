@@ -5,6 +5,7 @@ import type { Socket } from 'socket.io-client';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { ExternalApps } from './externalApps';
 import type { FileStorage } from './fileStorage';
+import type { ImagePicker } from './imagePicker';
 import type { LocationSource } from './locationSource';
 import type { MapViewProps } from './mapView';
 import type { NetworkMonitor } from './networkMonitor';
@@ -30,6 +31,7 @@ export interface AppAdapters {
   MapView: ComponentType<MapViewProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   externalApps: ExternalApps;
+  imagePicker: ImagePicker;
   /** Without one, the device receives no push messages. */
   pushService?: PushReceiver;
   openSystemSettings: () => Promise<void>;

@@ -4,6 +4,7 @@ import { createPortableAdapters } from './createPortableAdapters';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { nativeExternalApps } from './nativeExternalApps';
 import { nativeFileStorage } from './nativeFileStorage';
+import { nativeImagePicker } from './nativeImagePicker';
 import { nativeLocationSource } from './nativeLocationSource';
 import { NativeMapView } from './NativeMapView';
 import { nativeSpeechSynthesizer } from './nativeSpeechSynthesizer';
@@ -19,6 +20,7 @@ export function createNativeAdapters(apiUrl: string): AppAdapters {
     MapView: NativeMapView,
     DateTimePicker: NativeDateTimePicker,
     externalApps: nativeExternalApps,
+    imagePicker: nativeImagePicker,
     openSystemSettings: openSettings,
   };
 }

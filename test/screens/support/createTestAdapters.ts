@@ -5,6 +5,7 @@ import { createFakeClock } from '../../support/fakeClock.ts';
 import { createMemoryFileStorage } from '../../support/memoryFileStorage.ts';
 import { createMemoryStorage, createMemoryTokenStorage } from '../../support/memoryStorage.ts';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
+import { createFakeImagePicker } from './fakeImagePicker';
 import { createFakeLocationSource } from './fakeLocationSource';
 import { FakeMapView } from './FakeMapView';
 import { createFakeSpeechSynthesizer } from './fakeSpeechSynthesizer';
@@ -42,6 +43,7 @@ export function createTestAdapters(server: InMemoryServer): AppAdapters {
       shareText: jest.fn(() => Promise.resolve()),
       openDirections: jest.fn(() => Promise.resolve()),
     },
+    imagePicker: createFakeImagePicker(),
     openSystemSettings: jest.fn(() => Promise.resolve()),
     openInAppBrowser: jest.fn(() => Promise.resolve()),
     logError: jest.fn(),
