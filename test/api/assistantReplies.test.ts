@@ -44,8 +44,8 @@ function planNearby(fields?: Partial<NewMessage>): Promise<Reply> {
   );
 }
 
-function reviseTrip(operation: RequestedOperation): Promise<Reply> {
-  return getReplyTo({ kind: 'revision', operations: [operation] });
+function reviseTrip(...operations: RequestedOperation[]): Promise<Reply> {
+  return getReplyTo({ kind: 'revision', operations });
 }
 
 function askAbout(destinationNames: string[]): Promise<Reply> {
@@ -324,6 +324,17 @@ describe('a revision', () => {
     const revision = await reviseTrip({ type: 'lightenDay', dayNumber: 2 });
 
     expect(listNames(revision, 1)).toEqual(listNames(original, 1));
+  });
+
+  it('removes several days by the numbers that the traveler saw', async () => {
+    const original = await planTrip(['Lisbon'], { dayCount: 3 });
+
+    const revision = await reviseTrip(
+      { type: 'removeDay', dayNumber: 1 },
+      { type: 'removeDay', dayNumber: 2 },
+    );
+
+    expect(listNames(revision)).toEqual(listNames(original, 3));
   });
 
   it('says what changed', async () => {

@@ -195,6 +195,7 @@ describe('a conversation', () => {
     [['3 days in Morocco', 'yes'], '3 days in Marrakesh'],
     [['3 days in Italy', 'the second one'], '3 days in Rome'],
     [['3 days in Italy', 'both'], '3 days in Florence and Rome'],
+    [['Rome from 03:00 to 03:05', 'Plan a full day'], 'A day in Rome'],
     [['a month in Bangkok', '2'], '2 days in Bangkok'],
   ])('%j ends with the itinerary "%s"', async (texts, expectedTitle) => {
     expect((await getLastReply(texts)).itinerary?.title).toBe(expectedTitle);

@@ -24,7 +24,6 @@ The traveler wants a new trip or outing planned.
 ## revision
 "currentItinerary" is set and the traveler wants it changed. Return the fewest operations that do it; days that no operation names stay as they are. A trip to another destination is a new itinerary.
 - Copy the placeName of an existing stop exactly from currentItinerary.
-- Operations apply in order, so remove later days first.
 - A null dayNumber means the whole trip, or for addPlace the day that suits it.
 - "Swap X for something outdoors" is swapPlace. "Swap X for Y" is replacePlace.
 - Each addDay adds one day. Its destinationName is null unless the day is somewhere else.

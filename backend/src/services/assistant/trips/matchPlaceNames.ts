@@ -22,6 +22,8 @@ export async function matchPlaceNames(
 
   for (const { area } of destinations) {
     const unmatchedNames = normalizedNames.filter((name) => !placeByName.has(name));
+    if (unmatchedNames.length === 0) break;
+
     const matches = await geocodePlaceNames(database, unmatchedNames, area);
     for (const [index, name] of unmatchedNames.entries()) {
       const match = matches[index];

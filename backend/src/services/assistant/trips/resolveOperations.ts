@@ -100,3 +100,14 @@ export function toRevisionOperations(
       return [operation];
   }
 }
+
+/** Removing a day renumbers the later ones, so removals run last, from the end of the trip. */
+export function orderOperations(operations: RequestedOperation[]): RequestedOperation[] {
+  const removedDayNumbers = operations.flatMap((operation) =>
+    operation.type === 'removeDay' ? operation.dayNumber : [],
+  );
+  const removals = [...new Set(removedDayNumbers)]
+    .sort((first, second) => second - first)
+    .map((dayNumber): RequestedOperation => ({ type: 'removeDay', dayNumber }));
+  return [...operations.filter(({ type }) => type !== 'removeDay'), ...removals];
+}

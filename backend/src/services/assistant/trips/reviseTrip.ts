@@ -12,6 +12,7 @@ import { describeRevision } from '../text/describeRevision.ts';
 import { createItineraryReply } from './createItineraryReply.ts';
 import {
   listUnknownNames,
+  orderOperations,
   resolveAreaNames,
   resolvePlaceNames,
   toRevisionOperations,
@@ -94,7 +95,7 @@ async function applyOperations(
   await context.reportStage('scheduling');
   const placeByName = await resolvePlaceNames(database, rankedDestinations, requestedOperations);
   const names = { areaByName, placeByName };
-  const operations = requestedOperations.flatMap((operation) =>
+  const operations = orderOperations(requestedOperations).flatMap((operation) =>
     toRevisionOperations(operation, names, currentTrip),
   );
   const namedPlaces = [...placeByName.values()].filter((place) => place !== undefined);
