@@ -194,9 +194,17 @@ test('route that breaks a fixed time', async ({ page, server }) => {
     index === 1 ? { ...stop, fixedStartTime: '11:30' } : stop,
   );
   await openNewPlan(page, server, createLisbonPlan({ stops }));
-  // The request never completes, so the app falls back to its own matrix after the timeout.
-  await page.route(`${server.url}/travel-matrix`, () => undefined);
-  await clickAndSave(page, 'Optimize route', 'route-optimizing');
+  await page.getByRole('button', { name: 'Optimize route' }).click();
   await page.getByRole('button', { name: 'Accept' }).waitFor();
   await saveScreenshot(page, 'route-warning');
+});
+
+test('route being optimized', async ({ page, server }) => {
+  await openNewPlan(page, server, createLisbonPlan());
+  // With no response and no timeout, the app keeps waiting for the matrix.
+  await page.route(`${server.url}/travel-matrix`, () => undefined);
+  await page.evaluate(() => {
+    Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set: () => undefined });
+  });
+  await clickAndSave(page, 'Optimize route', 'route-optimizing');
 });
