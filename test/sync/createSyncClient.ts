@@ -107,6 +107,7 @@ export function createSyncClient(
     waitUntil,
     stop: stopClient,
     getState: store.getState,
+    subscribe: store.subscribe,
     editPlan: (planId: string, edit: PlanEdit, places: Place[] = []) =>
       planSync.enqueueEdit(planId, { edit, places, removedStops: [] }),
   };

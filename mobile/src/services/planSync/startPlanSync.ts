@@ -127,7 +127,9 @@ export function startPlanSync(context: SyncContext, listener: SyncListener) {
   resumeSync();
 
   return {
+    context,
     restored,
+    loadCachedPlan,
     resumeSync,
     flushMutationQueue,
     refetchAll: liveUpdates.refetchAll,
@@ -139,7 +141,6 @@ export function startPlanSync(context: SyncContext, listener: SyncListener) {
     adoptStoredPlan: replica.adoptStoredPlan,
     /** Keeps the queue and the copies of the plans that it edits. */
     clearPlanCache: cache.clearUnpinned,
-    getPlanCacheSizeBytes: cache.getSizeBytes,
 
     /** Prefers a copy on the device. Resolves to null for a plan that does not exist. */
     loadPlan: async (planId: string): Promise<Plan | null> => {
