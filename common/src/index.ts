@@ -10,6 +10,7 @@ export * from './moderation/index.ts';
 export * from './offline/tileSource.schema.ts';
 export * from './places/index.ts';
 export * from './plans/index.ts';
+export * from './proximity/index.ts';
 export * from './routes/index.ts';
 export * from './schedule/index.ts';
 export * from './sponsorship/index.ts';
