@@ -68,7 +68,9 @@ async function* readRecords(filePath: string, format: HeaderFormat) {
   });
   const records: AsyncIterable<{ record: string[]; info: Info }> = Readable.from(
     readTextChunks(filePath),
-  ).compose(parser);
+  )
+    .on('error', (error) => parser.destroy(error))
+    .pipe(parser);
   try {
     yield* records;
   } catch (error) {
