@@ -42,7 +42,7 @@ export function createImportedPlace(
     origin: 'catalog',
     name: record.name,
     localName: record.localName,
-    alternateNames: record.alternateNames,
+    alternateNames: [...new Set(record.alternateNames)],
     wikidataId: record.wikidataId,
     address: record.address,
     rating: record.rating,
