@@ -8,6 +8,7 @@ export interface FileStorage {
   deleteFile: (path: string) => Promise<void>;
   /** Deletes recursively. Does nothing when the directory does not exist. */
   deleteDirectory: (path: string) => Promise<void>;
+  /** Has no trailing slash. */
   getDirectoryUri: (path: string) => string;
   getAvailableBytes: () => Promise<number>;
 }

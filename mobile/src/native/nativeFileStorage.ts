@@ -27,6 +27,6 @@ export const nativeFileStorage: FileStorage = {
 
   deleteFile: (path) => deleteIfExists(new File(Paths.document, path)),
   deleteDirectory: (path) => deleteIfExists(new Directory(Paths.document, path)),
-  getDirectoryUri: (path) => new Directory(Paths.document, path).uri,
+  getDirectoryUri: (path) => new Directory(Paths.document, path).uri.replace(/\/$/, ''),
   getAvailableBytes: () => Promise.resolve(Paths.availableDiskSpace),
 };

@@ -1,0 +1,42 @@
+import { useQuery } from '@tanstack/react-query';
+import type { Plan } from '@wayfinch/common';
+import { useDeferredValue, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { colors } from '../../config/theme';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useRuntime } from '../../runtime/RuntimeContext';
+import { fetchTileSource } from '../../services/offline.api';
+import { estimateDownloadBytes } from '../../services/offline/estimateDownloadBytes';
+import { useDownloadTexts } from './useDownloadTexts';
+
+/** What a download of `plan` would contain, with its estimated size. */
+export function DownloadOffer({ plan }: { plan: Plan }) {
+  const { t } = useTranslation('offline', { keyPrefix: 'offer' });
+  const { apiClient } = useRuntime();
+  const { formatSize } = useDownloadTexts();
+  const isOnline = useIsOnline();
+  const { data: tileSource } = useQuery({
+    queryKey: ['tileSource'],
+    queryFn: ({ signal }) => fetchTileSource(apiClient, signal),
+    enabled: isOnline,
+  });
+  // Listing the tiles of a large plan must not delay the render of an edit.
+  const deferredPlan = useDeferredValue(plan);
+  const sizeBytes = useMemo(
+    () => estimateDownloadBytes(deferredPlan, tileSource ?? null),
+    [deferredPlan, tileSource],
+  );
+
+  function formatOffer(): string {
+    if (!isOnline) return t('needsConnection');
+    if (tileSource === undefined) return t('unknownSize');
+    return t(tileSource ? 'withMaps' : 'withoutMaps', { size: formatSize(sizeBytes) });
+  }
+
+  return (
+    <AppText variant="footnote" color={colors.textMuted}>
+      {formatOffer()}
+    </AppText>
+  );
+}
