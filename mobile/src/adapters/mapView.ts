@@ -1,6 +1,5 @@
 import type { Coordinates } from '@wayfinch/common';
 import type { ReactElement } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
 
 /** In points. */
 export interface MapPadding {
@@ -81,6 +80,4 @@ export interface MapViewProps {
   onViewportChange?: (viewport: MapViewport) => void;
   onPress?: (coordinates: Coordinates) => void;
   onLongPress?: (coordinates: Coordinates) => void;
-  /** Defaults to filling the parent. */
-  style?: StyleProp<ViewStyle>;
 }

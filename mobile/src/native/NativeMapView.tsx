@@ -29,7 +29,6 @@ export function NativeMapView(props: MapViewProps) {
   return (
     <MapContainer
       label={props.label}
-      style={props.style}
       renderMap={(size) => (
         <MeasuredMap key={String(isAppleMap)} {...props} size={size} isAppleMap={isAppleMap} />
       )}

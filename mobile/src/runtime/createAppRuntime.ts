@@ -1,6 +1,7 @@
 import type { AppAdapters } from '../adapters/appAdapters';
 import { createChatStore } from '../stores/chat.store';
 import { createInviteStore } from '../stores/invite.store';
+import { createOfflineStore } from '../stores/offline.store';
 import { createPlanStore } from '../stores/plan.store';
 import { createSpeechStore } from '../stores/speech.store';
 import { createCoreRuntime } from './createCoreRuntime';
@@ -10,11 +11,12 @@ export function createAppRuntime(adapters: AppAdapters) {
   const chatStore = createChatStore(core);
   const inviteStore = createInviteStore(core);
   const planStore = createPlanStore(core);
+  const offlineStore = createOfflineStore(core, planStore);
   const speechStore = createSpeechStore(core);
 
   // Starts last, so that every store has subscribed before the session is restored.
   const sessionRestored = core.sessionStore.getState().restoreSession();
-  return { ...core, chatStore, inviteStore, planStore, speechStore, sessionRestored };
+  return { ...core, chatStore, inviteStore, offlineStore, planStore, speechStore, sessionRestored };
 }
 
 export type AppRuntime = ReturnType<typeof createAppRuntime>;

@@ -56,7 +56,6 @@ export function PreviewMapView(props: MapViewProps) {
   return (
     <MapContainer
       label={props.label}
-      style={props.style}
       renderMap={(size) => <MeasuredMap {...props} size={size} />}
     />
   );

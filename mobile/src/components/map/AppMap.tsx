@@ -1,8 +1,29 @@
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { MapViewProps } from '../../adapters/mapView';
 import { useRuntime } from '../../runtime/RuntimeContext';
+import { MapCaption } from './MapCaption';
+import { useOfflineBaseMap } from './useOfflineBaseMap';
 
-/** Renders the map view that the entry point injected. */
-export function AppMap(props: MapViewProps) {
-  const { MapView } = useRuntime().adapters;
-  return <MapView {...props} />;
+export interface AppMapProps extends Omit<MapViewProps, 'offlineBaseLayer'> {
+  /** Defaults to filling the parent. */
+  style?: StyleProp<ViewStyle>;
 }
+
+/** Renders the map view that the entry point injected, on downloaded tiles while offline. */
+export function AppMap({ style = StyleSheet.absoluteFill, ...mapProps }: AppMapProps) {
+  const { MapView } = useRuntime().adapters;
+  const baseMap = useOfflineBaseMap(mapProps);
+
+  return (
+    <View style={[styles.container, style]}>
+      <MapView {...mapProps} offlineBaseLayer={baseMap?.layer} />
+      {baseMap?.caption ? (
+        <MapCaption text={baseMap.caption} bottomInset={mapProps.camera.padding?.bottom} />
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { overflow: 'hidden' },
+});

@@ -4,16 +4,12 @@ import type { MapViewProps } from '../../adapters/mapView';
 import { mapColors } from '../../config/theme';
 import type { MapSize } from '../../utils/mapCamera';
 
-interface MapContainerProps extends Pick<MapViewProps, 'label' | 'style'> {
+interface MapContainerProps extends Pick<MapViewProps, 'label'> {
   renderMap: (size: MapSize) => ReactNode;
 }
 
 /** Measures the view first, so that a map view can open at its final camera. */
-export function MapContainer({
-  label,
-  style = StyleSheet.absoluteFill,
-  renderMap,
-}: MapContainerProps) {
+export function MapContainer({ label, renderMap }: MapContainerProps) {
   const [size, setSize] = useState<MapSize | null>(null);
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent) {
@@ -26,7 +22,7 @@ export function MapContainer({
       role="region"
       aria-label={label}
       onLayout={handleLayout}
-      style={[styles.container, style]}
+      style={[StyleSheet.absoluteFill, styles.container]}
     >
       {size && renderMap(size)}
     </View>

@@ -1,14 +1,8 @@
 import type { Coordinates } from '@wayfinch/common';
 import { useTranslation } from 'react-i18next';
-import type {
-  MapCamera,
-  MapMarker,
-  MapPadding,
-  MapPolyline,
-  MapViewProps,
-} from '../../adapters/mapView';
+import type { MapCamera, MapMarker, MapPadding, MapPolyline } from '../../adapters/mapView';
 import { applyOpacity, getDayColor } from '../../config/theme';
-import { AppMap } from './AppMap';
+import { AppMap, type AppMapProps } from './AppMap';
 import { MARKER_Z_INDEX } from './createPlaceMarker';
 import { NumberedPin } from './NumberedPin';
 
@@ -26,7 +20,7 @@ export interface RouteMapDay {
   path?: Coordinates[];
 }
 
-interface RouteMapProps extends Omit<MapViewProps, 'camera'> {
+interface RouteMapProps extends Omit<AppMapProps, 'camera'> {
   days: RouteMapDay[];
   /** Defaults to fitting every day inside `padding`. */
   camera?: MapCamera;

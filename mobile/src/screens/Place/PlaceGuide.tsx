@@ -9,6 +9,7 @@ import { RetryBanner } from '../../components/RetryBanner';
 import { SkeletonGroup } from '../../components/Skeleton';
 import { colors } from '../../config/theme';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useDownloadManager } from '../../hooks/useOfflineStore';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { generatePlaceDescription } from '../../services/place.api';
 import type { AudioGuide } from '../../stores/speech.store';
@@ -29,7 +30,14 @@ function toAudioGuide({ description, descriptionLang }: PlaceDetail): AudioGuide
 export function PlaceGuide({ place: { id, origin }, detail, error, onRetry }: PlaceGuideProps) {
   const { t } = useTranslation('place');
   const { apiClient } = useRuntime();
+  const { findPlaceDetail, refreshDownloads } = useDownloadManager();
   const isOnline = useIsOnline();
+
+  async function generateGuide(): Promise<AudioGuide | null> {
+    const generatedDetail = await generatePlaceDescription(apiClient, id);
+    if (findPlaceDetail(id)) refreshDownloads();
+    return toAudioGuide(generatedDetail);
+  }
 
   if (origin !== 'catalog') {
     return (
@@ -55,11 +63,7 @@ export function PlaceGuide({ place: { id, origin }, detail, error, onRetry }: Pl
       {detail.description === null && detail.reason !== null && (
         <AppText color={colors.textSecondary}>{detail.reason}</AppText>
       )}
-      <Guide
-        subjectId={id}
-        storedGuide={toAudioGuide(detail)}
-        generateGuide={async () => toAudioGuide(await generatePlaceDescription(apiClient, id))}
-      />
+      <Guide subjectId={id} storedGuide={toAudioGuide(detail)} generateGuide={generateGuide} />
     </>
   );
 }

@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { ListGroup } from '../../components/ListGroup';
 import { colors, spacing } from '../../config/theme';
 import { useScheduleTexts } from '../../hooks/useScheduleTexts';
+import { DownloadRow } from '../Offline/DownloadRow';
 import { TravelModeButton } from './TravelModeButton';
 
 interface TravelCardProps {
@@ -37,6 +38,7 @@ export function TravelCard({ plan, days, selectedDay }: TravelCardProps) {
           )}
         </View>
       </View>
+      <DownloadRow plan={plan} />
     </ListGroup>
   );
 }

@@ -2,6 +2,7 @@ import type { PlanSummary } from '@wayfinch/common';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { colors, spacing } from '../../config/theme';
+import { OfflineMark } from '../Offline/OfflineMark';
 import { usePlanTexts } from './usePlanTexts';
 
 /** The line under the title of a plan on a white card. */
@@ -13,10 +14,11 @@ export function PlanCardCaption({ plan }: { plan: PlanSummary }) {
       <AppText variant="caption" color={colors.cardTextMuted}>
         {formatPlanSummary(plan)}
       </AppText>
+      <OfflineMark planId={plan.id} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
 });
