@@ -1,0 +1,28 @@
+import { sql, type RawBuilder } from 'kysely';
+
+/**
+ * A condition: the user in `userIdColumn` is `viewerId`, or has a profile that is not hidden and no
+ * block with `viewerId` in either direction. `userIdColumn` is qualified by its table.
+ */
+export function isUserVisible(userIdColumn: string, viewerId: string): RawBuilder<boolean> {
+  const userId = sql.ref(userIdColumn);
+  return sql`(
+    NOT EXISTS (
+      SELECT FROM users AS hidden_users
+      WHERE hidden_users.id = ${userId} AND hidden_users.is_profile_hidden
+        AND hidden_users.id <> ${viewerId}
+    )
+    AND ${userId} NOT IN (
+      SELECT blocked_id FROM blocks WHERE blocker_id = ${viewerId}
+      UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = ${viewerId}
+    )
+  )`;
+}
+
+/** A condition on `table`: the row is not hidden and `viewerId` can see its author. */
+export function isContentVisible(
+  table: 'posts' | 'comments',
+  viewerId: string,
+): RawBuilder<boolean> {
+  return sql`(NOT ${sql.ref(`${table}.hidden`)} AND ${isUserVisible(`${table}.authorId`, viewerId)})`;
+}

@@ -1,0 +1,16 @@
+import { z } from 'zod';
+import { publicUserSchema } from '../users/user.schema.ts';
+
+export const authorSchema = publicUserSchema.extend({ isHost: z.boolean() });
+export type Author = z.infer<typeof authorSchema>;
+
+export const profileSchema = authorSchema.extend({
+  homeCity: z.string().nullable(),
+  /** The approved host application. */
+  host: z.object({ bio: z.string(), city: z.string(), languages: z.array(z.string()) }).nullable(),
+  postCount: z.int(),
+  followerCount: z.int(),
+  followingCount: z.int(),
+  isFollowed: z.boolean(),
+});
+export type Profile = z.infer<typeof profileSchema>;
