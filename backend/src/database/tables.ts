@@ -1,4 +1,5 @@
 import type { AssistantTables } from './tables/assistant.tables.ts';
+import type { CommunityTables } from './tables/community.tables.ts';
 import type { ModerationTables } from './tables/moderation.tables.ts';
 import type { PlaceTables } from './tables/place.tables.ts';
 import type { PlanTables } from './tables/plan.tables.ts';
@@ -8,6 +9,7 @@ import type { UserTables } from './tables/user.tables.ts';
 export interface Tables
   extends
     AssistantTables,
+    CommunityTables,
     ModerationTables,
     PlaceTables,
     PlanTables,

@@ -22,6 +22,11 @@ const ACCOMMODATION_JSON = sql<Place | null>`(
   SELECT ${PLACE_JSON} FROM places WHERE places.id = plans.accommodation_id
 )`;
 
+const CREDIT_JSON = sql<Plan['credit']>`(
+  SELECT json_build_object('postId', source_post_id, 'authorId', id, 'authorName', display_name)
+  FROM users WHERE users.id = plans.source_author_id
+)`;
+
 /** A condition on `plans`: `userId` owns the plan or is a member of its folder. */
 export function canOpenPlan(userId: string) {
   return sql<boolean>`(plans.owner_id = ${userId} OR plans.folder_id = ANY(
@@ -33,10 +38,12 @@ function formatTimestamps({ createdAt, updatedAt }: { createdAt: Date; updatedAt
   return { createdAt: createdAt.toISOString(), updatedAt: updatedAt.toISOString() };
 }
 
-function toPlanRow({ stops, accommodation, ...plan }: Plan): Insertable<Tables['plans']> {
+function toPlanRow({ stops, accommodation, credit, ...plan }: Plan): Insertable<Tables['plans']> {
   return {
     ...plan,
     accommodationId: accommodation?.id ?? null,
+    sourcePostId: credit?.postId ?? null,
+    sourceAuthorId: credit?.authorId ?? null,
     dayStartTimes: JSON.stringify(plan.dayStartTimes),
     routeResults: JSON.stringify(plan.routeResults),
     stopsOverview: JSON.stringify(summarizeStops(stops)),
@@ -55,6 +62,7 @@ export async function findPlan(
     .selectFrom('plans')
     .select([...HEADER_COLUMNS, 'travelMode', 'isRoundTrip', 'dayStartTimes', 'routeResults'])
     .select([ACCOMMODATION_JSON.as('accommodation'), selectStopsJson(planId, userId).as('stops')])
+    .select(CREDIT_JSON.as('credit'))
     .where('id', '=', planId)
     .where(canOpenPlan(userId))
     .executeTakeFirst();

@@ -24,6 +24,7 @@ export function createEmptyPlan({
     travelMode: 'walk',
     isRoundTrip: false,
     accommodation: null,
+    credit: null,
     dayStartTimes: {},
     routeResults: [],
     stops: [],

@@ -22,6 +22,14 @@ export const routeResultSchema = z.object({
 });
 export type RouteResult = z.infer<typeof routeResultSchema>;
 
+/** Names the post that a plan was copied from. */
+const planCreditSchema = z.object({
+  /** Null once the post is deleted. */
+  postId: idSchema.nullable(),
+  authorId: idSchema,
+  authorName: z.string(),
+});
+
 const planHeaderSchema = z.object({
   id: idSchema,
   ownerId: idSchema,
@@ -41,6 +49,7 @@ export const planSchema = planHeaderSchema.extend({
   travelMode: travelModeSchema,
   isRoundTrip: z.boolean(),
   accommodation: placeSchema.nullable(),
+  credit: planCreditSchema.nullable(),
   /** Keyed by day number. `getDayStartTime` supplies the default for a missing day. */
   dayStartTimes: z.record(z.string(), localTimeSchema),
   routeResults: z.array(routeResultSchema),

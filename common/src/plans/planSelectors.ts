@@ -40,7 +40,15 @@ export function summarizeStops(stops: Stop[]): StopsOverview {
 }
 
 export function summarizePlan(plan: Plan): PlanSummary {
-  const { travelMode, isRoundTrip, accommodation, dayStartTimes, routeResults, stops, ...header } =
-    plan;
+  const {
+    travelMode,
+    isRoundTrip,
+    accommodation,
+    credit,
+    dayStartTimes,
+    routeResults,
+    stops,
+    ...header
+  } = plan;
   return { ...header, ...summarizeStops(stops) };
 }

@@ -25,6 +25,8 @@ export interface PlanTables {
     travelMode: TravelMode;
     isRoundTrip: boolean;
     accommodationId: string | null;
+    sourcePostId: string | null;
+    sourceAuthorId: string | null;
     dayStartTimes: JSONColumnType<Plan['dayStartTimes']>;
     routeResults: JSONColumnType<Plan['routeResults']>;
     stopsOverview: JSONColumnType<StopsOverview>;

@@ -79,11 +79,12 @@ export function createPlan(
   dependencies: Dependencies,
   requester: Requester,
   { planId, plan: newPlan, customPlaces }: CreatePlanRequest,
+  credit: Plan['credit'] = null,
 ): Promise<Plan> {
   const { userId } = requester;
   const createdAt = dependencies.clock.now().toISOString();
   return runIdempotently(dependencies, requester, planSchema, async (transaction) => {
-    const emptyPlan = createEmptyPlan({ planId, authorId: userId, createdAt });
+    const emptyPlan = { ...createEmptyPlan({ planId, authorId: userId, createdAt }), credit };
     const plan = await buildNextVersion(transaction, emptyPlan, {
       userId,
       edit: { type: 'createPlan', plan: newPlan },

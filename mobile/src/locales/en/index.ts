@@ -1,5 +1,6 @@
 import assistant from './assistant.json';
 import common from './common.json';
+import community from './community.json';
 import errors from './errors.json';
 import explore from './explore.json';
 import moderation from './moderation.json';
@@ -16,6 +17,7 @@ import sync from './sync.json';
 export const en = {
   assistant,
   common,
+  community,
   errors,
   explore,
   moderation,
