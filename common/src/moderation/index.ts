@@ -1,1 +1,3 @@
+export * from './hostApplication.schema.ts';
+export * from './moderationCase.schema.ts';
 export * from './report.schema.ts';

@@ -6,10 +6,11 @@ export const reportReasonSchema = z.enum(['inaccurate', 'offensive', 'spam', 'un
 export type ReportReason = z.infer<typeof reportReasonSchema>;
 
 export const reportTargetSchema = z.discriminatedUnion('targetType', [
-  z.object({ targetType: z.literal('message'), targetId: idSchema }),
+  z.object({ targetType: z.enum(['post', 'comment', 'profile', 'message']), targetId: idSchema }),
   z.object({ targetType: z.literal('ad'), targetId: sponsoredItemIdSchema }),
 ]);
 export type ReportTarget = z.infer<typeof reportTargetSchema>;
+export type ReportTargetType = ReportTarget['targetType'];
 
 export const reportRequestSchema = reportTargetSchema.and(z.object({ reason: reportReasonSchema }));
 export type ReportRequest = z.infer<typeof reportRequestSchema>;

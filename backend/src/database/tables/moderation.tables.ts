@@ -1,4 +1,4 @@
-import type { ReportReason, ReportTarget } from '@wayfinch/common';
+import type { HostProfile, RejectionReason, ReportReason, ReportTarget } from '@wayfinch/common';
 
 export interface ModerationTables {
   reports: {
@@ -7,5 +7,11 @@ export interface ModerationTables {
     targetId: string;
     reason: ReportReason;
     createdAt: Date;
+  };
+  blocks: { blockerId: string; blockedId: string; createdAt: Date };
+  hostApplications: HostProfile & {
+    userId: string;
+    rejectionReason: RejectionReason | null;
+    submittedAt: Date;
   };
 }
