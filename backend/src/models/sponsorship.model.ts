@@ -47,6 +47,7 @@ export function listRunningAds(
     .select(['ads.id', 'advertiserName', 'title', 'url', 'illustration', 'category'])
     .select('destinations.name as destinationName')
     .where(isRunning(date, destinationId ?? null))
+    .where('isHidden', '=', false)
     .where(sql<boolean>`(category IS NULL OR category = ${category})`)
     .where(
       'ads.id',

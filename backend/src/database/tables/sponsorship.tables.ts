@@ -5,6 +5,7 @@ import type {
   PlaceType,
   SponsorshipEvent,
 } from '@wayfinch/common';
+import type { Generated } from 'kysely';
 
 interface SponsoredItemColumns {
   id: string;
@@ -29,6 +30,8 @@ export interface SponsorshipTables {
     url: string;
     illustration: PlaceType | null;
     category: PlaceCategory | null;
+    /** Set by moderation. */
+    isHidden: Generated<boolean>;
   };
   hiddenAds: { userId: string; adId: string };
   sponsorshipEventCounts: SponsorshipEvent & { date: CalendarDate; eventCount: number };

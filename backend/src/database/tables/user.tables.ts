@@ -20,6 +20,7 @@ export interface UserTables {
     xp: Generated<number>;
     hostStatus: Generated<HostStatus>;
     isModerator: Generated<boolean>;
+    isProfileHidden: Generated<boolean>;
     createdAt: Date;
   };
   images: {
