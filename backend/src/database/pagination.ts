@@ -22,6 +22,10 @@ export const pageQuerySchema = z.object({
 });
 export type PageQuery = z.output<typeof pageQuerySchema>;
 
+export function getCreationCursor({ id, createdAt }: { id: string; createdAt: string }): Cursor {
+  return { id, timestamp: new Date(createdAt) };
+}
+
 /** `rows` is selected with `limit + 1`: the extra row shows that another page exists. */
 export function createPage<Row>(
   rows: Row[],

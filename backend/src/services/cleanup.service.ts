@@ -1,5 +1,6 @@
 import { subDays } from 'date-fns';
 import type { Dependencies } from '../dependencies.ts';
+import { deleteUnattachedPhotosBefore } from '../models/postPhoto.model.ts';
 import { deleteQuotaCountersBefore } from '../models/quota.model.ts';
 import { deleteExpiredSessions } from '../models/session.model.ts';
 import { deleteSignInCodesBefore } from '../models/signInCode.model.ts';
@@ -8,5 +9,6 @@ export async function deleteExpiredRows({ database, clock }: Dependencies): Prom
   const now = clock.now();
   await deleteExpiredSessions(database, now);
   await deleteSignInCodesBefore(database, subDays(now, 1));
+  await deleteUnattachedPhotosBefore(database, subDays(now, 1));
   await deleteQuotaCountersBefore(database, subDays(now, 2));
 }

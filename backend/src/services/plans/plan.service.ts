@@ -17,7 +17,7 @@ import {
 } from '@wayfinch/common';
 import { z } from 'zod';
 import type { Database } from '../../database/database.ts';
-import { createPage, type PageQuery } from '../../database/pagination.ts';
+import { createPage, getCreationCursor, type PageQuery } from '../../database/pagination.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import {
   deletePlanRow,
@@ -50,10 +50,7 @@ export async function listPlans(
   query: PageQuery,
 ): Promise<Page<PlanSummary>> {
   const summaries = await listPlanSummaries(database, userId, query);
-  return createPage(summaries, query.limit, ({ id, createdAt }) => ({
-    id,
-    timestamp: new Date(createdAt),
-  }));
+  return createPage(summaries, query.limit, getCreationCursor);
 }
 
 async function lockPlan(transaction: Database, userId: string, planId: string): Promise<Plan> {
