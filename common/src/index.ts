@@ -9,6 +9,7 @@ export * from './geo/travel.ts';
 export * from './limits.ts';
 export * from './moderation/index.ts';
 export * from './offline/tileSource.schema.ts';
+export * from './passport/index.ts';
 export * from './places/index.ts';
 export * from './plans/index.ts';
 export * from './proximity/index.ts';

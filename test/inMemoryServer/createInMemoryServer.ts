@@ -2,6 +2,8 @@ import { ApiError, type Folder, type User } from '@wayfinch/common';
 import axios, { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 import { createFolderRoutes } from './folder.routes.ts';
 import { createInMemoryAdapter, type InMemoryRoutes } from './inMemoryRouter.ts';
+import { createInMemoryLeaderboard, createLeaderboardRoutes } from './leaderboard.routes.ts';
+import { createInMemoryPassport, createPassportRoutes } from './passport.routes.ts';
 import { createPlaceDetail, createPlaceRoutes } from './place.routes.ts';
 import { LISBON_PLACES } from './placeFixtures.ts';
 import { createInMemoryPlans, createPlanRoutes } from './plan.routes.ts';
@@ -15,12 +17,16 @@ export function createInMemoryServer(userFields: Partial<User> = {}) {
   const network = { isReachable: true };
   const places = LISBON_PLACES.map((place) => createPlaceDetail(place));
   const plans = createInMemoryPlans(account, places);
+  const passport = createInMemoryPassport(account);
+  const leaderboard = createInMemoryLeaderboard();
   const assistant = createInMemoryAssistant();
   const folders: Folder[] = [];
   const routes: InMemoryRoutes = {
     ...createUserRoutes(account),
     ...tileSourceRoutes,
     ...travelMatrixRoutes,
+    ...createPassportRoutes(passport, places, account),
+    ...createLeaderboardRoutes(leaderboard, account),
     ...createPlanRoutes(plans),
     ...createFolderRoutes(folders, account),
     ...createThreadRoutes(assistant, account),
@@ -38,7 +44,18 @@ export function createInMemoryServer(userFields: Partial<User> = {}) {
 
   const httpClient = axios.create({ adapter: createInMemoryAdapter(routes, checkRequest) });
   // A test replaces an entry of `routes` to simulate a slow or failing route.
-  return { httpClient, routes, account, places, plans, folders, assistant, network };
+  return {
+    httpClient,
+    routes,
+    account,
+    places,
+    plans,
+    passport,
+    leaderboard,
+    folders,
+    assistant,
+    network,
+  };
 }
 
 export type InMemoryServer = ReturnType<typeof createInMemoryServer>;

@@ -1,6 +1,7 @@
 import type { AssistantTables } from './tables/assistant.tables.ts';
 import type { CommunityTables } from './tables/community.tables.ts';
 import type { ModerationTables } from './tables/moderation.tables.ts';
+import type { PassportTables } from './tables/passport.tables.ts';
 import type { PlaceTables } from './tables/place.tables.ts';
 import type { PlanTables } from './tables/plan.tables.ts';
 import type { SponsorshipTables } from './tables/sponsorship.tables.ts';
@@ -11,6 +12,7 @@ export interface Tables
     AssistantTables,
     CommunityTables,
     ModerationTables,
+    PassportTables,
     PlaceTables,
     PlanTables,
     SponsorshipTables,

@@ -12,12 +12,15 @@ import { getImagePath } from './image.model.ts';
 
 type UserRow = Selectable<Tables['users']>;
 
+const EMAIL_DOMAIN_PATTERN = /(?<=\S)@\S+\.\S+/g;
+
 export function toPublicUser(
   row: Pick<UserRow, 'id' | 'displayName' | 'avatarImageId'>,
 ): PublicUser {
   return {
     id: row.id,
-    displayName: row.displayName,
+    // Autofill can put an email address into the name field.
+    displayName: row.displayName.replace(EMAIL_DOMAIN_PATTERN, ''),
     avatarUrl: row.avatarImageId && getImagePath(row.avatarImageId),
   };
 }
@@ -65,6 +68,16 @@ export async function findUser(database: Database, userId: string): Promise<User
     .where('id', '=', userId)
     .executeTakeFirst();
   return row && toUser(row);
+}
+
+/** Serializes the transactions that call it with the same `userId`. */
+export async function lockUser(transaction: Database, userId: string): Promise<void> {
+  await transaction
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .execute();
 }
 
 export async function updateUserRow(
