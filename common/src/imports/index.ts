@@ -1,0 +1,2 @@
+export * from './findPostLink.ts';
+export * from './import.schema.ts';
