@@ -6,6 +6,7 @@ import { parseEnvironment } from '../config/parseEnvironment.ts';
 import { createDatabase, createPool } from '../database/database.ts';
 import { prepareDatabase } from '../database/prepareDatabase.ts';
 import type { RunAdminAction } from './adminCommand.ts';
+import { registerModerationCommands } from './moderation.commands.ts';
 import { registerPlaceCommands } from './place.commands.ts';
 import { runProgram } from './runProgram.ts';
 import { registerSponsorshipCommands } from './sponsorship.commands.ts';
@@ -25,5 +26,6 @@ runProgram(async () => {
   const program = new Command('npm run admin --').description('Wayfinch operator commands');
   registerPlaceCommands(program, runAction);
   registerSponsorshipCommands(program, runAction);
+  registerModerationCommands(program, runAction);
   await program.parseAsync();
 });

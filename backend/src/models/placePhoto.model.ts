@@ -3,6 +3,7 @@ import { sql, type Insertable } from 'kysely';
 import type { Database } from '../database/database.ts';
 import type { Tables } from '../database/tables.ts';
 import { getImagePath } from './image.model.ts';
+import { isUserVisible } from './visibility.ts';
 
 const MAX_PHOTOS_PER_PLACE = 12;
 
@@ -31,6 +32,7 @@ export async function updateImportedPhotoCredit(
 export async function listVisiblePhotos(
   database: Database,
   placeIds: string[],
+  viewerId: string,
 ): Promise<(PlacePhoto & { placeId: string })[]> {
   const { rows } = await sql<Omit<PlacePhoto, 'url'> & { placeId: string }>`
     SELECT photos.*
@@ -41,6 +43,7 @@ export async function listVisiblePhotos(
       JOIN images ON images.id = image_id
       LEFT JOIN users ON users.id = images.owner_id
       WHERE place_id = requested.id AND NOT images.is_hidden
+        AND (images.owner_id IS NULL OR ${isUserVisible('images.ownerId', viewerId)})
       ORDER BY CASE WHEN images.owner_id IS NULL THEN images.created_at END,
         images.created_at DESC, image_id
       LIMIT ${MAX_PHOTOS_PER_PLACE}

@@ -80,6 +80,18 @@ export async function lockUser(transaction: Database, userId: string): Promise<v
     .execute();
 }
 
+export async function findUserIdByEmail(
+  database: Database,
+  email: string,
+): Promise<string | undefined> {
+  const row = await database
+    .selectFrom('users')
+    .select('id')
+    .where('email', '=', email)
+    .executeTakeFirst();
+  return row?.id;
+}
+
 export async function updateUserRow(
   database: Database,
   userId: string,

@@ -39,13 +39,15 @@ export function createPlaceRouter(dependencies: Dependencies): Router {
 
   router.get('/places/details', async (request, response) => {
     const { ids } = parseRequest(placeDetailsQuerySchema, request.query);
-    const items = await listPlaceDetails(database, ids, getLanguage(request));
+    const viewer = { userId: getUserId(request), language: getLanguage(request) };
+    const items = await listPlaceDetails(database, ids, viewer);
     response.json({ items, nextCursor: null });
   });
 
   router.get('/places/:id', async (request, response) => {
     const { id } = parseRequest(idParamsSchema, request.params);
-    response.json(await getPlaceDetail(database, id, getLanguage(request)));
+    const viewer = { userId: getUserId(request), language: getLanguage(request) };
+    response.json(await getPlaceDetail(database, id, viewer));
   });
 
   router.post('/places/:id/descriptions', async (request, response) => {

@@ -6,16 +6,21 @@ import { listPlaceDetailRows } from '../../models/placeDetail.model.ts';
 import { listVisiblePhotos } from '../../models/placePhoto.model.ts';
 import { ensureGuideText } from './guideText.service.ts';
 
+interface Viewer {
+  userId: string;
+  language: Language;
+}
+
 /** Omits unknown ids and private places. Never calls the model. */
 export async function listPlaceDetails(
   database: Database,
   placeIds: string[],
-  language: Language,
+  { userId, language }: Viewer,
 ): Promise<PlaceDetail[]> {
   const distinctIds = [...new Set(placeIds)];
   const [rows, photos, textByPlaceId] = await Promise.all([
     listPlaceDetailRows(database, distinctIds),
-    listVisiblePhotos(database, distinctIds),
+    listVisiblePhotos(database, distinctIds, userId),
     getGuideTexts(database, distinctIds, language),
   ]);
 
@@ -34,9 +39,9 @@ export async function listPlaceDetails(
 export async function getPlaceDetail(
   database: Database,
   placeId: string,
-  language: Language,
+  viewer: Viewer,
 ): Promise<PlaceDetail> {
-  const [place] = await listPlaceDetails(database, [placeId], language);
+  const [place] = await listPlaceDetails(database, [placeId], viewer);
   if (!place) throw new ApiError('NOT_FOUND', `Place ${placeId} not found`);
   return place;
 }
@@ -44,9 +49,9 @@ export async function getPlaceDetail(
 /** The description stays as it was when the model does not know the place. */
 export async function generatePlaceDescription(
   dependencies: Dependencies,
-  { userId, placeId, language }: { userId: string; placeId: string; language: Language },
+  { userId, placeId, language }: Viewer & { placeId: string },
 ): Promise<PlaceDetail> {
-  const place = await getPlaceDetail(dependencies.database, placeId, language);
+  const place = await getPlaceDetail(dependencies.database, placeId, { userId, language });
   if (place.descriptionLang === language) return place;
 
   const { name, type, city, countryCode, description } = place;
@@ -55,5 +60,5 @@ export async function generatePlaceDescription(
     key: { subjectId: placeId, language },
     input: { subject: 'place', name, type, city, countryCode, sourceText: description },
   });
-  return getPlaceDetail(dependencies.database, placeId, language);
+  return getPlaceDetail(dependencies.database, placeId, { userId, language });
 }
