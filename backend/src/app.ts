@@ -14,6 +14,7 @@ import { createFolderRouter } from './routes/folder.routes.ts';
 import { createHealthRouter } from './routes/health.routes.ts';
 import { createHostApplicationRouter } from './routes/hostApplication.routes.ts';
 import { createImageRouter } from './routes/image.routes.ts';
+import { createImportRouter } from './routes/import.routes.ts';
 import { createInvitePageRouter } from './routes/invitePage.routes.ts';
 import { createModerationRouter } from './routes/moderation.routes.ts';
 import { createPlaceRouter } from './routes/place.routes.ts';
@@ -50,6 +51,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(createPlaceRouter(dependencies));
   app.use(createDestinationRouter(dependencies));
   app.use(createThreadRouter(dependencies));
+  app.use(createImportRouter(dependencies));
   app.use(createPostRouter(dependencies));
   app.use(createCommentRouter(dependencies));
   app.use(createProfileRouter(dependencies));

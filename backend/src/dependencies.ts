@@ -1,6 +1,7 @@
 import type { Clock, PushSender } from '@wayfinch/common';
 import type pg from 'pg';
 import type { AiClient } from './clients/aiClient.ts';
+import type { LinkMetadataClient } from './clients/linkMetadataClient.ts';
 import type { Mailer } from './clients/mailer.ts';
 import type { ServerConfig } from './config/config.ts';
 import type { Logger } from './config/logger.ts';
@@ -15,6 +16,7 @@ export interface ExternalDependencies {
   logger: Logger;
   mailer: Mailer;
   aiClient: AiClient;
+  linkMetadataClient: LinkMetadataClient;
   /** Without one, no push message is sent. */
   pushService?: PushSender;
 }

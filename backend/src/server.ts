@@ -1,6 +1,7 @@
 import { systemClock } from '@wayfinch/common';
 import { runProgram, stopOnSignal } from './cli/runProgram.ts';
 import { createOpenAiClient } from './clients/openAi/openAiClient.ts';
+import { createPlatformLinkClient } from './clients/platformLinks/platformLinkClient.ts';
 import { createSmtpMailer } from './clients/smtpMailer.ts';
 import { aiConfigSchema, serverConfigSchema } from './config/config.ts';
 import { createLogger } from './config/logger.ts';
@@ -23,6 +24,7 @@ runProgram(async () => {
     clock: systemClock,
     mailer: createSmtpMailer(config),
     aiClient: createOpenAiClient(config),
+    linkMetadataClient: createPlatformLinkClient({ fetch, logger }),
   });
   const server = await startServer(dependencies);
   logger.info('Server listening', { port: server.port });

@@ -6,6 +6,7 @@ export * from './assistant/index.ts';
 export * from './community/index.ts';
 export * from './geo/coordinates.ts';
 export * from './geo/travel.ts';
+export * from './imports/index.ts';
 export * from './limits.ts';
 export * from './moderation/index.ts';
 export * from './offline/tileSource.schema.ts';

@@ -9,6 +9,7 @@ import {
 } from '@wayfinch/backend/src/dependencies.ts';
 import { startServer } from '@wayfinch/backend/src/startServer.ts';
 import { createDevConfig } from '@wayfinch/dev-api/src/devConfig.ts';
+import { createSampleLinkClient } from '@wayfinch/dev-api/src/sampleLinks/sampleLinkClient.ts';
 import { startSmtpInbox, type SmtpInbox } from '@wayfinch/dev-api/src/smtpInbox.ts';
 import { createCannedAiClient } from './cannedAiClient.ts';
 import { createFakeClock, type FakeClock } from './fakeClock.ts';
@@ -54,6 +55,7 @@ export async function createTestServer({
     pool: createPool(config.databaseUrl, logger),
     mailer: createSmtpMailer(config),
     aiClient: createCannedAiClient(),
+    linkMetadataClient: createSampleLinkClient(),
     ...overrides,
   });
   const server = await startServer(dependencies);

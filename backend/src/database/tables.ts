@@ -1,5 +1,6 @@
 import type { AssistantTables } from './tables/assistant.tables.ts';
 import type { CommunityTables } from './tables/community.tables.ts';
+import type { ImportTables } from './tables/import.tables.ts';
 import type { ModerationTables } from './tables/moderation.tables.ts';
 import type { PassportTables } from './tables/passport.tables.ts';
 import type { PlaceTables } from './tables/place.tables.ts';
@@ -11,6 +12,7 @@ export interface Tables
   extends
     AssistantTables,
     CommunityTables,
+    ImportTables,
     ModerationTables,
     PassportTables,
     PlaceTables,

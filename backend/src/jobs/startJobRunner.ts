@@ -1,9 +1,13 @@
+import { idParamsSchema } from '@wayfinch/common';
 import { Logger as WorkerLogger, run, type Runner } from 'graphile-worker';
 import type { Dependencies } from '../dependencies.ts';
 import { deleteExpiredRows } from '../services/cleanup.service.ts';
+import { deleteExpiredImports } from '../services/imports/endImport.ts';
+import { runImport } from '../services/imports/runImport.ts';
 import { deleteExpiredPlanRows } from '../services/plans/planCleanup.service.ts';
 
-const JOB_CONCURRENCY = 4;
+/** An import spends most of its time waiting for a platform or the model. */
+const JOB_CONCURRENCY = 10;
 
 export function startJobRunner(dependencies: Dependencies): Promise<Runner> {
   const { pool, logger } = dependencies;
@@ -11,13 +15,22 @@ export function startJobRunner(dependencies: Dependencies): Promise<Runner> {
     pgPool: pool,
     concurrency: JOB_CONCURRENCY,
     noHandleSignals: true,
+    // On shutdown, a running import returns to the queue at once.
+    gracefulShutdownAbortTimeout: 0,
     logger: new WorkerLogger(() => (level: string, message) => {
       if (level === 'error') logger.error(message);
     }),
     taskList: {
+      runImport: (payload, { abortSignal }) =>
+        runImport(dependencies, idParamsSchema.parse(payload).id, abortSignal),
+      deleteExpiredImports: () => deleteExpiredImports(dependencies),
       deleteExpiredRows: () => deleteExpiredRows(dependencies),
       deleteExpiredPlanRows: () => deleteExpiredPlanRows(dependencies),
     },
-    crontab: ['17 * * * * deleteExpiredRows', '47 3 * * * deleteExpiredPlanRows'].join('\n'),
+    crontab: [
+      '17 * * * * deleteExpiredRows',
+      '32 * * * * deleteExpiredImports',
+      '47 3 * * * deleteExpiredPlanRows',
+    ].join('\n'),
   });
 }

@@ -4,7 +4,7 @@ import type { Database } from '../database/database.ts';
 import { PLACE_COLUMNS } from './place.model.ts';
 import { canOpenPlan } from './plan.model.ts';
 
-/** Omits each private place that is in none of the plans and threads of `userId`. */
+/** Omits each private place that is in none of the plans, threads and imports of `userId`. */
 export function listAccessiblePlaces(
   database: Database,
   userId: string,
@@ -19,6 +19,9 @@ export function listAccessiblePlaces(
     UNION ALL
     SELECT FROM thread_places JOIN threads ON threads.id = thread_places.thread_id
     WHERE thread_places.place_id = places.id AND threads.user_id = ${userId}
+    UNION ALL
+    SELECT FROM import_candidates JOIN import_jobs ON import_jobs.id = import_candidates.job_id
+    WHERE import_candidates.place_id = places.id AND import_jobs.user_id = ${userId}
   ))`;
   return database
     .selectFrom('places')
@@ -33,5 +36,6 @@ export async function deleteUnreferencedPrivatePlaces(database: Database): Promi
     DELETE FROM places WHERE origin <> 'catalog'
       AND NOT EXISTS (SELECT FROM stops WHERE place_id = places.id)
       AND NOT EXISTS (SELECT FROM plans WHERE accommodation_id = places.id)
+      AND NOT EXISTS (SELECT FROM import_candidates WHERE place_id = places.id)
       AND NOT EXISTS (SELECT FROM thread_places WHERE place_id = places.id)`.execute(database);
 }

@@ -19,7 +19,7 @@ export const MAX_CUSTOM_PLACE_NAME_LENGTH = 120;
 export const customPlaceNameSchema = z.string().trim().min(1).max(MAX_CUSTOM_PLACE_NAME_LENGTH);
 
 /** A user's own pin. The API creates it with the first edit that names its id. */
-const customPlaceSchema = placeSchema
+export const customPlaceSchema = placeSchema
   .pick({ id: true, lat: true, lng: true, category: true, type: true })
   .extend({ name: customPlaceNameSchema, durationMinutes: stopFieldsSchema.shape.durationMinutes });
 export type CustomPlace = z.infer<typeof customPlaceSchema>;

@@ -4,6 +4,7 @@ import { createLogger } from '@wayfinch/backend/src/config/logger.ts';
 import { createPool } from '@wayfinch/backend/src/database/database.ts';
 import { claimDevDatabase } from './devDatabase.ts';
 import { getDatabaseName, getDevDatabaseUrl } from './postgresServer.ts';
+import { SAMPLE_POSTS } from './sampleLinks/samplePosts.ts';
 import { startSmtpInbox } from './smtpInbox.ts';
 import { startDevServer } from './startDevServer.ts';
 import { TEST_LOGINS } from './testLogins.ts';
@@ -23,6 +24,10 @@ function printInstructions(port: number): void {
   console.log('Sign in with any email address; its code is printed here. Test logins:');
   for (const { email, description } of Object.values(TEST_LOGINS)) {
     console.log(`  ${email.padEnd(20)} ${description}`);
+  }
+  console.log('Sample links for Import. The dev server contacts no platform, so others fail:');
+  for (const { url, description } of Object.values(SAMPLE_POSTS)) {
+    console.log(`  ${url.padEnd(52)} ${description}`);
   }
 }
 

@@ -21,6 +21,8 @@ import { createFakePushService } from './fakePushService.ts';
 import { createInboxRouter } from './inbox.routes.ts';
 import { createMapFeaturesRouter } from './mapFeatures.routes.ts';
 import { createPartnerPageRouter } from './partnerPage.routes.ts';
+import { createSampleLinkRouter } from './sampleLinks/sampleLink.routes.ts';
+import { createSampleLinkClient } from './sampleLinks/sampleLinkClient.ts';
 import type { SmtpInbox } from './smtpInbox.ts';
 import { createTileRouter, SCHEMATIC_TILE_ENVIRONMENT } from './tile.routes.ts';
 
@@ -34,6 +36,7 @@ function createDevApp(dependencies: Dependencies, inbox: SmtpInbox, pushRouter: 
   app.use(createMapFeaturesRouter(dependencies));
   app.use(createTileRouter());
   app.use(createPartnerPageRouter());
+  app.use(createSampleLinkRouter());
   app.use(createApp(dependencies));
   app.use(createErrorHandler(dependencies.logger));
   return app;
@@ -56,6 +59,7 @@ export async function startDevServer(
     pushService,
     clock: systemClock,
     mailer: createSmtpMailer(config),
+    linkMetadataClient: createSampleLinkClient(),
     aiClient: environment.AI_BASE_URL
       ? createOpenAiClient(parseEnvironment(aiConfigSchema, environment))
       : createRuleBasedAiClient(createDatabase(pool)),

@@ -2,7 +2,7 @@ import type { AiClient } from '@wayfinch/backend/src/clients/aiClient.ts';
 import type { Database } from '@wayfinch/backend/src/database/database.ts';
 import { answerQuestion } from './answer/answerQuestion.ts';
 import { loadCatalogIndex, type CatalogIndex } from './catalogIndex.ts';
-import { extractPlaces } from './extractPlaces.ts';
+import { extractPlaces } from './extraction/extractPlaces.ts';
 import { readMessage, type MessageReader } from './message/readMessage.ts';
 import { parseTripRequest } from './parseTripRequest.ts';
 import { rankPlaces } from './rankPlaces.ts';
@@ -11,16 +11,19 @@ import { rankPlaces } from './rankPlaces.ts';
 export function createRuleBasedAiClient(database: Database): AiClient {
   let catalog: CatalogIndex | undefined;
 
-  const readWithCatalog: MessageReader = async (source, knownNames) => {
+  async function getCatalog(): Promise<CatalogIndex> {
     catalog ??= await loadCatalogIndex(database);
-    return readMessage(database, catalog, source, knownNames);
-  };
+    return catalog;
+  }
+
+  const readWithCatalog: MessageReader = async (source, knownNames) =>
+    readMessage(database, await getCatalog(), source, knownNames);
 
   return {
     parseTripRequest: (input) => parseTripRequest(readWithCatalog, input),
     suggestPlaces: (input) => Promise.resolve(rankPlaces(input)),
     answerQuestion: (input) => answerQuestion(readWithCatalog, input),
-    extractPlaces: (input) => extractPlaces(readWithCatalog, input),
+    extractPlaces: async (input) => extractPlaces(await getCatalog(), input),
     // Rules can neither translate nor know anything that the catalog does not say.
     describePlace: () => Promise.resolve({ text: null }),
   };

@@ -34,8 +34,8 @@ const DEFAULTS_BY_CATEGORY: Record<PlaceCategory, Partial<CandidatePlace>> = {
 };
 
 /** Returns undefined unless the model's coordinates lie inside `area`. */
-function toApproximatePlace(
-  threadId: string,
+export function toApproximatePlace(
+  idNamespace: string,
   area: Area,
   rankedPlace: RankedPlace,
 ): ApproximatePlace | undefined {
@@ -44,8 +44,8 @@ function toApproximatePlace(
 
   const { name, reason, localTip } = rankedPlace;
   const place = createPrivatePlace({
-    // A name keeps its id throughout a thread, so saving twice is recognized as a duplicate.
-    id: createNameBasedId(`${getAreaId(area)}/${normalizeText(name)}`, threadId),
+    // A name keeps its id within idNamespace, so saving twice is recognized as a duplicate.
+    id: createNameBasedId(`${getAreaId(area)}/${normalizeText(name)}`, idNamespace),
     origin: 'approximate',
     name,
     category: rankedPlace.category ?? undefined,
