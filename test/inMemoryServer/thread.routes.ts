@@ -71,7 +71,7 @@ export function createThreadRoutes(
     return listMessages(thread).filter((message) => message.role === 'assistant');
   }
 
-  function insertExchange(thread: Thread, userMessageId: string, text: string): Reply {
+  function insertTurn(thread: Thread, userMessageId: string, text: string): Reply {
     const reply = createReply({ threadId: thread.id, userMessageId });
     const { threadId, createdAt } = reply;
     assistant.messages.push({ id: userMessageId, threadId, role: 'user', text, createdAt }, reply);
@@ -116,8 +116,14 @@ export function createThreadRoutes(
       assistant.threads.splice(assistant.threads.indexOf(getThread(id)), 1);
       assistant.messages = assistant.messages.filter(({ threadId }) => threadId !== id);
     },
-    'GET /threads/:id/messages': ({ id, query }) =>
-      getNewestFirstPage(listMessages(getThread(id)), query),
+    'GET /threads/:id/messages': ({ id, query }) => {
+      const page = getNewestFirstPage(listReplies(getThread(id)), query);
+      const items = page.items.flatMap((reply) => [
+        reply,
+        assistant.messages.find((message) => message.id === reply.userMessageId),
+      ]);
+      return { ...page, items };
+    },
     'POST /threads/:id/messages': ({ id, body }) => {
       const message = parseRequest(newMessageSchema, body);
       const thread = getThread(id);
@@ -128,7 +134,7 @@ export function createThreadRoutes(
       if (assistant.remainingRequestCount === 0) {
         throw new ApiError('ASSISTANT_QUOTA_EXCEEDED', 'remainingRequestCount is 0');
       }
-      return generateReply(storedReply ?? insertExchange(thread, message.id, message.text));
+      return generateReply(storedReply ?? insertTurn(thread, message.id, message.text));
     },
     'POST /threads/:id/messages/:id/cancellation': ({ id }) => {
       const reply = listReplies(getThread(id)).at(-1);
@@ -138,11 +144,7 @@ export function createThreadRoutes(
     'POST /threads/:id/interests-messages': ({ id, body }) => {
       const { id: userMessageId, ...preferences } = parseRequest(interestsMessageSchema, body);
       assistant.preferences = preferences;
-      const reply = insertExchange(
-        getThread(id),
-        userMessageId,
-        `Plan ${preferences.destinationId}`,
-      );
+      const reply = insertTurn(getThread(id), userMessageId, `Plan ${preferences.destinationId}`);
       return Object.assign(reply, createItineraryContent(), { isAiGenerated: false });
     },
     'GET /assistant/preferences': () => assistant.preferences,

@@ -22,8 +22,8 @@ import type { ApiClient } from './apiClient';
 
 /** Above AI_TIMEOUT_MS, so that the API's AI_TIMEOUT response arrives first. */
 const REPLY_TIMEOUT_MS = AI_TIMEOUT_MS + 10_000;
-/** Even, so that a page never separates a reply from its user message. */
-const MESSAGE_PAGE_SIZE = 20;
+/** A turn is a user message and its reply. */
+const TURNS_PER_PAGE = 10;
 
 const threadPageSchema = createPageSchema(threadSchema);
 const messagePageSchema = createPageSchema(chatMessageSchema);
@@ -58,7 +58,7 @@ export async function fetchMessages(
   threadId: string,
   cursor?: string,
 ): Promise<Page<ChatMessage>> {
-  const params = { cursor, limit: MESSAGE_PAGE_SIZE };
+  const params = { cursor, limit: TURNS_PER_PAGE };
   return messagePageSchema.parse(await apiClient.get(`/threads/${threadId}/messages`, { params }));
 }
 

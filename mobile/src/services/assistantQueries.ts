@@ -66,7 +66,7 @@ export async function ensureThreadExists(
 }
 
 /** Makes `message` and `reply` the newest cached messages, replacing earlier copies of them. */
-export async function cacheExchange(
+export async function cacheTurn(
   { apiClient, queryClient }: QueryDependencies,
   message: UserMessage,
   reply: Reply,

@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { CoreRuntime } from '../runtime/createCoreRuntime';
 import { cancelReply, createMessage } from '../services/assistant.api';
 import {
-  cacheExchange,
+  cacheTurn,
   ensureThreadExists,
   invalidateMessages,
   invalidateThreadMetadata,
@@ -98,7 +98,7 @@ export function createChatStore(core: CoreRuntime): ChatStore {
     const getOutgoing = (threadId: string) => selectChat(get(), threadId).outgoing;
 
     async function receiveReply(message: UserMessage, reply: Reply): Promise<void> {
-      await cacheExchange(core, message, reply);
+      await cacheTurn(core, message, reply);
       get().updateChat(message.threadId, (chat) => confirmMessage(chat, message, reply));
     }
 
