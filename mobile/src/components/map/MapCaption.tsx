@@ -1,6 +1,16 @@
 import { StyleSheet, View } from 'react-native';
+import type { MapCamera } from '../../adapters/mapView';
 import { colors, radii, spacing } from '../../config/theme';
 import { AppText } from '../AppText';
+
+const CAPTION_HEIGHT = 22;
+
+/** Keeps the points that `camera` fits above the caption. */
+export function addCaptionPadding(camera: MapCamera): MapCamera {
+  if (camera.type !== 'fit') return camera;
+  const bottom = (camera.padding?.bottom ?? 0) + CAPTION_HEIGHT;
+  return { ...camera, padding: { ...camera.padding, bottom } };
+}
 
 interface MapCaptionProps {
   text: string;

@@ -63,10 +63,18 @@ function listSurroundingTiles({ zoom, column, row }: Tile): Tile[] {
     );
 }
 
+/** Most edits leave the routes unchanged, and a large plan has thousands of tiles. */
+let lastResult: { routesKey: string; paths: string[] } | undefined;
+
 /** Returns the tiles in a corridor along the route of each day and of Ideas, lowest zoom first. */
 export function listPlanTilePaths(plan: Plan): string[] {
   const days = [...computePlanDays(plan), computePlanDay(plan, null)];
   const routes = days.map(({ path }) => path.map(projectCoordinates));
+  const routesKey = JSON.stringify(routes);
+  if (lastResult?.routesKey === routesKey) return lastResult.paths;
+
   const routeTiles = ZOOM_LEVELS.flatMap((zoom) => listRouteTiles(routes, zoom));
-  return [...new Set(routeTiles.flatMap(listSurroundingTiles).map(formatTilePath))];
+  const paths = [...new Set(routeTiles.flatMap(listSurroundingTiles).map(formatTilePath))];
+  lastResult = { routesKey, paths };
+  return paths;
 }

@@ -1,0 +1,108 @@
+import type { Page } from '@playwright/test';
+import { MAX_OFFLINE_STORAGE_BYTES } from '@wayfinch/common';
+import { test } from '../browser/support/fixtures.ts';
+import {
+  downloadOpenPlan,
+  getDownloadSwitch,
+  openLisbonPlan,
+} from '../browser/support/offlineSteps.ts';
+import { openPlansTab } from '../browser/support/planSteps.ts';
+import { pressButton } from '../browser/support/pressButton.ts';
+import { saveScreenshot } from './saveScreenshot.ts';
+
+const STREET_LEVEL_TILES = /\/dev\/tiles\/15\//;
+
+async function saveWhenVisible(page: Page, text: string | RegExp, name: string): Promise<void> {
+  await page.getByText(text).last().waitFor();
+  await saveScreenshot(page, name);
+}
+
+/** Rewrites the tile index of the only download, so that its first tile fills the cap. */
+async function fillOfflineStorage(page: Page): Promise<void> {
+  await page.evaluate(async (sizeBytes) => {
+    const cache = await caches.open('preview:files');
+    const request = (await cache.keys()).find(({ url }) => url.endsWith('/tiles.json'));
+    const json = await (request && (await cache.match(request)))?.text();
+    if (!request || !json) throw new Error('No download has a tiles.json');
+    const fullIndex = json.replace(/\{"0\/0\/0".*?\}/, `{"0/0/0":${sizeBytes}}`);
+    await cache.put(request, new Response(fullIndex));
+  }, MAX_OFFLINE_STORAGE_BYTES - 100_000);
+}
+
+test('downloading a plan', async ({ page, server }) => {
+  const { plan } = await openLisbonPlan(page, server);
+  await saveWhenVisible(page, /guides and maps · about/, 'offline-offer');
+
+  await page.route(STREET_LEVEL_TILES, () => undefined);
+  await getDownloadSwitch(page).click();
+  await saveWhenVisible(page, /^Downloading · [5-9]\d%/, 'offline-downloading');
+
+  await pressButton(page, 'Pause');
+  await saveWhenVisible(page, /^Paused/, 'offline-paused');
+
+  await page.route(STREET_LEVEL_TILES, (route) => route.abort());
+  await pressButton(page, 'Resume');
+  await saveWhenVisible(page, /^Interrupted/, 'offline-interrupted');
+
+  await page.unroute(STREET_LEVEL_TILES);
+  await pressButton(page, 'Retry');
+  await saveWhenVisible(page, /^Ready offline/, 'offline-ready');
+
+  await getDownloadSwitch(page).click();
+  await page.getByRole('button', { name: 'Remove download' }).click({ trial: true });
+  await saveScreenshot(page, 'offline-removal');
+  await pressButton(page, 'Cancel');
+
+  await pressButton(page, 'Back');
+  await saveWhenVisible(page, /^Offline$/, 'offline-mark');
+
+  await page.getByText(plan.title).first().click();
+  await page.getByText(/^Ready offline/).waitFor();
+  await page.waitForLoadState('networkidle');
+  await page.context().setOffline(true);
+  await saveWhenVisible(page, /^Schematic map/, 'offline-plan');
+
+  await pressButton(page, 'Optimize route');
+  await saveWhenVisible(page, 'Accept', 'offline-route');
+
+  await pressButton(page, 'Back');
+  await page.getByText('Add a note').first().click();
+  await pressButton(page, 'Details');
+  await pressButton(page, 'Open in map');
+  await saveWhenVisible(page, 'Directions', 'offline-place-map');
+});
+
+test('downloads at the storage limits', async ({ page, server }) => {
+  const { plan } = await openLisbonPlan(page, server);
+  await page.evaluate(() => {
+    navigator.storage.estimate = () => Promise.resolve({ quota: 0, usage: 0 });
+  });
+  await getDownloadSwitch(page).click();
+  await saveWhenVisible(page, 'Not enough space', 'offline-disk-full');
+
+  await page.reload();
+  await openPlansTab(page);
+  await page.getByText(plan.title).click();
+  await downloadOpenPlan(page);
+  await fillOfflineStorage(page);
+  await page.reload();
+  await openPlansTab(page);
+  await page.getByText(plan.title).click();
+  await saveWhenVisible(page, 'Over the 500 MB', 'offline-cap');
+});
+
+test('a download with no tile server', async ({ page, server }) => {
+  await page.route(`${server.url}/tile-source`, (route) =>
+    route.fulfill({ json: { tileSource: null } }),
+  );
+  await openLisbonPlan(page, server);
+  await saveWhenVisible(page, /guides and routes · about/, 'offline-offer-no-tiles');
+
+  await page.context().setOffline(true);
+  await saveWhenVisible(page, 'Connect to download', 'offline-not-downloaded');
+
+  await page.context().setOffline(false);
+  await downloadOpenPlan(page);
+  await page.context().setOffline(true);
+  await saveWhenVisible(page, 'No street map offline', 'offline-plain-map');
+});
