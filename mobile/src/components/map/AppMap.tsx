@@ -1,7 +1,7 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { MapViewProps } from '../../adapters/mapView';
 import { useRuntime } from '../../runtime/RuntimeContext';
-import { MapCaption } from './MapCaption';
+import { addCaptionPadding, MapCaption } from './MapCaption';
 import { useOfflineBaseMap } from './useOfflineBaseMap';
 
 export interface AppMapProps extends Omit<MapViewProps, 'offlineBaseLayer'> {
@@ -13,10 +13,11 @@ export interface AppMapProps extends Omit<MapViewProps, 'offlineBaseLayer'> {
 export function AppMap({ style = StyleSheet.absoluteFill, ...mapProps }: AppMapProps) {
   const { MapView } = useRuntime().adapters;
   const baseMap = useOfflineBaseMap(mapProps);
+  const camera = baseMap?.caption ? addCaptionPadding(mapProps.camera) : mapProps.camera;
 
   return (
     <View style={[styles.container, style]}>
-      <MapView {...mapProps} offlineBaseLayer={baseMap?.layer} />
+      <MapView {...mapProps} camera={camera} offlineBaseLayer={baseMap?.layer} />
       {baseMap?.caption ? (
         <MapCaption text={baseMap.caption} bottomInset={mapProps.camera.padding?.bottom} />
       ) : null}
