@@ -1,0 +1,5 @@
+<nav>
+  {{#each links}}
+  <a href="{{url}}">{{label}}</a>
+  {{/each}}
+</nav>
