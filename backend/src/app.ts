@@ -7,6 +7,8 @@ import { createErrorHandler } from './middleware/errorHandler.ts';
 import { limitRequestRate } from './middleware/rateLimit.ts';
 import { logRequests } from './middleware/requestLogging.ts';
 import { parseJsonBody, rejectNulInUrl } from './middleware/requestParsing.ts';
+import { createAccountRouter } from './routes/account.routes.ts';
+import { createAccountDeletionPageRouter } from './routes/accountDeletionPage.routes.ts';
 import { createBlockRouter } from './routes/block.routes.ts';
 import { createCommentRouter } from './routes/comment.routes.ts';
 import { createDestinationRouter } from './routes/destination.routes.ts';
@@ -16,6 +18,7 @@ import { createHostApplicationRouter } from './routes/hostApplication.routes.ts'
 import { createImageRouter } from './routes/image.routes.ts';
 import { createImportRouter } from './routes/import.routes.ts';
 import { createInvitePageRouter } from './routes/invitePage.routes.ts';
+import { createLegalPageRouter } from './routes/legalPage.routes.ts';
 import { createModerationRouter } from './routes/moderation.routes.ts';
 import { createPlaceRouter } from './routes/place.routes.ts';
 import { createPlanRouter } from './routes/plan.routes.ts';
@@ -41,10 +44,13 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(createSignInRouter(dependencies));
   app.use(createImageRouter(dependencies));
   app.use(createInvitePageRouter(dependencies));
+  app.use(createLegalPageRouter(dependencies));
+  app.use(createAccountDeletionPageRouter(dependencies));
 
   // Every route below this line requires a session.
   app.use(requireSession(dependencies), limitRequestRate(config.maxRequestsPerMinute, getUserId));
   app.use(createUserRouter(dependencies));
+  app.use(createAccountRouter(dependencies));
   app.use(createPlanRouter(dependencies));
   app.use(createStopRouter(dependencies));
   app.use(createFolderRouter(dependencies));

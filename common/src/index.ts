@@ -3,6 +3,7 @@ export * from './api/id.schema.ts';
 export * from './api/page.schema.ts';
 export * from './api/socketEvents.ts';
 export * from './assistant/index.ts';
+export * from './billing/billingService.ts';
 export * from './community/index.ts';
 export * from './geo/coordinates.ts';
 export * from './geo/travel.ts';

@@ -5,6 +5,7 @@ export const SIGN_IN_RESEND_INTERVAL_S = 30;
 export const MAX_SIGN_IN_CODES_PER_HOUR = 10;
 export const MAX_DISPLAY_NAME_LENGTH = 40;
 export const MAX_CITY_NAME_LENGTH = 80;
+export const AVATAR_EDGE_PX = 512;
 
 export const MAX_PLAN_TITLE_LENGTH = 80;
 export const MAX_STOP_NOTE_LENGTH = 500;

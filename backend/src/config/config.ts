@@ -11,6 +11,7 @@ export const serverConfigSchema = databaseEnvironmentSchema
   .extend({
     SMTP_URL: z.url({ protocol: /^smtps?$/ }),
     MAIL_FROM: z.string().includes('@'),
+    CONTACT_EMAIL: z.email().optional(),
     PUBLIC_URL: httpUrlSchema,
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
     HOST: z.string().optional(),
@@ -25,6 +26,7 @@ export const serverConfigSchema = databaseEnvironmentSchema
     databaseUrl: environment.DATABASE_URL,
     smtpUrl: environment.SMTP_URL,
     mailFrom: environment.MAIL_FROM,
+    contactEmail: environment.CONTACT_EMAIL ?? environment.MAIL_FROM,
     publicUrl: environment.PUBLIC_URL.replace(/\/$/, ''),
     port: environment.PORT,
     host: environment.HOST,

@@ -5,3 +5,8 @@ import type { Request } from 'express';
 export function getLanguage(request: Request): Language {
   return languageSchema.safeParse(request.acceptsLanguages(...languageSchema.options)).data ?? 'en';
 }
+
+/** The `language` query parameter overrides the language of the browser. */
+export function getPageLanguage(request: Request): Language {
+  return languageSchema.safeParse(request.query.language).data ?? getLanguage(request);
+}

@@ -30,3 +30,7 @@ export async function findVisibleJpeg(
     .executeTakeFirst();
   return row?.jpeg;
 }
+
+export async function deleteImage(database: Database, imageId: string): Promise<void> {
+  await database.deleteFrom('images').where('id', '=', imageId).execute();
+}

@@ -13,7 +13,7 @@ export function loadTemplate<Values>(name: string): (values: Values) => Handleba
   return (values) => new Handlebars.SafeString(render(values));
 }
 
-interface PageContent {
+export interface PageContent {
   language: Language;
   title: string;
   /** Shown in the link previews of messaging apps. */

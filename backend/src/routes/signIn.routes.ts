@@ -15,6 +15,7 @@ export function createSignInRouter(dependencies: Dependencies): Router {
       email,
       ipAddress: getIpAddress(request),
       language: getLanguage(request),
+      emailKey: 'signInEmail',
     });
     response.sendStatus(204);
   });

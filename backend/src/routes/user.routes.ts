@@ -2,8 +2,9 @@ import { parseRequest, userChangesSchema } from '@wayfinch/common';
 import { Router } from 'express';
 import type { Dependencies } from '../dependencies.ts';
 import { getSession, getUserId } from '../middleware/authentication.ts';
+import { updateProfile } from '../services/account/profile.service.ts';
 import { endSession } from '../services/session.service.ts';
-import { getCurrentUser, updateCurrentUser } from '../services/user.service.ts';
+import { getCurrentUser } from '../services/user.service.ts';
 
 export function createUserRouter(dependencies: Dependencies): Router {
   const router = Router();
@@ -14,7 +15,7 @@ export function createUserRouter(dependencies: Dependencies): Router {
 
   router.patch('/me', async (request, response) => {
     const changes = parseRequest(userChangesSchema, request.body);
-    response.json(await updateCurrentUser(dependencies, getUserId(request), changes));
+    response.json(await updateProfile(dependencies, getUserId(request), changes));
   });
 
   router.delete('/me/session', async (request, response) => {

@@ -3,6 +3,7 @@ import { ApiError } from '@wayfinch/common';
 import { addDays, differenceInDays } from 'date-fns';
 import type { Database } from '../database/database.ts';
 import type { Dependencies } from '../dependencies.ts';
+import { isDeletedAccountToken } from '../models/deletedAccountToken.model.ts';
 import {
   deleteSession,
   findSession,
@@ -37,6 +38,13 @@ export async function createSession(
   return token;
 }
 
+async function createRejectionError(database: Database, token: unknown): Promise<ApiError> {
+  if (typeof token === 'string' && (await isDeletedAccountToken(database, hashToken(token)))) {
+    return new ApiError('ACCOUNT_DELETED', 'Bearer token belongs to a deleted account');
+  }
+  return new ApiError('UNAUTHENTICATED', 'Bearer token is missing, unknown or expired');
+}
+
 export async function authenticateToken(
   { database, clock }: Dependencies,
   token: unknown,
@@ -44,9 +52,7 @@ export async function authenticateToken(
   const now = clock.now();
   const session =
     typeof token === 'string' ? await findSession(database, hashToken(token)) : undefined;
-  if (!session || session.expiresAt <= now) {
-    throw new ApiError('UNAUTHENTICATED', 'Bearer token is missing, unknown or expired');
-  }
+  if (!session || session.expiresAt <= now) throw await createRejectionError(database, token);
 
   // Extending at most once a day keeps most requests free of this write.
   const extendedExpiry = addDays(now, SESSION_TTL_DAYS);

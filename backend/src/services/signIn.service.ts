@@ -12,6 +12,7 @@ import {
 } from '@wayfinch/common';
 import { subMinutes, subSeconds } from 'date-fns';
 import type { Email } from '../clients/mailer.ts';
+import type { Database } from '../database/database.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { getTranslator } from '../locales/getTranslator.ts';
 import {
@@ -33,6 +34,14 @@ const EMAIL_QUOTA: Quota = {
   errorCode: 'SIGN_IN_LIMIT_REACHED',
 };
 
+interface CodeRequest {
+  email: string;
+  ipAddress: string;
+  language: Language;
+  /** The locale key of the email, which says what the code is for. */
+  emailKey: 'signInEmail' | 'accountDeletion.email';
+}
+
 const deriveKey = promisify<string, Buffer, number, Buffer>(scrypt);
 
 /** Uses scrypt because a fast hash of six digits is reversed in under a second. */
@@ -46,22 +55,27 @@ async function generateCode(): Promise<{ code: string; salt: Buffer; codeHash: B
   return { code, salt, codeHash: await hashCode(code, salt) };
 }
 
-function createCodeEmail(to: string, code: string, language: Language): Email {
+function createCodeEmail({ email, language, emailKey }: CodeRequest, code: string): Email {
   const t = getTranslator(language);
   return {
-    to,
-    subject: t('signInEmail.subject', { code }),
-    text: t('signInEmail.text', { code, minutes: SIGN_IN_CODE_TTL_MINUTES }),
+    to: email,
+    subject: t(`${emailKey}.subject`, { code }),
+    text: t(`${emailKey}.text`, { code, minutes: SIGN_IN_CODE_TTL_MINUTES }),
   };
+}
+
+export function getEmailQuotaSubject(email: string): string {
+  return hash('sha256', email);
 }
 
 export async function sendSignInCode(
   { database, mailer, clock, config, logger }: Dependencies,
-  { email, ipAddress, language }: { email: string; ipAddress: string; language: Language },
+  request: CodeRequest,
 ): Promise<void> {
+  const { email, ipAddress } = request;
   const now = clock.now();
   const { code, salt, codeHash } = await generateCode();
-  const emailUse = { subject: hash('sha256', email), usedAt: now };
+  const emailUse = { subject: getEmailQuotaSubject(email), usedAt: now };
   const ipUse = { subject: hash('sha256', ipAddress), usedAt: now };
   const ipQuota = {
     ...EMAIL_QUOTA,
@@ -87,7 +101,7 @@ export async function sendSignInCode(
   });
 
   try {
-    await mailer.sendEmail(createCodeEmail(email, code, language));
+    await mailer.sendEmail(createCodeEmail(request, code));
   } catch (error) {
     // An SMTP response can quote the recipient.
     logger.error('SMTP delivery failed', { cause: String(error).replaceAll(email, '[recipient]') });
@@ -97,10 +111,12 @@ export async function sendSignInCode(
   }
 }
 
-export async function signInWithCode(
+/** Runs `onRedeemed` in the transaction that deletes the code. Throws INVALID_SIGN_IN_CODE. */
+export async function redeemSignInCode<Result>(
   { database, clock }: Dependencies,
-  { email, code, language }: SignInRequest & { language: Language },
-): Promise<SignInResponse> {
+  { email, code }: SignInRequest,
+  onRedeemed: (transaction: Database) => Promise<Result>,
+): Promise<Result> {
   const now = clock.now();
   const invalidCodeError = new ApiError('INVALID_SIGN_IN_CODE', 'code is wrong, expired or used');
   const attempt = await recordSignInAttempt(
@@ -114,7 +130,16 @@ export async function signInWithCode(
   return database.transaction().execute(async (transaction) => {
     const isCorrect = await deleteSignInCode(transaction, email, codeHash);
     if (!isCorrect) throw invalidCodeError;
+    return onRedeemed(transaction);
+  });
+}
 
+export function signInWithCode(
+  dependencies: Dependencies,
+  { email, code, language }: SignInRequest & { language: Language },
+): Promise<SignInResponse> {
+  const now = dependencies.clock.now();
+  return redeemSignInCode(dependencies, { email, code }, async (transaction) => {
     const user = await findOrInsertUser(transaction, { email, language, createdAt: now });
     return { token: await createSession(transaction, user.id, now), user };
   });

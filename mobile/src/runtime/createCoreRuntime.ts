@@ -3,7 +3,7 @@ import { ApiError } from '@wayfinch/common';
 import { AppState } from 'react-native';
 import type { AppAdapters } from '../adapters/appAdapters';
 import { createI18n, selectLanguage } from '../config/i18n';
-import { createApiClient, type ApiClient } from '../services/apiClient';
+import { createApiClient, type ApiClient, type TokenRejection } from '../services/apiClient';
 import { manageSocketConnection } from '../services/socketConnection';
 import { createLocationStore } from '../stores/location.store';
 import { createNetworkStore } from '../stores/network.store';
@@ -31,18 +31,24 @@ function createQueryClient(): QueryClient {
 export function createCoreRuntime(adapters: AppAdapters) {
   const deviceLanguage = selectLanguage(adapters.deviceLanguageTags);
   const i18n = createI18n(deviceLanguage);
-  const expireSession = () => sessionStore.getState().expireSession();
   const apiClient: ApiClient = createApiClient(adapters.httpClient, {
     getToken: () => sessionStore.getState().session?.token,
     getLanguage: () => i18n.language,
-    onTokenRejected: expireSession,
+    onTokenRejected: endRejectedSession,
   });
   const sessionStore = createSessionStore(adapters, apiClient);
   const networkStore = createNetworkStore(adapters.networkMonitor);
   const locationStore = createLocationStore(adapters);
   const toastStore = createToastStore();
   const queryClient = createQueryClient();
-  const setSocketToken = manageSocketConnection(adapters.socket, expireSession);
+  const setSocketToken = manageSocketConnection(adapters.socket, endRejectedSession);
+
+  function endRejectedSession(rejection: TokenRejection): void {
+    const { expireSession, clearUserData } = sessionStore.getState();
+    if (rejection === 'UNAUTHENTICATED') return expireSession();
+    clearUserData().catch(adapters.logError);
+    toastStore.getState().showToast({ message: i18n.t('errors:ACCOUNT_DELETED') });
+  }
 
   const { syncUser } = sessionStore.getState();
   const refreshPermissions = () =>

@@ -17,10 +17,16 @@ export interface ApiClient {
   patch: (path: string, body?: unknown, options?: AxiosRequestConfig) => Promise<unknown>;
 }
 
+export type TokenRejection = 'UNAUTHENTICATED' | 'ACCOUNT_DELETED';
+
+export function isTokenRejection(errorCode: string): errorCode is TokenRejection {
+  return errorCode === 'UNAUTHENTICATED' || errorCode === 'ACCOUNT_DELETED';
+}
+
 interface ApiClientOptions {
   getToken: () => string | undefined;
   getLanguage: () => string;
-  onTokenRejected: () => void;
+  onTokenRejected: (rejection: TokenRejection) => void;
 }
 
 function toRequestError(error: unknown): unknown {
@@ -54,9 +60,11 @@ export function createApiClient(
       return response.data;
     } catch (cause) {
       const error = toRequestError(cause);
-      const isRejected = error instanceof ApiError && error.code === 'UNAUTHENTICATED';
       // A late response to an earlier session must not end the current one.
-      if (isRejected && token && token === getToken()) onTokenRejected();
+      const isCurrentToken = token !== undefined && token === getToken();
+      if (isCurrentToken && error instanceof ApiError && isTokenRejection(error.code)) {
+        onTokenRejected(error.code);
+      }
       throw error;
     }
   }

@@ -1,18 +1,19 @@
 import type { AppSocket } from '../adapters/appAdapters';
+import { isTokenRejection, type TokenRejection } from './apiClient';
 
 const HANDSHAKE_RETRY_DELAY_MS = 5000;
 
 /** Returns a function that connects `socket` with a token, or disconnects it when given none. */
 export function manageSocketConnection(
   socket: AppSocket,
-  onTokenRejected: () => void,
+  onTokenRejected: (rejection: TokenRejection) => void,
 ): (token: string | undefined) => void {
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   socket.on('connect_error', (error) => {
     // Socket.IO retries a transport failure by itself, but not a refused handshake.
     if (socket.active) return;
-    if (error.message === 'UNAUTHENTICATED') onTokenRejected();
+    if (isTokenRejection(error.message)) onTokenRejected(error.message);
     else retryTimer = setTimeout(() => socket.connect(), HANDSHAKE_RETRY_DELAY_MS);
   });
 

@@ -21,6 +21,8 @@ export interface SessionState {
   restoreSession: () => Promise<void>;
   signIn: (credentials: SignInRequest) => Promise<void>;
   signOut: () => Promise<void>;
+  /** Ends the session on this device and deletes the user's data from it. */
+  clearUserData: () => Promise<void>;
   expireSession: () => void;
   /** Registers the deletion of user data that is kept outside the user storage. */
   addSignOutHandler: (handler: SignOutHandler) => void;
@@ -93,11 +95,15 @@ export function createSessionStore(
       },
 
       signOut: async () => {
+        // Not awaited, so that sign-out also works offline.
+        if (get().session) deleteSession(apiClient).catch(logError);
+        await get().clearUserData();
+      },
+
+      clearUserData: async () => {
         const userId = get().session?.user.id;
         if (!userId) return;
 
-        // Not awaited, so that sign-out also works offline.
-        deleteSession(apiClient).catch(logError);
         set({ session: null });
         await sessionStorage.clearSession();
         const userStorage = createUserStorage(storage, userId);

@@ -45,6 +45,10 @@ export interface UserTables {
     tokenHash: Buffer;
     expiresAt: Date;
   };
+  deletedAccountTokens: {
+    tokenHash: Buffer;
+    expiresAt: Date;
+  };
   quotaCounters: {
     subject: string;
     name: string;

@@ -33,8 +33,50 @@ h1 {
   font-weight: 800;
   line-height: 34px;
 }
+h2 {
+  margin: 0;
+  color: #fff;
+  font-size: 18px;
+  font-weight: 800;
+}
 p {
   margin: 8px 0;
+}
+p:last-child {
+  margin-bottom: 0;
+}
+nav {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: center;
+}
+label {
+  display: block;
+  margin: 20px 0 8px;
+  font-size: 13px;
+  font-weight: 700;
+}
+input {
+  box-sizing: border-box;
+  width: 100%;
+  height: 52px;
+  padding: 0 16px;
+  border: 1px solid #ffffff24;
+  border-radius: 16px;
+  background: #23252f;
+  color: #fff;
+  font: inherit;
+  font-size: 16px;
+}
+input:has(+ .error) {
+  border-color: #f87171;
+}
+button {
+  width: 100%;
+  border: none;
+  background: none;
+  font: inherit;
+  cursor: pointer;
 }
 code {
   display: inline-block;
@@ -69,6 +111,20 @@ code {
   background: linear-gradient(90deg, #5b5fea, #9333ea);
   color: #fff;
   font-size: 16px;
+  font-weight: 700;
+  text-decoration: none;
+}
+.destructive {
+  background: #b91c1c;
+}
+.error {
+  color: #f87171;
+  font-size: 13px;
+}
+.link,
+nav a {
+  padding: 11px 12px;
+  color: #a5b4fc;
   font-weight: 700;
   text-decoration: none;
 }
