@@ -6,6 +6,10 @@ import { TripInterestsScreen } from '../screens/Assistant/TripInterestsScreen';
 import { DestinationScreen } from '../screens/Destination/DestinationScreen';
 import { FolderScreen } from '../screens/Folder/FolderScreen';
 import { JoinFolderScreen } from '../screens/Folder/JoinFolderScreen';
+import { HostApplicationScreen } from '../screens/Host/HostApplicationScreen';
+import { HostFormScreen } from '../screens/Host/HostFormScreen';
+import { BlockedUsersScreen } from '../screens/Moderation/BlockedUsersScreen';
+import { ModerationScreen } from '../screens/Moderation/ModerationScreen';
 import { PlaceDetailScreen } from '../screens/Place/PlaceDetailScreen';
 import { PlaceMapScreen } from '../screens/Place/PlaceMapScreen';
 import { PlanDetailScreen } from '../screens/PlanDetail/PlanDetailScreen';
@@ -40,6 +44,10 @@ export function SignedInNavigator() {
       <Stack.Screen name="Route" component={RouteScreen} />
       <Stack.Screen name="Folder" component={FolderScreen} />
       <Stack.Screen name="JoinFolder" component={JoinFolderScreen} />
+      <Stack.Screen name="HostApplication" component={HostApplicationScreen} />
+      <Stack.Screen name="HostForm" component={HostFormScreen} />
+      <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+      <Stack.Screen name="Moderation" component={ModerationScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
     </Stack.Navigator>
   );

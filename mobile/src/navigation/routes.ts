@@ -1,6 +1,6 @@
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
-import type { Itinerary, NewThread, Place, Reply } from '@wayfinch/common';
+import type { HostApplication, Itinerary, NewThread, Place, Reply } from '@wayfinch/common';
 
 export type TabParamList = {
   /** Moves the map to `place` or to the destination. */
@@ -28,6 +28,10 @@ export type RootParamList = {
   Route: { planId: string; dayNumber: number | null; shouldOptimize?: boolean };
   Folder: { folderId: string };
   JoinFolder: { inviteCode: string };
+  HostApplication: undefined;
+  HostForm: { application: HostApplication | null };
+  BlockedUsers: undefined;
+  Moderation: undefined;
   Settings: undefined;
 };
 
