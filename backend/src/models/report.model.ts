@@ -1,24 +1,35 @@
+import { sql, type Insertable } from 'kysely';
 import type { Database } from '../database/database.ts';
 import type { Tables } from '../database/tables.ts';
 
-export async function hasReply(
+/** Returns false when the reporter already has a report in the case. */
+export async function insertReport(
   database: Database,
-  userId: string,
-  replyId: string,
+  row: Insertable<Tables['reports']>,
 ): Promise<boolean> {
-  const row = await database
-    .selectFrom('threadTurns')
-    .select('replyId')
-    .where('replyId', '=', replyId)
-    .where('userId', '=', userId)
-    .executeTakeFirst();
-  return row !== undefined;
-}
-
-export async function insertReport(database: Database, row: Tables['reports']): Promise<void> {
-  await database
+  const insertedRow = await database
     .insertInto('reports')
     .values(row)
     .onConflict((conflict) => conflict.doNothing())
+    .returning('caseId')
+    .executeTakeFirst();
+  return insertedRow !== undefined;
+}
+
+export async function countUnreviewedReports(database: Database, caseId: string): Promise<number> {
+  const { reportCount } = await database
+    .selectFrom('reports')
+    .select(sql<number>`count(*)`.as('reportCount'))
+    .where('caseId', '=', caseId)
+    .where('isReviewed', '=', false)
+    .executeTakeFirstOrThrow();
+  return reportCount;
+}
+
+export async function markReportsReviewed(database: Database, caseId: string): Promise<void> {
+  await database
+    .updateTable('reports')
+    .set({ isReviewed: true })
+    .where('caseId', '=', caseId)
     .execute();
 }

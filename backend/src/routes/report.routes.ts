@@ -2,7 +2,7 @@ import { parseRequest, reportRequestSchema } from '@wayfinch/common';
 import { Router } from 'express';
 import type { Dependencies } from '../dependencies.ts';
 import { getUserId } from '../middleware/authentication.ts';
-import { createReport } from '../services/report.service.ts';
+import { createReport } from '../services/moderation/report.service.ts';
 
 export function createReportRouter(dependencies: Dependencies): Router {
   const router = Router();

@@ -4,7 +4,7 @@ import { hostStatusSchema, publicUserSchema } from '../users/user.schema.ts';
 
 export const MAX_HOST_BIO_LENGTH = 500;
 
-/** ISO 639-1 codes. */
+/** ISO 639-1 codes, in the order in which the form lists them. */
 export const spokenLanguageSchema = z.enum([
   'en',
   'es',
@@ -67,7 +67,7 @@ export type RejectionReason = z.infer<typeof rejectionReasonSchema>;
 
 export const hostApplicationSchema = hostProfileSchema.extend({
   applicant: publicUserSchema,
-  status: hostStatusSchema,
+  status: hostStatusSchema.exclude(['none']),
   /** Null unless the status is "rejected". */
   rejectionReason: rejectionReasonSchema.nullable(),
   submittedAt: z.iso.datetime(),

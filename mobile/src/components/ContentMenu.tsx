@@ -76,14 +76,14 @@ export function ContentMenu({
     <>
       <IconButton
         icon="ellipsis-horizontal"
-        label={t(`menu.label.${target.targetType}`, { name })}
+        label={t(`menuLabel.${target.targetType}`, { name })}
         variant={variant}
         onPress={() => setOpenSheet('menu')}
       />
       <ActionSheet
         isOpen={openSheet === 'menu'}
         onClose={closeSheet}
-        title={t(`menu.title.${target.targetType}`, { name })}
+        title={t(`itemTitle.${target.targetType}`, { name })}
         actions={isOwnContent ? actions : [...actions, ...moderationActions]}
       />
       <ReportSheet isOpen={openSheet === 'report'} onClose={closeSheet} target={target} />

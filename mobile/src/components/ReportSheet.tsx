@@ -34,7 +34,7 @@ export function ReportSheet({
     <ActionSheet
       {...sheetProps}
       title={t(`report.title.${target.targetType}`)}
-      subtitle={t('report.subtitle')}
+      subtitle={t(target.targetType === 'message' ? 'report.replyDisclosure' : 'report.subtitle')}
       actions={reportReasonSchema.options.map((reason) => ({
         label: t(`report.reason.${reason}`),
         icon: ICON_BY_REASON[reason],

@@ -5,7 +5,7 @@ const blockedUserPageSchema = createPageSchema(publicUserSchema);
 
 export async function fetchBlockedUsers(
   apiClient: ApiClient,
-  cursor: string | null,
+  cursor: string | undefined,
 ): Promise<Page<PublicUser>> {
   return blockedUserPageSchema.parse(await apiClient.get('/blocks', { params: { cursor } }));
 }

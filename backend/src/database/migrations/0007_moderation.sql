@@ -1,13 +1,6 @@
-CREATE TABLE reports (
-  reporter_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-  target_type text NOT NULL,
-  target_id text NOT NULL,
-  reason text NOT NULL,
-  created_at timestamptz NOT NULL,
-  PRIMARY KEY (reporter_id, target_type, target_id)
-);
-
 ALTER TABLE users ADD is_profile_hidden boolean NOT NULL DEFAULT false;
+CREATE INDEX ON users (id) WHERE is_profile_hidden;
+
 -- Separate from is_active, which every load of the operator's file overwrites.
 ALTER TABLE ads ADD is_hidden boolean NOT NULL DEFAULT false;
 

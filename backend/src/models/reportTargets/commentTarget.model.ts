@@ -1,0 +1,40 @@
+import { deleteCommentRow } from '../comment.model.ts';
+import { toPublicUser } from '../user.model.ts';
+import type { ReportTargetModel } from './reportTargetModel.ts';
+
+export const commentTargetModel: ReportTargetModel = {
+  caseColumn: 'commentId',
+
+  lockRow: (transaction, id) =>
+    transaction
+      .selectFrom('comments')
+      .select('authorId as ownerId')
+      .where('id', '=', id)
+      .forNoKeyUpdate()
+      .executeTakeFirst(),
+
+  findContent: async (database, id) => {
+    const row = await database
+      .selectFrom('comments')
+      .innerJoin('users', 'users.id', 'comments.authorId')
+      .innerJoin('posts', 'posts.id', 'postId')
+      .select(['users.id', 'displayName', 'avatarImageId', 'comments.text', 'comments.hidden'])
+      .select('posts.text as postText')
+      .where('comments.id', '=', id)
+      .executeTakeFirst();
+    if (!row) return undefined;
+    return {
+      author: toPublicUser(row),
+      context: row.postText,
+      paragraphs: [row.text],
+      imageIds: [],
+      isHidden: row.hidden,
+    };
+  },
+
+  setHidden: async (transaction, id, hidden) => {
+    await transaction.updateTable('comments').set({ hidden }).where('id', '=', id).execute();
+  },
+
+  removeContent: deleteCommentRow,
+};
