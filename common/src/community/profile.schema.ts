@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { hostProfileSchema } from '../moderation/hostApplication.schema.ts';
 import { publicUserSchema } from '../users/user.schema.ts';
 
 export const authorSchema = publicUserSchema.extend({ isHost: z.boolean() });
@@ -7,7 +8,7 @@ export type Author = z.infer<typeof authorSchema>;
 export const profileSchema = authorSchema.extend({
   homeCity: z.string().nullable(),
   /** The approved host application. */
-  host: z.object({ bio: z.string(), city: z.string(), languages: z.array(z.string()) }).nullable(),
+  host: hostProfileSchema.nullable(),
   postCount: z.int(),
   followerCount: z.int(),
   followingCount: z.int(),
