@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { Semaphore } from 'es-toolkit';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import { createWorker, OEM, PSM } from 'tesseract.js';
 
 const LANGUAGE_DATA_DIRECTORY = path.join(
@@ -47,7 +47,7 @@ async function runWorker(image: Buffer, signal: AbortSignal): Promise<string[]> 
   }
 }
 
-async function recognizeLines(image: sharp.Sharp, signal: AbortSignal): Promise<string[]> {
+async function recognizeLines(image: Sharp, signal: AbortSignal): Promise<string[]> {
   await workerSemaphore.acquire();
   try {
     return await runWorker(await image.png({ compressionLevel: 1 }).toBuffer(), signal);

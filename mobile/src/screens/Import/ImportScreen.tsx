@@ -1,0 +1,33 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import type { RootScreenProps } from '../../navigation/routes';
+import { ImportIntro } from './ImportIntro';
+import { ImportLayout } from './ImportLayout';
+import { findLinkError, LinkForm } from './LinkForm';
+import { RecentImports } from './RecentImports';
+import { ScreenshotButton } from './ScreenshotButton';
+import { StartImportFeedback } from './StartImportFeedback';
+import { useStartImport } from './useStartImport';
+
+export function ImportScreen({ route }: RootScreenProps<'Import'>) {
+  const starter = useStartImport();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const sharedRequest = route.params?.sharedRequest;
+  const sharedText = sharedRequest && 'text' in sharedRequest ? sharedRequest.text : undefined;
+
+  const startSharedImport = useEffectEvent(() => {
+    const hasLinkError = sharedText !== undefined && findLinkError(sharedText) !== null;
+    if (sharedRequest && !hasLinkError) starter.startImport(sharedRequest);
+  });
+  useEffect(() => startSharedImport(), []);
+
+  return (
+    <ImportLayout>
+      {!isKeyboardVisible && <ImportIntro />}
+      <StartImportFeedback starter={starter} />
+      <LinkForm sharedText={sharedText} starter={starter} />
+      <ScreenshotButton starter={starter} variant="secondary" />
+      <RecentImports />
+    </ImportLayout>
+  );
+}
