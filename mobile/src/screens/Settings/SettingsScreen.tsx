@@ -1,29 +1,40 @@
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '../../components/Avatar';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
+import { StyleSheet } from 'react-native';
+import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { useSignOutConfirmation } from '../../hooks/useSignOutConfirmation';
+import { spacing } from '../../config/theme';
+import { CommunitySettingsSection } from '../Moderation/CommunitySettingsSection';
+import { OfflineStorageSection } from '../Offline/OfflineStorageSection';
+import { AboutSection } from './AboutSection';
+import { AccountSection } from './AccountSection';
+import { PreferencesSection } from './PreferencesSection';
+import { PrivacySection } from './PrivacySection';
+import { ProfileSummary } from './ProfileSummary';
 
 export function SettingsScreen() {
   const { t } = useTranslation('settings');
-  const user = useCurrentUser();
-  const { requestSignOut, confirmSheetProps } = useSignOutConfirmation();
+
+  const header = (
+    <>
+      <ScreenHeader title={t('title')} />
+      <OfflineBanner message={t('offline')} />
+    </>
+  );
 
   return (
-    <Screen isScrollable header={<ScreenHeader title={t('title')} />}>
-      <ListGroup>
-        <ListRow
-          title={user.displayName}
-          subtitle={user.email}
-          leading={<Avatar user={user} size={44} />}
-        />
-        <ListRow title={t('signOut')} icon="log-out" isDestructive onPress={requestSignOut} />
-      </ListGroup>
-      <ConfirmSheet {...confirmSheetProps} />
+    <Screen isScrollable header={header} contentStyle={styles.content}>
+      <ProfileSummary />
+      <PreferencesSection />
+      <OfflineStorageSection />
+      <CommunitySettingsSection />
+      <PrivacySection />
+      <AboutSection />
+      <AccountSection />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.xxl },
+});
