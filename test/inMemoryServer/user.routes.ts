@@ -60,6 +60,12 @@ export function createUserRoutes(account: InMemoryAccount): InMemoryRoutes {
     },
     'GET /me': () => account.user,
     'PATCH /me': ({ body }) => Object.assign(account.user, parseRequest(userChangesSchema, body)),
+    'PUT /me/avatar': () => Object.assign(account.user, { avatarUrl: `/images/${randomUUID()}` }),
+    'DELETE /me/avatar': () => Object.assign(account.user, { avatarUrl: null }),
+    'GET /me/export': () => ({ exportedAt: TEST_START_TIME, profile: account.user }),
+    'DELETE /me': () => {
+      account.token = null;
+    },
     'DELETE /me/session': () => {
       account.token = null;
     },

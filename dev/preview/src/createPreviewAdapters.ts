@@ -2,9 +2,11 @@ import type { AppAdapters } from '@wayfinch/mobile/src/adapters/appAdapters';
 import { createPortableAdapters } from '@wayfinch/mobile/src/native/createPortableAdapters';
 import { apiUrl } from './apiUrl';
 import { PreviewDateTimePicker } from './dateTimePicker/PreviewDateTimePicker';
+import { createFakeBillingService } from './fakeBillingService';
 import { createFakePushReceiver } from './fakePushReceiver';
 import { PreviewMapView } from './map/PreviewMapView';
 import { previewExternalApps } from './previewExternalApps';
+import { previewFileSharing } from './previewFileSharing';
 import { previewFileStorage } from './previewFileStorage';
 import { grantSimulatedPermission, previewLocationSource } from './previewLocationSource';
 import { previewImagePicker } from './previewImagePicker';
@@ -22,8 +24,10 @@ export function createPreviewAdapters(): AppAdapters {
   return {
     ...portableAdapters,
     pushService: createFakePushReceiver(portableAdapters),
+    billingService: createFakeBillingService(portableAdapters.clock),
     tokenStorage: previewTokenStorage,
     fileStorage: previewFileStorage,
+    fileSharing: previewFileSharing,
     locationSource: previewLocationSource,
     speechSynthesizer: previewSpeechSynthesizer,
     MapView: PreviewMapView,

@@ -1,9 +1,16 @@
-import type { ClientEvents, Clock, PushReceiver, ServerEvents } from '@wayfinch/common';
+import type {
+  BillingService,
+  ClientEvents,
+  Clock,
+  PushReceiver,
+  ServerEvents,
+} from '@wayfinch/common';
 import type { AxiosInstance } from 'axios';
 import type { ComponentType } from 'react';
 import type { Socket } from 'socket.io-client';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { ExternalApps } from './externalApps';
+import type { FileSharing } from './fileSharing';
 import type { FileStorage } from './fileStorage';
 import type { ImagePicker } from './imagePicker';
 import type { LocationSource } from './locationSource';
@@ -26,6 +33,7 @@ export interface AppAdapters {
   storage: KeyValueStorage;
   tokenStorage: TokenStorage;
   fileStorage: FileStorage;
+  fileSharing: FileSharing;
   locationSource: LocationSource;
   speechSynthesizer: SpeechSynthesizer;
   MapView: ComponentType<MapViewProps>;
@@ -34,6 +42,8 @@ export interface AppAdapters {
   imagePicker: ImagePicker;
   /** Without one, the device receives no push messages. */
   pushService?: PushReceiver;
+  /** The production entry passes none, because the app has no paid tier. */
+  billingService?: BillingService;
   openSystemSettings: () => Promise<void>;
   openInAppBrowser: (url: string) => Promise<void>;
   /** Receives failures of background work that no screen shows. */

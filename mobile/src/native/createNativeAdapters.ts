@@ -3,6 +3,7 @@ import type { AppAdapters } from '../adapters/appAdapters';
 import { createPortableAdapters } from './createPortableAdapters';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { nativeExternalApps } from './nativeExternalApps';
+import { nativeFileSharing } from './nativeFileSharing';
 import { nativeFileStorage } from './nativeFileStorage';
 import { nativeImagePicker } from './nativeImagePicker';
 import { nativeLocationSource } from './nativeLocationSource';
@@ -15,6 +16,7 @@ export function createNativeAdapters(apiUrl: string): AppAdapters {
     ...createPortableAdapters(apiUrl),
     tokenStorage: secureTokenStorage,
     fileStorage: nativeFileStorage,
+    fileSharing: nativeFileSharing,
     locationSource: nativeLocationSource,
     speechSynthesizer: nativeSpeechSynthesizer,
     MapView: NativeMapView,

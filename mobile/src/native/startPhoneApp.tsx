@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { Image } from 'expo-image';
 import type { AppAdapters } from '../adapters/appAdapters';
 import { App } from '../App';
 import { createAppRuntime } from '../runtime/createAppRuntime';
@@ -8,6 +9,9 @@ import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 /** Runs at module scope, so that a headless start has a runtime with no component mounted. */
 export function startPhoneApp(adapters: AppAdapters): void {
   const runtime = createAppRuntime(adapters);
+  runtime.sessionStore.getState().addSignOutHandler(async () => {
+    await Image.clearDiskCache();
+  });
   preventAutoHideAsync().catch(adapters.logError);
 
   const hideSplashScreen = () => void hideAsync().catch(adapters.logError);

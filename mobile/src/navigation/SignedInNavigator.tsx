@@ -14,6 +14,9 @@ import { PlaceDetailScreen } from '../screens/Place/PlaceDetailScreen';
 import { PlaceMapScreen } from '../screens/Place/PlaceMapScreen';
 import { PlanDetailScreen } from '../screens/PlanDetail/PlanDetailScreen';
 import { RouteScreen } from '../screens/Route/RouteScreen';
+import { CreditsScreen } from '../screens/Settings/CreditsScreen';
+import { DeleteAccountScreen } from '../screens/Settings/DeleteAccountScreen';
+import { EditProfileScreen } from '../screens/Settings/EditProfileScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import type { RootParamList } from './routes';
 import { SLIDE_UP_SCREEN_OPTIONS, STACK_SCREEN_OPTIONS } from './screenOptions';
@@ -49,6 +52,9 @@ export function SignedInNavigator() {
       <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
       <Stack.Screen name="Moderation" component={ModerationScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+      <Stack.Screen name="Credits" component={CreditsScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     </Stack.Navigator>
   );
 }

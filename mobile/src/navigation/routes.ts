@@ -33,6 +33,9 @@ export type RootParamList = {
   BlockedUsers: undefined;
   Moderation: undefined;
   Settings: undefined;
+  EditProfile: undefined;
+  Credits: undefined;
+  DeleteAccount: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootParamList> = StackScreenProps<

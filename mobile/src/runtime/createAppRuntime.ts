@@ -13,6 +13,7 @@ export function createAppRuntime(adapters: AppAdapters) {
   const planStore = createPlanStore(core);
   const offlineStore = createOfflineStore(core, planStore);
   const speechStore = createSpeechStore(core);
+  core.sessionStore.getState().addSignOutHandler(adapters.fileSharing.deleteSharedFiles);
 
   // Starts last, so that every store has subscribed before the session is restored.
   const sessionRestored = core.sessionStore.getState().restoreSession();

@@ -35,6 +35,10 @@ export function createTestAdapters(server: InMemoryServer): AppAdapters {
     storage: createMemoryStorage(),
     tokenStorage: createMemoryTokenStorage(),
     fileStorage: createMemoryFileStorage(),
+    fileSharing: {
+      shareJsonFile: jest.fn(() => Promise.resolve()),
+      deleteSharedFiles: jest.fn(() => Promise.resolve()),
+    },
     locationSource: createFakeLocationSource(),
     speechSynthesizer: createFakeSpeechSynthesizer(),
     MapView: FakeMapView,
