@@ -10,8 +10,12 @@ const CITY_BADGE_STAMP_COUNT = 15;
 export type StampFacts = Pick<Stamp, 'placeId' | 'category' | 'city' | 'countryCode'>;
 export type BadgeProgress = Omit<Badge, 'earnedAt'>;
 
+export function collectCountryCodes(stamps: StampFacts[]): Set<string> {
+  return new Set(stamps.flatMap((stamp) => stamp.countryCode ?? []));
+}
+
 export function countCountries(stamps: StampFacts[]): number {
-  return new Set(stamps.flatMap((stamp) => stamp.countryCode ?? [])).size;
+  return collectCountryCodes(stamps).size;
 }
 
 export function isSameBadge(first: BadgeKey, second: BadgeKey): boolean {
