@@ -1,2 +1,5 @@
+export * from './arrivals.ts';
 export * from './dwell.ts';
+export * from './geofences.ts';
 export * from './locationSample.schema.ts';
+export * from './watchedPlaces.ts';

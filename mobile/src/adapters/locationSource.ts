@@ -1,4 +1,4 @@
-import type { Coordinates } from '@wayfinch/common';
+import type { LocationSample } from '@wayfinch/common';
 
 /** `blocked` means that only the system settings can grant the permission. */
 export type PermissionState = 'undetermined' | 'granted' | 'denied' | 'blocked';
@@ -10,17 +10,13 @@ export interface LocationPermissions {
   isPrecise: boolean;
 }
 
-export interface LocationReading extends Coordinates {
-  accuracyM: number;
-  isMocked: boolean;
-  recordedAt: string;
-}
-
 export interface LocationSource {
   getPermissions: () => Promise<LocationPermissions>;
   requestForegroundPermission: () => Promise<void>;
   requestBackgroundPermission: () => Promise<void>;
-  getCurrentReading: () => Promise<LocationReading>;
+  getCurrentReading: () => Promise<LocationSample>;
   /** Resolves to a function that stops the updates. */
-  watchReadings: (listener: (reading: LocationReading) => void) => Promise<() => void>;
+  watchReadings: (listener: (reading: LocationSample) => void) => Promise<() => void>;
+  /** Like `watchReadings`, at low power: accurate to about 100 m, and only after movement. */
+  watchCoarseReadings: (listener: (reading: LocationSample) => void) => Promise<() => void>;
 }

@@ -1,9 +1,20 @@
+import type { LocationSample } from '@wayfinch/common';
 import * as Location from 'expo-location';
-import type { LocationReading, LocationSource, PermissionState } from '../adapters/locationSource';
+import type { LocationSource, PermissionState } from '../adapters/locationSource';
+import { toLocationSample } from '../tasks/toLocationSample';
 
-const UPDATE_INTERVAL_MS = 5000;
-/** Assigned to a reading with no accuracy, so that it fails every accuracy check. */
-const UNKNOWN_ACCURACY_M = 10_000;
+export const PRECISE_LOCATION_OPTIONS: Location.LocationOptions = {
+  accuracy: Location.Accuracy.High,
+  // The default distance filter yields no readings while the device stands still.
+  distanceInterval: 0,
+  timeInterval: 5000,
+};
+
+const COARSE_LOCATION_OPTIONS: Location.LocationOptions = {
+  accuracy: Location.Accuracy.Balanced,
+  distanceInterval: 25,
+  timeInterval: 15_000,
+};
 
 function toPermissionState({ status, canAskAgain }: Location.PermissionResponse): PermissionState {
   if (status === Location.PermissionStatus.GRANTED) return 'granted';
@@ -11,18 +22,16 @@ function toPermissionState({ status, canAskAgain }: Location.PermissionResponse)
   return canAskAgain ? 'denied' : 'blocked';
 }
 
-function toLocationReading({
-  coords,
-  mocked,
-  timestamp,
-}: Location.LocationObject): LocationReading {
-  return {
-    lat: coords.latitude,
-    lng: coords.longitude,
-    accuracyM: coords.accuracy ?? UNKNOWN_ACCURACY_M,
-    isMocked: mocked ?? false,
-    recordedAt: new Date(timestamp).toISOString(),
-  };
+async function watchPosition(
+  options: Location.LocationOptions,
+  listener: (reading: LocationSample) => void,
+): Promise<() => void> {
+  const subscription = await Location.watchPositionAsync(
+    // Android's settings dialog pauses the app, and each resume starts a watch again.
+    { ...options, mayShowUserSettingsDialog: false },
+    (location) => listener(toLocationSample(location)),
+  );
+  return () => subscription.remove();
 }
 
 export const nativeLocationSource: LocationSource = {
@@ -42,13 +51,7 @@ export const nativeLocationSource: LocationSource = {
   requestBackgroundPermission: async () => {
     await Location.requestBackgroundPermissionsAsync();
   },
-  getCurrentReading: async () => toLocationReading(await Location.getCurrentPositionAsync()),
-  watchReadings: async (listener) => {
-    const subscription = await Location.watchPositionAsync(
-      // The default distance filter yields no readings while the device stands still.
-      { accuracy: Location.Accuracy.High, distanceInterval: 0, timeInterval: UPDATE_INTERVAL_MS },
-      (location) => listener(toLocationReading(location)),
-    );
-    return () => subscription.remove();
-  },
+  getCurrentReading: async () => toLocationSample(await Location.getCurrentPositionAsync()),
+  watchReadings: (listener) => watchPosition(PRECISE_LOCATION_OPTIONS, listener),
+  watchCoarseReadings: (listener) => watchPosition(COARSE_LOCATION_OPTIONS, listener),
 };

@@ -1,15 +1,16 @@
+import type { LocationSample } from '@wayfinch/common';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AppAdapters } from '../adapters/appAdapters';
-import type { LocationPermissions, LocationReading } from '../adapters/locationSource';
+import type { LocationPermissions } from '../adapters/locationSource';
 
 export interface LocationState {
   /** Null until the first read. */
   permissions: LocationPermissions | null;
-  lastReading: LocationReading | null;
+  lastReading: LocationSample | null;
   refreshPermissions: () => Promise<void>;
   /** Shows the system prompt, or opens the system settings when the permission is blocked. */
   requestPermission: (scope: 'foreground' | 'background') => Promise<void>;
-  readCurrentLocation: () => Promise<LocationReading>;
+  readCurrentLocation: () => Promise<LocationSample>;
   /** Keeps `lastReading` current until the returned function is called. */
   watchLocation: () => () => void;
 }

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { AppText } from '../../components/AppText';
+import { Button, type ButtonProps } from '../../components/Button';
+import { actionByStatus } from '../../components/places/ListenControl';
+import { colors, spacing } from '../../config/theme';
+import { useRuntime } from '../../runtime/RuntimeContext';
+import type { AudioGuide } from '../../stores/speech.store';
+
+interface CardButtonsProps {
+  /** Null hides the Listen button. */
+  audioGuide: AudioGuide | null;
+  listenVariant: 'cardPrimary' | 'cardSecondary';
+  action: ButtonProps;
+}
+
+/** Listen, and one more action beside it. */
+export function CardButtons({ audioGuide, listenVariant, action }: CardButtonsProps) {
+  const { t } = useTranslation('place', { keyPrefix: 'listen' });
+  const { speechStore } = useRuntime();
+  const { playGuide, pausePlayback } = speechStore.getState();
+  const status = useStore(speechStore, ({ playback }) =>
+    playback && playback.text === audioGuide?.text ? playback.status : 'idle',
+  );
+
+  return (
+    <>
+      <View style={styles.row}>
+        {audioGuide && (
+          <Button
+            label={t(actionByStatus[status])}
+            icon={status === 'playing' ? 'pause' : 'play'}
+            variant={listenVariant}
+            onPress={status === 'playing' ? pausePlayback : () => void playGuide(audioGuide)}
+            style={styles.button}
+          />
+        )}
+        <Button {...action} style={styles.button} />
+      </View>
+      {status === 'failed' && (
+        <AppText role="alert" variant="caption" color={colors.cardError}>
+          {t('failed')}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  button: { flex: 1 },
+});

@@ -1,0 +1,59 @@
+import { compareWatchReasons } from '@wayfinch/common';
+import { millisecondsInHour } from 'date-fns/constants';
+import { z } from 'zod';
+import { coalesceCalls } from '../planSync/coalesceCalls';
+import { createCardText, guideCardSchema, type GuideCard } from './guideCard';
+import type { ProximityContext } from './proximityContext';
+import { createStoredValue } from './storedValue';
+
+const CARD_TTL_MS = 2 * millisecondsInHour;
+
+/** The guide cards that have not been closed. Only the first is shown. */
+export function createCardQueue(context: ProximityContext, onChange: (cards: GuideCard[]) => void) {
+  const cards = createStoredValue(context, 'guideCards', z.array(guideCardSchema), [], onChange);
+  const setCards = (nextCards: GuideCard[]) => void cards.set(nextCards);
+
+  function removeCards(shouldRemove: (card: GuideCard) => boolean): void {
+    setCards(cards.get().filter((card) => !shouldRemove(card)));
+  }
+
+  function updateCard(cardId: string, changes: Partial<GuideCard>): void {
+    setCards(cards.get().map((card) => (card.id === cardId ? { ...card, ...changes } : card)));
+  }
+
+  /** Orders by reason, then newest first. Only a stop of today displaces the visible card. */
+  function insertCards(newCards: GuideCard[]): void {
+    const hasTodayStop = newCards.some(({ reason }) => reason === 'today');
+    const fixedCount = context.isAppOpen() && !hasTodayStop ? 1 : 0;
+    const waitingCards = [...newCards, ...cards.get().slice(fixedCount)];
+    setCards([...cards.get().slice(0, fixedCount), ...waitingCards.sort(compareWatchReasons)]);
+  }
+
+  async function loadText({ id, place }: GuideCard): Promise<void> {
+    try {
+      updateCard(id, createCardText(await context.loadPlaceDetail(place.id)));
+    } catch (error) {
+      context.logError(error);
+      updateCard(id, { textStatus: 'failed' });
+    }
+  }
+
+  return {
+    restore: cards.restore,
+    listCards: cards.get,
+    insertCards,
+    updateCard,
+    removeCards,
+
+    removeObsoleteCards: () => {
+      const minArrivalTimeMs = context.clock.now().getTime() - CARD_TTL_MS;
+      removeCards((card) => !context.isEnabled() || card.arrivalTimeMs < minArrivalTimeMs);
+    },
+
+    loadMissingTexts: coalesceCalls(async () => {
+      const isTextMissing = ({ textStatus }: GuideCard) =>
+        textStatus === 'loading' || (textStatus === 'failed' && context.isOnline());
+      await Promise.all(cards.get().filter(isTextMissing).map(loadText));
+    }),
+  };
+}
