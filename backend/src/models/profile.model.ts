@@ -28,10 +28,7 @@ export async function findVisibleProfile(
       ) AS host,
       (SELECT count(*) FROM posts WHERE author_id = users.id AND NOT hidden) AS post_count,
       (SELECT count(*) FROM follows WHERE followee_id = users.id) AS follower_count,
-      (SELECT count(*) FROM follows WHERE follower_id = users.id) AS following_count,
-      EXISTS (
-        SELECT FROM follows WHERE follower_id = ${viewerId} AND followee_id = users.id
-      ) AS is_followed
+      (SELECT count(*) FROM follows WHERE follower_id = users.id) AS following_count
     FROM users WHERE id = ${userId} AND ${isUserVisible('users.id', viewerId)}
   `.execute(database);
   const [row] = rows;

@@ -1,5 +1,12 @@
 import { sql, type RawBuilder } from 'kysely';
 
+/** A subquery of the users who have a block with `viewerId` in either direction. */
+export function selectBlockedUserIds(viewerId: string): RawBuilder<string> {
+  return sql`
+    SELECT blocked_id FROM blocks WHERE blocker_id = ${viewerId}
+    UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = ${viewerId}`;
+}
+
 /**
  * A condition: the user in `userIdColumn` is `viewerId`, or has a profile that is not hidden and no
  * block with `viewerId` in either direction. `userIdColumn` is qualified by its table.
@@ -12,10 +19,7 @@ export function isUserVisible(userIdColumn: string, viewerId: string): RawBuilde
       WHERE hidden_users.id = ${userId} AND hidden_users.is_profile_hidden
         AND hidden_users.id <> ${viewerId}
     )
-    AND ${userId} NOT IN (
-      SELECT blocked_id FROM blocks WHERE blocker_id = ${viewerId}
-      UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = ${viewerId}
-    )
+    AND ${userId} NOT IN (${selectBlockedUserIds(viewerId)})
   )`;
 }
 

@@ -12,6 +12,5 @@ export const profileSchema = authorSchema.extend({
   postCount: z.int(),
   followerCount: z.int(),
   followingCount: z.int(),
-  isFollowed: z.boolean(),
 });
 export type Profile = z.infer<typeof profileSchema>;

@@ -31,6 +31,8 @@ export interface SharedRoute {
   overview: RouteOverview;
   /** By day, with Ideas last, then in visiting order. */
   stops: SharedStop[];
+  /** The stops at private places, which are left out. Only the author sees this number. */
+  privateStopCount: number;
 }
 
 /** Sums the legs within each day. Ideas have no legs. */
@@ -60,5 +62,5 @@ export function createSharedRoute(plan: Plan, title = plan.title): SharedRoute {
       .slice(0, MAX_PREVIEW_STOP_COUNT)
       .map(({ place, dayNumber }) => ({ lat: place.lat, lng: place.lng, dayNumber })),
   };
-  return { overview, stops };
+  return { overview, stops, privateStopCount: plan.stops.length - stops.length };
 }
