@@ -52,6 +52,7 @@ test('acceptance 1: a new account has no plans', async ({ page, server }) => {
 
   await expect(page.getByText('No plans yet')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Ask assistant' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Import video' })).toBeVisible();
 });
 
 test('acceptance 5: optimizing six scattered stops shortens the route', async ({

@@ -10,6 +10,7 @@ import { previewFileSharing } from './previewFileSharing';
 import { previewFileStorage } from './previewFileStorage';
 import { grantSimulatedPermission, previewLocationSource } from './previewLocationSource';
 import { previewImagePicker } from './previewImagePicker';
+import { previewShareReceiver } from './previewShareReceiver';
 import { previewSpeechSynthesizer } from './previewSpeechSynthesizer';
 import { previewTokenStorage } from './previewTokenStorage';
 
@@ -34,6 +35,7 @@ export function createPreviewAdapters(): AppAdapters {
     DateTimePicker: PreviewDateTimePicker,
     externalApps: previewExternalApps,
     imagePicker: previewImagePicker,
+    shareReceiver: previewShareReceiver,
     openSystemSettings: openSimulatedSettings,
   };
 }

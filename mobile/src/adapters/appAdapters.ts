@@ -16,6 +16,7 @@ import type { ImagePicker } from './imagePicker';
 import type { LocationSource } from './locationSource';
 import type { MapViewProps } from './mapView';
 import type { NetworkMonitor } from './networkMonitor';
+import type { ShareReceiver } from './shareReceiver';
 import type { SpeechSynthesizer } from './speechSynthesizer';
 import type { KeyValueStorage, TokenStorage } from './storage';
 
@@ -40,6 +41,7 @@ export interface AppAdapters {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   externalApps: ExternalApps;
   imagePicker: ImagePicker;
+  shareReceiver: ShareReceiver;
   /** Without one, the device receives no push messages. */
   pushService?: PushReceiver;
   /** The production entry passes none, because the app has no paid tier. */

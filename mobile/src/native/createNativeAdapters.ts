@@ -8,6 +8,7 @@ import { nativeFileStorage } from './nativeFileStorage';
 import { nativeImagePicker } from './nativeImagePicker';
 import { nativeLocationSource } from './nativeLocationSource';
 import { NativeMapView } from './NativeMapView';
+import { nativeShareReceiver } from './nativeShareReceiver';
 import { nativeSpeechSynthesizer } from './nativeSpeechSynthesizer';
 import { secureTokenStorage } from './secureTokenStorage';
 
@@ -23,6 +24,7 @@ export function createNativeAdapters(apiUrl: string): AppAdapters {
     DateTimePicker: NativeDateTimePicker,
     externalApps: nativeExternalApps,
     imagePicker: nativeImagePicker,
+    shareReceiver: nativeShareReceiver,
     openSystemSettings: openSettings,
   };
 }

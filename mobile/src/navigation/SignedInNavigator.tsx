@@ -10,6 +10,8 @@ import { HostApplicationScreen } from '../screens/Host/HostApplicationScreen';
 import { HostFormScreen } from '../screens/Host/HostFormScreen';
 import { BlockedUsersScreen } from '../screens/Moderation/BlockedUsersScreen';
 import { ModerationScreen } from '../screens/Moderation/ModerationScreen';
+import { ImportJobScreen } from '../screens/Import/ImportJobScreen';
+import { ImportScreen } from '../screens/Import/ImportScreen';
 import { PlaceDetailScreen } from '../screens/Place/PlaceDetailScreen';
 import { PlaceMapScreen } from '../screens/Place/PlaceMapScreen';
 import { PlanDetailScreen } from '../screens/PlanDetail/PlanDetailScreen';
@@ -40,6 +42,8 @@ export function SignedInNavigator() {
         component={ItineraryMapScreen}
         options={SLIDE_UP_SCREEN_OPTIONS}
       />
+      <Stack.Screen name="Import" component={ImportScreen} />
+      <Stack.Screen name="ImportJob" component={ImportJobScreen} />
       <Stack.Screen name="PlaceDetail" component={PlaceDetailScreen} />
       <Stack.Screen name="PlaceMap" component={PlaceMapScreen} />
       <Stack.Screen name="Destination" component={DestinationScreen} />

@@ -2,16 +2,25 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { TabBar } from '../components/TabBar';
 import { ExploreScreen } from '../screens/Explore/ExploreScreen';
 import { CollaborationHost } from '../screens/Folder/CollaborationHost';
+import { ImportPill } from '../screens/Import/ImportPill';
+import { useSharedContent } from '../screens/Import/useSharedContent';
 import { PlansScreen } from '../screens/Plans/PlansScreen';
 import type { TabParamList } from './routes';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
+  useSharedContent();
+
   return (
     <>
       <Tab.Navigator
-        tabBar={(props) => <TabBar {...props} />}
+        tabBar={(props) => (
+          <>
+            <ImportPill />
+            <TabBar {...props} />
+          </>
+        )}
         screenOptions={{ headerShown: false }}
       >
         <Tab.Screen name="Explore" component={ExploreScreen} />

@@ -1,6 +1,7 @@
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
 import type { HostApplication, Itinerary, NewThread, Place, Reply } from '@wayfinch/common';
+import type { ImportRequest } from '../services/import.api';
 
 export type TabParamList = {
   /** Moves the map to `place` or to the destination. */
@@ -24,6 +25,9 @@ export type RootParamList = {
   PlaceDetail: { placeId: string; place?: Place };
   PlaceMap: { place: Place };
   Destination: { destinationId: string };
+  /** `sharedRequest` comes from another app, and starts at once. */
+  Import: { sharedRequest: ImportRequest } | undefined;
+  ImportJob: { jobId: string };
   PlanDetail: { planId: string };
   Route: { planId: string; dayNumber: number | null; shouldOptimize?: boolean };
   Folder: { folderId: string };

@@ -1,5 +1,6 @@
 import type { AppAdapters } from '../adapters/appAdapters';
 import { createChatStore } from '../stores/chat.store';
+import { createImportStore } from '../stores/import.store';
 import { createInviteStore } from '../stores/invite.store';
 import { createOfflineStore } from '../stores/offline.store';
 import { createPlanStore } from '../stores/plan.store';
@@ -9,6 +10,7 @@ import { createCoreRuntime } from './createCoreRuntime';
 export function createAppRuntime(adapters: AppAdapters) {
   const core = createCoreRuntime(adapters);
   const chatStore = createChatStore(core);
+  const importStore = createImportStore(core);
   const inviteStore = createInviteStore(core);
   const planStore = createPlanStore(core);
   const offlineStore = createOfflineStore(core, planStore);
@@ -17,7 +19,16 @@ export function createAppRuntime(adapters: AppAdapters) {
 
   // Starts last, so that every store has subscribed before the session is restored.
   const sessionRestored = core.sessionStore.getState().restoreSession();
-  return { ...core, chatStore, inviteStore, offlineStore, planStore, speechStore, sessionRestored };
+  return {
+    ...core,
+    chatStore,
+    importStore,
+    inviteStore,
+    offlineStore,
+    planStore,
+    speechStore,
+    sessionRestored,
+  };
 }
 
 export type AppRuntime = ReturnType<typeof createAppRuntime>;

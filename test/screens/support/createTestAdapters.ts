@@ -48,6 +48,7 @@ export function createTestAdapters(server: InMemoryServer): AppAdapters {
       openDirections: jest.fn(() => Promise.resolve()),
     },
     imagePicker: createFakeImagePicker(),
+    shareReceiver: { takeSharedContent: () => Promise.resolve(null) },
     openSystemSettings: jest.fn(() => Promise.resolve()),
     openInAppBrowser: jest.fn(() => Promise.resolve()),
     logError: jest.fn(),

@@ -3,6 +3,7 @@ import { AppText } from '@wayfinch/mobile/src/components/AppText';
 import { Mascot } from '@wayfinch/mobile/src/components/Mascot';
 import { colors, spacing } from '@wayfinch/mobile/src/config/theme';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { SampleLinksSection } from './SampleLinksSection';
 import { LatestCodeSection, TestLoginsSection } from './SignInSections';
 
 // Separate from the app's client, which is cleared at each sign-in.
@@ -27,6 +28,7 @@ export function SidePanel({ maxHeight }: { maxHeight: number }) {
         </View>
         <TestLoginsSection />
         <LatestCodeSection />
+        <SampleLinksSection />
       </ScrollView>
     </QueryClientProvider>
   );

@@ -3,6 +3,7 @@ import common from './common.json';
 import community from './community.json';
 import errors from './errors.json';
 import explore from './explore.json';
+import importTexts from './import.json';
 import moderation from './moderation.json';
 import offline from './offline.json';
 import onboarding from './onboarding.json';
@@ -20,6 +21,7 @@ export const en = {
   community,
   errors,
   explore,
+  import: importTexts,
   moderation,
   offline,
   onboarding,

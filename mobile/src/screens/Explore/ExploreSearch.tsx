@@ -6,6 +6,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
 import { PlaceSearchResults } from '../../components/places/PlaceSearchResults';
 import { SearchField } from '../../components/SearchField';
 import { TextLink } from '../../components/TextLink';
@@ -36,7 +37,7 @@ export function ExploreSearch({
   onSelectArea,
   children,
 }: ExploreSearchProps) {
-  const { t } = useTranslation(['explore', 'common']);
+  const { t } = useTranslation(['explore', 'common', 'import']);
   const navigation = useRootNavigation();
   const insets = useSafeAreaInsets();
   const isScreenFocused = useIsFocused();
@@ -78,7 +79,17 @@ export function ExploreSearch({
           onFocus={() => onOpenChange(true)}
           style={styles.field}
         />
-        {isOpen && <TextLink label={t('common:cancel')} onPress={closeSearch} />}
+        {isOpen ? (
+          <TextLink label={t('common:cancel')} onPress={closeSearch} />
+        ) : (
+          <IconButton
+            icon="videocam"
+            variant="frosted"
+            size={50}
+            label={t('import:importVideo')}
+            onPress={() => navigation.navigate('Import')}
+          />
+        )}
       </View>
       {isOpen ? (
         <KeyboardAwareScrollView

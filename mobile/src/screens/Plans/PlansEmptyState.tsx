@@ -4,7 +4,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { useRootNavigation } from '../../navigation/routes';
 
 export function PlansEmptyState() {
-  const { t } = useTranslation('plans');
+  const { t } = useTranslation(['plans', 'import']);
   const navigation = useRootNavigation();
 
   return (
@@ -18,6 +18,12 @@ export function PlansEmptyState() {
         label={t('askAssistant')}
         icon="sparkles"
         onPress={() => navigation.navigate('Assistant')}
+      />
+      <Button
+        label={t('import:importVideo')}
+        icon="videocam"
+        variant="secondary"
+        onPress={() => navigation.navigate('Import')}
       />
     </EmptyState>
   );
