@@ -1,6 +1,7 @@
 import './src/polyfills';
 import { App } from '@wayfinch/mobile/src/App';
 import { createAppRuntime } from '@wayfinch/mobile/src/runtime/createAppRuntime';
+import { RuntimeContext } from '@wayfinch/mobile/src/runtime/RuntimeContext';
 import { registerRootComponent } from 'expo';
 import { createPreviewAdapters } from './src/createPreviewAdapters';
 import { PreviewFrame } from './src/frame/PreviewFrame';
@@ -8,7 +9,9 @@ import { PreviewFrame } from './src/frame/PreviewFrame';
 const runtime = createAppRuntime(createPreviewAdapters());
 
 registerRootComponent(() => (
-  <PreviewFrame>
-    <App runtime={runtime} />
-  </PreviewFrame>
+  <RuntimeContext value={runtime}>
+    <PreviewFrame>
+      <App runtime={runtime} />
+    </PreviewFrame>
+  </RuntimeContext>
 ));

@@ -8,17 +8,17 @@ import { PreviewMapView } from './map/PreviewMapView';
 import { previewExternalApps } from './previewExternalApps';
 import { previewFileSharing } from './previewFileSharing';
 import { previewFileStorage } from './previewFileStorage';
-import { grantSimulatedPermission, previewLocationSource } from './previewLocationSource';
+import {
+  GRANTED_PERMISSIONS,
+  previewBackgroundLocation,
+  previewGuideNotifier,
+  previewLocationSource,
+  setSimulatedPermissions,
+} from './previewLocationSource';
 import { previewImagePicker } from './previewImagePicker';
 import { previewShareReceiver } from './previewShareReceiver';
 import { previewSpeechSynthesizer } from './previewSpeechSynthesizer';
 import { previewTokenStorage } from './previewTokenStorage';
-
-/** Simulates a visit to the system settings that grants location and returns to the app. */
-async function openSimulatedSettings(): Promise<void> {
-  await grantSimulatedPermission('foreground');
-  document.dispatchEvent(new Event('visibilitychange'));
-}
 
 export function createPreviewAdapters(): AppAdapters {
   const portableAdapters = createPortableAdapters(apiUrl);
@@ -30,6 +30,8 @@ export function createPreviewAdapters(): AppAdapters {
     fileStorage: previewFileStorage,
     fileSharing: previewFileSharing,
     locationSource: previewLocationSource,
+    backgroundLocation: previewBackgroundLocation,
+    guideNotifier: previewGuideNotifier,
     speechSynthesizer: previewSpeechSynthesizer,
     MapView: PreviewMapView,
     DateTimePicker: PreviewDateTimePicker,
@@ -37,5 +39,6 @@ export function createPreviewAdapters(): AppAdapters {
     imagePicker: previewImagePicker,
     shareReceiver: previewShareReceiver,
     openSystemSettings: openSimulatedSettings,
+    openSystemSettings: () => Promise.resolve(setSimulatedPermissions(GRANTED_PERMISSIONS)),
   };
 }

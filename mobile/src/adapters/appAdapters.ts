@@ -8,10 +8,12 @@ import type {
 import type { AxiosInstance } from 'axios';
 import type { ComponentType } from 'react';
 import type { Socket } from 'socket.io-client';
+import type { BackgroundLocation } from './backgroundLocation';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { ExternalApps } from './externalApps';
 import type { FileSharing } from './fileSharing';
 import type { FileStorage } from './fileStorage';
+import type { GuideNotifier } from './guideNotifier';
 import type { ImagePicker } from './imagePicker';
 import type { LocationSource } from './locationSource';
 import type { MapViewProps } from './mapView';
@@ -36,6 +38,8 @@ export interface AppAdapters {
   fileStorage: FileStorage;
   fileSharing: FileSharing;
   locationSource: LocationSource;
+  backgroundLocation: BackgroundLocation;
+  guideNotifier: GuideNotifier;
   speechSynthesizer: SpeechSynthesizer;
   MapView: ComponentType<MapViewProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;

@@ -14,7 +14,7 @@ const ACTION_TOAST_TIMEOUT_MS = 8000;
 const BOTTOM_OFFSET = 72;
 
 export function ToastHost() {
-  const { toast, dismissToast } = useStore(useRuntime().toastStore);
+  const { toast, bottomOffset, dismissToast } = useStore(useRuntime().toastStore);
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
@@ -29,6 +29,9 @@ export function ToastHost() {
 
   if (!toast) return null;
 
+  const bottom = bottomOffset
+    ? bottomOffset + spacing.sm
+    : Math.max(insets.bottom, spacing.md) + BOTTOM_OFFSET;
   const dismissingActions = toast.actions?.map(({ label, onPress }) => ({
     label,
     onPress: () => {
@@ -38,9 +41,7 @@ export function ToastHost() {
   }));
 
   return (
-    <KeyboardStickyView
-      style={[styles.host, { bottom: Math.max(insets.bottom, spacing.md) + BOTTOM_OFFSET }]}
-    >
+    <KeyboardStickyView style={[styles.host, { bottom }]}>
       <Animated.View
         key={toast.id}
         entering={FadeInDown.duration(motion.fadeDurationMs)}

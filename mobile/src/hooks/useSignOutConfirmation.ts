@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { usePlanStore } from './usePlanStore';
 import { useShowErrorToast } from './useShowErrorToast';
@@ -7,9 +8,10 @@ import { useShowErrorToast } from './useShowErrorToast';
 /** `requestSignOut` asks first when edits are unsynced. Pass `confirmSheetProps` to ConfirmSheet. */
 export function useSignOutConfirmation() {
   const { t } = useTranslation('sync');
-  const { sessionStore } = useRuntime();
+  const { sessionStore, proximityStore } = useRuntime();
   const showErrorToast = useShowErrorToast();
-  const count = usePlanStore((state) => state.unsyncedCount + state.rejections.length);
+  const editCount = usePlanStore((state) => state.unsyncedCount + state.rejections.length);
+  const count = editCount + useStore(proximityStore, (state) => state.unsentVisitCount);
   const [isOpen, setIsOpen] = useState(false);
   if (isOpen && count === 0) setIsOpen(false);
 

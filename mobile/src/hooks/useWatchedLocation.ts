@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { focusManager } from '@tanstack/react-query';
+import type { LocationSample } from '@wayfinch/common';
 import { useEffect, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
-import type { LocationReading } from '../adapters/locationSource';
 import { useRuntime } from '../runtime/RuntimeContext';
 
 // The runtime keeps `focusManager` in step with AppState.
@@ -10,7 +10,7 @@ const subscribeToAppState = (listener: () => void) => focusManager.subscribe(lis
 const getIsAppActive = () => focusManager.isFocused();
 
 /** Returns the last reading. Updates run only while the screen is focused and the app is active. */
-export function useWatchedLocation(): LocationReading | null {
+export function useWatchedLocation(): LocationSample | null {
   const { permissions, lastReading, watchLocation } = useStore(useRuntime().locationStore);
   const isScreenFocused = useIsFocused();
   const isAppActive = useSyncExternalStore(subscribeToAppState, getIsAppActive);

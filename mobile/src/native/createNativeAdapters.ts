@@ -1,6 +1,8 @@
 import { openSettings } from 'expo-linking';
 import type { AppAdapters } from '../adapters/appAdapters';
+import { createNativeGuideNotifier } from './createNativeGuideNotifier';
 import { createPortableAdapters } from './createPortableAdapters';
+import { nativeBackgroundLocation } from './nativeBackgroundLocation';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { nativeExternalApps } from './nativeExternalApps';
 import { nativeFileSharing } from './nativeFileSharing';
@@ -19,6 +21,8 @@ export function createNativeAdapters(apiUrl: string): AppAdapters {
     fileStorage: nativeFileStorage,
     fileSharing: nativeFileSharing,
     locationSource: nativeLocationSource,
+    backgroundLocation: nativeBackgroundLocation,
+    guideNotifier: createNativeGuideNotifier(),
     speechSynthesizer: nativeSpeechSynthesizer,
     MapView: NativeMapView,
     DateTimePicker: NativeDateTimePicker,

@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 import type { AppAdapters } from '../adapters/appAdapters';
 import { App } from '../App';
 import { createAppRuntime } from '../runtime/createAppRuntime';
+import { registerBackgroundTasks } from '../tasks/registerBackgroundTasks';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 
@@ -12,6 +13,7 @@ export function startPhoneApp(adapters: AppAdapters): void {
   runtime.sessionStore.getState().addSignOutHandler(async () => {
     await Image.clearDiskCache();
   });
+  registerBackgroundTasks(runtime);
   preventAutoHideAsync().catch(adapters.logError);
 
   const hideSplashScreen = () => void hideAsync().catch(adapters.logError);

@@ -20,6 +20,8 @@ import { CreditsScreen } from '../screens/Settings/CreditsScreen';
 import { DeleteAccountScreen } from '../screens/Settings/DeleteAccountScreen';
 import { EditProfileScreen } from '../screens/Settings/EditProfileScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { GuideCardLayout } from '../screens/Trip/GuideCardLayout';
+import { TripScreen } from '../screens/Trip/TripScreen';
 import type { RootParamList } from './routes';
 import { SLIDE_UP_SCREEN_OPTIONS, STACK_SCREEN_OPTIONS } from './screenOptions';
 import { TabNavigator } from './TabNavigator';
@@ -28,7 +30,14 @@ const Stack = createStackNavigator<RootParamList>();
 
 export function SignedInNavigator() {
   return (
-    <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
+    <Stack.Navigator
+      screenOptions={STACK_SCREEN_OPTIONS}
+      layout={({ state, children }) => (
+        <GuideCardLayout focusedRouteName={state.routes[state.index]?.name}>
+          {children}
+        </GuideCardLayout>
+      )}
+    >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen
         name="Assistant"
@@ -49,6 +58,7 @@ export function SignedInNavigator() {
       <Stack.Screen name="Destination" component={DestinationScreen} />
       <Stack.Screen name="PlanDetail" component={PlanDetailScreen} />
       <Stack.Screen name="Route" component={RouteScreen} />
+      <Stack.Screen name="Trip" component={TripScreen} options={SLIDE_UP_SCREEN_OPTIONS} />
       <Stack.Screen name="Folder" component={FolderScreen} />
       <Stack.Screen name="JoinFolder" component={JoinFolderScreen} />
       <Stack.Screen name="HostApplication" component={HostApplicationScreen} />

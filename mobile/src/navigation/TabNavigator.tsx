@@ -5,6 +5,7 @@ import { CollaborationHost } from '../screens/Folder/CollaborationHost';
 import { ImportPill } from '../screens/Import/ImportPill';
 import { useSharedContent } from '../screens/Import/useSharedContent';
 import { PlansScreen } from '../screens/Plans/PlansScreen';
+import { RunningTripBar } from '../screens/Trip/RunningTripBar';
 import type { TabParamList } from './routes';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -18,6 +19,7 @@ export function TabNavigator() {
         tabBar={(props) => (
           <>
             <ImportPill />
+            <RunningTripBar />
             <TabBar {...props} />
           </>
         )}

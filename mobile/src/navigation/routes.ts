@@ -30,6 +30,7 @@ export type RootParamList = {
   ImportJob: { jobId: string };
   PlanDetail: { planId: string };
   Route: { planId: string; dayNumber: number | null; shouldOptimize?: boolean };
+  Trip: undefined;
   Folder: { folderId: string };
   JoinFolder: { inviteCode: string };
   HostApplication: undefined;

@@ -2,9 +2,12 @@ import type { AppAdapters } from '../adapters/appAdapters';
 import { createChatStore } from '../stores/chat.store';
 import { createImportStore } from '../stores/import.store';
 import { createInviteStore } from '../stores/invite.store';
+import { createNotificationStore } from '../stores/notification.store';
 import { createOfflineStore } from '../stores/offline.store';
 import { createPlanStore } from '../stores/plan.store';
+import { createProximityStore } from '../stores/proximity.store';
 import { createSpeechStore } from '../stores/speech.store';
+import { createTripStore } from '../stores/trip.store';
 import { createCoreRuntime } from './createCoreRuntime';
 
 export function createAppRuntime(adapters: AppAdapters) {
@@ -16,6 +19,15 @@ export function createAppRuntime(adapters: AppAdapters) {
   const offlineStore = createOfflineStore(core, planStore);
   const speechStore = createSpeechStore(core);
   core.sessionStore.getState().addSignOutHandler(adapters.fileSharing.deleteSharedFiles);
+  const notificationStore = createNotificationStore(core);
+  const tripStore = createTripStore(core, planStore);
+  const proximityStore = createProximityStore({
+    ...core,
+    planStore,
+    offlineStore,
+    speechStore,
+    tripStore,
+  });
 
   // Starts last, so that every store has subscribed before the session is restored.
   const sessionRestored = core.sessionStore.getState().restoreSession();
@@ -27,6 +39,9 @@ export function createAppRuntime(adapters: AppAdapters) {
     offlineStore,
     planStore,
     speechStore,
+    notificationStore,
+    tripStore,
+    proximityStore,
     sessionRestored,
   };
 }

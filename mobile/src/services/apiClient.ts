@@ -2,10 +2,16 @@ import { ApiError, errorResponseSchema } from '@wayfinch/common';
 import { isAxiosError, isCancel, type AxiosInstance, type AxiosRequestConfig } from 'axios';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+const PERMANENT_ERROR_STATUSES = [400, 403, 404, 413, 422];
 
 /** The request timed out, had no connection, or was answered by something other than the API. */
 export class NetworkError extends Error {
   override readonly name = 'NetworkError';
+}
+
+/** True when repeating the request cannot succeed. */
+export function isPermanentError(error: unknown): boolean {
+  return error instanceof ApiError && PERMANENT_ERROR_STATUSES.includes(error.status);
 }
 
 /** Each method resolves to the response body, which the caller validates with a schema. */

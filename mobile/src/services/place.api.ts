@@ -6,6 +6,7 @@ import {
   viewportPlacesSchema,
   type Coordinates,
   type NearbyPlaces,
+  type NearbyQuery,
   type PlaceDetail,
   type PlaceSearchQuery,
   type PlaceSearchResult,
@@ -28,8 +29,10 @@ export async function searchPlaces(
 export async function fetchNearbyPlaces(
   apiClient: ApiClient,
   { lat, lng }: Coordinates,
+  filter?: Omit<NearbyQuery, keyof Coordinates>,
 ): Promise<NearbyPlaces> {
-  return nearbyPlacesSchema.parse(await apiClient.get('/places/nearby', { params: { lat, lng } }));
+  const params = { lat, lng, ...filter };
+  return nearbyPlacesSchema.parse(await apiClient.get('/places/nearby', { params }));
 }
 
 export async function fetchViewportPlaces(

@@ -18,6 +18,8 @@ export interface ToastOptions {
 
 interface ToastState {
   toast: (ToastOptions & { id: number }) | null;
+  /** The height of a card at the bottom edge that toasts must clear. */
+  bottomOffset: number | null;
   /** Replaces the visible toast. */
   showToast: (options: ToastOptions) => void;
   dismissToast: () => void;
@@ -29,6 +31,7 @@ export function createToastStore(): ToastStore {
   let nextToastId = 1;
   return createStore<ToastState>((set) => ({
     toast: null,
+    bottomOffset: null,
     showToast: (options) => set({ toast: { ...options, id: nextToastId++ } }),
     dismissToast: () => set({ toast: null }),
   }));

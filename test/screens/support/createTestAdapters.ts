@@ -4,6 +4,7 @@ import type { InMemoryServer } from '../../inMemoryServer/createInMemoryServer.t
 import { createFakeClock } from '../../support/fakeClock.ts';
 import { createMemoryFileStorage } from '../../support/memoryFileStorage.ts';
 import { createMemoryStorage, createMemoryTokenStorage } from '../../support/memoryStorage.ts';
+import { createFakeBackgroundLocation, createFakeGuideNotifier } from './fakeBackgroundAdapters';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { createFakeImagePicker } from './fakeImagePicker';
 import { createFakeLocationSource } from './fakeLocationSource';
@@ -40,6 +41,8 @@ export function createTestAdapters(server: InMemoryServer): AppAdapters {
       deleteSharedFiles: jest.fn(() => Promise.resolve()),
     },
     locationSource: createFakeLocationSource(),
+    backgroundLocation: createFakeBackgroundLocation(),
+    guideNotifier: createFakeGuideNotifier(),
     speechSynthesizer: createFakeSpeechSynthesizer(),
     MapView: FakeMapView,
     DateTimePicker: FakeDateTimePicker,

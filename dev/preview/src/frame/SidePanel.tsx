@@ -4,6 +4,7 @@ import { Mascot } from '@wayfinch/mobile/src/components/Mascot';
 import { colors, spacing } from '@wayfinch/mobile/src/config/theme';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SampleLinksSection } from './SampleLinksSection';
+import { PermissionsSection, SimulatedWalkSection } from './LocationSections';
 import { LatestCodeSection, TestLoginsSection } from './SignInSections';
 
 // Separate from the app's client, which is cleared at each sign-in.
@@ -29,6 +30,8 @@ export function SidePanel({ maxHeight }: { maxHeight: number }) {
         <TestLoginsSection />
         <LatestCodeSection />
         <SampleLinksSection />
+        <SimulatedWalkSection />
+        <PermissionsSection />
       </ScrollView>
     </QueryClientProvider>
   );

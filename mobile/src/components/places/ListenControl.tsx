@@ -16,7 +16,7 @@ import { ProgressBar } from '../ProgressBar';
 
 const SPOKEN_CHARACTERS_PER_MINUTE = 900;
 
-const actionByStatus = {
+export const actionByStatus = {
   idle: 'play',
   failed: 'play',
   playing: 'pause',

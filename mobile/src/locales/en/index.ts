@@ -14,6 +14,7 @@ import route from './route.json';
 import settings from './settings.json';
 import sponsorship from './sponsorship.json';
 import sync from './sync.json';
+import trip from './trip.json';
 
 export const en = {
   assistant,
@@ -32,4 +33,5 @@ export const en = {
   settings,
   sponsorship,
   sync,
+  trip,
 };

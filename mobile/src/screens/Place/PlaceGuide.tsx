@@ -12,7 +12,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useDownloadManager } from '../../hooks/useOfflineStore';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { generatePlaceDescription } from '../../services/place.api';
-import type { AudioGuide } from '../../stores/speech.store';
+import { toAudioGuide } from '../../utils/toAudioGuide';
 
 interface PlaceGuideProps {
   place: Place;
@@ -20,10 +20,6 @@ interface PlaceGuideProps {
   /** Why `detail` failed to load. */
   error: Error | null;
   onRetry: () => unknown;
-}
-
-function toAudioGuide({ description, descriptionLang }: PlaceDetail): AudioGuide | null {
-  return description && descriptionLang ? { text: description, language: descriptionLang } : null;
 }
 
 /** The guide to a place, or the reason why there is none. */

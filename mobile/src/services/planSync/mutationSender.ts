@@ -1,5 +1,5 @@
 import { ApiError, planSchema } from '@wayfinch/common';
-import { NetworkError } from '../apiClient';
+import { isPermanentError, NetworkError } from '../apiClient';
 import { sendPlanCreation, sendPlanDeletion, sendPlanEdit } from '../plan.api';
 import { coalesceCalls } from './coalesceCalls';
 import type { MutationQueue, RejectedMutation, StoredMutation } from './mutationQueue';
@@ -7,7 +7,6 @@ import type { PlanLoader } from './planLoader';
 import type { PlanReplica } from './planReplica';
 import type { SyncContext } from './syncContext';
 
-const PERMANENT_ERROR_STATUSES = [400, 403, 404, 413, 422];
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
@@ -68,7 +67,7 @@ export function createMutationSender(
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       if (error.code === 'VERSION_CONFLICT') return adoptConflictPlan(error, version);
-      if (!PERMANENT_ERROR_STATUSES.includes(error.status)) throw error;
+      if (!isPermanentError(error)) throw error;
       rejectMutation(mutation, error);
     }
   }

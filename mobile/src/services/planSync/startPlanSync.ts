@@ -132,6 +132,7 @@ export function startPlanSync(context: SyncContext, listener: SyncListener) {
     loadCachedPlan,
     resumeSync,
     flushMutationQueue,
+    loadCachedPlan,
     refetchAll: liveUpdates.refetchAll,
     refetchPlan: (planId: string) => restored.then(() => loader.refetchPlan(planId)),
     setViewedPlan: rooms.setViewedPlan,
