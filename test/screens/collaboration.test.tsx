@@ -207,6 +207,7 @@ describe('unsynced changes', () => {
 
   it('need a confirmation before signing out', async () => {
     await enqueueOfflineNote();
+    await pressLabel('Passport');
     await pressLabel('Settings');
 
     await pressText('Sign out');

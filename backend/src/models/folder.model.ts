@@ -2,7 +2,7 @@ import type { Folder, FolderMember, InvitePreview } from '@wayfinch/common';
 import type { Insertable, Updateable } from 'kysely';
 import type { Database } from '../database/database.ts';
 import type { Tables } from '../database/tables.ts';
-import { toPublicUser } from './user.model.ts';
+import { lockUser, toPublicUser } from './user.model.ts';
 
 export type StoredFolder = Omit<Folder, 'inviteUrl'>;
 
@@ -94,12 +94,7 @@ export async function lockAndCountMemberships(
   transaction: Database,
   userId: string,
 ): Promise<number> {
-  await transaction
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', userId)
-    .forNoKeyUpdate()
-    .execute();
+  await lockUser(transaction, userId);
   const { membershipCount } = await transaction
     .selectFrom('folderMembers')
     .select(({ fn }) => fn.countAll<number>().as('membershipCount'))

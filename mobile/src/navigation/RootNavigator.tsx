@@ -6,6 +6,7 @@ import { navigationTheme } from '../config/navigationTheme';
 import { CurrentUserContext } from '../hooks/useCurrentUser';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { AccountSetupGate } from '../screens/Onboarding/AccountSetupGate';
+import { CelebrationHost } from '../screens/Passport/CelebrationHost';
 import { SignedInNavigator } from './SignedInNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
 
@@ -25,6 +26,7 @@ export function RootNavigator() {
             <SignedOutNavigator />
           )}
         </PortalProvider>
+        {user && <CelebrationHost />}
         <ToastHost />
       </NavigationContainer>
     </CurrentUserContext>

@@ -12,6 +12,8 @@ import { BlockedUsersScreen } from '../screens/Moderation/BlockedUsersScreen';
 import { ModerationScreen } from '../screens/Moderation/ModerationScreen';
 import { ImportJobScreen } from '../screens/Import/ImportJobScreen';
 import { ImportScreen } from '../screens/Import/ImportScreen';
+import { LeaderboardScreen } from '../screens/Leaderboard/LeaderboardScreen';
+import { BadgesScreen } from '../screens/Passport/BadgesScreen';
 import { PlaceDetailScreen } from '../screens/Place/PlaceDetailScreen';
 import { PlaceMapScreen } from '../screens/Place/PlaceMapScreen';
 import { PlanDetailScreen } from '../screens/PlanDetail/PlanDetailScreen';
@@ -65,6 +67,8 @@ export function SignedInNavigator() {
       <Stack.Screen name="HostForm" component={HostFormScreen} />
       <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
       <Stack.Screen name="Moderation" component={ModerationScreen} />
+      <Stack.Screen name="Badges" component={BadgesScreen} />
+      <Stack.Screen name="Leaderboard" component={LeaderboardScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="Credits" component={CreditsScreen} />

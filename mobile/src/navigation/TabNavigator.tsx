@@ -4,6 +4,7 @@ import { ExploreScreen } from '../screens/Explore/ExploreScreen';
 import { CollaborationHost } from '../screens/Folder/CollaborationHost';
 import { ImportPill } from '../screens/Import/ImportPill';
 import { useSharedContent } from '../screens/Import/useSharedContent';
+import { PassportScreen } from '../screens/Passport/PassportScreen';
 import { PlansScreen } from '../screens/Plans/PlansScreen';
 import { RunningTripBar } from '../screens/Trip/RunningTripBar';
 import type { TabParamList } from './routes';
@@ -27,6 +28,7 @@ export function TabNavigator() {
       >
         <Tab.Screen name="Explore" component={ExploreScreen} />
         <Tab.Screen name="Plans" component={PlansScreen} />
+        <Tab.Screen name="Passport" component={PassportScreen} />
       </Tab.Navigator>
       <CollaborationHost />
     </>

@@ -7,6 +7,7 @@ export type TabParamList = {
   /** Moves the map to `place` or to the destination. */
   Explore: { place?: Place; destinationId?: string } | undefined;
   Plans: undefined;
+  Passport: undefined;
 };
 
 export type RootParamList = {
@@ -37,6 +38,8 @@ export type RootParamList = {
   HostForm: { application: HostApplication | null };
   BlockedUsers: undefined;
   Moderation: undefined;
+  Badges: undefined;
+  Leaderboard: undefined;
   Settings: undefined;
   EditProfile: undefined;
   Credits: undefined;

@@ -1,4 +1,5 @@
 import type { AppAdapters } from '../adapters/appAdapters';
+import { createCelebrationStore } from '../stores/celebration.store';
 import { createChatStore } from '../stores/chat.store';
 import { createImportStore } from '../stores/import.store';
 import { createInviteStore } from '../stores/invite.store';
@@ -42,6 +43,20 @@ export function createAppRuntime(adapters: AppAdapters) {
     notificationStore,
     tripStore,
     proximityStore,
+    sessionRestored,
+  };
+  const celebrationStore = createCelebrationStore(core);
+
+  // Starts last, so that every store has subscribed before the session is restored.
+  const sessionRestored = core.sessionStore.getState().restoreSession();
+  return {
+    ...core,
+    celebrationStore,
+    chatStore,
+    inviteStore,
+    offlineStore,
+    planStore,
+    speechStore,
     sessionRestored,
   };
 }

@@ -7,6 +7,7 @@ import importTexts from './import.json';
 import moderation from './moderation.json';
 import offline from './offline.json';
 import onboarding from './onboarding.json';
+import passport from './passport.json';
 import place from './place.json';
 import placeTypes from './placeTypes.json';
 import plans from './plans.json';
@@ -26,6 +27,7 @@ export const en = {
   moderation,
   offline,
   onboarding,
+  passport,
   place,
   placeTypes,
   plans,
