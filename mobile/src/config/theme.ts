@@ -37,6 +37,7 @@ export const colors = {
   success: '#A3E635',
   warning: '#FBBF24',
   error: '#F87171',
+  like: '#FB7185',
   star: '#F59E0B',
   controlOutline: '#8490A5',
 } as const;

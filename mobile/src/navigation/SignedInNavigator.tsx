@@ -3,6 +3,10 @@ import { AssistantScreen } from '../screens/Assistant/AssistantScreen';
 import { ItineraryMapScreen } from '../screens/Assistant/ItineraryMapScreen';
 import { ThreadHistoryScreen } from '../screens/Assistant/ThreadHistoryScreen';
 import { TripInterestsScreen } from '../screens/Assistant/TripInterestsScreen';
+import { PostComposerScreen } from '../screens/Community/PostComposerScreen';
+import { PostDetailScreen } from '../screens/Community/PostDetailScreen';
+import { PostPhotosScreen } from '../screens/Community/PostPhotosScreen';
+import { ProfileScreen } from '../screens/Community/ProfileScreen';
 import { DestinationScreen } from '../screens/Destination/DestinationScreen';
 import { FolderScreen } from '../screens/Folder/FolderScreen';
 import { JoinFolderScreen } from '../screens/Folder/JoinFolderScreen';
@@ -69,6 +73,18 @@ export function SignedInNavigator() {
       <Stack.Screen name="Moderation" component={ModerationScreen} />
       <Stack.Screen name="Badges" component={BadgesScreen} />
       <Stack.Screen name="Leaderboard" component={LeaderboardScreen} />
+      <Stack.Screen name="PostDetail" component={PostDetailScreen} />
+      <Stack.Screen
+        name="PostPhotos"
+        component={PostPhotosScreen}
+        options={SLIDE_UP_SCREEN_OPTIONS}
+      />
+      <Stack.Screen
+        name="PostComposer"
+        component={PostComposerScreen}
+        options={SLIDE_UP_SCREEN_OPTIONS}
+      />
+      <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="Credits" component={CreditsScreen} />

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { TabBar } from '../components/TabBar';
+import { CommunityScreen } from '../screens/Community/CommunityScreen';
 import { ExploreScreen } from '../screens/Explore/ExploreScreen';
 import { CollaborationHost } from '../screens/Folder/CollaborationHost';
 import { ImportPill } from '../screens/Import/ImportPill';
@@ -29,6 +30,7 @@ export function TabNavigator() {
         <Tab.Screen name="Explore" component={ExploreScreen} />
         <Tab.Screen name="Plans" component={PlansScreen} />
         <Tab.Screen name="Passport" component={PassportScreen} />
+        <Tab.Screen name="Community" component={CommunityScreen} />
       </Tab.Navigator>
       <CollaborationHost />
     </>

@@ -2,12 +2,21 @@ import { useNavigation, type NavigatorScreenParams } from '@react-navigation/nat
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
 import type { HostApplication, Itinerary, NewThread, Place, Reply } from '@wayfinch/common';
 import type { ImportRequest } from '../services/import.api';
+import type {
+  HostApplication,
+  Itinerary,
+  NewThread,
+  Place,
+  PostPhoto,
+  Reply,
+} from '@wayfinch/common';
 
 export type TabParamList = {
   /** Moves the map to `place` or to the destination. */
   Explore: { place?: Place; destinationId?: string } | undefined;
   Plans: undefined;
   Passport: undefined;
+  Community: undefined;
 };
 
 export type RootParamList = {
@@ -40,6 +49,10 @@ export type RootParamList = {
   Moderation: undefined;
   Badges: undefined;
   Leaderboard: undefined;
+  PostDetail: { postId: string; opensAtComments?: boolean };
+  PostPhotos: { photos: PostPhoto[]; initialIndex: number };
+  PostComposer: undefined;
+  Profile: { userId: string };
   Settings: undefined;
   EditProfile: undefined;
   Credits: undefined;

@@ -7,6 +7,7 @@ import { createNotificationStore } from '../stores/notification.store';
 import { createOfflineStore } from '../stores/offline.store';
 import { createPlanStore } from '../stores/plan.store';
 import { createProximityStore } from '../stores/proximity.store';
+import { createPostDraftStore } from '../stores/postDraft.store';
 import { createSpeechStore } from '../stores/speech.store';
 import { createTripStore } from '../stores/trip.store';
 import { createCoreRuntime } from './createCoreRuntime';
@@ -18,6 +19,7 @@ export function createAppRuntime(adapters: AppAdapters) {
   const inviteStore = createInviteStore(core);
   const planStore = createPlanStore(core);
   const offlineStore = createOfflineStore(core, planStore);
+  const postDraftStore = createPostDraftStore(core);
   const speechStore = createSpeechStore(core);
   core.sessionStore.getState().addSignOutHandler(adapters.fileSharing.deleteSharedFiles);
   const notificationStore = createNotificationStore(core);
@@ -56,6 +58,16 @@ export function createAppRuntime(adapters: AppAdapters) {
     inviteStore,
     offlineStore,
     planStore,
+    speechStore,
+    sessionRestored,
+  };
+  return {
+    ...core,
+    chatStore,
+    inviteStore,
+    offlineStore,
+    planStore,
+    postDraftStore,
     speechStore,
     sessionRestored,
   };

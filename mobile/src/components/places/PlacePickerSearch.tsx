@@ -17,7 +17,8 @@ export interface PickerSearch {
 interface PlacePickerSearchProps {
   initialSearch: PickerSearch;
   onSelect: (place: Place) => void;
-  onDropPin: (search: PickerSearch) => void;
+  /** When omitted, only catalog places are offered. */
+  onDropPin?: (search: PickerSearch) => void;
 }
 
 export function PlacePickerSearch({ initialSearch, onSelect, onDropPin }: PlacePickerSearchProps) {
@@ -59,12 +60,14 @@ export function PlacePickerSearch({ initialSearch, onSelect, onDropPin }: PlaceP
   return (
     <>
       <SearchField label={t('search.label')} value={query} onChangeText={setQuery} />
-      <ListRow
-        icon="pin"
-        title={t('pin.title')}
-        subtitle={t('picker.pinSubtitle')}
-        onPress={() => onDropPin({ query: trimmedQuery, center })}
-      />
+      {onDropPin && (
+        <ListRow
+          icon="pin"
+          title={t('pin.title')}
+          subtitle={t('picker.pinSubtitle')}
+          onPress={() => onDropPin({ query: trimmedQuery, center })}
+        />
+      )}
       {renderResults()}
     </>
   );

@@ -6,6 +6,7 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { colors, radii, spacing } from '../../config/theme';
 import { useRootNavigation, type RootScreenProps } from '../../navigation/routes';
+import { PlanCredit } from '../Community/PlanCredit';
 import { SyncStatusBanner } from '../Folder/SyncStatusBanner';
 import { AddStopSheet } from './AddStopSheet';
 import { DayActions } from './DayActions';
@@ -52,6 +53,7 @@ function PlanDetail({ plan }: { plan: Plan }) {
     <View>
       <View style={styles.controls}>
         <PlanTitleBlock plan={plan} />
+        {plan.credit && <PlanCredit credit={plan.credit} />}
         <OfflineBanner message={t('detail.offline')} style={styles.banner} />
         <SyncStatusBanner style={styles.banner} />
         <DayTabs

@@ -7,6 +7,7 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconButton } from '../../components/IconButton';
 import { useEditPlan } from '../../hooks/useEditPlan';
 import { useCanManagePlan } from '../../hooks/useFolders';
+import { useShareToCommunityAction } from '../Community/composer/useShareToCommunityAction';
 import { MoveToFolderSheet } from '../Folder/MoveToFolderSheet';
 import { RenamePlanSheet } from './RenamePlanSheet';
 import { useDuplicatePlan } from './useDuplicatePlan';
@@ -31,11 +32,13 @@ export function PlanMenuButton({
   const { formatPlanSummary } = usePlanTexts();
   const editPlan = useEditPlan();
   const duplicatePlan = useDuplicatePlan();
+  const shareAction = useShareToCommunityAction(plan.id);
   const canManagePlan = useCanManagePlan(plan);
   const [openSheet, setOpenSheet] = useState<'menu' | 'rename' | 'move' | 'delete' | null>(null);
   const closeSheet = () => setOpenSheet(null);
 
   const editorActions: SheetAction[] = [
+    shareAction,
     { label: t('menu.rename'), icon: 'pencil', onPress: () => setOpenSheet('rename') },
     { label: t('menu.duplicate'), icon: 'copy', onPress: () => duplicatePlan(plan.id) },
   ];
