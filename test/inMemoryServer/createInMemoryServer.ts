@@ -3,6 +3,7 @@ import axios, { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 import { createFolderRoutes } from './folder.routes.ts';
 import { createInMemoryAdapter, type InMemoryRoutes } from './inMemoryRouter.ts';
 import { createInMemoryLeaderboard, createLeaderboardRoutes } from './leaderboard.routes.ts';
+import { createInMemoryModeration, createModerationRoutes } from './moderation.routes.ts';
 import { createInMemoryPassport, createPassportRoutes } from './passport.routes.ts';
 import { createPlaceDetail, createPlaceRoutes } from './place.routes.ts';
 import { LISBON_PLACES } from './placeFixtures.ts';
@@ -20,9 +21,11 @@ export function createInMemoryServer(userFields: Partial<User> = {}) {
   const passport = createInMemoryPassport(account);
   const leaderboard = createInMemoryLeaderboard();
   const assistant = createInMemoryAssistant();
+  const moderation = createInMemoryModeration();
   const folders: Folder[] = [];
   const routes: InMemoryRoutes = {
     ...createUserRoutes(account),
+    ...createModerationRoutes(moderation, account),
     ...tileSourceRoutes,
     ...travelMatrixRoutes,
     ...createPassportRoutes(passport, places, account),
@@ -54,6 +57,7 @@ export function createInMemoryServer(userFields: Partial<User> = {}) {
     leaderboard,
     folders,
     assistant,
+    moderation,
     network,
   };
 }

@@ -1,4 +1,5 @@
 export const TEST_LOGINS = {
   traveler: { email: 'ana@example.com', displayName: 'Ana', description: 'Traveler' },
   collaborator: { email: 'kai@example.com', displayName: 'Kai', description: 'Collaborator' },
+  moderator: { email: 'moderator@example.com', displayName: 'Rita', description: 'Moderator' },
 };
