@@ -6,6 +6,7 @@ import type { Mailer } from './clients/mailer.ts';
 import type { ServerConfig } from './config/config.ts';
 import type { Logger } from './config/logger.ts';
 import { createDatabase, type Database } from './database/database.ts';
+import { createOcrWorkerPool, type OcrWorkerPool } from './ocr/ocrWorkerPool.ts';
 import { createSocketServer, type SocketServer } from './realtime/socketServer.ts';
 
 /** Everything that touches the outside. An entry point creates these. */
@@ -24,6 +25,7 @@ export interface ExternalDependencies {
 export interface Dependencies extends ExternalDependencies {
   database: Database;
   socketServer: SocketServer;
+  ocrWorkerPool: OcrWorkerPool;
 }
 
 export function createDependencies(externalDependencies: ExternalDependencies): Dependencies {
@@ -32,5 +34,6 @@ export function createDependencies(externalDependencies: ExternalDependencies): 
     ...externalDependencies,
     database: createDatabase(pool),
     socketServer: createSocketServer(pool, logger),
+    ocrWorkerPool: createOcrWorkerPool(),
   };
 }

@@ -28,7 +28,7 @@ export async function startServer(
   dependencies: Dependencies,
   app: RequestListener = createApp(dependencies),
 ): Promise<RunningServer> {
-  const { config, pool, socketServer } = dependencies;
+  const { config, pool, socketServer, ocrWorkerPool } = dependencies;
   const httpServer = createServer(app);
   socketServer.attach(httpServer);
   registerSocketHandlers(dependencies);
@@ -38,7 +38,7 @@ export async function startServer(
   async function stopServer(): Promise<void> {
     // Closing socketServer also closes httpServer.
     await Promise.all([socketServer.close(), jobRunner.stop()]);
-    await pool.end();
+    await Promise.all([ocrWorkerPool.stop(), pool.end()]);
   }
 
   return { port, dependencies, stop: stopServer };

@@ -1,6 +1,7 @@
-import { ApiError, type Folder, type User } from '@wayfinch/common';
+import { ApiError, type Folder, type ImportJob, type User } from '@wayfinch/common';
 import axios, { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 import { createFolderRoutes } from './folder.routes.ts';
+import { createImportRoutes } from './import.routes.ts';
 import { createInMemoryAdapter, type InMemoryRoutes } from './inMemoryRouter.ts';
 import { createInMemoryLeaderboard, createLeaderboardRoutes } from './leaderboard.routes.ts';
 import { createInMemoryModeration, createModerationRoutes } from './moderation.routes.ts';
@@ -23,6 +24,7 @@ export function createInMemoryServer(userFields: Partial<User> = {}) {
   const assistant = createInMemoryAssistant();
   const moderation = createInMemoryModeration();
   const folders: Folder[] = [];
+  const importJobs: ImportJob[] = [];
   const routes: InMemoryRoutes = {
     ...createUserRoutes(account),
     ...createModerationRoutes(moderation, account),
@@ -33,6 +35,7 @@ export function createInMemoryServer(userFields: Partial<User> = {}) {
     ...createPlanRoutes(plans),
     ...createFolderRoutes(folders, account),
     ...createThreadRoutes(assistant, account),
+    ...createImportRoutes(importJobs, places),
     ...createPlaceRoutes(places, account),
   };
 
@@ -56,6 +59,7 @@ export function createInMemoryServer(userFields: Partial<User> = {}) {
     passport,
     leaderboard,
     folders,
+    importJobs,
     assistant,
     moderation,
     network,

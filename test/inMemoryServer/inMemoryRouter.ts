@@ -9,6 +9,8 @@ import {
 export interface InMemoryRequest {
   /** The second path segment, which routes write as `:id`. */
   id: string;
+  /** The fourth path segment, as in `/imports/:id/candidates/:id`. */
+  childId: string;
   query: unknown;
   body: unknown;
   headers: AxiosHeaders;
@@ -27,7 +29,8 @@ function callRoute(routes: InMemoryRoutes, config: InternalAxiosRequestConfig): 
   if (!handler) throw new ApiError('NOT_FOUND', `No route matches ${route}`);
 
   const body: unknown = typeof config.data === 'string' ? JSON.parse(config.data) : config.data;
-  return handler({ id, query: config.params ?? {}, body, headers: config.headers });
+  const [, childId = ''] = otherSegments;
+  return handler({ id, childId, query: config.params ?? {}, body, headers: config.headers });
 }
 
 /** Answers axios requests from `routes`, with no network. */

@@ -17,6 +17,8 @@ export function startJobRunner(dependencies: Dependencies): Promise<Runner> {
     noHandleSignals: true,
     // On shutdown, a running import returns to the queue at once.
     gracefulShutdownAbortTimeout: 0,
+    // Only with batching does stop() wait for these writes, which must precede pool.end().
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new WorkerLogger(() => (level: string, message) => {
       if (level === 'error') logger.error(message);
     }),
