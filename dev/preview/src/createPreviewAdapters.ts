@@ -38,7 +38,6 @@ export function createPreviewAdapters(): AppAdapters {
     externalApps: previewExternalApps,
     imagePicker: previewImagePicker,
     shareReceiver: previewShareReceiver,
-    openSystemSettings: openSimulatedSettings,
     openSystemSettings: () => Promise.resolve(setSimulatedPermissions(GRANTED_PERMISSIONS)),
   };
 }

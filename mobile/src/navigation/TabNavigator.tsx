@@ -29,8 +29,8 @@ export function TabNavigator() {
       >
         <Tab.Screen name="Explore" component={ExploreScreen} />
         <Tab.Screen name="Plans" component={PlansScreen} />
-        <Tab.Screen name="Passport" component={PassportScreen} />
         <Tab.Screen name="Community" component={CommunityScreen} />
+        <Tab.Screen name="Passport" component={PassportScreen} />
       </Tab.Navigator>
       <CollaborationHost />
     </>

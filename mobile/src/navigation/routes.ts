@@ -1,6 +1,5 @@
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
-import type { HostApplication, Itinerary, NewThread, Place, Reply } from '@wayfinch/common';
 import type { ImportRequest } from '../services/import.api';
 import type {
   HostApplication,

@@ -14,63 +14,25 @@ import { createCoreRuntime } from './createCoreRuntime';
 
 export function createAppRuntime(adapters: AppAdapters) {
   const core = createCoreRuntime(adapters);
-  const chatStore = createChatStore(core);
-  const importStore = createImportStore(core);
-  const inviteStore = createInviteStore(core);
   const planStore = createPlanStore(core);
-  const offlineStore = createOfflineStore(core, planStore);
-  const postDraftStore = createPostDraftStore(core);
-  const speechStore = createSpeechStore(core);
+  const stores = {
+    planStore,
+    celebrationStore: createCelebrationStore(core),
+    chatStore: createChatStore(core),
+    importStore: createImportStore(core),
+    inviteStore: createInviteStore(core),
+    notificationStore: createNotificationStore(core),
+    offlineStore: createOfflineStore(core, planStore),
+    postDraftStore: createPostDraftStore(core),
+    speechStore: createSpeechStore(core),
+    tripStore: createTripStore(core, planStore),
+  };
+  const proximityStore = createProximityStore({ ...core, ...stores });
   core.sessionStore.getState().addSignOutHandler(adapters.fileSharing.deleteSharedFiles);
-  const notificationStore = createNotificationStore(core);
-  const tripStore = createTripStore(core, planStore);
-  const proximityStore = createProximityStore({
-    ...core,
-    planStore,
-    offlineStore,
-    speechStore,
-    tripStore,
-  });
 
   // Starts last, so that every store has subscribed before the session is restored.
   const sessionRestored = core.sessionStore.getState().restoreSession();
-  return {
-    ...core,
-    chatStore,
-    importStore,
-    inviteStore,
-    offlineStore,
-    planStore,
-    speechStore,
-    notificationStore,
-    tripStore,
-    proximityStore,
-    sessionRestored,
-  };
-  const celebrationStore = createCelebrationStore(core);
-
-  // Starts last, so that every store has subscribed before the session is restored.
-  const sessionRestored = core.sessionStore.getState().restoreSession();
-  return {
-    ...core,
-    celebrationStore,
-    chatStore,
-    inviteStore,
-    offlineStore,
-    planStore,
-    speechStore,
-    sessionRestored,
-  };
-  return {
-    ...core,
-    chatStore,
-    inviteStore,
-    offlineStore,
-    planStore,
-    postDraftStore,
-    speechStore,
-    sessionRestored,
-  };
+  return { ...core, ...stores, proximityStore, sessionRestored };
 }
 
 export type AppRuntime = ReturnType<typeof createAppRuntime>;
