@@ -1,12 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { colors } from '../config/theme';
-import { useErrorMessage } from '../hooks/useErrorMessage';
-import { useRuntime } from '../runtime/RuntimeContext';
-import { ConfirmSheet } from './ConfirmSheet';
+import { ConsentSheet, type ConsentSheetControlProps } from './ConsentSheet';
 import { ListRow } from './ListRow';
-import type { SheetControlProps } from './Sheet';
 
 const DISCLOSURES = [
   { key: 'sent', icon: 'paper-plane', iconColor: colors.link },
@@ -14,36 +10,16 @@ const DISCLOSURES = [
   { key: 'accuracy', icon: 'alert-circle', iconColor: colors.warning },
 ] as const;
 
-interface AiConsentSheetProps extends SheetControlProps {
-  /** Called once the API has stored the consent. */
-  onAccepted: () => void;
-}
-
-export function AiConsentSheet({ isOpen, onClose, onAccepted }: AiConsentSheetProps) {
-  const { t } = useTranslation(['assistant', 'common']);
-  const { sessionStore } = useRuntime();
-  const getErrorMessage = useErrorMessage();
-  const consent = useMutation({
-    mutationFn: () => sessionStore.getState().saveProfile({ hasAiConsent: true }),
-  });
-
-  function handleClose() {
-    // Detaches onSuccess, so that a request in flight does not run the declined action.
-    consent.reset();
-    onClose();
-  }
+export function AiConsentSheet(sheetProps: ConsentSheetControlProps) {
+  const { t } = useTranslation('assistant');
 
   return (
-    <ConfirmSheet
-      isOpen={isOpen}
-      onClose={handleClose}
+    <ConsentSheet
+      {...sheetProps}
+      consentField="hasAiConsent"
       title={t('consent.title')}
       message={t('consent.message')}
       confirmLabel={t('consent.allow')}
-      cancelLabel={t('common:notNow')}
-      isLoading={consent.isPending}
-      error={consent.isError ? getErrorMessage(consent.error) : null}
-      onConfirm={() => consent.mutate(undefined, { onSuccess: onAccepted })}
     >
       <View>
         {DISCLOSURES.map(({ key, ...iconProps }) => (
@@ -55,6 +31,6 @@ export function AiConsentSheet({ isOpen, onClose, onAccepted }: AiConsentSheetPr
           />
         ))}
       </View>
-    </ConfirmSheet>
+    </ConsentSheet>
   );
 }

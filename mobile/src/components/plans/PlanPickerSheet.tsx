@@ -18,7 +18,8 @@ import { SkeletonRows } from '../Skeleton';
 interface PlanOptionsProps {
   /** Null selects "New plan". When omitted, the rows are buttons instead of radio buttons. */
   selectedPlanId?: string | null;
-  newPlanTitle: string;
+  /** When omitted, only existing plans are offered. */
+  newPlanTitle?: string;
   /** `planId` is null for a new plan. The caller closes the sheet. */
   onSelect: (planId: string | null) => void;
 }
@@ -65,12 +66,14 @@ function PlanOptions({ selectedPlanId, newPlanTitle, onSelect }: PlanOptionsProp
         <SearchField label={t('save.searchPlans')} value={query} onChangeText={setQuery} />
       )}
       <View>
-        <ListRow
-          icon="add"
-          title={t('save.newPlan')}
-          subtitle={newPlanTitle}
-          {...getOptionProps(null)}
-        />
+        {newPlanTitle !== undefined && (
+          <ListRow
+            icon="add"
+            title={t('save.newPlan')}
+            subtitle={newPlanTitle}
+            {...getOptionProps(null)}
+          />
+        )}
         {matchingPlans.slice(0, MAX_LISTED_PLAN_COUNT).map((plan) => (
           <ListRow
             key={plan.id}
