@@ -1,6 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { BottomActionBar } from '../../components/BottomActionBar';
 import { Button } from '../../components/Button';
 import { ErrorState } from '../../components/ErrorState';
@@ -8,8 +7,8 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
-import { colors, radii, spacing } from '../../config/theme';
-import { useShowErrorToast } from '../../hooks/useShowErrorToast';
+import { radii, spacing } from '../../config/theme';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import type { RootScreenProps } from '../../navigation/routes';
 import { ApplicationStatus } from './ApplicationStatus';
 import { HostIntroduction } from './HostIntroduction';
@@ -18,10 +17,7 @@ import { useHostApplication } from './useHostApplication';
 export function HostApplicationScreen({ navigation }: RootScreenProps<'HostApplication'>) {
   const { t } = useTranslation('moderation');
   const { data: application, error, refetch } = useHostApplication();
-  const refresh = useMutation({
-    mutationFn: () => refetch({ throwOnError: true }),
-    onError: useShowErrorToast(),
-  });
+  const refreshControl = usePullToRefresh(() => refetch({ throwOnError: true }));
   const status = application?.status ?? 'none';
 
   function renderContent() {
@@ -58,13 +54,7 @@ export function HostApplicationScreen({ navigation }: RootScreenProps<'HostAppli
           </BottomActionBar>
         )
       }
-      refreshControl={
-        <RefreshControl
-          refreshing={refresh.isPending}
-          onRefresh={refresh.mutate}
-          tintColor={colors.textMuted}
-        />
-      }
+      refreshControl={refreshControl}
       contentStyle={styles.content}
     >
       {renderContent()}

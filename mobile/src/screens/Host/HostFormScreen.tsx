@@ -36,7 +36,7 @@ export function HostFormScreen({ navigation, route }: RootScreenProps<'HostForm'
     onSuccess: (savedApplication) => {
       playSuccessHaptic();
       queryClient.setQueryData(HOST_APPLICATION_QUERY_KEY, savedApplication);
-      void queryClient.invalidateQueries({ queryKey: ['community'] });
+      void queryClient.invalidateQueries();
     },
   });
 

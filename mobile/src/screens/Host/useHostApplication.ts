@@ -20,7 +20,7 @@ export function useHostApplication() {
   useEffect(() => {
     if (!isSessionStale) return;
     void sessionStore.getState().syncUser();
-    void queryClient.invalidateQueries({ queryKey: ['community'] });
+    void queryClient.invalidateQueries();
   }, [isSessionStale, queryClient, sessionStore]);
 
   return query;

@@ -1,11 +1,11 @@
-import { useInfiniteQuery, useMutation, type QueryKey } from '@tanstack/react-query';
+import { useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
 import type { Page } from '@wayfinch/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, RefreshControl, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { ErrorState } from '../../components/ErrorState';
-import { colors, spacing } from '../../config/theme';
-import { useShowErrorToast } from '../../hooks/useShowErrorToast';
+import { spacing } from '../../config/theme';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { ApiClient } from '../../services/apiClient';
 import { loadNextPage, NextPageStatus } from '../Assistant/NextPageStatus';
@@ -37,11 +37,9 @@ export function PagedList<Item>({
     getNextPageParam: (page) => page.nextCursor,
     staleTime: 0,
   });
-  const refresh = useMutation({
-    mutationFn: () =>
-      queryClient.invalidateQueries({ queryKey: queryKey.slice(0, 1) }, { throwOnError: true }),
-    onError: useShowErrorToast(),
-  });
+  const refreshControl = usePullToRefresh(() =>
+    queryClient.invalidateQueries({ queryKey: queryKey.slice(0, 1) }, { throwOnError: true }),
+  );
 
   function renderEmptyList() {
     if (query.isError) return <ErrorState error={query.error} onRetry={query.refetch} />;
@@ -56,13 +54,7 @@ export function PagedList<Item>({
       ListEmptyComponent={renderEmptyList()}
       ListFooterComponent={<NextPageStatus query={query} errorMessage={t('nextPageFailed')} />}
       onEndReached={() => loadNextPage(query)}
-      refreshControl={
-        <RefreshControl
-          refreshing={refresh.isPending}
-          onRefresh={refresh.mutate}
-          tintColor={colors.textMuted}
-        />
-      }
+      refreshControl={refreshControl}
       contentContainerStyle={styles.content}
     />
   );
