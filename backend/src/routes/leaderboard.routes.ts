@@ -1,0 +1,38 @@
+import { idParamsSchema, parseRequest } from '@wayfinch/common';
+import { Router } from 'express';
+import type { Dependencies } from '../dependencies.ts';
+import { getUserId } from '../middleware/authentication.ts';
+import {
+  followUser,
+  listFollowedUsers,
+  unfollowUser,
+} from '../services/passport/follow.service.ts';
+import { getLeaderboard } from '../services/passport/leaderboard.service.ts';
+import { leaderboardQuerySchema } from '../services/passport/leaderboardQuery.ts';
+
+export function createLeaderboardRouter(dependencies: Dependencies): Router {
+  const router = Router();
+
+  router.get('/leaderboard', async (request, response) => {
+    const query = parseRequest(leaderboardQuerySchema, request.query);
+    response.json(await getLeaderboard(dependencies, getUserId(request), query));
+  });
+
+  router.get('/follows', async (request, response) => {
+    response.json(await listFollowedUsers(dependencies, getUserId(request)));
+  });
+
+  router.put('/follows/:id', async (request, response) => {
+    const { id } = parseRequest(idParamsSchema, request.params);
+    await followUser(dependencies, { followerId: getUserId(request), followeeId: id });
+    response.sendStatus(204);
+  });
+
+  router.delete('/follows/:id', async (request, response) => {
+    const { id } = parseRequest(idParamsSchema, request.params);
+    await unfollowUser(dependencies, { followerId: getUserId(request), followeeId: id });
+    response.sendStatus(204);
+  });
+
+  return router;
+}
