@@ -20,6 +20,8 @@ import { createImportRouter } from './routes/import.routes.ts';
 import { createInvitePageRouter } from './routes/invitePage.routes.ts';
 import { createLegalPageRouter } from './routes/legalPage.routes.ts';
 import { createModerationRouter } from './routes/moderation.routes.ts';
+import { createLeaderboardRouter } from './routes/leaderboard.routes.ts';
+import { createPassportRouter } from './routes/passport.routes.ts';
 import { createPlaceRouter } from './routes/place.routes.ts';
 import { createPlanRouter } from './routes/plan.routes.ts';
 import { createPostRouter } from './routes/post.routes.ts';
@@ -61,6 +63,8 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(createPostRouter(dependencies));
   app.use(createCommentRouter(dependencies));
   app.use(createProfileRouter(dependencies));
+  app.use(createPassportRouter(dependencies));
+  app.use(createLeaderboardRouter(dependencies));
   app.use(createSponsorshipRouter(dependencies));
   app.use(createBlockRouter(dependencies));
   app.use(createHostApplicationRouter(dependencies));
