@@ -129,7 +129,6 @@ export function startPlanSync(context: SyncContext, listener: SyncListener) {
   return {
     context,
     restored,
-    loadCachedPlan,
     resumeSync,
     flushMutationQueue,
     loadCachedPlan,
