@@ -12,6 +12,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useDownloadManager } from '../../hooks/useOfflineStore';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { generatePlaceDescription } from '../../services/place.api';
+import type { AudioGuide } from '../../stores/speech.store';
 import { toAudioGuide } from '../../utils/toAudioGuide';
 
 interface PlaceGuideProps {

@@ -5,13 +5,13 @@ import {
   type Plan,
   type PlanDay,
 } from '@wayfinch/common';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { BottomActionBar } from '../../components/BottomActionBar';
 import { Button } from '../../components/Button';
 import { colors, spacing } from '../../config/theme';
-import { StartTripButton } from '../Trip/StartTripButton';
 
 const STOP_COUNT_LIMITS = { min: MIN_OPTIMIZE_STOP_COUNT, max: MAX_OPTIMIZE_STOP_COUNT };
 
@@ -19,9 +19,11 @@ interface PlanActionBarProps {
   plan: Plan;
   day: PlanDay;
   onOptimize: () => void;
+  /** A button beside "Optimize route". */
+  children?: ReactNode;
 }
 
-export function PlanActionBar({ plan, day, onOptimize }: PlanActionBarProps) {
+export function PlanActionBar({ plan, day, onOptimize, children }: PlanActionBarProps) {
   const { t } = useTranslation('route');
   const issue = findStopCountIssue(day);
   const hint = issue ? t(issue, STOP_COUNT_LIMITS) : undefined;
@@ -45,9 +47,7 @@ export function PlanActionBar({ plan, day, onOptimize }: PlanActionBarProps) {
           onPress={onOptimize}
           style={styles.button}
         />
-        <View style={styles.button}>
-          <StartTripButton plan={plan} />
-        </View>
+        {children ? <View style={styles.button}>{children}</View> : null}
       </View>
     </BottomActionBar>
   );

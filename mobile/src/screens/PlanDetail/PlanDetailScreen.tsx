@@ -8,6 +8,7 @@ import { colors, radii, spacing } from '../../config/theme';
 import { useRootNavigation, type RootScreenProps } from '../../navigation/routes';
 import { PlanCredit } from '../Community/PlanCredit';
 import { SyncStatusBanner } from '../Folder/SyncStatusBanner';
+import { StartTripButton } from '../Trip/StartTripButton';
 import { AddStopSheet } from './AddStopSheet';
 import { DayActions } from './DayActions';
 import { DayDeparture, DayReturn } from './DayEndpoints';
@@ -76,7 +77,14 @@ function PlanDetail({ plan }: { plan: Plan }) {
   );
 
   return (
-    <Screen isFullBleed footer={<PlanActionBar plan={plan} day={day} onOptimize={optimizeRoute} />}>
+    <Screen
+      isFullBleed
+      footer={
+        <PlanActionBar plan={plan} day={day} onOptimize={optimizeRoute}>
+          <StartTripButton plan={plan} />
+        </PlanActionBar>
+      }
+    >
       <PlanToolbar plan={plan} onOpenRoute={openRoute} onAddStop={openStopPicker} />
       <PlanMapHeader
         day={day}
