@@ -28,6 +28,11 @@ export function createAppRuntime(adapters: AppAdapters) {
     tripStore: createTripStore(core, planStore),
   };
   const proximityStore = createProximityStore({ ...core, ...stores });
+  proximityStore.subscribe(({ lastVisit }, previous) => {
+    if (lastVisit && lastVisit !== previous.lastVisit) {
+      stores.celebrationStore.getState().receiveVisit(lastVisit);
+    }
+  });
   core.sessionStore.getState().addSignOutHandler(adapters.fileSharing.deleteSharedFiles);
 
   // Starts last, so that every store has subscribed before the session is restored.

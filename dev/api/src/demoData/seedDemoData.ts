@@ -4,6 +4,7 @@ import { TEST_LOGINS } from '../testLogins.ts';
 import { seedModeration } from './seedModeration.ts';
 import { seedSharedFolder } from './seedSharedFolder.ts';
 import { seedSponsorships } from './seedSponsorships.ts';
+import { seedTravelers } from './seedTravelers.ts';
 
 async function seedTestLogins({ database, clock }: Dependencies): Promise<void> {
   for (const { email, displayName } of Object.values(TEST_LOGINS)) {
@@ -21,5 +22,6 @@ export async function seedDemoData(dependencies: Dependencies): Promise<void> {
   await seedTestLogins(dependencies);
   await seedSharedFolder(dependencies);
   await seedSponsorships(dependencies);
+  await seedTravelers(dependencies);
   await seedModeration(dependencies);
 }
