@@ -14,15 +14,10 @@ import {
   postPlan,
 } from '../support/planRequests.ts';
 import { saveScreenshot } from './saveScreenshot.ts';
+import { saveWithText } from './saveWithText.ts';
 
 function pressButton(page: Page, name: string): Promise<void> {
   return page.getByRole('button', { name }).last().click();
-}
-
-async function saveWithText(page: Page, text: string, name: string): Promise<void> {
-  // A trial click waits until a sheet has stopped moving.
-  await page.getByText(text).last().click({ trial: true });
-  await saveScreenshot(page, name);
 }
 
 test('folder', async ({ page, server }) => {
