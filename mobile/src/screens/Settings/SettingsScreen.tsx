@@ -6,6 +6,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { spacing } from '../../config/theme';
 import { CommunitySettingsSection } from '../Moderation/CommunitySettingsSection';
 import { OfflineStorageSection } from '../Offline/OfflineStorageSection';
+import { ProximitySettingsSection } from '../Trip/ProximitySettingsSection';
 import { AboutSection } from './AboutSection';
 import { AccountSection } from './AccountSection';
 import { PreferencesSection } from './PreferencesSection';
@@ -26,6 +27,7 @@ export function SettingsScreen() {
     <Screen isScrollable header={header} contentStyle={styles.content}>
       <ProfileSummary />
       <PreferencesSection />
+      <ProximitySettingsSection />
       <OfflineStorageSection />
       <CommunitySettingsSection />
       <PrivacySection />
