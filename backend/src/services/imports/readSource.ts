@@ -33,14 +33,14 @@ function createTexts(source: ImportText['source'], text: string | null): ImportT
 }
 
 async function readImage(
-  { reportStage, signal }: ImportContext,
+  { ocrWorkerPool, reportStage, signal }: ImportContext,
   source: ImportText['source'],
   jpeg: Buffer | null,
 ): Promise<SourceContent> {
   if (!jpeg) return { texts: [], jpegImages: [], error: null };
 
   await reportStage('recognizing');
-  const text = toStorableText(await recognizeText(jpeg, signal));
+  const text = toStorableText(await recognizeText(ocrWorkerPool, jpeg, signal));
   return { texts: [{ source, text }], jpegImages: [jpeg], error: null };
 }
 

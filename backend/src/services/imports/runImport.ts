@@ -14,7 +14,7 @@ import { analyzeImport } from './analyzeImport.ts';
 import { endImport, failExpiredImports } from './endImport.ts';
 import type { ImportContext } from './importContext.ts';
 
-export const IMPORT_LEASE_MS = 10_000;
+const IMPORT_LEASE_MS = 10_000;
 const LEASE_RENEWAL_INTERVAL_MS = 500;
 
 async function reportStage(

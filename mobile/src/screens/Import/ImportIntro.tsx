@@ -35,6 +35,7 @@ const styles = StyleSheet.create({
   card: {
     alignItems: 'center',
     gap: spacing.xs,
+    marginBottom: spacing.sm,
     padding: spacing.xl,
     borderRadius: radii.featureCard,
   },

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { spacing } from '../../config/theme';
 
 export function ImportLayout({ footer, children }: { footer?: ReactNode; children: ReactNode }) {
   const { t } = useTranslation('import');
@@ -27,5 +26,5 @@ export function ImportLayout({ footer, children }: { footer?: ReactNode; childre
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 10, paddingTop: spacing.xs },
+  content: { gap: 10 },
 });

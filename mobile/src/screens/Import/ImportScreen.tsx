@@ -13,11 +13,11 @@ export function ImportScreen({ route }: RootScreenProps<'Import'>) {
   const starter = useStartImport();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const sharedRequest = route.params?.sharedRequest;
-  const sharedText = sharedRequest && 'text' in sharedRequest ? sharedRequest.text : undefined;
+  const sharedLink = sharedRequest && 'text' in sharedRequest ? sharedRequest : undefined;
 
   const startSharedImport = useEffectEvent(() => {
-    const hasLinkError = sharedText !== undefined && findLinkError(sharedText) !== null;
-    if (sharedRequest && !hasLinkError) starter.startImport(sharedRequest);
+    const linkError = sharedLink && findLinkError(sharedLink.text);
+    if (sharedRequest && !linkError) starter.startImport(sharedRequest);
   });
   useEffect(() => startSharedImport(), []);
 
@@ -25,7 +25,7 @@ export function ImportScreen({ route }: RootScreenProps<'Import'>) {
     <ImportLayout>
       {!isKeyboardVisible && <ImportIntro />}
       <StartImportFeedback starter={starter} />
-      <LinkForm sharedText={sharedText} starter={starter} />
+      <LinkForm sharedLink={sharedLink} starter={starter} />
       <ScreenshotButton starter={starter} variant="secondary" />
       <RecentImports />
     </ImportLayout>

@@ -22,17 +22,17 @@ export function findLinkError(text: string) {
 
 interface LinkFormProps {
   /** Shown as already submitted. */
-  sharedText?: string;
+  sharedLink?: { id: string; text: string };
   starter: ImportStarter;
 }
 
-export function LinkForm({ sharedText, starter }: LinkFormProps) {
+export function LinkForm({ sharedLink, starter }: LinkFormProps) {
   const { t } = useTranslation(['import', 'errors']);
   const isOnline = useIsOnline();
   const showErrorToast = useShowErrorToast();
   // The id changes only with the text, so submitting again after a lost response adds no job.
-  const [request, setRequest] = useState(() => ({ id: createUuid(), text: sharedText ?? '' }));
-  const [isSubmitted, setIsSubmitted] = useState(sharedText !== undefined);
+  const [request, setRequest] = useState(() => sharedLink ?? { id: createUuid(), text: '' });
+  const [isSubmitted, setIsSubmitted] = useState(sharedLink !== undefined);
   const errorKey = isSubmitted ? findLinkError(request.text) : null;
 
   function changeText(text: string) {

@@ -11,7 +11,7 @@ export function useImportTexts() {
   function describeStatus(job: ImportSummary): string {
     if (isImportActive(job)) return t(`stage.${job.stage ?? 'queued'}`);
     if (job.resultCount > 0) return t('results.found', { count: job.resultCount });
-    return t(`outcome.${job.error ?? 'empty'}.title`);
+    return t(`outcome.${job.error ?? 'empty'}.status`);
   }
 
   /** Returns null when nothing was read. */
