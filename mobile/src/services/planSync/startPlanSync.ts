@@ -131,6 +131,7 @@ export function startPlanSync(context: SyncContext, listener: SyncListener) {
     restored,
     resumeSync,
     flushMutationQueue,
+    loadCachedPlan,
     refetchAll: liveUpdates.refetchAll,
     refetchPlan: (planId: string) => restored.then(() => loader.refetchPlan(planId)),
     setViewedPlan: rooms.setViewedPlan,
