@@ -1,0 +1,236 @@
+import { randomUUID } from 'node:crypto';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  ApiError,
+  createPrivatePlace,
+  createSharedRoute,
+  MAX_POST_LENGTH,
+  type User,
+} from '@wayfinch/common';
+import { RefreshControl } from 'react-native';
+import { createPost } from '../inMemoryServer/community.routes.ts';
+import {
+  createInMemoryServer,
+  type InMemoryServer,
+} from '../inMemoryServer/createInMemoryServer.ts';
+import { BELEM_TOWER } from '../inMemoryServer/placeFixtures.ts';
+import { pressLabel, pressText } from './support/exploreSteps';
+import { renderApp } from './support/renderApp';
+
+const INES = { id: randomUUID(), displayName: 'Ines', avatarUrl: null, isHost: true };
+const RAVI = { id: randomUUID(), displayName: 'Ravi', avatarUrl: null, isHost: false };
+const TIP_TEXT = 'Go <b>early</b> & skip the queue';
+const ROUTE_TITLE = 'By the river';
+const PIN = createPrivatePlace({
+  ...BELEM_TOWER,
+  id: randomUUID(),
+  name: 'Our flat',
+  origin: 'custom',
+});
+
+/** The user has one plan. The feed has a tip by Ravi, then a route by Ines. */
+function createServer(userFields: Partial<User> = {}): InMemoryServer {
+  const server = createInMemoryServer({
+    displayName: 'Ana',
+    hasAcceptedTerms: true,
+    ...userFields,
+  });
+  const stops = [BELEM_TOWER, PIN].map((place) => ({ id: randomUUID(), placeId: place.id }));
+  const plan = server.plans.createPlan(randomUUID(), { title: 'City break', stops }, [PIN]);
+  const { overview: route, stops: planSnapshot } = createSharedRoute(plan, ROUTE_TITLE);
+  server.community.posts = [
+    createPost(RAVI, { text: TIP_TEXT, likes: 4 }),
+    createPost(INES, { type: 'route', route, planSnapshot }),
+  ];
+  return server;
+}
+
+async function openCommunity(options: Parameters<typeof renderApp>[0] = {}) {
+  const app = await renderApp({ server: createServer(), ...options });
+  await pressLabel('Community');
+  await screen.findByText(TIP_TEXT);
+  return app;
+}
+
+async function writeTip(text: string, server = createServer()) {
+  const app = await openCommunity({ server });
+  act(() => app.runtime.postDraftStore.getState().updateDraft({ place: BELEM_TOWER }));
+  await pressLabel('New post');
+  fireEvent.changeText(await screen.findByLabelText('Your tip'), text);
+  return app;
+}
+
+async function sendComment(text: string): Promise<void> {
+  await pressText(TIP_TEXT);
+  fireEvent.changeText(await screen.findByLabelText('Comment'), text);
+  await pressLabel('Send comment');
+}
+
+function failRoute(server: InMemoryServer, route: string): void {
+  server.routes[route] = () => {
+    throw new ApiError('DATABASE_UNAVAILABLE', 'Connection refused');
+  };
+}
+
+describe('the feed', () => {
+  it.each(['Routes', 'Hosts'])('filters by %s', async (chipLabel) => {
+    await openCommunity();
+
+    await pressLabel(chipLabel);
+
+    await screen.findByText(ROUTE_TITLE);
+    expect(screen.queryByText(TIP_TEXT)).toBeNull();
+  });
+
+  it('loads the next page at the end of the list', async () => {
+    const server = createServer();
+    const [tip, route] = server.community.posts;
+    server.routes['GET /posts'] = ({ query }) =>
+      JSON.stringify(query).includes('page-2')
+        ? { items: [route], nextCursor: null }
+        : { items: [tip], nextCursor: 'page-2' };
+    await openCommunity({ server });
+
+    fireEvent(screen.getByText(TIP_TEXT), 'endReached');
+
+    expect(await screen.findByText(ROUTE_TITLE)).toBeOnTheScreen();
+  });
+
+  it('shows a new post after a pull to refresh', async () => {
+    const { server } = await openCommunity();
+    server.community.posts.unshift(createPost(INES, { text: 'Just opened' }));
+
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+    expect(await screen.findByText('Just opened')).toBeOnTheScreen();
+  });
+
+  it('counts a like before the API answers', async () => {
+    const { server } = await openCommunity();
+    server.routes['PUT /posts/:id/like'] = () => new Promise(() => undefined);
+
+    await pressLabel('Like, 4 likes');
+
+    expect(await screen.findByLabelText('Like, 5 likes')).toBeChecked();
+  });
+
+  it('reverts a like that fails', async () => {
+    const { server } = await openCommunity();
+    failRoute(server, 'PUT /posts/:id/like');
+
+    await pressLabel('Like, 4 likes');
+
+    await screen.findByText(/briefly unavailable/);
+    expect(await screen.findByLabelText('Like, 4 likes')).not.toBeChecked();
+  });
+
+  it('credits the author on a copied plan', async () => {
+    await openCommunity();
+
+    await pressLabel('Copy route');
+    await pressText('View plan');
+
+    expect(await screen.findByText('Route by Ines')).toBeOnTheScreen();
+  });
+
+  it('is disabled offline', async () => {
+    const { setIsOnline } = await openCommunity();
+
+    setIsOnline(false);
+
+    await screen.findByText(/Community needs a connection/);
+    expect(screen.getByLabelText('New post')).toBeDisabled();
+    expect(screen.getByLabelText('Copy route')).toBeDisabled();
+  });
+
+  it('removes a post that its author deletes', async () => {
+    await openCommunity({ server: createServer({ id: RAVI.id }) });
+    await pressLabel(/options.*Ravi/);
+    await pressText('Delete post');
+
+    await pressLabel('Delete post');
+
+    await waitFor(() => expect(screen.queryAllByText(TIP_TEXT).length).toBe(0));
+  });
+});
+
+describe('a post', () => {
+  it('lists a sent comment', async () => {
+    await openCommunity();
+
+    await sendComment('How early?');
+
+    await screen.findByLabelText('1 comment');
+    expect(await screen.findByText('How early?')).toBeOnTheScreen();
+  });
+
+  it('keeps a comment that fails to send', async () => {
+    const { server } = await openCommunity();
+    failRoute(server, 'POST /posts/:id/comments');
+
+    await sendComment('How early?');
+
+    await screen.findByText(/briefly unavailable/);
+    expect(screen.getByLabelText('Comment')).toHaveDisplayValue('How early?');
+  });
+
+  it('says when it was deleted', async () => {
+    const { server } = await openCommunity();
+    server.community.posts = [];
+
+    await pressText(TIP_TEXT);
+
+    expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+  });
+});
+
+describe('the composer', () => {
+  it('posts once the terms are accepted', async () => {
+    const { server } = await writeTip('Bring a hat', createServer({ hasAcceptedTerms: false }));
+    await pressLabel('Post');
+
+    await pressLabel('Agree and post');
+
+    await screen.findByText('Posted to Community');
+    expect(server.community.posts[0]).toMatchObject({ text: 'Bring a hat', city: 'Lisbon' });
+  });
+
+  it('names the limit of a text that is too long', async () => {
+    await writeTip('a'.repeat(MAX_POST_LENGTH + 1));
+
+    await pressLabel('Post');
+
+    expect(await screen.findByText('Use up to 2,000 characters.')).toBeOnTheScreen();
+  });
+
+  it('keeps the draft after a failed send', async () => {
+    const { server } = await writeTip('Bring a hat');
+    failRoute(server, 'POST /posts');
+
+    await pressLabel('Post');
+
+    await screen.findByText('Not posted. Your draft is saved.');
+    expect(screen.getByLabelText('Your tip')).toHaveDisplayValue('Bring a hat');
+  });
+
+  it('restores the draft after a restart', async () => {
+    const { server, adapters } = await writeTip('Bring a hat');
+    screen.unmount();
+
+    await openCommunity({ server, adapters });
+    await pressLabel('New post');
+
+    expect(await screen.findByLabelText('Your tip')).toHaveDisplayValue('Bring a hat');
+  });
+
+  it("leaves the user's own pin out of the preview of a plan", async () => {
+    await renderApp({ server: createServer() });
+    await pressLabel('Plans');
+    await pressLabel(/options.*City break/i);
+
+    await pressText('Post to Community');
+
+    await screen.findByText('1 private stop is left out');
+    expect(screen.queryByText(PIN.name)).toBeNull();
+  });
+});
