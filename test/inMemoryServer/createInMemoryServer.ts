@@ -1,5 +1,6 @@
 import { ApiError, type Folder, type ImportJob, type User } from '@wayfinch/common';
 import axios, { AxiosError, type InternalAxiosRequestConfig } from 'axios';
+import { createCommunityRoutes, type InMemoryCommunity } from './community.routes.ts';
 import { createFolderRoutes } from './folder.routes.ts';
 import { createImportRoutes } from './import.routes.ts';
 import { createInMemoryAdapter, type InMemoryRoutes } from './inMemoryRouter.ts';
@@ -23,6 +24,7 @@ export function createInMemoryServer(userFields: Partial<User> = {}) {
   const leaderboard = createInMemoryLeaderboard();
   const assistant = createInMemoryAssistant();
   const moderation = createInMemoryModeration();
+  const community: InMemoryCommunity = { posts: [], comments: [] };
   const folders: Folder[] = [];
   const importJobs: ImportJob[] = [];
   const routes: InMemoryRoutes = {
@@ -33,6 +35,7 @@ export function createInMemoryServer(userFields: Partial<User> = {}) {
     ...createPassportRoutes(passport, places, account),
     ...createLeaderboardRoutes(leaderboard, account),
     ...createPlanRoutes(plans),
+    ...createCommunityRoutes(community, { account, places, plans }),
     ...createFolderRoutes(folders, account),
     ...createThreadRoutes(assistant, account),
     ...createImportRoutes(importJobs, places),
@@ -61,6 +64,7 @@ export function createInMemoryServer(userFields: Partial<User> = {}) {
     folders,
     importJobs,
     assistant,
+    community,
     moderation,
     network,
   };

@@ -1,6 +1,7 @@
 import type { Dependencies } from '@wayfinch/backend/src/dependencies.ts';
 import { findOrInsertUser, updateUserRow } from '@wayfinch/backend/src/models/user.model.ts';
 import { TEST_LOGINS } from '../testLogins.ts';
+import { seedCommunity } from './seedCommunity.ts';
 import { seedModeration } from './seedModeration.ts';
 import { seedSharedFolder } from './seedSharedFolder.ts';
 import { seedSponsorships } from './seedSponsorships.ts';
@@ -23,5 +24,6 @@ export async function seedDemoData(dependencies: Dependencies): Promise<void> {
   await seedSharedFolder(dependencies);
   await seedSponsorships(dependencies);
   await seedTravelers(dependencies);
+  await seedCommunity(dependencies);
   await seedModeration(dependencies);
 }
