@@ -36,11 +36,11 @@ const permissionTexts = {
   },
   pt: {
     NSLocationWhenInUseUsageDescription:
-      'O Wayfinch usa a sua localização para mostrar lugares próximos e oferecer um guia e um carimbo quando chega a um deles.',
+      'O Wayfinch usa sua localização para mostrar lugares próximos e oferecer um guia e um carimbo quando você chega a um deles.',
     NSLocationAlwaysAndWhenInUseUsageDescription:
-      'O Wayfinch usa a sua localização para oferecer um guia e um carimbo quando chega a um lugar, mesmo sem estar aberto.',
+      'O Wayfinch usa sua localização para oferecer um guia e um carimbo quando você chega a um lugar, mesmo com o app fechado.',
     NSPhotoLibraryUsageDescription:
-      'O Wayfinch usa as imagens que escolher para encontrar lugares numa captura ou para as juntar às suas publicações e ao seu perfil.',
+      'O Wayfinch usa as imagens que você escolhe para encontrar lugares em uma captura de tela ou adicioná-las aos seus posts e ao seu perfil.',
   },
 };
 

@@ -8,6 +8,7 @@ export * from './community/index.ts';
 export * from './geo/coordinates.ts';
 export * from './geo/travel.ts';
 export * from './imports/index.ts';
+export * from './languages/cityNames.ts';
 export * from './limits.ts';
 export * from './moderation/index.ts';
 export * from './offline/tileSource.schema.ts';

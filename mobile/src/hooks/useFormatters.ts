@@ -1,4 +1,4 @@
-import { formatLocalTime, type PlaceType } from '@wayfinch/common';
+import { formatCityName, formatLocalTime, type PlaceType } from '@wayfinch/common';
 import { secondsInMinute } from 'date-fns/constants';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,6 +36,7 @@ export function useFormatters() {
         formatDateRange(startDate, endDate ?? startDate, language, clock.now()),
       formatRelativeTime: (timestamp: string) =>
         formatRelativeTime(timestamp, language, clock.now(), t),
+      formatCityName: (name: string) => formatCityName(name, language),
       formatCountryName: (countryCode: string) => formatCountryName(countryCode, language),
       formatPlaceType: (placeType: PlaceType) => translatePlaceType(placeType),
     }),

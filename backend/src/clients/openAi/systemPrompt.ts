@@ -1,6 +1,10 @@
 import type { Language } from '@wayfinch/common';
 
-const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', es: 'Spanish', pt: 'Portuguese' };
+const LANGUAGE_NAMES: Record<Language, string> = {
+  en: 'English',
+  es: 'Spanish (neutral, with "tú")',
+  pt: 'Portuguese (Brazilian, with "você")',
+};
 
 /** The schema is repeated here because some servers ignore `response_format`. */
 export function createSystemPrompt(
