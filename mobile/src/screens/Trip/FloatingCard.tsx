@@ -47,6 +47,7 @@ export function FloatingCard({
           {picture}
           <View accessible role="heading" style={styles.titles}>
             <AppText variant="caption" color={colors.cardTextMuted}>
+              {/* The space separates the two texts in the name of the heading. */}
               {`${overline} `}
             </AppText>
             <AppText

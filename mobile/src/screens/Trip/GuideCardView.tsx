@@ -57,7 +57,7 @@ export function GuideCardView({ card, onOpenPlace }: GuideCardViewProps) {
       {waitingCount > 0 && (
         <Tag
           size="large"
-          tone="scrim"
+          tone="cardPrimary"
           icon="albums"
           label={t('waiting', { count: waitingCount })}
           style={styles.waitingTag}

@@ -17,7 +17,7 @@ interface TripMapProps {
   tripDay: TripDay;
   /** The place of the card. */
   selectedPlace: Place | undefined;
-  padding: Partial<MapPadding>;
+  padding: MapPadding;
   /** A change fits the camera again. */
   requestId: number;
 }
@@ -56,7 +56,8 @@ export function TripMap({ tripDay, selectedPlace, padding, requestId }: TripMapP
   return (
     <AppMap
       label={t('today.map')}
-      camera={{ type: 'fit', points, padding, requestId }}
+      // A card of another height leaves the center and the zoom unchanged, but needs a new fit.
+      camera={{ type: 'fit', points, padding, requestId: requestId + padding.top + padding.bottom }}
       markers={selectedPlace ? [...stopMarkers, createMarker(selectedPlace)] : stopMarkers}
       userLocation={userLocation}
     />

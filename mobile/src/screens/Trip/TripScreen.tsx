@@ -13,7 +13,7 @@ import { useTripDay } from './useTripDay';
 export function TripScreen() {
   const { t } = useTranslation(['trip', 'plans']);
   const navigation = useRootNavigation();
-  const { tripStore } = useRuntime();
+  const { speechStore, tripStore } = useRuntime();
   // Keeps the view on screen during the closing transition.
   const [endedTripDay, setEndedTripDay] = useState<TripDay | null>(null);
   const tripDay = useTripDay() ?? endedTripDay;
@@ -21,6 +21,7 @@ export function TripScreen() {
   function endTrip() {
     setEndedTripDay(tripDay);
     tripStore.getState().endTrip();
+    speechStore.getState().stopPlayback();
     navigation.goBack();
   }
 

@@ -5,28 +5,31 @@ import { useUndoableEdit } from '../../hooks/useUndoableEdit';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { TripDay } from '../../services/activeTrip';
 
-/** Each action shows a toast with Undo. */
+/** Each action offers Undo. It removes the card with the Pause button, so it also stops the audio. */
 export function useStopActions({ plan, dayNumber }: TripDay, { id: stopId, place }: Stop) {
   const { t } = useTranslation(['trip', 'common']);
-  const { setStopSkipped } = useRuntime().tripStore.getState();
+  const { speechStore, tripStore } = useRuntime();
+  const { stopPlayback } = speechStore.getState();
+  const { setStopSkipped } = tripStore.getState();
   const applyEdit = useUndoableEdit(plan.id);
   const showToast = useShowToast();
   const { name } = place;
 
   return {
-    markDone: () =>
-      applyEdit(
-        { type: 'updateStop', stopId, changes: { visited: true } },
-        t('stop.doneMessage', { name }),
-      ),
+    markDone: () => {
+      stopPlayback();
+      const message = t('stop.doneMessage', { name });
+      applyEdit({ type: 'updateStop', stopId, changes: { visited: true } }, message);
+    },
 
-    moveToTomorrow: () =>
-      applyEdit(
-        { type: 'moveStop', stopId, dayNumber: dayNumber + 1 },
-        t('stop.movedMessage', { name }),
-      ),
+    moveToTomorrow: () => {
+      stopPlayback();
+      const message = t('stop.movedMessage', { name });
+      applyEdit({ type: 'moveStop', stopId, dayNumber: dayNumber + 1 }, message);
+    },
 
     skipStop: () => {
+      stopPlayback();
       setStopSkipped(stopId, true);
       showToast({
         message: t('stop.skippedMessage', { name }),
