@@ -4,35 +4,34 @@ import { hostStatusSchema, publicUserSchema } from '../users/user.schema.ts';
 
 export const MAX_HOST_BIO_LENGTH = 500;
 
-/** ISO 639-1 codes, in the order in which the form lists them. */
+/** ISO 639-1 codes. */
 export const spokenLanguageSchema = z.enum([
-  'en',
-  'es',
-  'pt',
-  'fr',
-  'de',
-  'it',
-  'ja',
-  'zh',
   'ar',
   'bn',
   'ca',
   'cs',
   'da',
+  'de',
   'el',
+  'en',
+  'es',
   'fa',
   'fi',
+  'fr',
   'he',
   'hi',
   'hr',
   'hu',
   'id',
   'is',
+  'it',
+  'ja',
   'ko',
   'ms',
   'nl',
   'no',
   'pl',
+  'pt',
   'ro',
   'ru',
   'sv',
@@ -43,6 +42,7 @@ export const spokenLanguageSchema = z.enum([
   'uk',
   'ur',
   'vi',
+  'zh',
 ]);
 export type SpokenLanguage = z.infer<typeof spokenLanguageSchema>;
 

@@ -15,14 +15,15 @@ interface LanguageFieldProps {
   onChange: (languages: SpokenLanguage[]) => void;
 }
 
-const COLLAPSED_OPTION_COUNT = 8;
+const FEATURED_LANGUAGES: SpokenLanguage[] = ['en', 'es', 'pt', 'fr', 'de', 'it', 'ja', 'zh'];
 
 export function LanguageField({ value, error, onChange }: LanguageFieldProps) {
   const { t, i18n } = useTranslation('moderation');
   const [isExpanded, setIsExpanded] = useState(false);
-  const options = spokenLanguageSchema.options.filter(
-    (language, index) => isExpanded || index < COLLAPSED_OPTION_COUNT || value.includes(language),
-  );
+  const getLabel = (language: SpokenLanguage) => formatLanguageName(language, i18n.language);
+  const additionalLanguages = (isExpanded ? spokenLanguageSchema.options : value)
+    .filter((language) => !FEATURED_LANGUAGES.includes(language))
+    .sort((first, second) => getLabel(first).localeCompare(getLabel(second), i18n.language));
 
   function toggleLanguage(language: SpokenLanguage) {
     const otherLanguages = value.filter((selectedLanguage) => selectedLanguage !== language);
@@ -36,11 +37,11 @@ export function LanguageField({ value, error, onChange }: LanguageFieldProps) {
       </AppText>
       {error ? <FieldError message={error} /> : null}
       <ChipRow isWrapping>
-        {options.map((language) => (
+        {[...FEATURED_LANGUAGES, ...additionalLanguages].map((language) => (
           <Chip
             key={language}
             role="checkbox"
-            label={formatLanguageName(language, i18n.language)}
+            label={getLabel(language)}
             isSelected={value.includes(language)}
             onPress={() => toggleLanguage(language)}
           />
