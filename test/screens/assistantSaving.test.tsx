@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Place } from '@wayfinch/common';
 import * as checkboxModule from '@wayfinch/mobile/src/components/Checkbox';
 import type { InMemoryServer } from '../inMemoryServer/createInMemoryServer.ts';
@@ -12,7 +12,7 @@ import {
 } from '../inMemoryServer/placeFixtures.ts';
 import { createItineraryContent } from '../inMemoryServer/replyFixtures.ts';
 import { createServer, openReply, sendMessage } from './support/assistantSteps';
-import { getRowLabel, pressLabel, pressText } from './support/exploreSteps';
+import { getRowLabel, pressLabel, pressSave, pressText } from './support/exploreSteps';
 import { renderApp } from './support/renderApp';
 
 const DAY_PLACES = [SAO_JORGE_CASTLE, TIME_OUT_MARKET, CARMO_MUSEUM];
@@ -33,12 +33,6 @@ async function expectStoredPlans(server: InMemoryServer, placesByPlan: Place[][]
     [...server.plans.plansById.values()].map(({ stops }) => stops.map(({ place }) => place.name));
   const expectedNames = placesByPlan.map((places) => places.map(({ name }) => name));
   await waitFor(() => expect(listStoredNames()).toEqual(expectedNames));
-}
-
-/** A save finishes in a microtask, so the press runs in an asynchronous `act`. */
-async function pressSave(label: string): Promise<void> {
-  const button = await screen.findByLabelText(label);
-  await act(() => Promise.resolve(fireEvent.press(button)));
 }
 
 async function openRevisionOfSavedItinerary() {
