@@ -1,6 +1,8 @@
-import { languageSchema, type Language } from '@wayfinch/common';
+import { CITY_FORMATS, languageSchema, type Language } from '@wayfinch/common';
 import { createInstance, type i18n as I18n } from 'i18next';
 import { en } from '../locales/en';
+import { es } from '../locales/es';
+import { pt } from '../locales/pt';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -18,7 +20,7 @@ export function selectLanguage(languageTags: string[]): Language {
 export function createI18n(language: Language): I18n {
   const i18n = createInstance();
   void i18n.init({
-    resources: { en },
+    resources: { en, es, pt },
     lng: language,
     fallbackLng: 'en',
     defaultNS: 'common',
@@ -26,5 +28,8 @@ export function createI18n(language: Language): I18n {
     // React Native renders the result as text.
     interpolation: { escapeValue: false },
   });
+  for (const [name, format] of Object.entries(CITY_FORMATS)) {
+    i18n.services.formatter?.add(name, format);
+  }
   return i18n;
 }
