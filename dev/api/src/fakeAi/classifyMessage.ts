@@ -4,7 +4,6 @@ import { splitClauses } from './message/clauses.ts';
 import type { Message } from './message/readMessage.ts';
 import type { CurrentItinerary } from './revision/command.ts';
 import { parseRevision } from './revision/parseRevision.ts';
-import { SENTENCES } from './sentences.ts';
 import { listTopicNames, locateDestinations } from './trip/parseNames.ts';
 import { getStatedFields, mergeTrips, parseTrip } from './trip/parseTrip.ts';
 import { PROPOSAL_OPENERS, QUESTION_OPENERS } from './vocabulary/grammar.ts';
@@ -25,7 +24,6 @@ import {
   UNSUPPORTED_TOPIC_PHRASES,
 } from './vocabulary/questions.ts';
 
-const EXAMPLE_DESTINATION_NAMES = ['Lisbon', 'Rome', 'Kyoto'];
 /** A longer question with no destination is about travel in general. */
 const MAX_SHORT_QUESTION_WORD_COUNT = 8;
 
@@ -102,8 +100,8 @@ function createQuestion(
   if (lacksDestination && isShort && findValue(message.text, GUIDE_TOPIC_PHRASES)) {
     return {
       kind: 'clarification',
-      question: SENTENCES.whichDestination,
-      options: EXAMPLE_DESTINATION_NAMES,
+      question: message.sentences.whichDestination,
+      options: message.sentences.destinationExamples,
     };
   }
   return {
@@ -151,8 +149,8 @@ function classifyFollowUp(
   if (isConversational) return createQuestion(message, trip, input);
   return {
     kind: 'clarification',
-    question: SENTENCES.whichChange,
-    options: SENTENCES.changeExamples,
+    question: message.sentences.whichChange,
+    options: message.sentences.changeExamples,
   };
 }
 

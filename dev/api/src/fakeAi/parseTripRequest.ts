@@ -1,6 +1,6 @@
 import type { ParseTripRequestInput } from '@wayfinch/backend/src/clients/aiClient.ts';
 import type { ParsedRequest, TripRequest } from '@wayfinch/backend/src/clients/aiRequest.schema.ts';
-import { getCalendarDayDifference } from '@wayfinch/common';
+import { getCalendarDayDifference, type Language } from '@wayfinch/common';
 import { classifyMessage } from './classifyMessage.ts';
 import { completeAnswer } from './completeAnswer.ts';
 import type { KnownNames, MessageReader } from './message/readMessage.ts';
@@ -29,13 +29,17 @@ async function applyPlanDefaults(
 export async function parseTripRequest(
   readMessage: MessageReader,
   input: ParseTripRequestInput,
+  language: Language,
 ): Promise<ParsedRequest> {
   const { currentItinerary, plan } = input;
   const knownNames: KnownNames = {
     destinationNames: currentItinerary?.trip.destinations.map(({ name }) => name) ?? [],
     stopNames: currentItinerary?.days.flatMap(({ placeNames }) => placeNames) ?? [],
   };
-  const request = classifyMessage(await readMessage(completeAnswer(input), knownNames), input);
+  const request = classifyMessage(
+    await readMessage(completeAnswer(input, language), knownNames),
+    input,
+  );
   if (request.kind !== 'itinerary' || !plan || currentItinerary) return request;
   return { kind: 'itinerary', trip: await applyPlanDefaults(readMessage, request.trip, plan) };
 }

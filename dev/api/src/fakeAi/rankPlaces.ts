@@ -1,8 +1,8 @@
 import type { PlaceSummary, SuggestPlacesInput } from '@wayfinch/backend/src/clients/aiClient.ts';
 import type { PlaceRanking } from '@wayfinch/backend/src/clients/aiOutput.schema.ts';
-import type { Interest } from '@wayfinch/common';
+import type { Interest, Language } from '@wayfinch/common';
 import { isAffirmedIn } from './message/clauses.ts';
-import { joinWords, tokenize } from './message/tokenize.ts';
+import { translateText } from './message/translateTokens.ts';
 import { definePhrases } from './vocabulary/phrases.ts';
 
 const DEFAULT_RATING = 4;
@@ -32,13 +32,11 @@ export function sortByRelevance<Summary extends PlaceSummary>(
 }
 
 /** Ranks the candidates, with their stored texts. The fake names no place of its own. */
-export function rankPlaces({
-  message,
-  trip,
-  candidates,
-  placeCount,
-}: SuggestPlacesInput): PlaceRanking {
-  const places = sortByRelevance(candidates, joinWords(tokenize(message)), trip.interests)
+export function rankPlaces(
+  { message, trip, candidates, placeCount }: SuggestPlacesInput,
+  language: Language,
+): PlaceRanking {
+  const places = sortByRelevance(candidates, translateText(message, language), trip.interests)
     .slice(0, placeCount)
     .map(({ name, reason, localTip }) => ({
       name,

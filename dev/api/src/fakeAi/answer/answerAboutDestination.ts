@@ -1,7 +1,7 @@
 import type { DestinationFacts, PlaceFacts } from '@wayfinch/backend/src/clients/aiClient.ts';
 import type { Answer } from '@wayfinch/backend/src/clients/aiOutput.schema.ts';
 import { isTypeNamed, sortByRelevance } from '../rankPlaces.ts';
-import { SENTENCES } from '../sentences.ts';
+import type { Sentences } from '../sentences/index.ts';
 import { parseConditions, parseInterests } from '../trip/parsePreferences.ts';
 import { findNumber, listValues } from '../vocabulary/phrases.ts';
 import {
@@ -45,6 +45,7 @@ function listMatchingPlaces(text: string, places: PlaceFacts[]): PlaceFacts[] {
 }
 
 function recommendPlaces(
+  sentences: Sentences,
   text: string,
   { name, places }: DestinationFacts,
   destinationCount: number,
@@ -58,7 +59,7 @@ function recommendPlaces(
     .map((place) => place.name);
   return {
     text:
-      placeNames.length > 0 ? SENTENCES.places(name, placeNames) : SENTENCES.noMatchingPlaces(name),
+      placeNames.length > 0 ? sentences.places(name, placeNames) : sentences.noMatchingPlaces(name),
     mentionedPlaceNames: placeNames,
   };
 }
@@ -72,23 +73,29 @@ function asksForPlaces(text: string): boolean {
 
 /** Returns null when the destination's facts do not cover the question. */
 export function answerAboutDestination(
+  sentences: Sentences,
   text: string,
   destination: DestinationFacts,
   destinationCount: number,
 ): Answer | null {
   const { name, guide } = destination;
   const topics = listValues(text, GUIDE_TOPIC_PHRASES).slice(0, MAX_TOPIC_COUNT);
-  const recommendation = recommendPlaces(text, destination, destinationCount);
+  const recommendation = recommendPlaces(sentences, text, destination, destinationCount);
   if (topics.length > 0) {
     if (!guide) return null;
 
-    const facts = topics.map((topic) => readTopic(guide, topic)).join('\n\n');
+    const facts = sentences.catalogText(
+      topics.map((topic) => readTopic(guide, topic)).join('\n\n'),
+    );
     const factText = destinationCount > 1 ? `${name}: ${facts}` : facts;
     if (!topics.includes('dishes')) return { text: factText, mentionedPlaceNames: [] };
     return { ...recommendation, text: `${factText}\n\n${recommendation.text}` };
   }
   if (guide && OVERVIEW_PHRASES.test(text)) {
-    return { ...recommendation, text: `${guide.tagline}. ${recommendation.text}` };
+    return {
+      ...recommendation,
+      text: `${sentences.catalogText(guide.tagline)}.\n\n${recommendation.text}`,
+    };
   }
   return asksForPlaces(text) ? recommendation : null;
 }

@@ -1,33 +1,40 @@
 import type { PlaceFacts } from '@wayfinch/backend/src/clients/aiClient.ts';
-import { OPENING_HOURS_WORDS, SENTENCES } from '../sentences.ts';
+import type { Sentences } from '../sentences/index.ts';
 import { listValues } from '../vocabulary/phrases.ts';
 import { PLACE_TOPIC_PHRASES, type PlaceTopic } from '../vocabulary/questions.ts';
 
-function formatOpeningHours(openingHours: string): string {
-  if (openingHours === '24/7') return SENTENCES.alwaysOpen;
-  return openingHours.replace(/[A-Za-z]+|[-,]/g, (token) => OPENING_HOURS_WORDS[token] ?? token);
+function formatOpeningHours(sentences: Sentences, openingHours: string): string {
+  if (openingHours === '24/7') return sentences.alwaysOpen;
+  return openingHours.replace(
+    /[A-Za-z]+|[-,]/g,
+    (token) => sentences.openingHoursWords[token] ?? token,
+  );
 }
 
-function describeTopic(place: PlaceFacts, topic: PlaceTopic): string | null {
+function describeTopic(sentences: Sentences, place: PlaceFacts, topic: PlaceTopic): string | null {
   const { name, openingHours, priceLevel, isChildFriendly } = place;
   switch (topic) {
     case 'hours':
-      return openingHours && SENTENCES.hours(name, formatOpeningHours(openingHours));
+      return openingHours && sentences.hours(name, formatOpeningHours(sentences, openingHours));
     case 'price':
-      return priceLevel === null ? null : SENTENCES.price(name, priceLevel);
+      return priceLevel === null ? null : sentences.price(name, priceLevel);
     case 'reservation':
-      return SENTENCES.reservation(name, place.isReservationRecommended);
+      return sentences.reservation(name, place.isReservationRecommended);
     case 'children':
-      return isChildFriendly === null ? null : SENTENCES.children(name, isChildFriendly);
+      return isChildFriendly === null ? null : sentences.children(name, isChildFriendly);
     case 'duration':
-      return SENTENCES.duration(name, place.durationMinutes);
+      return sentences.duration(name, place.durationMinutes);
   }
 }
 
-export function answerAboutPlace(text: string, place: PlaceFacts): string {
+export function answerAboutPlace(sentences: Sentences, text: string, place: PlaceFacts): string {
   const topics = listValues(text, PLACE_TOPIC_PHRASES);
-  const facts =
-    topics.length > 0 ? topics.map((topic) => describeTopic(place, topic)) : [place.description];
-  const sentences = new Set(facts.map((fact) => fact ?? SENTENCES.unknownFact(place.name)));
-  return [...sentences, place.localTip].filter(Boolean).join(' ');
+  const unknownFact = sentences.unknownFact(place.name);
+  const facts = new Set(
+    topics.map((topic) => describeTopic(sentences, place, topic) ?? unknownFact),
+  );
+  const description = topics.length === 0 ? place.description : null;
+  const catalogText = [description, place.localTip].filter(Boolean).join(' ');
+  if (catalogText) facts.add(sentences.catalogText(catalogText));
+  return [...facts].join(' ') || unknownFact;
 }

@@ -5,7 +5,6 @@ import type {
 } from '@wayfinch/backend/src/clients/aiClient.ts';
 import type { Answer } from '@wayfinch/backend/src/clients/aiOutput.schema.ts';
 import type { Message, MessageReader } from '../message/readMessage.ts';
-import { SENTENCES } from '../sentences.ts';
 import { NEAR_USER_PHRASES } from '../vocabulary/destinations.ts';
 import { findNumber } from '../vocabulary/phrases.ts';
 import {
@@ -20,7 +19,7 @@ import { answerAboutPlace } from './answerAboutPlace.ts';
 const MAX_SMALL_TALK_WORD_COUNT = 6;
 
 function listFactualAnswers(
-  { text, mentions }: Message,
+  { text, mentions, sentences }: Message,
   destinations: DestinationFacts[],
 ): Answer[] {
   if (UNSUPPORTED_TOPIC_PHRASES.test(text)) return [];
@@ -30,7 +29,7 @@ function listFactualAnswers(
     .filter((place) => mentions.some(({ kind, name }) => kind === 'place' && name === place.name));
   if (namedPlaces.length > 0) {
     return namedPlaces.map((place) => ({
-      text: answerAboutPlace(text, place),
+      text: answerAboutPlace(sentences, text, place),
       mentionedPlaceNames: [place.name],
     }));
   }
@@ -40,42 +39,50 @@ function listFactualAnswers(
     const places = destination.places.filter(
       ({ district }) => districtNames.length === 0 || districtNames.includes(district ?? ''),
     );
-    return answerAboutDestination(text, { ...destination, places }, destinations.length) ?? [];
+    return (
+      answerAboutDestination(sentences, text, { ...destination, places }, destinations.length) ?? []
+    );
   });
 }
 
-function describeDay({ text }: Message, itinerary: ItineraryOutline | null): Answer | undefined {
+function describeDay(
+  { text, sentences }: Message,
+  itinerary: ItineraryOutline | null,
+): Answer | undefined {
   const day = itinerary?.find(
     ({ dayNumber }) => dayNumber === findNumber(text, DAY_NUMBER_PHRASES),
   );
   if (!day || day.placeNames.length === 0) return undefined;
   return {
-    text: SENTENCES.day(day.dayNumber, day.placeNames),
+    text: sentences.day(day.dayNumber, day.placeNames),
     mentionedPlaceNames: day.placeNames,
   };
 }
 
 /** Says which of the named cities and regions the answer does not cover in full. */
-function describeCoverage({ mentions }: Message, destinations: DestinationFacts[]): string[] {
+function describeCoverage(
+  { mentions, sentences }: Message,
+  destinations: DestinationFacts[],
+): string[] {
   const coveredNames = destinations.map(({ name }) => name);
   const isCovered = (name: string) =>
     coveredNames.some((coveredName) => name.startsWith(coveredName));
   const hasUncoveredName = mentions.some(
     ({ kind, name }) => (kind === 'city' || kind === 'region') && !isCovered(name),
   );
-  return hasUncoveredName ? [SENTENCES.limitedCoverage(coveredNames)] : [];
+  return hasUncoveredName ? [sentences.limitedCoverage(coveredNames)] : [];
 }
 
 function explainMissingAnswer(
-  { text, mentions }: Message,
+  { text, mentions, sentences }: Message,
   destinations: DestinationFacts[],
 ): string {
   const isShort = text.split(' ').length <= MAX_SMALL_TALK_WORD_COUNT;
-  if (isShort && THANKS_PHRASES.test(text)) return SENTENCES.thanks;
-  if (isShort && GREETING_PHRASES.test(text)) return SENTENCES.greeting;
-  if (destinations.length > 0) return SENTENCES.notInGuide(destinations.map(({ name }) => name));
-  if (mentions.length > 0) return SENTENCES.noGuide([...new Set(mentions.map(({ name }) => name))]);
-  return NEAR_USER_PHRASES.test(text) ? SENTENCES.noPlacesNearby : SENTENCES.noGeneralAnswer;
+  if (isShort && THANKS_PHRASES.test(text)) return sentences.thanks;
+  if (isShort && GREETING_PHRASES.test(text)) return sentences.greeting;
+  if (destinations.length > 0) return sentences.notInGuide(destinations.map(({ name }) => name));
+  if (mentions.length > 0) return sentences.noGuide([...new Set(mentions.map(({ name }) => name))]);
+  return NEAR_USER_PHRASES.test(text) ? sentences.noPlacesNearby : sentences.noGeneralAnswer;
 }
 
 /** Answers only from the facts in `input`, and says so when they do not cover the question. */

@@ -1,6 +1,7 @@
 import type { Database } from '@wayfinch/backend/src/database/database.ts';
-import { normalizeText } from '@wayfinch/common';
+import { normalizeText, type Language } from '@wayfinch/common';
 import type { CatalogIndex } from '../catalogIndex.ts';
+import { SENTENCES, type Sentences } from '../sentences/index.ts';
 import { NUMBER_REWRITES } from '../vocabulary/grammar.ts';
 import { isVocabularyWord } from './isVocabularyWord.ts';
 import {
@@ -14,6 +15,7 @@ import { matchDistrict, matchPlace } from './matchPlace.ts';
 import { matchUnknownName, takeProperName } from './matchUnknownName.ts';
 import type { Mention, MentionContext, MentionMatch } from './mention.ts';
 import { CLAUSE_SEPARATOR, joinWords, listNameSpans, tokenize, type Token } from './tokenize.ts';
+import { translateTokens } from './translateTokens.ts';
 
 /** Among names of one length, the first matcher wins. */
 const MATCHERS = [
@@ -29,18 +31,28 @@ const MATCHERS = [
 export interface Message {
   /** As typed. */
   source: string;
+  sourceLanguage: Language;
   /**
-   * Normalized words with numbers as digits, "," between clauses, and "@n" for `mentions[n]`:
-   * "Two days in Lisboa. No museums!" is "2 days in @0 , no museums ,".
+   * Normalized English words with numbers as digits, "," between clauses, and "@n" for
+   * `mentions[n]`: "Two days in Lisboa. No museums!" is "2 days in @0 , no museums ,".
    */
   text: string;
   mentions: Mention[];
+  /** In the language of the reply, which can differ from `sourceLanguage`. */
+  sentences: Sentences;
 }
 
 /** The names that the conversation has already established. */
 export interface KnownNames {
   destinationNames: string[];
   stopNames: string[];
+}
+
+interface ReaderContext {
+  database: Database;
+  catalog: CatalogIndex;
+  /** The language of the traveler's app. */
+  language: Language;
 }
 
 export type MessageReader = (source: string, knownNames: KnownNames) => Promise<Message>;
@@ -78,6 +90,16 @@ function matchMention(tokens: Token[], context: MentionContext): MentionMatch | 
   return (isPrefix ? matchUnknownName(tokens, context) : undefined) ?? match;
 }
 
+/** Returns the tokens of names of several words, which are not translated: "Torre de Belém". */
+function findNameTokens(tokens: Token[], context: MentionContext): Set<Token> {
+  const names = tokens.map((_token, index) => {
+    const remainder = tokens.slice(index);
+    const match = matchKnownName(remainder, context);
+    return match ? remainder.slice(0, match.tokenCount) : takeProperName(remainder);
+  });
+  return new Set(names.filter((name) => name.length > 1).flat());
+}
+
 /** A region directly after a city qualifies it: "Portland, Oregon" is one mention. */
 function appendMention(words: string[], mentions: Mention[], mention: Mention): void {
   const previousMention = mentions.at(-1);
@@ -101,22 +123,25 @@ export function rewriteNumbers(text: string): string {
 }
 
 export async function readMessage(
-  database: Database,
-  catalog: CatalogIndex,
+  { database, catalog, language }: ReaderContext,
   source: string,
   knownNames: KnownNames,
 ): Promise<Message> {
-  const tokens = tokenize(source);
-  const spans = tokens.flatMap((_token, index) => listNameSpans(tokens.slice(index)));
+  const sourceTokens = tokenize(source);
+  const spans = sourceTokens.flatMap((_token, index) => listNameSpans(sourceTokens.slice(index)));
   const namedDestinations = spans.flatMap(
     (span) => matchCatalogDestination(span, { catalog })?.name ?? [],
   );
-  const context = {
+  const context: MentionContext = {
     catalog,
     cityWeightByName: await loadCityWeights(database, spans.map(joinWords)),
     destinationNames: [...namedDestinations, ...knownNames.destinationNames],
     stopNameByAlias: new Map(knownNames.stopNames.map((name) => [normalizeText(name), name])),
+    precedingText: CLAUSE_SEPARATOR,
+    previousMention: undefined,
   };
+  const nameTokens = findNameTokens(sourceTokens, context);
+  const { tokens, sourceLanguage } = translateTokens(sourceTokens, language, nameTokens);
 
   const words: string[] = [];
   const mentions: Mention[] = [];
@@ -130,5 +155,6 @@ export async function readMessage(
     else words.push(tokens[0].word);
     tokens.splice(0, match?.tokenCount ?? 1);
   }
-  return { source, text: rewriteNumbers(words.join(' ')), mentions };
+  const text = rewriteNumbers(words.join(' '));
+  return { source, sourceLanguage, text, mentions, sentences: SENTENCES[language] };
 }

@@ -1,6 +1,6 @@
 import { isOneEditApart } from '@wayfinch/backend/src/search/typos.ts';
 import { formatLocalTime, normalizeText } from '@wayfinch/common';
-import { SPELLCHECKED_WORDS } from '../vocabulary/grammar.ts';
+import { COGNATE_WORDS, SPELLCHECKED_WORDS } from '../vocabulary/grammar.ts';
 
 /** Stands for every punctuation mark that ends a clause. */
 export const CLAUSE_SEPARATOR = ',';
@@ -41,7 +41,7 @@ function toWord(source: string): string {
   if (/^\d+[:.]\d+$/.test(source)) return source;
 
   const word = normalizeText(source).replaceAll(' ', '') || CLAUSE_SEPARATOR;
-  if (SPELLCHECKED_WORDS.includes(word)) return word;
+  if (SPELLCHECKED_WORDS.includes(word) || COGNATE_WORDS.test(word)) return word;
   return SPELLCHECKED_WORDS.find((knownWord) => isOneEditApart(word, knownWord)) ?? word;
 }
 

@@ -6,7 +6,6 @@ import type {
 import type { CalendarDate } from '@wayfinch/common';
 import { splitClauses } from '../message/clauses.ts';
 import type { Message } from '../message/readMessage.ts';
-import { SENTENCES } from '../sentences.ts';
 import { parseDates } from '../trip/parseDates.ts';
 import { COMMAND_SEPARATORS } from '../vocabulary/revisions.ts';
 import { findDayNumber, type Command, type CurrentItinerary } from './command.ts';
@@ -62,7 +61,7 @@ export function parseRevision(
     if (result.ambiguousStopNames) {
       return {
         kind: 'clarification',
-        question: SENTENCES.whichStop,
+        question: message.sentences.whichStop,
         options: result.ambiguousStopNames,
       };
     }

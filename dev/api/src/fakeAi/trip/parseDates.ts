@@ -5,12 +5,13 @@ import {
   getWeekday,
   normalizeText,
   type CalendarDate,
+  type Language,
 } from '@wayfinch/common';
-import { casual as englishParser, type ParsedComponents, type ParsedResult } from 'chrono-node';
+import { en, es, pt, type ParsedComponents, type ParsedResult } from 'chrono-node';
 import type { Message } from '../message/readMessage.ts';
 import { findNumber, findValue, startsWithPhrase } from '../vocabulary/phrases.ts';
 import {
-  DATE_ARTICLE_PATTERN,
+  DATE_REWRITES,
   DAY_OF_MONTH_PHRASES,
   FALSE_DATE_PATTERN,
   RELATIVE_DATE_PHRASES,
@@ -20,6 +21,7 @@ import {
   VAGUE_DATE_PHRASES,
 } from '../vocabulary/time.ts';
 
+const DATE_PARSERS = { en: en.casual, es: es.casual, pt: pt.casual };
 const DAYS_PER_WEEK = 7;
 const DAY_OF_MONTH_SEARCH_DAY_COUNT = 62;
 
@@ -90,14 +92,26 @@ function inferStartDate(
   return getNextWeekdayDate(earliestDate, weekday);
 }
 
-export function parseDates(message: Message, today: CalendarDate): TripDates {
-  const source = message.source.replace(DATE_ARTICLE_PATTERN, '');
-  const results = englishParser.parse(
-    source,
-    { instant: new Date(today), timezone: 0 },
-    { forwardDate: true },
+function runDateParser(text: string, language: Language, today: CalendarDate) {
+  const source = DATE_REWRITES[language].reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text,
   );
-  const [firstResult, ...laterResults] = results.filter((result) => namesDay(result, source));
+  const reference = { instant: new Date(today), timezone: 0 };
+  const results = DATE_PARSERS[language].parse(source, reference, { forwardDate: true });
+  return { results, dayResults: results.filter((result) => namesDay(result, source)) };
+}
+
+/** Only the English parser knows "next week" and bare months, so it gets the translation. */
+function findDateResults({ source, sourceLanguage, text }: Message, today: CalendarDate) {
+  const sourceResults = runDateParser(source, sourceLanguage, today);
+  if (sourceLanguage === 'en' || sourceResults.dayResults.length > 0) return sourceResults;
+  return runDateParser(text, 'en', today);
+}
+
+export function parseDates(message: Message, today: CalendarDate): TripDates {
+  const { results, dayResults } = findDateResults(message, today);
+  const [firstResult, ...laterResults] = dayResults;
   const { data: startDate } = calendarDateSchema.safeParse(
     firstResult ? toCalendarDate(firstResult.start) : inferStartDate(message.text, results, today),
   );

@@ -26,6 +26,9 @@ export const SPELLCHECKED_WORDS =
     /\s+/,
   );
 
+/** Spanish and Portuguese words that are one edit from SPELLCHECKED_WORDS, and part of names. */
+export const COGNATE_WORDS = definePhrases('museus?, restaurantes?');
+
 export const NEGATIONS = definePhrases(`
   (?:dont|doesnt|not|never|wont|no)(?: really| much| very| that| a| big)*(?: like| love| want| enjoy| into| interested| interest| keen| fan| fans| need| more| include| add)?,
   without, w o, skip, skipping, avoid, avoiding, except, exclude, excluding, hates?, dislikes?, cant stand,
@@ -55,13 +58,13 @@ export const PROPOSAL_OPENERS = definePhrases(
 
 export const AGREEMENT_PHRASES = definePhrases('^(?:yes|yeah|yep|sure|ok|okay)(?: please)?$');
 export const OPTION_NUMBER_PHRASES = definePhrases('^(?:the )?([0-9]+)th(?: 1| option)?$');
-export const OPTION_FILLER_WORDS = definePhrases('the, one, in, please');
+export const OPTION_FILLER_WORDS = definePhrases('the, one, in, of, please');
 
 /** Capitalized in English without being names, like PRONOUN_I_WORDS. */
 export const CALENDAR_WORDS = definePhrases(`
   january, february, march, april, may, june, july, august, september, october, november, december,
   jan, feb, mar, apr, jun, jul, aug, sept?, oct, nov, dec, (?:mon|tues|wednes|thurs|fri|satur|sun)days?,
-  mon, tue, wed, thu, fri, sat, sun, today, tomorrow, spring, summer, autumn, fall, winter, christmas, easter`);
+  mon, tue, wed, thu, fri, sat, sun, today, tomorrow, overmorrow, spring, summer, autumn, fall, winter, christmas, easter`);
 
 export const PRONOUN_I_WORDS = definePhrases('i, im, id, ill, ive');
 

@@ -1,4 +1,4 @@
-import type { LocalTime } from '@wayfinch/common';
+import type { Language, LocalTime } from '@wayfinch/common';
 import { definePhrases, type PhraseTable } from './phrases.ts';
 
 /** A count of units lasts `count * daysPerUnit + extraDayCount` days. */
@@ -64,8 +64,19 @@ export const RELATIVE_DATE_PHRASES = definePhrases('next week, from now, in [a-z
 
 /** chrono-node reads these as dates, although alone they rarely are. */
 export const FALSE_DATE_PATTERN = /^(?:the |on )?(?:sun|sat|wed|mon|now|weekend|weekday)$/i;
-/** chrono-node misses the start of a range with an article: "the 12th to the 15th of May". */
-export const DATE_ARTICLE_PATTERN = /\bthe (?=\d)/gi;
+
+/** Applied to a message before chrono-node reads it in that language. */
+export const DATE_REWRITES: Record<Language, [pattern: RegExp, replacement: string][]> = {
+  // chrono-node misses the start of a range with an article: "the 12th to the 15th of May".
+  en: [[/\bthe (?=\d)/gi, '']],
+  // It reads every "mañana" as tomorrow, and "mar" as Tuesday.
+  es: [[/\b(?:(?:la|una|esta|pasado) ma[ñn]ana|mar|ahora)(?!\p{L})/giu, '']],
+  pt: [
+    [/\b(?:ter|agora|depois de amanh[ãa]|(?:segunda|quarta|quinta) parada)(?!\p{L})/giu, ''],
+    [/(?<=\d) (?:at[ée]|ao)(?: o)?(?: dia)? (?=\d)/gi, ' a '],
+  ],
+};
+
 export const DAY_OF_MONTH_PHRASES = definePhrases(
   '(?:on|from|starting) the ([0-9]+)th(?! (?:day|morning|afternoon|evening|night|stop))',
 );

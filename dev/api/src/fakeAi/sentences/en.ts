@@ -1,9 +1,25 @@
 const listFormat = new Intl.ListFormat('en');
 const PRICE_LEVEL_WORDS = ['free', 'inexpensive', 'mid-priced', 'on the expensive side'];
 
+/** The words for the abbreviations of OSM `opening_hours`. */
+const OPENING_HOURS_WORDS: Record<string, string> = {
+  Mo: 'Monday',
+  Tu: 'Tuesday',
+  We: 'Wednesday',
+  Th: 'Thursday',
+  Fr: 'Friday',
+  Sa: 'Saturday',
+  Su: 'Sunday',
+  PH: 'public holidays',
+  off: 'closed',
+  '-': ' to ',
+  ',': ', ',
+};
+
 /** The frames around the catalog's facts. The fake has no other text of its own. */
-export const SENTENCES = {
+export const en = {
   whichDestination: 'Which destination are you asking about?',
+  destinationExamples: ['Lisbon', 'Rome', 'Kyoto'],
   whichStop: 'Which stop do you mean?',
   whichChange: "I didn't catch what to change. Name a stop or a day, or try one of these.",
   changeExamples: ['Make day 1 lighter', 'More food', 'Add a day'],
@@ -20,6 +36,8 @@ export const SENTENCES = {
   noPlacesNearby: "I don't know any places near you yet.",
   notInGuide: (names: string[]) =>
     `I can't answer that from what I know about ${listFormat.format(names)}. I can tell you what to see, when to go, where to stay, what to eat and how to get around, or about money and safety.`,
+  /** Introduces a text of the catalog, which is in English. */
+  catalogText: (text: string) => text,
   noMatchingPlaces: (name: string) => `I know no place of that kind in ${name}.`,
   places: (name: string, placeNames: string[]) =>
     `In ${name}, I'd start with ${listFormat.format(placeNames)}.`,
@@ -34,19 +52,7 @@ export const SENTENCES = {
     isRecommended ? `It's best to book ${name} ahead.` : `You don't usually need to book ${name}.`,
   children: (name: string, isSuitable: boolean) =>
     isSuitable ? `${name} is good with children.` : `${name} isn't the best choice with children.`,
+  openingHoursWords: OPENING_HOURS_WORDS,
 };
 
-/** The words for the abbreviations of OSM `opening_hours`. */
-export const OPENING_HOURS_WORDS: Record<string, string> = {
-  Mo: 'Monday',
-  Tu: 'Tuesday',
-  We: 'Wednesday',
-  Th: 'Thursday',
-  Fr: 'Friday',
-  Sa: 'Saturday',
-  Su: 'Sunday',
-  PH: 'public holidays',
-  off: 'closed',
-  '-': ' to ',
-  ',': ', ',
-};
+export type Sentences = typeof en;

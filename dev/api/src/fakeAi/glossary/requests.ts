@@ -1,0 +1,117 @@
+import type { GlossaryRow } from './glossaryRow.ts';
+
+const PLANNING_ROWS: GlossaryRow[] = [
+  [
+    'plan',
+    'plan(?:ea|ear|eame|ifica|ificar)?, organiza(?:r|me)?, arma(?:me)?',
+    'plano, planej[a-z]+, mont(?:e|a|ar), organiz(?:e|a|ar)',
+  ],
+  ['itinerary', 'itinerario, ruta', 'roteiro, itinerario'],
+  ['trip', 'viaje, escapada', 'viagem'],
+  ['travel', 'viaj(?:o|ar|amos)', 'viaj(?:o|ar|amos)'],
+  ['vacation', 'vacaciones', 'ferias'],
+  ['visit', 'visitar?, conocer, recorrer', 'visitar?, conhecer, passear'],
+  ['surprise me', 'sorprendeme', 'me surpreenda'],
+  [
+    'near me',
+    'cerca de (?:mi|aqui|nosotros), por aqui, cerca(?! del? )',
+    'perto (?:de mim|daqui), por (?:perto|aqui), aqui perto',
+  ],
+  ['near', 'cerca del?', 'perto d[eoa]'],
+  ['stop$1', 'parada(s?)', 'parada(s?)'],
+  ['place', 'lugar, sitio', 'lugar'],
+  ['places', 'lugares, sitios, atracciones', 'lugares, atracoes, passeios, pontos turisticos'],
+  ['things', 'cosas', 'coisas'],
+  ['city', 'ciudad', 'cidade'],
+];
+
+const REVISION_ROWS: GlossaryRow[] = [
+  [
+    'add',
+    'anad(?:e|ir), agregar?, inclu(?:ye|ir)',
+    '(?:adicion|acrescent)(?:e|a|ar), inclu(?:a|i|ir)',
+  ],
+  ['add', 'suma', 'mais(?= (?:um|dois|tres|[0-9]+) dias?)'],
+  [
+    'remove',
+    '(?:quita|elimina|borra|saca|omite)r?',
+    '(?:tir|retir|pul)(?:e|a|ar), remov(?:a|e|er), exclu(?:a|ir)',
+  ],
+  ['swap', '(?:cambia|reemplaza)r?, sustitu(?:ye|ir)', 'tro(?:que|ca|car), substitu(?:a|ir)'],
+  ['move', 'mueve, mover, pasa, pon', 'mov(?:a|e|er), mud(?:e|a|ar), passe, colo(?:que|ca)'],
+  ['make it', 'hazlo, que sean?', '(?:mude|muda) para, faca em'],
+  ['make', 'haz(?:me)?, deja, crea', 'deix(?:e|a|ar), faca, crie'],
+  ['instead of', 'en (?:vez|lugar) del?', '(?:em vez|no lugar|ao inves) d[eoa]'],
+  ['what about', 'que tal, y si', 'que tal, e se'],
+  ['can we', 'podemos', 'podemos, da (?:para|pra)'],
+  ['avoid', 'evitar?', 'evit(?:e|ar)'],
+  [
+    'been to',
+    'ya (?:vi|vimos|conozco|visite|fui al?|estuve en)',
+    'ja (?:vi|vimos|conheco|visitei|fui [an]?[oa])',
+  ],
+  ['must see', 'no (?:me )?quiero perder(?:me)?', 'nao (?:quero|posso) perder'],
+];
+
+const QUESTION_ROWS: GlossaryRow[] = [
+  ['what', '(?<![a-z0-9] )que, que(?= ver| hacer| comer| visitar)', 'o que, ^que'],
+  ['which', 'cual(?:es)?, en que', 'qua(?:l|is), em (?:que|qual)'],
+  [
+    'when should i',
+    'cuando(?: conviene| debo| deberia| es mejor|(?= ir| viajar| visitar))',
+    'quando(?: devo| e melhor|(?= ir| viajar| visitar))',
+  ],
+  ['when', 'cuando', 'quando'],
+  ['where', 'a?donde, a donde', '(?:para |pra )?a?onde'],
+  ['why', 'por que', 'por que'],
+  ['how', 'como', 'como'],
+  ['how many days', 'cuantos dias', 'quantos dias'],
+  ['how long', 'cuanto (?:tiempo|dura)', 'quanto tempo'],
+  ['how much', 'cuanto(?: cuesta| vale)?', 'quanto(?: custa)?'],
+  ['what time', 'a que hora', '(?:a )?que horas'],
+  ['should i', 'debo, deberia, puedo', 'devo, posso'],
+  ['do i need', 'hace falta, necesito(?= visa)', 'preciso de(?= visto)'],
+  [
+    'tell me about',
+    '(?:hablame|cuentame) (?:del?|sobre)',
+    '(?:me )?(?:fal|cont)[ea] (?:d[eoa]|sobre)',
+  ],
+  ['is it worth', 'vale la pena', 'vale a pena'],
+  [
+    'get around',
+    'me muevo, nos movemos, mover(?:se|me|nos)',
+    '(?:me |se |nos )?locomov(?:o|er), circular',
+  ],
+  [
+    'transport',
+    'transporte(?: publico)?, metro, autobus, taxis?',
+    'transporte(?: publico)?, metro, onibus, taxis?',
+  ],
+  [
+    'to stay',
+    'me (?:alojo|hospedo|quedo), (?:aloj|hosped|qued)ar(?:se|me|nos), dormir',
+    'fic(?:o|ar), (?:me |se )?hospedar',
+  ],
+  ['hotels', 'hotel(?:es)?, alojamiento', 'hote(?:l|is), hospedagem'],
+  ['area', 'barrios?, zonas?', 'bairros?, regiao'],
+  ['airport', 'aeropuerto', 'aeroporto'],
+  ['best time', 'mejor (?:epoca|momento|mes)', 'melhor (?:epoca|mes)'],
+  ['weather', 'clima, tiempo hace', 'clima, (?<=como e o )tempo'],
+  ['tipping', 'propinas?', 'gorjetas?'],
+  ['money', 'dinero, moneda, efectivo, tarjetas?', 'dinheiro, moeda, cartao'],
+  ['safe', 'segur[oa], seguridad, peligros[oa]', 'segur[oa], seguranca, perigos[oa]'],
+  ['dishes', 'platos?, comida tipica', 'pratos?, comidas? tipicas?'],
+  ['open', 'abren?, abiert[oa], cierran?, horarios?', 'abrem?, abert[oa], fecham?, horarios?'],
+  ['price', 'precios?', 'precos?'],
+  ['tickets', 'entradas?, boletos?, reservar?', 'ingressos?, reservar?'],
+  ['visa', 'visa(?:do)?', 'visto'],
+  ['best', 'mejor(?:es)?', 'melhor(?:es)?'],
+  ['recommend', 'recomienda(?:s|me)?, sugiere', 'recomend[ae], sugira, indi(?:ca|que)'],
+  ['tips', 'consejos', 'dicas'],
+  ['hello', 'hola, buen[oa]s (?:dias|tardes|noches)', 'ola, oi, bom dia, boa (?:tarde|noite)'],
+  ['help', 'ayuda(?:me)?', 'ajud[ae]'],
+  ['thanks', 'gracias', 'obrigad[oa], valeu'],
+  ['smuggle', 'contraband[a-z]+', 'contraband[a-z]+'],
+];
+
+export const REQUEST_ROWS = [...PLANNING_ROWS, ...REVISION_ROWS, ...QUESTION_ROWS];
