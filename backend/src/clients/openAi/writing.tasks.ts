@@ -18,7 +18,8 @@ export const SUGGEST_PLACES_TASK: ModelTask<PlaceRanking> = {
 - Prefer "candidates". Copy a candidate's name exactly, untranslated, and leave category, lat and lng null.
 - Add a place of your own only when the candidates are too few, or miss something that the traveler asked for. It must be a real, specific place inside the destination that you are sure still exists. Give its usual name and a category. Give lat and lng only if you know them to within a few hundred meters.
 - reason: why this traveler would go, in 3 to 8 words with no final period, such as "Roofless Gothic arches".
-- localTip: one practical sentence of at most 120 characters that a resident would give, with no prices or opening hours. Keep to the facts of a candidate's own tip. Use null rather than guess.`,
+- localTip: one practical sentence of at most 120 characters that a resident would give, with no prices or opening hours. Keep to the facts of a candidate's own tip. Use null rather than guess.
+- The candidates' own reasons and tips are in English. Write yours in the output language.`,
 };
 
 export const ANSWER_QUESTION_TASK: ModelTask<Answer> = {

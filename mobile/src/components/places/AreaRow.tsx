@@ -7,11 +7,11 @@ import { Tag } from '../Tag';
 
 export function AreaRow({ area, onPress }: { area: Area; onPress: () => void }) {
   const { t } = useTranslation('explore');
-  const { formatCountryName } = useFormatters();
+  const { formatCityName, formatCountryName } = useFormatters();
 
   return (
     <ListRow
-      title={area.name}
+      title={formatCityName(area.name)}
       subtitle={[area.region, formatCountryName(area.countryCode)].filter(Boolean).join(', ')}
       leading={<Flag countryCode={area.countryCode} size={36} />}
       trailing={

@@ -36,15 +36,17 @@ export function PlaceSummaryRow({
   ...rowProps
 }: PlaceSummaryRowProps) {
   const { t } = useTranslation('place');
-  const { formatCountryName, formatDistance, formatNumber, formatPlaceType } = useFormatters();
+  const { formatCityName, formatCountryName, formatDistance, formatNumber, formatPlaceType } =
+    useFormatters();
   const openStatus = useOpenStatusLabel(place);
   const distanceM = origin ? computeDistanceM(origin, place) : Infinity;
   const district = showsDistrict ? place.district : null;
+  const cityName = place.city && formatCityName(place.city);
   const countryName = place.countryCode && formatCountryName(place.countryCode);
   const location =
     distanceM <= MAX_DISPLAYED_DISTANCE_M
       ? formatDistance(distanceM)
-      : (district ?? place.city ?? countryName);
+      : (district ?? cityName ?? countryName);
   const details = [formatPlaceType(place.type), location].filter(Boolean);
   const score = place.rating === null ? null : formatNumber(place.rating, 1);
   const labelParts = [place.name, score && t('scoreLabel', { score }), ...details, openStatus.text];

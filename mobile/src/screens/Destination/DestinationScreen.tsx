@@ -31,7 +31,7 @@ export function DestinationScreen({ navigation, route }: RootScreenProps<'Destin
   const { destinationId } = route.params;
   const { t } = useTranslation(['place', 'explore']);
   const { apiClient } = useRuntime();
-  const { formatCountryName } = useFormatters();
+  const { formatCityName, formatCountryName } = useFormatters();
   const openPlace = useOpenPlace();
   const {
     data: destination,
@@ -63,7 +63,7 @@ export function DestinationScreen({ navigation, route }: RootScreenProps<'Destin
   return (
     <CoverScreen
       overline={formatCountryName(destination.countryCode)}
-      title={name}
+      title={formatCityName(name)}
       subtitle={destination.tagline}
       renderCover={(height) => (
         <Cover

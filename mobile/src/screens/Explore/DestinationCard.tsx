@@ -5,6 +5,7 @@ import { Card } from '../../components/Card';
 import { Cover, getCoverGradient } from '../../components/Cover';
 import { Flag } from '../../components/Flag';
 import { colors, spacing } from '../../config/theme';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useRootNavigation } from '../../navigation/routes';
 
 export function DestinationCard({
@@ -15,7 +16,8 @@ export function DestinationCard({
   subtitle: string;
 }) {
   const navigation = useRootNavigation();
-  const { id, name, countryCode, coverTypes } = destination;
+  const { id, countryCode, coverTypes } = destination;
+  const name = useFormatters().formatCityName(destination.name);
 
   return (
     <Card

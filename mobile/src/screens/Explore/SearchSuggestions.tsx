@@ -7,6 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { TextLink } from '../../components/TextLink';
 import { useDestinations } from '../../hooks/useDestinations';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useRecentSearches } from './useRecentSearches';
 
 interface SearchSuggestionsProps {
@@ -17,6 +18,7 @@ interface SearchSuggestionsProps {
 /** Shown while the search field is empty. */
 export function SearchSuggestions({ onSelectQuery, onSelectDestination }: SearchSuggestionsProps) {
   const { t } = useTranslation('explore');
+  const { formatCityName } = useFormatters();
   const { recentQueries, clearRecentQueries } = useRecentSearches();
   const { data: destinations } = useDestinations();
 
@@ -48,7 +50,7 @@ export function SearchSuggestions({ onSelectQuery, onSelectDestination }: Search
             {destinations.map((destination) => (
               <Chip
                 key={destination.id}
-                label={destination.name}
+                label={formatCityName(destination.name)}
                 illustration={destination.coverTypes[0]}
                 onPress={() => onSelectDestination(destination)}
               />

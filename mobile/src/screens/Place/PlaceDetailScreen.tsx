@@ -30,7 +30,7 @@ export function PlaceDetailScreen({
   route: { params },
 }: RootScreenProps<'PlaceDetail'>) {
   const { t } = useTranslation('place');
-  const { formatCountryName, formatPlaceType } = useFormatters();
+  const { formatCityName, formatCountryName, formatPlaceType } = useFormatters();
   const { shareText } = useExternalApps();
   const addToPlan = useAddToPlan();
   const isOnline = useIsOnline();
@@ -40,7 +40,9 @@ export function PlaceDetailScreen({
   if (!place) return <CoverScreenPlaceholder error={error} onRetry={refetch} />;
 
   const { name, origin } = place;
-  const areaName = place.city ?? (place.countryCode && formatCountryName(place.countryCode));
+  const areaName = place.city
+    ? formatCityName(place.city)
+    : place.countryCode && formatCountryName(place.countryCode);
   const address = [detail?.address, place.district].filter(Boolean).join(', ');
   const openMap = () => navigation.push('PlaceMap', { place });
   const sharePlace = () => shareText({ title: name, message: formatShareMessage(place, detail) });

@@ -1,4 +1,5 @@
 import {
+  formatCityName,
   MAX_ITINERARY_DAY_COUNT,
   type Area,
   type Coordinates,
@@ -20,41 +21,49 @@ function getQualifiedName({ name, region, countryCode }: Area, language: Languag
   return `${name}, ${region ?? getCountryName(countryCode, language)}`;
 }
 
-function listNameChips(destinations: { name: string }[]): ReplyChip[] {
-  return destinations.slice(0, MAX_DESTINATION_CHIP_COUNT).map(({ name }) => createChip(name));
+function listNameChips(destinations: { name: string }[], language: Language): ReplyChip[] {
+  return destinations
+    .slice(0, MAX_DESTINATION_CHIP_COUNT)
+    .map(({ name }) => createChip(formatCityName(name, language)));
 }
 
 export async function askForDestination(
-  { database, translate }: ReplyContext,
+  { database, language, translate }: ReplyContext,
   interests: Interest[],
 ): Promise<ReplyDraft> {
   return {
     kind: 'clarification',
     text: translate('assistant.clarification.missingDestination'),
-    chips: listNameChips(await listDestinationsByInterests(database, interests)),
+    chips: listNameChips(await listDestinationsByInterests(database, interests), language),
   };
 }
 
-export async function askForLocation({ database, translate }: ReplyContext): Promise<ReplyDraft> {
+export async function askForLocation({
+  database,
+  language,
+  translate,
+}: ReplyContext): Promise<ReplyDraft> {
   return {
     kind: 'locationRequest',
     text: translate('assistant.clarification.missingLocation'),
-    chips: listNameChips(await listDestinationsByInterests(database, [])),
+    chips: listNameChips(await listDestinationsByInterests(database, []), language),
   };
 }
 
 /** Follows `explanation` with every catalog destination, and chips for those nearest to `origin`. */
 export async function offerCatalogDestinations(
-  { database, translate }: ReplyContext,
+  { database, language, translate }: ReplyContext,
   explanation: string,
   origin?: Coordinates,
 ): Promise<ReplyDraft> {
   const destinations = await listDestinationsByInterests(database, []);
-  const names = destinations.map(({ name }) => name).sort();
+  const names = destinations
+    .map(({ name }) => formatCityName(name, language))
+    .sort(new Intl.Collator(language).compare);
   return {
     kind: 'clarification',
     text: `${explanation}\n\n${translate('assistant.clarification.offer', { names })}`,
-    chips: listNameChips(origin ? sortByDistance(destinations, origin) : destinations),
+    chips: listNameChips(origin ? sortByDistance(destinations, origin) : destinations, language),
   };
 }
 
@@ -92,7 +101,7 @@ export async function askForCityInCountry(
   return {
     kind: 'clarification',
     text: translate('assistant.clarification.country', { names, count: names.length }),
-    chips: [...listNameChips(destinations), ...(names.length > 1 ? [combinedChip] : [])],
+    chips: [...listNameChips(destinations, language), ...(names.length > 1 ? [combinedChip] : [])],
   };
 }
 

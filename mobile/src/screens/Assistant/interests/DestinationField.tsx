@@ -21,6 +21,7 @@ const FLAG_SIZE = 36;
 
 export function DestinationField({ destinations, selectedId, onChange }: DestinationFieldProps) {
   const { t } = useTranslation('assistant');
+  const { formatCityName } = useFormatters();
   const [isOpen, setIsOpen] = useState(false);
   const selected = destinations.find(({ id }) => id === selectedId);
 
@@ -33,7 +34,7 @@ export function DestinationField({ destinations, selectedId, onChange }: Destina
     <>
       <ListGroup>
         <ListRow
-          title={selected?.name ?? t('interestsForm.chooseDestination')}
+          title={selected ? formatCityName(selected.name) : t('interestsForm.chooseDestination')}
           subtitle={selected?.tagline}
           leading={
             selected ? (
@@ -63,10 +64,12 @@ export function DestinationField({ destinations, selectedId, onChange }: Destina
 
 function DestinationOptions({ destinations, selectedId, onChange }: DestinationFieldProps) {
   const { t } = useTranslation('assistant');
-  const { formatCountryName } = useFormatters();
+  const { formatCityName, formatCountryName } = useFormatters();
   const [query, setQuery] = useState('');
   const matches = destinations.filter(({ name, countryCode }) =>
-    normalizeText(`${name} ${formatCountryName(countryCode)}`).includes(normalizeText(query)),
+    normalizeText(`${name} ${formatCityName(name)} ${formatCountryName(countryCode)}`).includes(
+      normalizeText(query),
+    ),
   );
 
   return (
@@ -80,7 +83,7 @@ function DestinationOptions({ destinations, selectedId, onChange }: DestinationF
         {matches.map(({ id, name, countryCode }) => (
           <ListRow
             key={id}
-            title={name}
+            title={formatCityName(name)}
             subtitle={formatCountryName(countryCode)}
             leading={<Flag countryCode={countryCode} size={FLAG_SIZE} />}
             isSelected={id === selectedId}
