@@ -72,6 +72,13 @@ function failRoute(server: InMemoryServer, route: string): void {
   };
 }
 
+function serveTwoPages(server: InMemoryServer, route: string, [first, second]: unknown[]): void {
+  server.routes[route] = ({ query }) =>
+    JSON.stringify(query).includes('page-2')
+      ? { items: [second], nextCursor: null }
+      : { items: [first], nextCursor: 'page-2' };
+}
+
 describe('the feed', () => {
   it.each(['Routes', 'Hosts'])('filters by %s', async (chipLabel) => {
     await openCommunity();
@@ -84,11 +91,7 @@ describe('the feed', () => {
 
   it('loads the next page at the end of the list', async () => {
     const server = createServer();
-    const [tip, route] = server.community.posts;
-    server.routes['GET /posts'] = ({ query }) =>
-      JSON.stringify(query).includes('page-2')
-        ? { items: [route], nextCursor: null }
-        : { items: [tip], nextCursor: 'page-2' };
+    serveTwoPages(server, 'GET /posts', server.community.posts);
     await openCommunity({ server });
 
     fireEvent(screen.getByText(TIP_TEXT), 'endReached');
@@ -145,7 +148,7 @@ describe('the feed', () => {
 
   it('removes a post that its author deletes', async () => {
     await openCommunity({ server: createServer({ id: RAVI.id }) });
-    await pressLabel(/options.*Ravi/);
+    await pressLabel(/options.*Ravi/i);
     await pressText('Delete post');
 
     await pressLabel('Delete post');
@@ -172,6 +175,21 @@ describe('a post', () => {
 
     await screen.findByText(/briefly unavailable/);
     expect(screen.getByLabelText('Comment')).toHaveDisplayValue('How early?');
+  });
+
+  it('shows earlier comments above the loaded ones', async () => {
+    const { server } = await openCommunity();
+    const [newer, older] = ['Comment 2', 'Comment 1'].map((text) => ({
+      ...createPost(INES, { text }),
+      postId: randomUUID(),
+    }));
+    serveTwoPages(server, 'GET /posts/:id/comments', [newer, older]);
+    await pressText(TIP_TEXT);
+
+    await pressText('Show earlier comments');
+
+    await screen.findByText('Comment 1');
+    expect(screen.getAllByText(/^Comment \d/)[0]).toHaveTextContent('Comment 1');
   });
 
   it('says when it was deleted', async () => {
@@ -226,7 +244,7 @@ describe('the composer', () => {
   it("leaves the user's own pin out of the preview of a plan", async () => {
     await renderApp({ server: createServer() });
     await pressLabel('Plans');
-    await pressLabel(/options.*City break/i);
+    await pressLabel('Options for City break');
 
     await pressText('Post to Community');
 

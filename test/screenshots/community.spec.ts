@@ -4,15 +4,12 @@ import { addPhotos, choosePlace, openCommunityTab } from '../browser/support/com
 import { test } from '../browser/support/fixtures.ts';
 import { openApp } from '../browser/support/openApp.ts';
 import { openPlansTab } from '../browser/support/planSteps.ts';
+import { pressButton } from '../browser/support/pressButton.ts';
 import { createUser } from '../support/createUser.ts';
 import { createCatalogStops, postPlan } from '../support/planRequests.ts';
 import { saveScreenshot } from './saveScreenshot.ts';
 
 const LONG_NAME = 'Maria Eduarda Vasconcelos Albuquerque';
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
 
 /** A trial click waits until `locator` has stopped moving, and scrolls it into view. */
 async function saveWhenStable(locator: Locator, name: string): Promise<void> {
@@ -40,7 +37,8 @@ test('community feed', async ({ page, server }) => {
   await saveWhenStable(page.getByText('Alfama downhill'), 'feed');
 
   await pressButton(page, '3 comments');
-  await saveWhenStable(page.getByText('Would it work with a pushchair?'), 'comments');
+  await page.getByText('Would it work with a pushchair?').waitFor();
+  await saveWhenStable(page.getByRole('heading', { name: 'Route' }), 'comments');
   await saveWhenStable(page.getByRole('link', { name: /Lisbon · 2 h ago/ }), 'route');
   await pressButton(page, 'Copy route');
   await pressButton(page, 'View plan');
@@ -107,7 +105,7 @@ test('community tip composer', async ({ page, server }) => {
   await pressButton(page, 'Photo 2 of 3');
   await saveWhenStable(page.getByRole('heading', { name: 'Photo 2 of 3' }), 'photo');
   await pressButton(page, 'Close');
-  await pressButton(page, /options/);
+  await pressButton(page, /options/i);
   await pressButton(page, 'Delete post');
   await saveWhenStable(page.getByText('Delete this post?'), 'delete');
 });
@@ -121,7 +119,7 @@ test('community route composer', async ({ page, server }) => {
   await postPlan(user, { title: 'Porto weekend', stops });
   await openApp(page, server, { user });
   await openPlansTab(page);
-  await pressButton(page, /options.*Porto weekend/i);
+  await pressButton(page, 'Options for Porto weekend');
   await pressButton(page, 'Post to Community');
   await saveWhenStable(page.getByLabel('Route name'), 'composer-route');
   await saveWhenStable(page.getByRole('button', { name: 'Porto Cathedral' }), 'composer-preview');

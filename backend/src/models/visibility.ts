@@ -12,14 +12,9 @@ export function selectBlockedUserIds(viewerId: string): RawBuilder<string> {
  * block with `viewerId` in either direction. `userIdColumn` is qualified by its table.
  */
 export function isUserVisible(userIdColumn: string, viewerId: string): RawBuilder<boolean> {
-  const userId = sql.ref(userIdColumn);
-  return sql`(
-    NOT EXISTS (
-      SELECT FROM users AS hidden_users
-      WHERE hidden_users.id = ${userId} AND hidden_users.is_profile_hidden
-        AND hidden_users.id <> ${viewerId}
-    )
-    AND ${userId} NOT IN (${selectBlockedUserIds(viewerId)})
+  return sql`${sql.ref(userIdColumn)} NOT IN (
+    SELECT id FROM users WHERE is_profile_hidden AND id <> ${viewerId}
+    UNION ALL ${selectBlockedUserIds(viewerId)}
   )`;
 }
 

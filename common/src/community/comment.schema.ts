@@ -6,7 +6,7 @@ import { authorSchema } from './profile.schema.ts';
 
 export const MAX_COMMENTS_PER_HOUR = 30;
 
-export const commentTextSchema = z.string().trim().min(1).max(MAX_COMMENT_LENGTH);
+const commentTextSchema = z.string().trim().min(1).max(MAX_COMMENT_LENGTH);
 
 export const newCommentSchema = z.object({ id: idSchema, text: commentTextSchema });
 export type NewComment = z.infer<typeof newCommentSchema>;

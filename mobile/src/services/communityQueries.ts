@@ -41,13 +41,14 @@ export function getPostQuery(apiClient: ApiClient, postId: string) {
   });
 }
 
+/** Pages go back in time, and `data` lists the loaded comments oldest first. */
 export function getCommentListQuery(apiClient: ApiClient, postId: string) {
   return infiniteQueryOptions({
     queryKey: getCommentsKey(postId),
     queryFn: ({ pageParam }) => fetchComments(apiClient, postId, pageParam),
     initialPageParam: {},
     getNextPageParam: (page) => getNextPageParams(page),
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    select: ({ pages }) => pages.flatMap((page) => page.items).reverse(),
     staleTime: 0,
   });
 }

@@ -9,7 +9,7 @@ export interface DemoAuthor {
 }
 
 function createAuthor(displayName: string, homeCity: string): DemoAuthor {
-  return { email: `${displayName.toLowerCase()}@community.example.com`, displayName, homeCity };
+  return { email: `${displayName.toLowerCase()}@example.com`, displayName, homeCity };
 }
 
 // Every person below is invented.

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { getCatalogPlaceId } from '@wayfinch/backend/src/catalog/catalogFiles.ts';
 import type { Dependencies } from '@wayfinch/backend/src/dependencies.ts';
+import { insertFollow } from '@wayfinch/backend/src/models/follow.model.ts';
 import { insertReaction } from '@wayfinch/backend/src/models/postReaction.model.ts';
 import { findOrInsertUser, updateUserRow } from '@wayfinch/backend/src/models/user.model.ts';
 import { createComment } from '@wayfinch/backend/src/services/community/comment.service.ts';
@@ -24,6 +25,11 @@ async function getUserId({ database, clock }: Dependencies, { email }: DemoAutho
   return user.id;
 }
 
+function listOtherAuthors(author: DemoAuthor): DemoAuthor[] {
+  return Object.values(DEMO_AUTHORS).filter(({ email }) => email !== author.email);
+}
+
+/** Every other demo author follows a host. */
 async function seedAuthor(dependencies: Dependencies, author: DemoAuthor): Promise<void> {
   const { database, clock } = dependencies;
   const { displayName, homeCity, host } = author;
@@ -37,6 +43,10 @@ async function seedAuthor(dependencies: Dependencies, author: DemoAuthor): Promi
     .values({ ...host, userId, submittedAt: clock.now() })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
+  for (const follower of listOtherAuthors(author)) {
+    const followerId = await getUserId(dependencies, follower);
+    await insertFollow(database, { followerId, followeeId: userId, createdAt: clock.now() });
+  }
 }
 
 /** For a route, also creates the plan that the post shares. */
@@ -67,8 +77,7 @@ async function seedPost(dependencies: Dependencies, demoPost: DemoPost): Promise
   const newPost = await prepareNewPost(dependencies, authorId, demoPost);
   const { id: postId } = await createPost(dependencies, authorId, newPost);
 
-  const otherAuthors = Object.values(DEMO_AUTHORS).filter(({ email }) => email !== author.email);
-  for (const liker of otherAuthors.slice(0, likeCount)) {
+  for (const liker of listOtherAuthors(author).slice(0, likeCount)) {
     const userId = await getUserId(dependencies, liker);
     await insertReaction(dependencies.database, { reaction: 'like', postId, userId });
   }

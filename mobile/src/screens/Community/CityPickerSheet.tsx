@@ -95,7 +95,7 @@ interface CityRowsProps extends CitySelection {
 
 function CityRows({ cities, error, onRetry, selectedName, onSelect }: CityRowsProps) {
   const { t } = useTranslation('community');
-  const { formatCountryName } = useFormatters();
+  const { formatCityName, formatCountryName } = useFormatters();
 
   if (!cities && error) return <ErrorState isCompact error={error} onRetry={onRetry} />;
   if (!cities) return <SkeletonRows />;
@@ -113,7 +113,7 @@ function CityRows({ cities, error, onRetry, selectedName, onSelect }: CityRowsPr
   return cities.map((city, index) => (
     <ListRow
       key={index}
-      title={city.name}
+      title={formatCityName(city.name)}
       subtitle={formatCountryName(city.countryCode)}
       leading={<Flag countryCode={city.countryCode} size={FLAG_SIZE} />}
       isSelected={city.name === selectedName}

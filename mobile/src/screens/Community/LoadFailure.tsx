@@ -20,6 +20,10 @@ export function LoadFailure({ error, onRetry }: { error: unknown; onRetry: () =>
   }
   if (isOnline) return <ErrorState error={error} onRetry={onRetry} />;
   return (
-    <EmptyState illustration="cloud" title={t('offline.title')} message={t('offline.message')} />
+    <EmptyState
+      illustration="rainCloud"
+      title={t('offline.title')}
+      message={t('offline.message')}
+    />
   );
 }

@@ -1,22 +1,18 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { hasErrorCode, type Post } from '@wayfinch/common';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { EmptyState } from '../../components/EmptyState';
 import { OfflineBanner } from '../../components/OfflineBanner';
-import { RetryBanner } from '../../components/RetryBanner';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionHeader } from '../../components/SectionHeader';
-import { SkeletonRows } from '../../components/Skeleton';
 import { colors, spacing } from '../../config/theme';
 import { useRootNavigation, type RootScreenProps } from '../../navigation/routes';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { getCommentListQuery, getPostQuery } from '../../services/communityQueries';
-import { loadNextPage, NextPageStatus } from '../Assistant/NextPageStatus';
 import { CommentComposer } from './comments/CommentComposer';
-import { CommentRow } from './comments/CommentRow';
+import { CommentList } from './comments/CommentList';
 import { useScrollToComments } from './comments/useScrollToComments';
 import { LoadFailure } from './LoadFailure';
 import { CopyRouteButton } from './post/CopyRouteButton';
@@ -34,8 +30,9 @@ export function PostDetailScreen({ route }: RootScreenProps<'PostDetail'>) {
   const { data: post, error, refetch } = useQuery(getPostQuery(apiClient, postId));
   const commentsQuery = useInfiniteQuery(getCommentListQuery(apiClient, postId));
   const refreshControl = useRefreshControl();
-  const { listRef, measureHeader, scrollToComments } = useScrollToComments(
-    opensAtComments && commentsQuery.isSuccess,
+  const { scrollRef, onLayout, scrollToComments, scrollToNextComment } = useScrollToComments(
+    opensAtComments,
+    commentsQuery.isSuccess,
   );
   const header = <ScreenHeader title={post && t(`types.${post.type}`)} />;
 
@@ -47,44 +44,25 @@ export function PostDetailScreen({ route }: RootScreenProps<'PostDetail'>) {
     );
   }
 
-  function renderNoComments() {
-    if (commentsQuery.isPending) return <SkeletonRows rowCount={2} />;
-    if (commentsQuery.isError) {
-      return <RetryBanner error={commentsQuery.error} onRetry={commentsQuery.refetch} />;
-    }
-    return (
-      <EmptyState
-        isCompact
-        illustration="speechBubble"
-        title={t('comments.emptyTitle')}
-        message={t('comments.emptyMessage')}
-      />
-    );
-  }
-
   return (
-    <Screen header={header} footer={<CommentComposer postId={postId} onSent={scrollToComments} />}>
+    <Screen
+      header={header}
+      footer={<CommentComposer postId={postId} onSent={scrollToNextComment} />}
+    >
       <OfflineBanner message={t('offline.banner')} />
-      <FlatList
-        ref={listRef}
-        data={commentsQuery.data}
-        renderItem={({ item: comment }) => <CommentRow comment={comment} />}
-        ListHeaderComponent={
-          <View onLayout={measureHeader}>
-            <PostContent post={post} onCommentsPress={scrollToComments} />
-            <SectionHeader title={t('comments.title')} style={styles.commentsTitle} />
-          </View>
-        }
-        ListEmptyComponent={renderNoComments()}
-        ListFooterComponent={
-          <NextPageStatus query={commentsQuery} errorMessage={t('comments.olderFailed')} />
-        }
-        onEndReached={() => loadNextPage(commentsQuery)}
+      <ScrollView
+        ref={scrollRef}
         refreshControl={refreshControl}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
-      />
+        contentContainerStyle={styles.content}
+      >
+        <PostContent post={post} onCommentsPress={scrollToComments} />
+        <View onLayout={onLayout} style={styles.comments}>
+          <SectionHeader title={t('comments.title')} />
+          <CommentList query={commentsQuery} />
+        </View>
+      </ScrollView>
     </Screen>
   );
 }
@@ -115,11 +93,11 @@ function PostContent({ post, onCommentsPress }: { post: Post; onCommentsPress: (
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
   post: { gap: spacing.md, paddingBottom: spacing.xs },
-  commentsTitle: {
-    paddingTop: spacing.md,
-    paddingBottom: spacing.sm,
+  comments: {
+    gap: spacing.md,
+    paddingTop: spacing.sm,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },

@@ -26,9 +26,9 @@ export function CommentComposer({ postId, onSent }: { postId: string; onSent: ()
     mutationFn: async (comment: NewComment) => {
       await createComment(apiClient, postId, comment);
       setCommentText(postId, '');
+      onSent();
       await invalidatePost(queryClient, postId);
     },
-    onSuccess: onSent,
   });
 
   return (

@@ -19,7 +19,7 @@ export function CommentRow({ comment }: { comment: PostComment }) {
   }
 
   return (
-    <View style={styles.comment}>
+    <View>
       <AuthorRow
         author={comment.author}
         caption={formatRelativeTime(comment.createdAt)}
@@ -35,6 +35,5 @@ export function CommentRow({ comment }: { comment: PostComment }) {
 }
 
 const styles = StyleSheet.create({
-  comment: { paddingBottom: spacing.lg },
   text: { marginTop: 2, marginLeft: AUTHOR_AVATAR_SIZE + spacing.md },
 });

@@ -1,28 +1,30 @@
-import type { PostComment } from '@wayfinch/common';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import type { FlatList, LayoutChangeEvent } from 'react-native';
+import { useRef } from 'react';
+import type { LayoutChangeEvent, ScrollView } from 'react-native';
 
-/** The end of the header stays in view: the post's actions and the title of the comments. */
-const VISIBLE_HEADER_HEIGHT = 100;
+/** Scrolls the view of a post to its comment section, which reports its layout to `onLayout`. */
+export function useScrollToComments(opensAtComments: boolean, areCommentsLoaded: boolean) {
+  const scrollRef = useRef<ScrollView>(null);
+  const sectionOffsetRef = useRef(0);
+  // A target waits for the layout that contains the comments to show.
+  const pendingTargetRef = useRef<'first' | 'last' | null>(opensAtComments ? 'first' : null);
 
-/** For a list of comments whose header is the post. Scrolls once `shouldScroll` becomes true. */
-export function useScrollToComments(shouldScroll: boolean) {
-  const listRef = useRef<FlatList<PostComment>>(null);
-  const [headerHeight, setHeaderHeight] = useState(0);
-  const isMeasured = headerHeight > 0;
+  function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    sectionOffsetRef.current = layout.y;
+    if (!areCommentsLoaded) return;
 
-  function measureHeader({ nativeEvent }: LayoutChangeEvent) {
-    setHeaderHeight(nativeEvent.layout.height);
+    const target = pendingTargetRef.current;
+    pendingTargetRef.current = null;
+    if (target === 'first') scrollRef.current?.scrollTo({ y: layout.y, animated: false });
+    if (target === 'last') scrollRef.current?.scrollToEnd();
   }
 
   function scrollToComments() {
-    listRef.current?.scrollToOffset({ offset: headerHeight - VISIBLE_HEADER_HEIGHT });
+    scrollRef.current?.scrollTo({ y: sectionOffsetRef.current });
   }
 
-  const scrollOnOpen = useEffectEvent(scrollToComments);
-  useEffect(() => {
-    if (shouldScroll && isMeasured) scrollOnOpen();
-  }, [shouldScroll, isMeasured]);
+  function scrollToNextComment() {
+    pendingTargetRef.current = 'last';
+  }
 
-  return { listRef, measureHeader, scrollToComments };
+  return { scrollRef, onLayout, scrollToComments, scrollToNextComment };
 }

@@ -11,7 +11,7 @@ import { usePlan } from '../../../hooks/usePlan';
 import type { PostDraft } from '../../../services/postDraft';
 import { usePlanTexts } from '../../Plans/usePlanTexts';
 
-export interface PostFormErrors {
+interface PostFormErrors {
   /** About the place of a recommendation, or the plan of a route. */
   subject?: string | null;
   title?: string | null;

@@ -6,6 +6,7 @@ import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
 import { spacing } from '../../../config/theme';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
+import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useRootNavigation } from '../../../navigation/routes';
 import { CityPickerSheet, type City } from '../CityPickerSheet';
@@ -21,11 +22,12 @@ const FLAG_NAMES = ['hostsOnly', 'savedOnly'] as const;
 
 export function FeedFilters({ filter, onChange }: FeedFiltersProps) {
   const { t } = useTranslation('community');
+  const { formatCityName } = useFormatters();
   const navigation = useRootNavigation();
   const user = useCurrentUser();
   const isDisabled = !useIsOnline();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const cityName = filter.city ?? t('city.all');
+  const cityName = filter.city ? formatCityName(filter.city) : t('city.all');
 
   function selectCity(city: City | null) {
     onChange({ ...filter, city: city?.name, destinationId: city?.destinationId ?? undefined });

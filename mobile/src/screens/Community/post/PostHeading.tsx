@@ -17,7 +17,7 @@ interface PostHeadingProps {
 export function PostHeading({ post, onRemoved }: PostHeadingProps) {
   const { t } = useTranslation('community');
   const { apiClient, queryClient } = useRuntime();
-  const { formatRelativeTime } = useFormatters();
+  const { formatCityName, formatRelativeTime } = useFormatters();
   const showToast = useShowToast();
 
   async function deleteOwnPost() {
@@ -30,7 +30,7 @@ export function PostHeading({ post, onRemoved }: PostHeadingProps) {
   return (
     <AuthorRow
       author={post.author}
-      caption={`${post.city} · ${formatRelativeTime(post.createdAt)}`}
+      caption={`${formatCityName(post.city)} · ${formatRelativeTime(post.createdAt)}`}
       menu={
         <AuthoredContentMenu
           targetType="post"

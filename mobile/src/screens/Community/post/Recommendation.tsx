@@ -3,22 +3,20 @@ import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Illustration } from '../../../components/Illustration';
-import { PlaceSummaryRow } from '../../../components/places/PlaceSummaryRow';
 import { ScalePressable } from '../../../components/ScalePressable';
 import { colors, radii } from '../../../config/theme';
-import { useOpenPlace } from '../../../hooks/useOpenPlace';
 import { useRootNavigation } from '../../../navigation/routes';
 import { useRuntime } from '../../../runtime/RuntimeContext';
+import { PostPlaceRow } from './PostPlaceRow';
 
 /** The photos and the place of a recommendation. */
 export function Recommendation({ post }: { post: PostSummary }) {
-  const openPlace = useOpenPlace();
   const { place, photos } = post;
 
   return (
     <>
       {photos.length > 0 && <PhotoGrid post={post} />}
-      {place && <PlaceSummaryRow place={place} showsDistrict onPress={() => openPlace(place)} />}
+      {place && <PostPlaceRow place={place} />}
     </>
   );
 }

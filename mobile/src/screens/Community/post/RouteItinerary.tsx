@@ -7,14 +7,12 @@ import { Chip } from '../../../components/Chip';
 import { ChipRow } from '../../../components/ChipRow';
 import { LegRow } from '../../../components/LegRow';
 import { RouteMap } from '../../../components/map/RouteMap';
-import { PlaceRow } from '../../../components/PlaceRow';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { getDayColor, spacing } from '../../../config/theme';
-import { useFormatters } from '../../../hooks/useFormatters';
-import { useOpenPlace } from '../../../hooks/useOpenPlace';
 import { usePlanTexts } from '../../Plans/usePlanTexts';
 import { useCommunityTexts } from '../useCommunityTexts';
 import { groupStopsByDay } from './groupStopsByDay';
+import { PostPlaceRow } from './PostPlaceRow';
 
 type PublicRoute = Pick<SharedRoute, 'overview' | 'stops'>;
 
@@ -71,9 +69,6 @@ export function RouteItinerary({ overview, stops, action }: RouteItineraryProps)
 }
 
 function DayStops({ overview, stops }: PublicRoute) {
-  const { formatPlaceType } = useFormatters();
-  const openPlace = useOpenPlace();
-
   return stops.map(({ place, dayNumber }, index) => {
     const previousStop = stops[index - 1];
     return (
@@ -81,14 +76,7 @@ function DayStops({ overview, stops }: PublicRoute) {
         {previousStop && dayNumber !== null && (
           <LegRow {...estimateTravelLeg(previousStop.place, place, overview.travelMode)} />
         )}
-        <PlaceRow
-          place={place}
-          title={place.name}
-          subtitle={[formatPlaceType(place.type), place.district].filter(Boolean).join(' · ')}
-          number={index + 1}
-          numberColor={getDayColor(dayNumber)}
-          onPress={() => openPlace(place)}
-        />
+        <PostPlaceRow place={place} number={index + 1} numberColor={getDayColor(dayNumber)} />
       </Fragment>
     );
   });

@@ -1,4 +1,4 @@
-export interface StopDay<Stop> {
+interface StopDay<Stop> {
   dayNumber: number | null;
   stops: Stop[];
   /** Empty for Ideas, which the map joins with no line. */
