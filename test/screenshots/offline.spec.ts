@@ -44,6 +44,14 @@ test('downloading a plan', async ({ page, server }) => {
   await pressButton(page, 'Resume');
   await saveWhenVisible(page, /^Interrupted/, 'offline-interrupted');
 
+  await page.context().setOffline(true);
+  await saveWhenVisible(page, /^Waiting for a connection/, 'offline-waiting');
+  await page.context().setOffline(false);
+  await page.getByText(/^Interrupted/).waitFor();
+  await pressButton(page, 'Back');
+  await saveWhenVisible(page, 'Download unfinished', 'offline-mark-unfinished');
+
+  await page.getByText(plan.title).first().click();
   await page.unroute(STREET_LEVEL_TILES);
   await pressButton(page, 'Retry');
   await saveWhenVisible(page, /^Ready offline/, 'offline-ready');
@@ -58,7 +66,6 @@ test('downloading a plan', async ({ page, server }) => {
 
   await page.getByText(plan.title).first().click();
   await page.getByText(/^Ready offline/).waitFor();
-  await page.waitForLoadState('networkidle');
   await page.context().setOffline(true);
   await saveWhenVisible(page, /^Schematic map/, 'offline-plan');
 
@@ -89,6 +96,24 @@ test('downloads at the storage limits', async ({ page, server }) => {
   await openPlansTab(page);
   await page.getByText(plan.title).click();
   await saveWhenVisible(page, 'Over the 500 MB', 'offline-cap');
+});
+
+test('offline storage in Settings', async ({ page, server }) => {
+  await openLisbonPlan(page, server);
+  await downloadOpenPlan(page);
+  await pressButton(page, 'Back');
+  await page.getByRole('tab', { name: 'Passport' }).click();
+  await pressButton(page, 'Settings');
+  await page.getByText('Clear cache').click({ trial: true });
+  await saveScreenshot(page, 'offline-storage');
+
+  await pressButton(page, 'Clear cache');
+  await page.getByText('Clear the cache?').click({ trial: true });
+  await saveScreenshot(page, 'offline-clear-cache');
+
+  await pressButton(page, 'Clear');
+  await page.getByText('Clear the cache?').waitFor({ state: 'hidden' });
+  await saveWhenVisible(page, '0 MB of 500 MB', 'offline-storage-empty');
 });
 
 test('a download with no tile server', async ({ page, server }) => {

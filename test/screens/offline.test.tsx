@@ -1,0 +1,147 @@
+import { randomUUID } from 'node:crypto';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { createInMemoryServer } from '../inMemoryServer/createInMemoryServer.ts';
+import { LISBON_CATHEDRAL, SAO_JORGE_CASTLE } from '../inMemoryServer/placeFixtures.ts';
+import { createMemoryFileStorage } from '../support/memoryFileStorage.ts';
+import { pressLabel, pressText } from './support/exploreSteps';
+import { renderApp } from './support/renderApp';
+
+const PLAN_ID = randomUUID();
+const SWITCH_LABEL = 'Download for offline';
+
+async function renderPlanList() {
+  const server = createInMemoryServer({ displayName: 'Ana' });
+  const places = [SAO_JORGE_CASTLE, LISBON_CATHEDRAL];
+  const stops = places.map((place) => ({ id: randomUUID(), placeId: place.id }));
+  server.plans.createPlan(PLAN_ID, { title: 'City break', stops });
+  const fileStorage = createMemoryFileStorage();
+  const app = await renderApp({ server, adapters: { fileStorage } });
+  await pressLabel('Plans');
+  return { ...app, fileStorage };
+}
+
+async function pressDownloadSwitch(): Promise<void> {
+  await userEvent.press(await screen.findByLabelText(SWITCH_LABEL));
+}
+
+async function renderDownloadedPlan() {
+  const app = await renderPlanList();
+  await pressText('City break');
+  await pressDownloadSwitch();
+  await screen.findByText(/^Ready offline/);
+  return app;
+}
+
+it('says why a plan cannot be downloaded offline', async () => {
+  const { setIsOnline } = await renderPlanList();
+  await pressText('City break');
+  await screen.findByText('Stops, guides and routes · about 0.1 MB');
+
+  setIsOnline(false);
+
+  expect(screen.getByLabelText(SWITCH_LABEL)).toBeDisabled();
+  expect(screen.getByText('Connect to download this plan')).toBeOnTheScreen();
+});
+
+it('refuses a download on a full disk', async () => {
+  const { fileStorage } = await renderPlanList();
+  fileStorage.disk.capacityBytes = 0;
+  await pressText('City break');
+
+  await pressDownloadSwitch();
+
+  expect(await screen.findByText('Not enough space on your phone')).toBeOnTheScreen();
+  expect(screen.getByLabelText(SWITCH_LABEL)).not.toBeChecked();
+});
+
+it('explains the plain background when there is no tile server', async () => {
+  const { setIsOnline } = await renderDownloadedPlan();
+
+  setIsOnline(false);
+
+  expect(await screen.findByText('No street map offline')).toBeOnTheScreen();
+});
+
+it('continues an interrupted download after reconnecting', async () => {
+  const { server, setIsOnline } = await renderPlanList();
+  await pressText('City break');
+  await screen.findByLabelText(SWITCH_LABEL);
+  server.network.isReachable = false;
+  await pressDownloadSwitch();
+  await screen.findByText(/^Interrupted/);
+
+  setIsOnline(false);
+  setIsOnline(true);
+
+  expect(await screen.findByText(/^Ready offline/)).toBeOnTheScreen();
+});
+
+it('reads a downloaded place detail from the store', async () => {
+  const { runtime, server } = await renderDownloadedPlan();
+  server.network.isReachable = false;
+
+  const detail = await runtime.offlineStore.getState().readPlaceDetail(SAO_JORGE_CASTLE.id);
+
+  expect(detail?.description).toContain(SAO_JORGE_CASTLE.name);
+});
+
+it('deletes the downloads on sign-out', async () => {
+  const { runtime, fileStorage } = await renderDownloadedPlan();
+
+  await act(runtime.sessionStore.getState().signOut);
+
+  expect(fileStorage.listPaths()).toEqual([]);
+});
+
+describe('Settings', () => {
+  async function renderSettingsWithDownload() {
+    const app = await renderPlanList();
+    await act(async () =>
+      app.runtime.offlineStore.getState().downloadManager?.startDownload(PLAN_ID),
+    );
+    await pressLabel('Passport');
+    await pressLabel('Settings');
+    await screen.findByText('0.1 MB of 500 MB');
+    return app;
+  }
+
+  async function clearCache(): Promise<void> {
+    await pressText('Clear cache');
+    await userEvent.press(await screen.findByText('Clear'));
+    await screen.findByText('Cache cleared');
+  }
+
+  it('removes one download', async () => {
+    await renderSettingsWithDownload();
+
+    await pressLabel('Remove the download of City break');
+    await pressText('Remove download');
+
+    expect(await screen.findByText('0 MB of 500 MB')).toBeOnTheScreen();
+  });
+
+  it('deletes the downloads with the cache', async () => {
+    const { fileStorage } = await renderSettingsWithDownload();
+
+    await clearCache();
+
+    expect(fileStorage.listPaths()).toEqual([]);
+  });
+
+  it('keeps a queued edit when the cache is cleared', async () => {
+    const { runtime, adapters, setIsOnline } = await renderSettingsWithDownload();
+    const edit = { type: 'updatePlan', changes: { title: 'Renamed' } } as const;
+    setIsOnline(false);
+    await act(async () => {
+      const { planSync } = runtime.planStore.getState();
+      planSync?.enqueueEdit(PLAN_ID, { edit, places: [], removedStops: [] });
+      await planSync?.flushMutationQueue();
+    });
+
+    await clearCache();
+
+    expect(await adapters.storage.getAllKeys()).toContainEqual(
+      expect.stringContaining(':planMutation:'),
+    );
+  });
+});
