@@ -11,7 +11,7 @@ import {
   LISBON_CATHEDRAL,
   SAO_JORGE_CASTLE,
 } from '../inMemoryServer/placeFixtures.ts';
-import { getRowLabel, pressLabel, pressText } from './support/exploreSteps';
+import { getRowLabel, pressLabel, pressSave, pressText } from './support/exploreSteps';
 import { renderApp } from './support/renderApp';
 
 const VIDEO_URL = 'https://youtu.be/Zx9_Qw-41pL';
@@ -147,7 +147,7 @@ describe('results', () => {
 
     await pressLabel('Save to: New plan');
     await pressText('Spring trip');
-    await pressLabel('Add to plan (2)');
+    await pressSave('Add to plan (2)');
 
     const stops = [stop, { placeId: BELEM_TOWER.id }];
     await waitFor(() => expect(listPlans(server)).toMatchObject([{ stops }]));
@@ -155,7 +155,7 @@ describe('results', () => {
 
   it('deletes the new plan on Undo', async () => {
     const { server } = await openResults();
-    await pressLabel('Add to plan (2)');
+    await pressSave('Add to plan (2)');
     await waitFor(() => expect(listPlans(server)).toHaveLength(1));
 
     await pressText('Undo');

@@ -25,7 +25,12 @@ async function startWorker(): Promise<Worker> {
     // A failed call rejects. Without a handler, tesseract.js also throws an uncaught exception.
     errorHandler: () => undefined,
   });
-  await worker.setParameters({ tessedit_pageseg_mode: PSM.SPARSE_TEXT, user_defined_dpi: '300' });
+  await worker.setParameters({
+    // AUTO skips photo regions. SPARSE_TEXT tries to read their texture, which is far slower.
+    tessedit_pageseg_mode: PSM.AUTO,
+    user_defined_dpi: '300',
+    debug_file: '/dev/null',
+  });
   return worker;
 }
 

@@ -9,6 +9,8 @@ import { createAliasKey, findAliases, type AliasMatch } from './findAliases.ts';
 
 const CONFIDENCE = { named: 0.96, misspelled: 0.82, tagged: 0.74, incidental: 0.32 };
 
+const MIN_HASHTAG_PREFIX_LENGTH = 3;
+
 /** Precedes a place that the post mentions without recommending it. */
 const INCIDENTAL_CUE_PATTERN =
   /\b(near|next to|instead of|skip|avoid|perto d[aeo]|cerca del?)( the)?$/;
@@ -39,7 +41,20 @@ function isWrittenAsName({ words, value: places }: PlaceMatch): boolean {
   return !/^\p{Ll}+$/u.test(words.join(' ')) || places.some(({ isTopSight }) => isTopSight);
 }
 
-/** In a post that names no city, a top sight or two places of one city imply it. */
+/** Includes a city that begins a hashtag, as in "#romefood". */
+function listNamedCities(text: string, cityByKey: Map<string, string>): string[] {
+  const hashtagKeys = (text.match(/#\p{L}+/gu) ?? []).map(createAliasKey);
+  const taggedCities = [...cityByKey]
+    .filter(
+      ([key]) =>
+        key.length >= MIN_HASHTAG_PREFIX_LENGTH &&
+        hashtagKeys.some((hashtagKey) => hashtagKey.startsWith(key)),
+    )
+    .map(([, city]) => city);
+  return [...findAliases(text, cityByKey).map(({ value }) => value), ...taggedCities];
+}
+
+/** A top sight, or two places of one city, imply that city. */
 function listImpliedCities(matches: PlaceMatch[]): string[] {
   const places = uniq(matches.flatMap(({ value }) => (value.length === 1 ? value : [])));
   const countPlaces = (city: string) =>
@@ -62,8 +77,7 @@ export function extractPlaces(
   const { placesByKey, cityByKey } = indexByAliasKey(catalog);
   const tagSuffixes = [...cityByKey.keys(), 'official'];
   const matches = findAliases(text, placesByKey, { tagSuffixes }).filter(isWrittenAsName);
-  const namedCities = findAliases(text, cityByKey).map(({ value }) => value);
-  const cities = uniq(namedCities.length > 0 ? namedCities : listImpliedCities(matches));
+  const cities = uniq([...listNamedCities(text, cityByKey), ...listImpliedCities(matches)]);
 
   const catalogPlaces = matches.flatMap((match) => {
     const place = match.value.find(({ destinationName }) => cities.includes(destinationName));
