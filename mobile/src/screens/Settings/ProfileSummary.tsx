@@ -32,7 +32,7 @@ export function ProfileSummary() {
           {user.email}
         </AppText>
       </View>
-      <TintedIcon name="pencil" color={colors.text} />
+      <TintedIcon name="create" color={colors.text} />
     </Card>
   );
 }
