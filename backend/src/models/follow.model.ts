@@ -1,4 +1,5 @@
 import type { PublicUser } from '@wayfinch/common';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/database.ts';
 import { toPublicUser } from './user.model.ts';
 import { isUserVisible } from './visibility.ts';
@@ -56,21 +57,11 @@ export async function listFollowees(database: Database, followerId: string): Pro
   return rows.map(toPublicUser);
 }
 
-/** Returns the users whom `userId` follows and the other members of the user's folders. */
-export async function listFriendIds(database: Database, userId: string): Promise<string[]> {
-  const folderMemberIds = database
-    .selectFrom('folderMembers as membership')
-    .innerJoin('folderMembers as member', 'member.folderId', 'membership.folderId')
-    .select('member.userId as id')
-    .where('membership.userId', '=', userId)
-    .where('member.userId', '!=', userId)
-    .where(isUserVisible('member.userId', userId));
-  const rows = await database
-    .selectFrom('follows')
-    .select('followeeId as id')
-    .where('followerId', '=', userId)
-    .where(isUserVisible('follows.followeeId', userId))
-    .union(folderMemberIds)
-    .execute();
-  return rows.map((row) => row.id);
+/** A subquery of `userId`, the users whom it follows and the members of its folders. */
+export function selectFriendBoardUserIds(userId: string): RawBuilder<string> {
+  return sql`
+    SELECT ${userId}::uuid
+    UNION SELECT followee_id FROM follows WHERE follower_id = ${userId}
+    UNION SELECT user_id FROM folder_members
+      WHERE folder_id IN (SELECT folder_id FROM folder_members WHERE user_id = ${userId})`;
 }

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../database/database.ts';
 import type { Tables } from '../database/tables.ts';
+import { selectFriendBoardUserIds } from './follow.model.ts';
 import { isUserVisible, selectBlockedUserIds } from './visibility.ts';
 
 export const ALL_TIME_PERIOD_KEY = 'all';
@@ -28,6 +29,10 @@ const USER_COLUMNS = [
   'users.xp as totalXp',
   IS_USER_HIDDEN.as('isHidden'),
 ] as const;
+
+// A user without XP in the period has no row in scores.
+const PERIOD_XP = sql<number>`coalesce(scores.xp, 0)`;
+const PERIOD_REACHED_AT = sql<Date>`coalesce(scores.reached_at, users.created_at)`;
 
 // Both expressions match the index of the global board.
 const NEGATED_XP = sql<number>`-scores.xp`;
@@ -83,26 +88,42 @@ export function listVisibleScores(
     .execute();
 }
 
-/** Returns one score per user, in board order. It has 0 `xp` for a user with none in the period. */
-export function listUserScores(
-  database: Database,
-  periodKey: string,
-  userIds: string[],
-): Promise<UserScore[]> {
+function selectUserScores(database: Database, periodKey: string) {
   return database
     .selectFrom('users')
     .leftJoin('scores', (join) =>
       join.onRef('scores.userId', '=', 'users.id').on('scores.periodKey', '=', periodKey),
     )
+    .select([...USER_COLUMNS, PERIOD_XP.as('xp'), PERIOD_REACHED_AT.as('reachedAt')]);
+}
+
+export function findUserScore(
+  database: Database,
+  periodKey: string,
+  userId: string,
+): Promise<UserScore | undefined> {
+  return selectUserScores(database, periodKey).where('users.id', '=', userId).executeTakeFirst();
+}
+
+/** Returns `limit` entries of the friends board from `offset`, and always that of `viewerId`. */
+export function listFriendScores(
+  database: Database,
+  periodKey: string,
+  { viewerId, offset, limit }: { viewerId: string; offset: number; limit: number },
+): Promise<(UserScore & { rank: number; precedingXp: number | null })[]> {
+  const boardOrder = sql`(ORDER BY ${PERIOD_XP} DESC, ${PERIOD_REACHED_AT}, users.id)`;
+  const board = selectUserScores(database, periodKey)
     .select([
-      ...USER_COLUMNS,
-      sql<number>`coalesce(scores.xp, 0)`.as('xp'),
-      sql<Date>`coalesce(scores.reached_at, users.created_at)`.as('reachedAt'),
+      sql<number>`row_number() OVER ${boardOrder}`.as('rank'),
+      sql<number | null>`lag(scores.xp) OVER ${boardOrder}`.as('precedingXp'),
     ])
-    .where('users.id', '=', sql<string>`ANY(${userIds})`)
-    .orderBy('xp', 'desc')
-    .orderBy('reachedAt')
-    .orderBy('users.id')
+    .where('users.id', '=', sql<string>`ANY(ARRAY(${selectFriendBoardUserIds(viewerId)}))`)
+    .where(isUserVisible('users.id', viewerId));
+  return database
+    .selectFrom(board.as('board'))
+    .selectAll()
+    .where((builder) => builder.between('rank', offset + 1, offset + limit).or('id', '=', viewerId))
+    .orderBy('rank')
     .execute();
 }
 

@@ -8,14 +8,14 @@ import {
 } from '@wayfinch/common';
 import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { listFriendIds } from '../../models/follow.model.ts';
 import {
   ALL_TIME_PERIOD_KEY,
   countBlockedHigherScores,
   countEarlierTies,
   countHigherScores,
   findPrecedingXp,
-  listUserScores,
+  findUserScore,
+  listFriendScores,
   listVisibleScores,
   type UserScore,
 } from '../../models/score.model.ts';
@@ -52,10 +52,8 @@ function createEntryPage(
   return { items, nextCursor: formatCursor({ ...lastScore, offset: offset + limit }) };
 }
 
-function getOwnScore(scores: UserScore[], userId: string): UserScore {
-  const ownScore = scores.find((score) => score.id === userId);
-  if (!ownScore) throw new ApiError('UNAUTHENTICATED', `User ${userId} no longer exists`);
-  return ownScore;
+function createMissingUserError(userId: string): ApiError {
+  return new ApiError('UNAUTHENTICATED', `User ${userId} no longer exists`);
 }
 
 async function computeGlobalRank(
@@ -63,10 +61,12 @@ async function computeGlobalRank(
   periodKey: string,
   score: UserScore,
 ): Promise<number> {
-  const higherCount = await countHigherScores(database, periodKey, score.xp);
+  const [higherCount, blockedCount] = await Promise.all([
+    countHigherScores(database, periodKey, score.xp),
+    countBlockedHigherScores(database, periodKey, score),
+  ]);
   const maxTieCount = Math.max(0, MAX_EXACT_RANK - higherCount);
   const tieCount = await countEarlierTies(database, periodKey, score, maxTieCount);
-  const blockedCount = await countBlockedHigherScores(database, periodKey, score);
   return higherCount + tieCount - blockedCount + 1;
 }
 
@@ -74,7 +74,8 @@ async function getOwnGlobalEntry(
   database: Database,
   { userId, periodKey }: BoardRequest,
 ): Promise<LeaderboardPage['currentUser']> {
-  const score = getOwnScore(await listUserScores(database, periodKey, [userId]), userId);
+  const score = await findUserScore(database, periodKey, userId);
+  if (!score) throw createMissingUserError(userId);
   if (score.isHidden || score.xp === 0) return { ...createEntry(score, null), nextRankXp: null };
 
   const [rank, nextRankXp] = await Promise.all([
@@ -97,16 +98,21 @@ async function getFriendsBoard(
   database: Database,
   request: BoardRequest,
 ): Promise<LeaderboardPage> {
-  const { userId, periodKey, cursor } = request;
-  const friendIds = await listFriendIds(database, userId);
-  const scores = await listUserScores(database, periodKey, [userId, ...friendIds]);
-  const ownScore = getOwnScore(scores, userId);
-  const ownIndex = scores.indexOf(ownScore);
-  const precedingScore = ownScore.xp > 0 ? scores[ownIndex - 1] : undefined;
+  const { userId, periodKey, cursor, limit } = request;
+  const offset = cursor?.offset ?? 0;
+  const scores = await listFriendScores(database, periodKey, {
+    viewerId: userId,
+    offset,
+    limit: limit + 1,
+  });
+  const ownScore = scores.find((score) => score.id === userId);
+  if (!ownScore) throw createMissingUserError(userId);
 
+  const scoresAfterCursor = scores.filter((score) => score.rank > offset);
+  const nextRankXp = ownScore.xp > 0 ? ownScore.precedingXp : null;
   return {
-    ...createEntryPage(scores.slice(cursor?.offset), request),
-    currentUser: { ...createEntry(ownScore, ownIndex + 1), nextRankXp: precedingScore?.xp ?? null },
+    ...createEntryPage(scoresAfterCursor, request),
+    currentUser: { ...createEntry(ownScore, ownScore.rank), nextRankXp },
   };
 }
 

@@ -1,8 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import type { LeaderboardEntry } from '@wayfinch/common';
 import type { ReactElement } from 'react';
-import { FlatList, RefreshControl, StyleSheet } from 'react-native';
-import { colors, spacing } from '../../config/theme';
+import { FlatList, StyleSheet } from 'react-native';
+import { spacing } from '../../config/theme';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { EntryRow } from './EntryRow';
 import { isOnPodium, Podium } from './Podium';
 
@@ -14,7 +14,7 @@ interface EntryListProps {
 }
 
 export function EntryList({ entries, footer, onEndReached, onRefresh }: EntryListProps) {
-  const refresh = useMutation({ mutationFn: onRefresh });
+  const refreshControl = usePullToRefresh(onRefresh);
   const rowEntries = entries.filter((entry) => !isOnPodium(entry));
 
   return (
@@ -27,13 +27,7 @@ export function EntryList({ entries, footer, onEndReached, onRefresh }: EntryLis
       ListFooterComponent={footer}
       ListFooterComponentStyle={styles.footer}
       onEndReached={onEndReached}
-      refreshControl={
-        <RefreshControl
-          refreshing={refresh.isPending}
-          onRefresh={refresh.mutate}
-          tintColor={colors.textMuted}
-        />
-      }
+      refreshControl={refreshControl}
       contentContainerStyle={styles.list}
     />
   );

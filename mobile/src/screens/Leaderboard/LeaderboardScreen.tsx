@@ -17,6 +17,7 @@ import { EntryList } from './EntryList';
 import { LeaderboardFilters } from './LeaderboardFilters';
 import { LeaderboardSkeleton } from './LeaderboardSkeleton';
 import { OwnRankBar } from './OwnRankBar';
+import { PODIUM_STEPS } from './Podium';
 
 /** A user whose rank changed between two requests can be on both pages. */
 function mergePages(pages: LeaderboardPage[]): LeaderboardEntry[] {
@@ -35,13 +36,13 @@ export function LeaderboardScreen({ navigation }: RootScreenProps<'Leaderboard'>
   const hasNoFriends = filter.scope === 'friends' && entries.length === 1;
 
   function renderListFooter() {
-    if (hasNoFriends) {
+    if (filter.scope === 'friends' && entries.length <= PODIUM_STEPS.length) {
       return (
         <EmptyState
           illustration="handshake"
           title={t('leaderboard.noFriends.title')}
           message={t('leaderboard.noFriends.message')}
-          isCompact={isShortScreen}
+          isCompact={isShortScreen || !hasNoFriends}
         >
           <Button
             label={t('leaderboard.noFriends.action')}
@@ -80,7 +81,7 @@ export function LeaderboardScreen({ navigation }: RootScreenProps<'Leaderboard'>
         entries={hasNoFriends ? [] : entries}
         footer={renderListFooter()}
         onEndReached={() => loadNextPage(query)}
-        onRefresh={query.refetch}
+        onRefresh={() => query.refetch({ throwOnError: true })}
       />
     );
   }

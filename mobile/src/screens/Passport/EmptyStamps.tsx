@@ -7,6 +7,7 @@ import { Card } from '../../components/Card';
 import { Cover } from '../../components/Cover';
 import { categoryIllustrations } from '../../config/illustrations';
 import { colors, gradients, shadows, spacing } from '../../config/theme';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useRootNavigation } from '../../navigation/routes';
 
 const ARTWORK_CARDS = [
@@ -18,6 +19,7 @@ const ARTWORK_CARDS = [
 export function EmptyStamps() {
   const { t } = useTranslation('passport');
   const navigation = useRootNavigation();
+  const isShortScreen = useIsShortScreen();
 
   return (
     <Card style={styles.card}>
@@ -42,6 +44,7 @@ export function EmptyStamps() {
       <Button
         label={t('empty.action')}
         icon="compass"
+        size={isShortScreen ? 'medium' : 'large'}
         onPress={() => navigation.navigate('Tabs', { screen: 'Explore' })}
         style={styles.button}
       />

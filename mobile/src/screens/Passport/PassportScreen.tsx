@@ -1,18 +1,18 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useMutation } from '@tanstack/react-query';
 import type { Passport } from '@wayfinch/common';
 import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ErrorState } from '../../components/ErrorState';
 import { IconButton } from '../../components/IconButton';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { RetryBanner } from '../../components/RetryBanner';
 import { Screen } from '../../components/Screen';
 import { LargeTitleHeader } from '../../components/ScreenHeader';
-import { colors, spacing } from '../../config/theme';
+import { spacing } from '../../config/theme';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useRootNavigation } from '../../navigation/routes';
 import { buildStampRows, type StampListRow } from './buildStampRows';
 import { CountryHeader } from './CountryHeader';
@@ -74,7 +74,7 @@ interface PassportListProps {
 
 function PassportList({ passport, onRefresh }: PassportListProps) {
   const rows = useMemo(() => buildStampRows(passport.stamps), [passport.stamps]);
-  const refresh = useMutation({ mutationFn: onRefresh });
+  const refreshControl = usePullToRefresh(onRefresh);
   const listRef = useRef<FlashListRef<StampListRow>>(null);
   useScrollToTop(listRef);
 
@@ -94,13 +94,7 @@ function PassportList({ passport, onRefresh }: PassportListProps) {
           <MilestoneBadges badges={passport.badges} />
         </View>
       }
-      refreshControl={
-        <RefreshControl
-          refreshing={refresh.isPending}
-          onRefresh={refresh.mutate}
-          tintColor={colors.textMuted}
-        />
-      }
+      refreshControl={refreshControl}
       contentContainerStyle={styles.list}
     />
   );

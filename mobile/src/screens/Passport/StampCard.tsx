@@ -28,7 +28,7 @@ export function StampCard({ stamp }: { stamp: Stamp }) {
         style={styles.cover}
       />
       <View style={styles.texts}>
-        <AppText variant="overline" color={colors.cardText} numberOfLines={2} style={styles.name}>
+        <AppText variant="overline" color={colors.cardText} numberOfLines={3} style={styles.name}>
           {stamp.name}
         </AppText>
         <AppText variant="footnote" color={colors.cardTextMuted} numberOfLines={1}>
@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     paddingBottom: 2,
   },
-  name: { minHeight: 32, letterSpacing: -0.25 },
+  name: { minHeight: 32, lineHeight: 15, letterSpacing: -0.25 },
 });

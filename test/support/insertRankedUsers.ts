@@ -1,0 +1,28 @@
+import type { Dependencies } from '@wayfinch/backend/src/dependencies.ts';
+import { ALL_TIME_PERIOD_KEY } from '@wayfinch/backend/src/models/score.model.ts';
+import { DEFAULT_ALERT_RADIUS_M, getWeekStartDate } from '@wayfinch/common';
+import { sql, type RawBuilder } from 'kysely';
+
+/**
+ * Inserts users who reached `xp` earlier this week, with no visit rows. An SQL expression for `xp`
+ * is evaluated once per user.
+ */
+export async function insertRankedUsers(
+  { database, clock }: Dependencies,
+  userCount: number,
+  xp: number | RawBuilder<number>,
+): Promise<void> {
+  const now = clock.now();
+  await sql`
+    WITH new_users AS (
+      INSERT INTO users (email, display_name, language, alert_radius_m, created_at, xp)
+      SELECT gen_random_uuid() || '@example.com', 'Traveler ' || user_number, 'en',
+        ${DEFAULT_ALERT_RADIUS_M}, ${now}::timestamptz - random() * interval '1 hour', ${xp}
+      FROM generate_series(1, ${userCount}) AS user_number
+      RETURNING id, xp, created_at
+    )
+    INSERT INTO scores (user_id, period_key, xp, reached_at, is_hidden)
+    SELECT id, period_key, xp, created_at, false
+    FROM new_users, unnest(ARRAY[${getWeekStartDate(now)}, ${ALL_TIME_PERIOD_KEY}]) AS period_key
+  `.execute(database);
+}
