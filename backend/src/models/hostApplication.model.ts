@@ -10,7 +10,9 @@ function selectApplications(database: Database) {
     .selectFrom('users')
     .innerJoin('hostApplications', 'userId', 'id')
     .select(['id', 'displayName', 'avatarImageId', 'hostStatus'])
-    .select(['bio', 'city', 'languages', 'rejectionReason', 'submittedAt']);
+    .select(['bio', 'city', 'languages', 'rejectionReason', 'submittedAt'])
+    .where('hostStatus', '<>', 'none')
+    .$narrowType<{ hostStatus: HostApplication['status'] }>();
 }
 
 type ApplicationRow = InferResult<ReturnType<typeof selectApplications>>[number];

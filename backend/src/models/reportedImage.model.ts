@@ -33,7 +33,7 @@ export async function findReportedJpeg(
     .selectFrom('moderationCases')
     .leftJoin('postPhotos', 'postPhotos.postId', 'moderationCases.postId')
     .leftJoin('users', 'users.id', 'profileId')
-    .innerJoin('images', (join) => join.on(sql`images.id IN (image_id, avatar_image_id)`))
+    .innerJoin('images', (join) => join.on(sql<boolean>`images.id IN (image_id, avatar_image_id)`))
     .select('jpeg')
     .where('moderationCases.id', '=', caseId)
     .where('images.id', '=', imageId)

@@ -1,17 +1,12 @@
 import { deleteCommentRow } from '../comment.model.ts';
 import { toPublicUser } from '../user.model.ts';
+import { lockAuthoredRow } from './lockAuthoredRow.ts';
 import type { ReportTargetModel } from './reportTargetModel.ts';
 
 export const commentTargetModel: ReportTargetModel = {
   caseColumn: 'commentId',
 
-  lockRow: (transaction, id) =>
-    transaction
-      .selectFrom('comments')
-      .select('authorId as ownerId')
-      .where('id', '=', id)
-      .forNoKeyUpdate()
-      .executeTakeFirst(),
+  lockRow: (transaction, id) => lockAuthoredRow(transaction, 'comments', id),
 
   findContent: async (database, id) => {
     const row = await database

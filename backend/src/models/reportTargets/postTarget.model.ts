@@ -3,18 +3,13 @@ import { sql } from 'kysely';
 import { deletePostRow } from '../post.model.ts';
 import { updateImageVisibility } from '../reportedImage.model.ts';
 import { toPublicUser } from '../user.model.ts';
+import { lockAuthoredRow } from './lockAuthoredRow.ts';
 import type { ReportTargetModel } from './reportTargetModel.ts';
 
 export const postTargetModel: ReportTargetModel = {
   caseColumn: 'postId',
 
-  lockRow: (transaction, id) =>
-    transaction
-      .selectFrom('posts')
-      .select('authorId as ownerId')
-      .where('id', '=', id)
-      .forNoKeyUpdate()
-      .executeTakeFirst(),
+  lockRow: (transaction, id) => lockAuthoredRow(transaction, 'posts', id),
 
   findContent: async (database, id) => {
     const row = await database
