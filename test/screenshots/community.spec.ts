@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Locator } from '@playwright/test';
 import sharp from 'sharp';
 import { addPhotos, choosePlace, openCommunityTab } from '../browser/support/communitySteps.ts';
 import { test } from '../browser/support/fixtures.ts';
@@ -7,6 +7,7 @@ import { openPlansTab } from '../browser/support/planSteps.ts';
 import { pressButton } from '../browser/support/pressButton.ts';
 import { createUser } from '../support/createUser.ts';
 import { createCatalogStops, postPlan } from '../support/planRequests.ts';
+import { postRecommendation } from '../support/postRequests.ts';
 import { saveScreenshot } from './saveScreenshot.ts';
 
 const LONG_NAME = 'Maria Eduarda Vasconcelos Albuquerque';
@@ -52,6 +53,8 @@ test('community feed', async ({ page, server }) => {
 });
 
 test('community states', async ({ page, server, context }) => {
+  const author = await createUser(server);
+  const post = await postRecommendation(author);
   const feedUrl = /\/posts(\?|$)/;
   await page.route(feedUrl, () => undefined);
   await openApp(page, server, { user: await createUser(server, { displayName: LONG_NAME }) });
@@ -62,6 +65,12 @@ test('community states', async ({ page, server, context }) => {
   await saveWhenStable(page.getByText("That didn't load"), 'error');
   await page.unroute(feedUrl);
   await pressButton(page, 'Retry');
+
+  await page.getByText(post.text).waitFor();
+  await author.api.delete(`/posts/${post.id}`);
+  await page.getByText(post.text).click();
+  await saveWhenStable(page.getByText('No longer available'), 'unavailable');
+  await pressButton(page, 'Back');
   for (const text of ['Where I hide', 'Skip the queue', 'Leave an hour']) {
     await page.getByText(text).scrollIntoViewIfNeeded();
   }

@@ -14,6 +14,7 @@ export function PostPhotosScreen({ route }: RootScreenProps<'PostPhotos'>) {
   const { width } = useSafeAreaFrame();
   const { photos, initialIndex } = route.params;
   const [photoIndex, setPhotoIndex] = useState(initialIndex);
+  const [height, setHeight] = useState(0);
   const title = t('photos.label', { number: photoIndex + 1, total: photos.length });
 
   return (
@@ -22,13 +23,14 @@ export function PostPhotosScreen({ route }: RootScreenProps<'PostPhotos'>) {
         data={photos}
         keyExtractor={({ url }) => url}
         renderItem={({ item: photo }) => (
-          <Image source={apiUrl + photo.url} contentFit="contain" style={{ width }} />
+          <Image source={apiUrl + photo.url} contentFit="contain" style={{ width, height }} />
         )}
         getItemLayout={(_, index) => ({ index, length: width, offset: index * width })}
         initialScrollIndex={initialIndex}
         onScroll={({ nativeEvent }) =>
           setPhotoIndex(Math.round(nativeEvent.contentOffset.x / width))
         }
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
         horizontal
         pagingEnabled
         bounces={false}
