@@ -324,7 +324,7 @@ describe('tracking during a trip', () => {
     },
   );
 
-  it.each([
+  it.each<{ cause: string; act: () => Promise<void> | void }>([
     { cause: 'sign-out', act: () => runtime.sessionStore.getState().signOut() },
     {
       cause: 'switching alerts off',

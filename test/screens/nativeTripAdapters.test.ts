@@ -107,9 +107,8 @@ describe('createNativeGuideNotifier', () => {
   it('displays a pressable notification in its channel', async () => {
     await createNativeGuideNotifier().displayNotification(GUIDE);
 
-    const { createChannel, displayNotification } = jest.mocked(notifee);
-    expect(displayNotification.mock.lastCall?.[0].android).toMatchObject({
-      channelId: createChannel.mock.lastCall?.[0].id,
+    expect(jest.mocked(notifee).displayNotification.mock.lastCall?.[0].android).toMatchObject({
+      channelId: jest.mocked(notifee).createChannel.mock.lastCall?.[0].id,
       pressAction: { id: 'default' },
     });
   });

@@ -79,7 +79,7 @@ describe('Start trip', () => {
 describe("today's view", () => {
   it('describes the next stop', async () => {
     await startTrip();
-    expect(await findNextStopText('470 m · about 6 min')).toBeOnTheScreen();
+    expect(await findNextStopText('Next stop · 470 m')).toBeOnTheScreen();
     expect(await findNextStopText('Open until 18:00')).toBeOnTheScreen();
   });
 

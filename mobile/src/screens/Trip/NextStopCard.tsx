@@ -44,7 +44,7 @@ export function NextStopCard({ tripDay, stop }: NextStopCardProps) {
   return (
     <FloatingCard
       label={t('stop.next')}
-      overline={t('stop.next')}
+      overline={leg ? `${t('stop.next')} · ${formatDistance(leg.distanceM)}` : t('stop.next')}
       title={place.name}
       picture={
         <ScalePressable aria-label={t('guide.details')} onPress={() => openPlace(place)}>
@@ -59,10 +59,7 @@ export function NextStopCard({ tripDay, stop }: NextStopCardProps) {
             size="large"
             tone="cardPrimary"
             icon={travelModeIcons[travelMode]}
-            label={t('stop.leg', {
-              distance: formatDistance(leg.distanceM),
-              duration: formatSeconds(leg.durationS),
-            })}
+            label={t('stop.duration', { duration: formatSeconds(leg.durationS) })}
           />
         )}
         <Tag size="large" tone={openStatusTones[openStatus.tone]} label={openStatus.text} />
