@@ -9,7 +9,7 @@ import { createAliasKey, findAliases, type AliasMatch } from './findAliases.ts';
 
 const CONFIDENCE = { named: 0.96, misspelled: 0.82, tagged: 0.74, incidental: 0.32 };
 
-const MIN_HASHTAG_PREFIX_LENGTH = 3;
+const MIN_TAGGED_CITY_LENGTH = 3;
 
 /** Precedes a place that the post mentions without recommending it. */
 const INCIDENTAL_CUE_PATTERN =
@@ -41,15 +41,12 @@ function isWrittenAsName({ words, value: places }: PlaceMatch): boolean {
   return !/^\p{Ll}+$/u.test(words.join(' ')) || places.some(({ isTopSight }) => isTopSight);
 }
 
-/** Includes a city that begins a hashtag, as in "#romefood". */
+/** Includes a city that begins or ends a hashtag or handle: "#romefood", "@giolitti_roma". */
 function listNamedCities(text: string, cityByKey: Map<string, string>): string[] {
-  const hashtagKeys = (text.match(/#\p{L}+/gu) ?? []).map(createAliasKey);
+  const tagKeys = (text.match(/[#@]\S+/g) ?? []).map(createAliasKey);
   const taggedCities = [...cityByKey]
-    .filter(
-      ([key]) =>
-        key.length >= MIN_HASHTAG_PREFIX_LENGTH &&
-        hashtagKeys.some((hashtagKey) => hashtagKey.startsWith(key)),
-    )
+    .filter(([key]) => key.length >= MIN_TAGGED_CITY_LENGTH)
+    .filter(([key]) => tagKeys.some((tagKey) => tagKey.startsWith(key) || tagKey.endsWith(key)))
     .map(([, city]) => city);
   return [...findAliases(text, cityByKey).map(({ value }) => value), ...taggedCities];
 }
