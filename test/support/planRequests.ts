@@ -4,6 +4,7 @@ import {
   folderSchema,
   planSchema,
   type ContentEdit,
+  type CustomPlace,
   type Folder,
   type NewPlan,
   type NewStop,
@@ -27,7 +28,23 @@ export function createNewStop(fields: Partial<NewStop> = {}): NewStop {
   return { id: randomUUID(), placeId: getCatalogPlaceId('lisbon', 'belem-tower'), ...fields };
 }
 
-export async function postPlan(user: TestUser, plan: Partial<NewPlan> = {}): Promise<Plan> {
+export function createCustomPlace(fields: Partial<CustomPlace> = {}): CustomPlace {
+  return {
+    id: randomUUID(),
+    name: 'Our apartment',
+    lat: 38.6916,
+    lng: -9.216,
+    category: 'monument',
+    type: 'pin',
+    durationMinutes: 30,
+    ...fields,
+  };
+}
+
+export async function postPlan(
+  user: TestUser,
+  plan: Partial<NewPlan> & { customPlaces?: CustomPlace[] } = {},
+): Promise<Plan> {
   const body = { id: randomUUID(), title: '2 days in Lisbon', ...plan };
   return planSchema.parse((await user.api.post('/plans').send(body).expect(200)).body);
 }
