@@ -85,7 +85,7 @@ export async function askForCityInCountry(
   context: ReplyContext,
   destinations: Area[],
 ): Promise<ReplyDraft> {
-  const { translate } = context;
+  const { translate, language } = context;
   if (destinations.length === 0) {
     return offerCatalogDestinations(
       context,
