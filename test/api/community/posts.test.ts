@@ -33,7 +33,7 @@ import { setUpTestServer } from '../../support/setUpTestServer.ts';
 const server = await setUpTestServer();
 
 function createPin(name: string, lat: number) {
-  const appearance = { category: 'monument', type: 'pin' };
+  const appearance = { category: 'monument', type: 'pin' } as const;
   return { id: randomUUID(), name, lat, lng: -9.14, durationMinutes: 30, ...appearance };
 }
 
