@@ -5,6 +5,7 @@ import type { MapMarker, MapViewport, MapViewProps } from '../../adapters/mapVie
 import { AppMap } from '../../components/map/AppMap';
 import { ClusterPin } from '../../components/map/ClusterPin';
 import { createPlaceMarker, MARKER_Z_INDEX } from '../../components/map/createPlaceMarker';
+import { useFormatters } from '../../hooks/useFormatters';
 import type { MapPosition } from '../../utils/mapCamera';
 import { getWorldSize, projectCoordinates, unprojectPoint } from '../../utils/mercator';
 import { createClusterIndex, queryClusterIndex, type Cluster } from './clusterIndex';
@@ -49,6 +50,7 @@ export function ExploreMap({
   ...mapProps
 }: ExploreMapProps) {
   const { t } = useTranslation('explore');
+  const { formatCityName } = useFormatters();
   const { topBarBottom } = useExploreLayout();
   const unselectedPlaces = useMemo(
     () => places?.filter(({ id }) => id !== selectedPlace?.id),
@@ -65,7 +67,7 @@ export function ExploreMap({
   function toDestinationMarker(destination: Destination): MapMarker {
     const [type = 'pin'] = destination.coverTypes;
     return createPlaceMarker(
-      { ...destination, category: 'viewpoint', type },
+      { ...destination, name: formatCityName(destination.name), category: 'viewpoint', type },
       { onPress: () => onMoveCamera(getAreaPosition(destination)) },
     );
   }
