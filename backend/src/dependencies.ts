@@ -6,7 +6,9 @@ import type { Mailer } from './clients/mailer.ts';
 import type { ServerConfig } from './config/config.ts';
 import type { Logger } from './config/logger.ts';
 import { createDatabase, type Database } from './database/database.ts';
+import type { Turn } from './models/turn.model.ts';
 import { createOcrWorkerPool, type OcrWorkerPool } from './ocr/ocrWorkerPool.ts';
+import { createSocketPool } from './realtime/socketPool.ts';
 import { createSocketServer, type SocketServer } from './realtime/socketServer.ts';
 
 /** Everything that touches the outside. An entry point creates these. */
@@ -24,16 +26,22 @@ export interface ExternalDependencies {
 
 export interface Dependencies extends ExternalDependencies {
   database: Database;
+  socketPool: pg.Pool;
   socketServer: SocketServer;
   ocrWorkerPool: OcrWorkerPool;
+  /** The turns whose reply this instance is generating. A shutdown waits for them. */
+  runningTurns: Set<Turn>;
 }
 
 export function createDependencies(externalDependencies: ExternalDependencies): Dependencies {
-  const { pool, logger } = externalDependencies;
+  const { config, pool, logger } = externalDependencies;
+  const socketPool = createSocketPool(config.databaseUrl, logger);
   return {
     ...externalDependencies,
     database: createDatabase(pool),
-    socketServer: createSocketServer(pool, logger),
+    socketPool,
+    socketServer: createSocketServer(socketPool, logger),
     ocrWorkerPool: createOcrWorkerPool(),
+    runningTurns: new Set(),
   };
 }

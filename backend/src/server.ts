@@ -1,5 +1,6 @@
 import { systemClock } from '@wayfinch/common';
-import { runProgram, stopOnSignal } from './cli/runProgram.ts';
+import { handleProcessEvents } from './cli/handleProcessEvents.ts';
+import { runProgram } from './cli/runProgram.ts';
 import { createOpenAiClient } from './clients/openAi/openAiClient.ts';
 import { createPlatformLinkClient } from './clients/platformLinks/platformLinkClient.ts';
 import { createSmtpMailer } from './clients/smtpMailer.ts';
@@ -27,6 +28,6 @@ runProgram(async () => {
     linkMetadataClient: createPlatformLinkClient({ fetch, logger }),
   });
   const server = await startServer(dependencies);
+  handleProcessEvents(server);
   logger.info('Server listening', { port: server.port });
-  stopOnSignal(server.stop);
 });

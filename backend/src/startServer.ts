@@ -1,21 +1,34 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { Server } from 'node:net';
+import { setTimeout as waitForMs } from 'node:timers/promises';
 import { createApp } from './app.ts';
+import { OperatorError } from './cli/runProgram.ts';
 import type { Dependencies } from './dependencies.ts';
 import { startJobRunner } from './jobs/startJobRunner.ts';
 import { registerSocketHandlers } from './realtime/registerSocketHandlers.ts';
+import { drainTurns } from './services/assistant/drainTurns.ts';
+import { trackOpenResponses } from './trackOpenResponses.ts';
+
+/** Exceeds the 60 s of common proxies, which otherwise reuse a connection as it closes. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+/** The time in which a reply that the shutdown has failed sends its error response. */
+const LAST_RESPONSE_TIMEOUT_MS = 2000;
 
 export interface RunningServer {
   port: number;
   dependencies: Dependencies;
-  /** Waits for running requests and jobs, then closes the pool. */
+  /** Waits up to SHUTDOWN_TIMEOUT_S for running requests and replies, then closes the pools. */
   stop: () => Promise<void>;
 }
 
 /** Returns the bound port, which differs from `port` when that is 0. */
 export async function listenOnPort(server: Server, port: number, host?: string): Promise<number> {
-  await once(server.listen(port, host), 'listening');
+  await once(server.listen(port, host), 'listening').catch((error: unknown) => {
+    throw new OperatorError(
+      `Cannot listen on port ${port}. Stop the program that uses it, or change PORT or HOST.\n  ${String(error)}`,
+    );
+  });
   const address = server.address();
   if (address === null || typeof address === 'string') {
     throw new Error(`Expected a TCP address, received ${address}`);
@@ -28,17 +41,28 @@ export async function startServer(
   dependencies: Dependencies,
   app: RequestListener = createApp(dependencies),
 ): Promise<RunningServer> {
-  const { config, pool, socketServer, ocrWorkerPool } = dependencies;
-  const httpServer = createServer(app);
+  const { config, pool, socketPool, socketServer, ocrWorkerPool } = dependencies;
+  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
   socketServer.attach(httpServer);
   registerSocketHandlers(dependencies);
-  const jobRunner = await startJobRunner(dependencies);
+  const disableKeepAlive = trackOpenResponses(httpServer);
   const port = await listenOnPort(httpServer, config.port, config.host);
+  const jobRunner = await startJobRunner(dependencies);
+
+  async function drainRequests(): Promise<void> {
+    const deadlineSignal = AbortSignal.timeout(config.shutdownTimeoutMs);
+    disableKeepAlive();
+    // Closing socketServer also closes httpServer, and resolves after its last connection.
+    const serverClose = socketServer.close();
+    await Promise.race([serverClose, once(deadlineSignal, 'abort')]);
+    await drainTurns(dependencies, deadlineSignal);
+    await Promise.race([serverClose, waitForMs(LAST_RESPONSE_TIMEOUT_MS, null, { ref: false })]);
+    httpServer.closeAllConnections();
+  }
 
   async function stopServer(): Promise<void> {
-    // Closing socketServer also closes httpServer.
-    await Promise.all([socketServer.close(), jobRunner.stop()]);
-    await Promise.all([ocrWorkerPool.stop(), pool.end()]);
+    await Promise.all([drainRequests(), jobRunner.stop()]);
+    await Promise.all([ocrWorkerPool.stop(), pool.end(), socketPool.end()]);
   }
 
   return { port, dependencies, stop: stopServer };

@@ -9,13 +9,3 @@ export function runProgram(main: () => Promise<void>): void {
     process.exit(1);
   });
 }
-
-export function stopOnSignal(stop: () => Promise<void>): void {
-  let stopPromise: Promise<void> | undefined;
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    // A terminal and npm both forward the signal, so it can arrive twice.
-    process.on(signal, () => {
-      stopPromise ??= stop().then(() => process.exit(0));
-    });
-  }
-}

@@ -20,6 +20,7 @@ export const serverConfigSchema = databaseEnvironmentSchema
     MAX_SIGN_IN_CODES_PER_IP_PER_HOUR: z.coerce.number().int().positive().default(100),
     TILE_URL_TEMPLATE: tileUrlTemplateSchema.optional(),
     TILE_ATTRIBUTION: z.string().optional(),
+    SHUTDOWN_TIMEOUT_S: z.coerce.number().int().min(0).max(600).default(20),
     LOG_LEVEL: z.enum(['error', 'warn', 'info', 'http']).default('http'),
   })
   .transform((environment) => ({
@@ -39,6 +40,7 @@ export const serverConfigSchema = databaseEnvironmentSchema
           attribution: environment.TILE_ATTRIBUTION ?? null,
         }
       : null,
+    shutdownTimeoutMs: environment.SHUTDOWN_TIMEOUT_S * 1000,
     logLevel: environment.LOG_LEVEL,
   }));
 export type ServerConfig = z.output<typeof serverConfigSchema>;

@@ -8,17 +8,25 @@ export type Database = Kysely<Tables>;
 
 const MAX_CONNECTION_COUNT = 12;
 const CONNECTION_TIMEOUT_MS = 10_000;
+const TCP_KEEP_ALIVE_DELAY_MS = 10_000;
 
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 // A calendar date stays a string: a Date would shift with the time zone of the process.
 pg.types.setTypeParser(pg.types.builtins.DATE, String);
 
-export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+export function createPool(
+  databaseUrl: string,
+  logger: Logger,
+  maxConnectionCount = MAX_CONNECTION_COUNT,
+): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    max: MAX_CONNECTION_COUNT,
+    max: maxConnectionCount,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // After a failover, only a probe reveals that a waiting connection has no peer.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: TCP_KEEP_ALIVE_DELAY_MS,
     // JIT compilation adds 50 ms or more to spatial queries, whose cost PostgreSQL overestimates.
     options: '-c jit=off',
   });

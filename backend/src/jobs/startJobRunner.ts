@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { setTimeout as waitForMs } from 'node:timers/promises';
 import { idParamsSchema } from '@wayfinch/common';
 import { Logger as WorkerLogger, run, type Runner } from 'graphile-worker';
 import type { Dependencies } from '../dependencies.ts';
@@ -8,8 +10,14 @@ import { deleteExpiredPlanRows } from '../services/plans/planCleanup.service.ts'
 
 /** An import spends most of its time waiting for a platform or the model. */
 const JOB_CONCURRENCY = 10;
+const RESTART_DELAY_MS = 1000;
 
-export function startJobRunner(dependencies: Dependencies): Promise<Runner> {
+interface JobRunner {
+  /** Returns running imports to the queue. */
+  stop: () => Promise<void>;
+}
+
+function createRunner(dependencies: Dependencies): Promise<Runner> {
   const { pool, logger } = dependencies;
   return run({
     pgPool: pool,
@@ -35,4 +43,35 @@ export function startJobRunner(dependencies: Dependencies): Promise<Runner> {
       '47 3 * * * deleteExpiredPlanRows',
     ].join('\n'),
   });
+}
+
+/** graphile-worker exits when it cannot record the end of a job, so this starts it again. */
+export async function startJobRunner(dependencies: Dependencies): Promise<JobRunner> {
+  const stopController = new AbortController();
+  const stopRequest = once(stopController.signal, 'abort');
+
+  async function waitForExit(runner: Runner): Promise<void> {
+    await Promise.race([runner.promise, stopRequest]);
+    if (stopController.signal.aborted) await runner.stop();
+  }
+
+  async function superviseRunner(firstRunner: Runner): Promise<void> {
+    await waitForExit(firstRunner);
+    while (!stopController.signal.aborted) {
+      try {
+        await waitForExit(await createRunner(dependencies));
+      } catch (error) {
+        dependencies.logger.warn('Job runner restart failed', { error });
+        await waitForMs(RESTART_DELAY_MS);
+      }
+    }
+  }
+
+  const supervision = superviseRunner(await createRunner(dependencies));
+  return {
+    stop: () => {
+      stopController.abort();
+      return supervision;
+    },
+  };
 }

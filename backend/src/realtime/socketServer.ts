@@ -3,6 +3,7 @@ import type { ClientEvents, ServerEvents } from '@wayfinch/common';
 import type pg from 'pg';
 import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
 import type { Logger } from '../config/logger.ts';
+import { watchListenerReconnects } from './socketPool.ts';
 
 const MAX_CLIENT_MESSAGE_BYTES = 10_000;
 
@@ -22,12 +23,17 @@ export function getSessionRoom(sessionId: string): string {
   return `session:${sessionId}`;
 }
 
-export function createSocketServer(pool: pg.Pool, logger: Logger): SocketServer {
-  return new Server({
+export function createSocketServer(socketPool: pg.Pool, logger: Logger): SocketServer {
+  const socketServer: SocketServer = new Server({
     serveClient: false,
     maxHttpBufferSize: MAX_CLIENT_MESSAGE_BYTES,
-    adapter: createAdapter(pool, {
+    adapter: createAdapter(socketPool, {
       errorHandler: (error) => logger.warn('Socket.IO adapter query failed', { error }),
     }),
   });
+  watchListenerReconnects(socketPool, () => {
+    // Events of other instances were missed. A client whose transport closes rejoins and refetches.
+    for (const socket of socketServer.sockets.sockets.values()) socket.conn.close();
+  });
+  return socketServer;
 }

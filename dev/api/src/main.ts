@@ -1,4 +1,5 @@
-import { runProgram, stopOnSignal } from '@wayfinch/backend/src/cli/runProgram.ts';
+import { handleProcessEvents } from '@wayfinch/backend/src/cli/handleProcessEvents.ts';
+import { runProgram } from '@wayfinch/backend/src/cli/runProgram.ts';
 import { prepareDatabase } from '@wayfinch/backend/src/database/prepareDatabase.ts';
 import { createLogger } from '@wayfinch/backend/src/config/logger.ts';
 import { createPool } from '@wayfinch/backend/src/database/database.ts';
@@ -39,6 +40,6 @@ runProgram(async () => {
     console.log(`Email to ${email.to}: ${email.subject}`),
   );
   const server = await startDevServer({ ...process.env, DATABASE_URL: databaseUrl }, inbox);
-  stopOnSignal(server.stop);
+  handleProcessEvents(server);
   printInstructions(server.port);
 });

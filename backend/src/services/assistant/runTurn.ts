@@ -6,6 +6,7 @@ import {
   type Reply,
   type ReplyStage,
 } from '@wayfinch/common';
+import { retryOnConnectionError } from '../../database/retryOnConnectionError.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { getTranslator } from '../../locales/getTranslator.ts';
 import { findTurn, toReply, updatePendingTurn, type Turn } from '../../models/turn.model.ts';
@@ -18,6 +19,7 @@ import {
   failTurnIfExpired,
   startTurn,
   type NewTurn,
+  type TurnOutcome,
 } from './turn.service.ts';
 
 const TURN_POLL_INTERVAL_MS = 200;
@@ -39,6 +41,13 @@ export async function getTurn(
   return turn;
 }
 
+function refreshTurn(dependencies: Dependencies, turn: Turn): Promise<Turn> {
+  return retryOnConnectionError(async () => {
+    await failTurnIfExpired(dependencies, turn);
+    return getTurn(dependencies, turn);
+  });
+}
+
 /** Polls the row, because another instance may finish or cancel the turn. Enforces the deadline. */
 async function waitUntilTurnEnds(
   dependencies: Dependencies,
@@ -48,8 +57,7 @@ async function waitUntilTurnEnds(
   let turn = startedTurn;
   while (turn.status === 'pending') {
     await waitForMs(TURN_POLL_INTERVAL_MS, undefined, { signal });
-    await failTurnIfExpired(dependencies, turn);
-    turn = await getTurn(dependencies, turn);
+    turn = await refreshTurn(dependencies, turn);
   }
   return turn;
 }
@@ -69,11 +77,14 @@ async function storeReply(
   turn: Turn,
   generateReply: ReplyGenerator,
 ): Promise<void> {
+  const storeOutcome = (outcome: TurnOutcome) =>
+    retryOnConnectionError(() => endTurn(context, turn, outcome));
+
   try {
-    await endTurn(context, turn, { status: 'done', reply: await generateReply(context) });
+    await storeOutcome({ status: 'done', reply: await generateReply(context) });
   } catch (error) {
     const errorCode = error instanceof ApiError ? error.code : 'INTERNAL_ERROR';
-    const wasPending = await endTurn(context, turn, { status: 'failed', errorCode });
+    const wasPending = await storeOutcome({ status: 'failed', errorCode });
     // After a cancellation, a deletion or the deadline, the error is only their consequence.
     if (!wasPending) return;
 
@@ -109,10 +120,14 @@ export async function runTurn(
       signal: abortController.signal,
       reportStage: (stage) => reportStage(dependencies, turn, stage),
     };
+    dependencies.runningTurns.add(turn);
     await Promise.race([
       storeReply(context, turn, generateReply),
       waitUntilTurnEnds(dependencies, turn, context.signal),
-    ]).finally(() => abortController.abort());
+    ]).finally(() => {
+      abortController.abort();
+      dependencies.runningTurns.delete(turn);
+    });
   }
 
   const endedTurn = await waitUntilTurnEnds(dependencies, await getTurn(dependencies, turn));

@@ -1,6 +1,7 @@
 import { setTimeout as waitForMs } from 'node:timers/promises';
 import { hasErrorCode, isImportActive, type ImportStage } from '@wayfinch/common';
 import { addMilliseconds } from 'date-fns';
+import { isConnectionError } from '../../database/isConnectionError.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import {
   acquireImportLease,
@@ -45,6 +46,8 @@ async function storeOutcome(context: ImportContext): Promise<void> {
   } catch (error) {
     // After an abort, the error is only its consequence.
     if (signal.aborted) return;
+    // The job stays active, so the queue runs it again once PostgreSQL is back.
+    if (isConnectionError(error)) throw error;
     logger.log(hasErrorCode(error, 'AI_UNAVAILABLE') ? 'warn' : 'error', 'Import failed', {
       error,
     });

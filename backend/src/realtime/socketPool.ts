@@ -1,0 +1,33 @@
+import type pg from 'pg';
+import type { Logger } from '../config/logger.ts';
+import { createPool } from '../database/database.ts';
+
+/** One connection listens, and the others publish. */
+const MAX_CONNECTION_COUNT = 4;
+
+/** Creates the pool of the Socket.IO adapter, so that events never queue behind requests. */
+export function createSocketPool(databaseUrl: string, logger: Logger): pg.Pool {
+  const pool = createPool(databaseUrl, logger, MAX_CONNECTION_COUNT);
+  const acquiredClients = new Set<pg.PoolClient>();
+  pool.on('acquire', (client) => acquiredClients.add(client));
+  pool.on('release', (_error, client) => acquiredClients.delete(client));
+  pool.on('connect', (client) => {
+    // The adapter never releases a lost LISTEN connection: each restart would leak a pool slot.
+    client.on('end', () => {
+      if (acquiredClients.has(client)) client.release(true);
+    });
+  });
+  return pool;
+}
+
+/** Calls `onReconnect` each time a new LISTEN connection has replaced a lost one. */
+export function watchListenerReconnects(socketPool: pg.Pool, onReconnect: () => void): void {
+  let hasListened = false;
+  socketPool.on('connect', (client) => {
+    // The adapter receives its own heartbeat, so this event arrives on an idle server too.
+    client.once('notification', () => {
+      if (hasListened) onReconnect();
+      hasListened = true;
+    });
+  });
+}
