@@ -46,8 +46,8 @@ export async function startServer(
   socketServer.attach(httpServer);
   registerSocketHandlers(dependencies);
   const disableKeepAlive = trackOpenResponses(httpServer);
-  const port = await listenOnPort(httpServer, config.port, config.host);
   const jobRunner = await startJobRunner(dependencies);
+  const port = await listenOnPort(httpServer, config.port, config.host);
 
   async function drainRequests(): Promise<void> {
     const deadlineSignal = AbortSignal.timeout(config.shutdownTimeoutMs);

@@ -1,31 +1,4 @@
-import { systemClock } from '@wayfinch/common';
-import { Command } from 'commander';
-import { databaseEnvironmentSchema } from '../config/config.ts';
-import { createLogger } from '../config/logger.ts';
-import { parseEnvironment } from '../config/parseEnvironment.ts';
-import { createDatabase, createPool } from '../database/database.ts';
-import { prepareDatabase } from '../database/prepareDatabase.ts';
-import type { RunAdminAction } from './adminCommand.ts';
-import { registerModerationCommands } from './moderation.commands.ts';
-import { registerPlaceCommands } from './place.commands.ts';
+import { runAdminCommand } from './runAdminCommand.ts';
 import { runProgram } from './runProgram.ts';
-import { registerSponsorshipCommands } from './sponsorship.commands.ts';
 
-const runAction: RunAdminAction = async (action) => {
-  const { DATABASE_URL } = parseEnvironment(databaseEnvironmentSchema, process.env);
-  const pool = createPool(DATABASE_URL, createLogger('warn'));
-  try {
-    await prepareDatabase(pool);
-    await action({ database: createDatabase(pool), clock: systemClock });
-  } finally {
-    await pool.end();
-  }
-};
-
-runProgram(async () => {
-  const program = new Command('npm run admin --').description('Wayfinch operator commands');
-  registerPlaceCommands(program, runAction);
-  registerSponsorshipCommands(program, runAction);
-  registerModerationCommands(program, runAction);
-  await program.parseAsync();
-});
+runProgram(() => runAdminCommand(process.env));

@@ -21,6 +21,13 @@ async function readMigrations(): Promise<Record<string, Migration>> {
 /** Applies the pending migrations in one transaction. */
 export async function migrateDatabase(database: Database): Promise<void> {
   const migrator = new Migrator({ db: database, provider: { getMigrations: readMigrations } });
-  const { error } = await migrator.migrateToLatest();
-  if (error) throw new Error('Database migration failed', { cause: error });
+  const { error, results } = await migrator.migrateToLatest();
+  if (!error) return;
+
+  const failedName = results?.find((result) => result.status === 'Error')?.migrationName;
+  if (failedName)
+    throw new Error(`Migration ${failedName} failed and was rolled back`, { cause: error });
+  throw new Error('Migrations did not start. A newer release may have migrated this database.', {
+    cause: error,
+  });
 }

@@ -4,6 +4,8 @@ import {
   type Environment,
 } from '@wayfinch/backend/src/config/parseEnvironment.ts';
 
+export const DEFAULT_DEV_PORT = 3000;
+
 const DEV_DEFAULTS: Environment = {
   MAIL_FROM: 'Wayfinch <hello@wayfinch.example>',
   LOG_LEVEL: 'warn',
@@ -12,10 +14,14 @@ const DEV_DEFAULTS: Environment = {
   MAX_SIGN_IN_CODES_PER_IP_PER_HOUR: '1000000',
 };
 
+export function getDevPublicUrl(environment: Environment, hostname: string): string {
+  return environment.PUBLIC_URL || `http://${hostname}:${environment.PORT || DEFAULT_DEV_PORT}`;
+}
+
 export function createDevConfig(environment: Environment): ServerConfig {
   return parseEnvironment(serverConfigSchema, {
     ...DEV_DEFAULTS,
-    PUBLIC_URL: `http://localhost:${environment.PORT || 3000}`,
+    PUBLIC_URL: getDevPublicUrl(environment, 'localhost'),
     ...environment,
   });
 }

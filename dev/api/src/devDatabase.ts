@@ -1,15 +1,20 @@
 import { OperatorError } from '@wayfinch/backend/src/cli/runProgram.ts';
+import { assertUsableDatabase } from '@wayfinch/backend/src/database/assertUsableDatabase.ts';
+import { createLogger } from '@wayfinch/backend/src/config/logger.ts';
+import { createPool } from '@wayfinch/backend/src/database/database.ts';
+import { prepareDatabase } from '@wayfinch/backend/src/database/prepareDatabase.ts';
 import type pg from 'pg';
-import { createServerDatabase, runServerStatement } from './postgresServer.ts';
+import { createServerDatabase, getDatabaseName, runServerStatement } from './postgresServer.ts';
 
 const MARKER_TABLE_NAME = 'wayfinch_dev_marker';
 
 /** Creates the dev database when it is missing. Refuses a database that holds other data. */
-export async function claimDevDatabase(pool: pg.Pool, databaseName: string): Promise<void> {
+async function claimDevDatabase(pool: pg.Pool, databaseName: string): Promise<void> {
   const { rowCount } = await runServerStatement('SELECT FROM pg_database WHERE datname = $1', [
     databaseName,
   ]);
   if (rowCount === 0) await createServerDatabase(databaseName);
+  await assertUsableDatabase(pool);
 
   const { rows: tables } = await pool.query<{ name: string }>(
     'SELECT relname AS name FROM pg_stat_user_tables',
@@ -21,4 +26,13 @@ export async function claimDevDatabase(pool: pg.Pool, databaseName: string): Pro
     );
   }
   await pool.query(`CREATE TABLE ${MARKER_TABLE_NAME} ()`);
+}
+
+export async function setUpDevDatabase(databaseUrl: string): Promise<void> {
+  const databaseName = getDatabaseName(databaseUrl);
+  console.log(`Preparing the database "${databaseName}"...`);
+  const pool = createPool(databaseUrl, createLogger('warn'));
+  await claimDevDatabase(pool, databaseName);
+  await prepareDatabase(pool);
+  await pool.end();
 }

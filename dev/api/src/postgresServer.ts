@@ -3,12 +3,18 @@ import { OperatorError } from '@wayfinch/backend/src/cli/runProgram.ts';
 import { isConnectionError } from '@wayfinch/backend/src/database/isConnectionError.ts';
 import pg from 'pg';
 
+const CONNECTION_TIMEOUT_MS = 30_000;
+const DATABASE_URL_PATTERN = /^postgres(ql)?:\/\/[^/]*\/[^?]/;
 const SQLSTATE_INVALID_AUTHORIZATION = '28000';
 const SQLSTATE_INSUFFICIENT_PRIVILEGE = '42501';
 
 export function getDevDatabaseUrl(): string {
   const username = encodeURIComponent(os.userInfo().username);
-  return process.env.DATABASE_URL || `postgres://${username}@localhost:5432/wayfinch_dev`;
+  const url = process.env.DATABASE_URL || `postgres://${username}@localhost:5432/wayfinch_dev`;
+  if (URL.canParse(url) && DATABASE_URL_PATTERN.test(url)) return url;
+  throw new OperatorError(
+    'DATABASE_URL must have the form postgres://ROLE:PASSWORD@HOST:PORT/DATABASE',
+  );
 }
 
 export function getDatabaseName(databaseUrl: string): string {
@@ -49,7 +55,10 @@ export async function runServerStatement(
   statement: string,
   values: string[] = [],
 ): Promise<pg.QueryResult> {
-  const client = new pg.Client(getDatabaseUrl('postgres'));
+  const client = new pg.Client({
+    connectionString: getDatabaseUrl('postgres'),
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
   try {
     await client.connect();
     return await client.query(statement, values);
