@@ -2,9 +2,13 @@ import { ApiError } from '@wayfinch/common';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 import type { Dependencies } from './dependencies.ts';
-import { getUserId, requireSession } from './middleware/authentication.ts';
+import { requireSession } from './middleware/authentication.ts';
 import { createErrorHandler } from './middleware/errorHandler.ts';
-import { limitRequestRate } from './middleware/rateLimit.ts';
+import {
+  limitPublicRequests,
+  limitRejectedCredentials,
+  limitUserRequests,
+} from './middleware/rateLimit.ts';
 import { logRequests } from './middleware/requestLogging.ts';
 import { parseJsonBody, rejectNulInUrl } from './middleware/requestParsing.ts';
 import { createAccountRouter } from './routes/account.routes.ts';
@@ -40,7 +44,7 @@ export function createApp(dependencies: Dependencies): Express {
   const app = express();
   app.set('trust proxy', config.trustedProxyCount);
   app.disable('etag');
-  app.use(logRequests(logger), helmet(), rejectNulInUrl, parseJsonBody);
+  app.use(logRequests(logger), helmet(), rejectNulInUrl, limitPublicRequests(config));
 
   app.use(createHealthRouter(dependencies));
   app.use(createSignInRouter(dependencies));
@@ -50,7 +54,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(createAccountDeletionPageRouter(dependencies));
 
   // Every route below this line requires a session.
-  app.use(requireSession(dependencies), limitRequestRate(config.maxRequestsPerMinute, getUserId));
+  app.use(requireSession(dependencies), limitUserRequests(config), parseJsonBody);
   app.use(createUserRouter(dependencies));
   app.use(createAccountRouter(dependencies));
   app.use(createPlanRouter(dependencies));
@@ -76,6 +80,6 @@ export function createApp(dependencies: Dependencies): Express {
   app.use((request) => {
     throw new ApiError('NOT_FOUND', `No route matches ${request.method} ${request.path}`);
   });
-  app.use(createErrorHandler(logger));
+  app.use(limitRejectedCredentials(config), createErrorHandler(logger));
   return app;
 }

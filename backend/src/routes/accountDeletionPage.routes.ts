@@ -1,10 +1,11 @@
 import { parseRequest, signInCodeRequestSchema, signInRequestSchema } from '@wayfinch/common';
-import express, { Router, type Request } from 'express';
+import { Router, type Request } from 'express';
 import { z } from 'zod';
 import type { Dependencies } from '../dependencies.ts';
 import { toApiError } from '../middleware/errorHandler.ts';
 import { getPageLanguage } from '../middleware/language.ts';
-import { getIpAddress, limitRequestRate } from '../middleware/rateLimit.ts';
+import { getIpAddress } from '../middleware/rateLimit.ts';
+import { parsePublicFormBody } from '../middleware/requestParsing.ts';
 import {
   createCodeFormPage,
   createEmailFormPage,
@@ -22,13 +23,9 @@ function getFormState(request: Request) {
 }
 
 export function createAccountDeletionPageRouter(dependencies: Dependencies): Router {
-  const { config, logger } = dependencies;
+  const { logger } = dependencies;
   const router = Router();
-  router.use(
-    '/delete-account',
-    limitRequestRate(config.maxRequestsPerMinute, getIpAddress),
-    express.urlencoded(),
-  );
+  router.use('/delete-account', parsePublicFormBody);
 
   router.get('/delete-account{/codes}', (request, response) => {
     sendPage(response, createEmailFormPage(getFormState(request)));

@@ -2,12 +2,13 @@ import { parseRequest, signInCodeRequestSchema, signInRequestSchema } from '@way
 import { Router } from 'express';
 import type { Dependencies } from '../dependencies.ts';
 import { getLanguage } from '../middleware/language.ts';
-import { getIpAddress, limitRequestRate } from '../middleware/rateLimit.ts';
+import { getIpAddress } from '../middleware/rateLimit.ts';
+import { parsePublicJsonBody } from '../middleware/requestParsing.ts';
 import { sendSignInCode, signInWithCode } from '../services/signIn.service.ts';
 
 export function createSignInRouter(dependencies: Dependencies): Router {
   const router = Router();
-  router.use('/auth', limitRequestRate(dependencies.config.maxRequestsPerMinute, getIpAddress));
+  router.use('/auth', parsePublicJsonBody);
 
   router.post('/auth/codes', async (request, response) => {
     const { email } = parseRequest(signInCodeRequestSchema, request.body);
