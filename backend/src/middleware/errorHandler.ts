@@ -2,6 +2,7 @@ import { ApiError } from '@wayfinch/common';
 import type { ErrorRequestHandler } from 'express';
 import { z } from 'zod';
 import type { Logger } from '../config/logger.ts';
+import { isDeadlockError, isMissingReferenceError } from '../database/concurrencyErrors.ts';
 import { isConnectionError } from '../database/isConnectionError.ts';
 
 /** Express and its body parser report a malformed request with a 4xx `status`. */
@@ -18,7 +19,16 @@ export function toApiError(error: unknown, logger: Logger): ApiError {
     );
   }
 
+  // Services check a referenced row first, so a missing one was deleted in between.
+  if (isMissingReferenceError(error)) {
+    logger.warn('Referenced row was deleted during the request', { error });
+    return new ApiError('NOT_FOUND', 'A resource was deleted during the request');
+  }
+
   logger.error('Request failed', { error });
+  if (isDeadlockError(error)) {
+    return new ApiError('DATABASE_UNAVAILABLE', 'The transaction was rolled back after a deadlock');
+  }
   if (isConnectionError(error))
     return new ApiError('DATABASE_UNAVAILABLE', 'PostgreSQL is unreachable');
   return new ApiError('INTERNAL_ERROR', 'Unexpected server error');
