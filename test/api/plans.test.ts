@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { getCatalogPlaceId } from '@wayfinch/backend/src/catalog/catalogFiles.ts';
 import { listPlacesByIds } from '@wayfinch/backend/src/models/place.model.ts';
 import { deleteExpiredPlanRows } from '@wayfinch/backend/src/services/plans/planCleanup.service.ts';
 import {
@@ -7,13 +8,18 @@ import {
   MAX_PLAN_STOP_COUNT,
   planSchema,
   planSummarySchema,
-  type CustomPlace,
 } from '@wayfinch/common';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createUser, type TestUser } from '../support/createUser.ts';
 import { TEST_START_TIME } from '../support/fakeClock.ts';
 import { getErrorCode } from '../support/getErrorCode.ts';
-import { createNewStop, fetchPlan, postEdit, postPlan } from '../support/planRequests.ts';
+import {
+  createCustomPlace,
+  createNewStop,
+  fetchPlan,
+  postEdit,
+  postPlan,
+} from '../support/planRequests.ts';
 import { setUpTestServer } from '../support/setUpTestServer.ts';
 
 const server = await setUpTestServer();
@@ -206,15 +212,7 @@ describe('editing stops', () => {
 
 describe('a custom pin', () => {
   async function createPlanWithPin(owner: TestUser) {
-    const pin: CustomPlace = {
-      id: randomUUID(),
-      name: 'Our flat',
-      lat: 38.71,
-      lng: -9.14,
-      category: 'monument',
-      type: 'hotel',
-      durationMinutes: 30,
-    };
+    const pin = createCustomPlace();
     const stops = [createNewStop({ placeId: pin.id })];
     const response = await sendPlan(owner, { stops, customPlaces: [pin] });
     return { pin, plan: planSchema.parse(response.body) };
@@ -242,9 +240,29 @@ describe('a custom pin', () => {
   it('is not available to another user', async () => {
     const { pin } = await createPlanWithPin(await createUser(server));
 
-    const response = await sendPlan(user, { accommodationId: pin.id, customPlaces: [pin] });
+    const response = await sendPlan(user, {
+      accommodationId: pin.id,
+      customPlaces: [createCustomPlace({ id: pin.id, name: 'A guess' })],
+    });
 
     expect(getErrorCode(response)).toBe('NOT_FOUND');
+  });
+
+  it('can be saved again after its plan was deleted', async () => {
+    const { pin, plan } = await createPlanWithPin(user);
+    await user.api.delete(`/plans/${plan.id}`).expect(204);
+
+    const newPlan = await postPlan(user, { accommodationId: pin.id, customPlaces: [pin] });
+
+    expect(newPlan.accommodation).toMatchObject(pin);
+  });
+
+  it('cannot occupy the id of a future catalog place', async () => {
+    const pin = createCustomPlace({ id: getCatalogPlaceId('lisbon', 'future-museum') });
+
+    const response = await sendPlan(user, { accommodationId: pin.id, customPlaces: [pin] });
+
+    expect(getErrorCode(response)).toBe('INVALID_REQUEST');
   });
 
   it('is deleted by the cleanup once no plan refers to it', async () => {

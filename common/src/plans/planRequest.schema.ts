@@ -20,8 +20,13 @@ export const customPlaceNameSchema = z.string().trim().min(1).max(MAX_CUSTOM_PLA
 
 /** A user's own pin. The API creates it with the first edit that names its id. */
 export const customPlaceSchema = placeSchema
-  .pick({ id: true, lat: true, lng: true, category: true, type: true })
-  .extend({ name: customPlaceNameSchema, durationMinutes: stopFieldsSchema.shape.durationMinutes });
+  .pick({ lat: true, lng: true, category: true, type: true })
+  .extend({
+    // Catalog and approximate places have predictable version 5 ids, which a pin must not occupy.
+    id: z.uuidv4().toLowerCase(),
+    name: customPlaceNameSchema,
+    durationMinutes: stopFieldsSchema.shape.durationMinutes,
+  });
 export type CustomPlace = z.infer<typeof customPlaceSchema>;
 
 export function toCustomPlace(customPlace: CustomPlace): Place {

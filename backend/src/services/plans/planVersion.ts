@@ -14,6 +14,7 @@ import {
   type PlanEdit,
   type Stop,
 } from '@wayfinch/common';
+import { isMatch } from 'es-toolkit/compat';
 import type { Database } from '../../database/database.ts';
 import { insertPrivatePlaces, listPlacesByIds } from '../../models/place.model.ts';
 import { listAccessiblePlaces } from '../../models/placeAccess.model.ts';
@@ -40,14 +41,16 @@ function locateCustomPlace(customPlace: CustomPlace): Place {
   };
 }
 
-/** Returns the pins that did not exist. An existing id is subject to the access check. */
-async function createNewPins(transaction: Database, pins: CustomPlace[]): Promise<Place[]> {
+/**
+ * Returns the stored pins that equal the submitted ones, so a pin can be saved again after its
+ * plan was deleted. An existing id with other values is subject to the access check.
+ */
+async function storePins(transaction: Database, pins: CustomPlace[]): Promise<Place[]> {
   if (pins.length === 0) return [];
+  await insertPrivatePlaces(transaction, pins.map(locateCustomPlace));
   const pinIds = pins.map(({ id }) => id);
-  const existingIds = (await listPlacesByIds(transaction, pinIds)).map(({ id }) => id);
-  const newPins = pins.filter(({ id }) => !existingIds.includes(id)).map(locateCustomPlace);
-  await insertPrivatePlaces(transaction, newPins);
-  return newPins;
+  const places = await listPlacesByIds(transaction, pinIds);
+  return places.filter((place) => pins.some((pin) => pin.id === place.id && isMatch(place, pin)));
 }
 
 /** Creates the pins that `edit` names, and returns its places to which the user has access. */
@@ -58,8 +61,8 @@ async function resolveEditPlaces(
   const placeIds = listEditPlaceIds(edit);
   if (placeIds.length === 0) return [];
   const pins = customPlaces.filter(({ id }) => placeIds.includes(id));
-  const newPins = await createNewPins(transaction, pins);
-  return [...newPins, ...(await listAccessiblePlaces(transaction, userId, placeIds))];
+  const storedPins = await storePins(transaction, pins);
+  return [...storedPins, ...(await listAccessiblePlaces(transaction, userId, placeIds))];
 }
 
 export async function buildNextVersion(
