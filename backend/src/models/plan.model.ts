@@ -4,6 +4,7 @@ import type { Database } from '../database/database.ts';
 import type { PageQuery } from '../database/pagination.ts';
 import type { Tables } from '../database/tables.ts';
 import { PLACE_JSON, selectStopsJson } from './stop.model.ts';
+import { isUserVisible } from './visibility.ts';
 
 const HEADER_COLUMNS = [
   'id',
@@ -22,10 +23,13 @@ const ACCOMMODATION_JSON = sql<Place | null>`(
   SELECT ${PLACE_JSON} FROM places WHERE places.id = plans.accommodation_id
 )`;
 
-const CREDIT_JSON = sql<Plan['credit']>`(
-  SELECT json_build_object('postId', source_post_id, 'authorId', id, 'authorName', display_name)
-  FROM users WHERE users.id = plans.source_author_id
-)`;
+/** Null while the author is hidden from `viewerId`. */
+function selectCreditJson(viewerId: string) {
+  return sql<Plan['credit']>`(
+    SELECT json_build_object('postId', source_post_id, 'authorId', id, 'authorName', display_name)
+    FROM users WHERE users.id = plans.source_author_id AND ${isUserVisible('users.id', viewerId)}
+  )`;
+}
 
 /** A condition on `plans`: `userId` owns the plan or is a member of its folder. */
 export function canOpenPlan(userId: string) {
@@ -62,7 +66,7 @@ export async function findPlan(
     .selectFrom('plans')
     .select([...HEADER_COLUMNS, 'travelMode', 'isRoundTrip', 'dayStartTimes', 'routeResults'])
     .select([ACCOMMODATION_JSON.as('accommodation'), selectStopsJson(planId, userId).as('stops')])
-    .select(CREDIT_JSON.as('credit'))
+    .select(selectCreditJson(userId).as('credit'))
     .where('id', '=', planId)
     .where(canOpenPlan(userId))
     .executeTakeFirst();
@@ -129,7 +133,8 @@ export async function insertPlanRow(database: Database, plan: Plan): Promise<boo
 }
 
 export async function updatePlanRow(database: Database, plan: Plan): Promise<void> {
-  const { id, ...columns } = toPlanRow(plan);
+  // The credit never changes, and plan.credit is null for an editor who cannot see its author.
+  const { id, sourcePostId, sourceAuthorId, ...columns } = toPlanRow(plan);
   await database.updateTable('plans').set(columns).where('id', '=', id).execute();
 }
 

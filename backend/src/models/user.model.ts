@@ -12,15 +12,12 @@ import { getImagePath } from './image.model.ts';
 
 type UserRow = Selectable<Tables['users']>;
 
-const EMAIL_DOMAIN_PATTERN = /(?<=\S)@\S+\.\S+/g;
-
 export function toPublicUser(
   row: Pick<UserRow, 'id' | 'displayName' | 'avatarImageId'>,
 ): PublicUser {
   return {
     id: row.id,
-    // Autofill can put an email address into the name field.
-    displayName: row.displayName.replace(EMAIL_DOMAIN_PATTERN, ''),
+    displayName: row.displayName,
     avatarUrl: row.avatarImageId && getImagePath(row.avatarImageId),
   };
 }

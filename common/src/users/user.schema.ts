@@ -20,7 +20,15 @@ export type Pace = z.infer<typeof paceSchema>;
 export const hostStatusSchema = z.enum(['none', 'pending', 'approved', 'rejected']);
 export type HostStatus = z.infer<typeof hostStatusSchema>;
 
-export const displayNameSchema = z.string().trim().min(1).max(MAX_DISPLAY_NAME_LENGTH);
+const EMAIL_DOMAIN_PATTERN = /(\S)@[^\s@.]+\.\S+/g;
+
+/** Autofill can put an email address into the name field. Only its local part is kept. */
+export const displayNameSchema = z
+  .string()
+  .overwrite((name) => name.replace(EMAIL_DOMAIN_PATTERN, '$1'))
+  .trim()
+  .min(1)
+  .max(MAX_DISPLAY_NAME_LENGTH);
 
 /** What other travelers see of a user. */
 export const publicUserSchema = z.object({

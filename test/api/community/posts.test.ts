@@ -141,6 +141,26 @@ describe('a copied route', () => {
     expect(credit).toEqual({ postId: post.id, authorId: author.id, authorName: 'Ines' });
   });
 
+  it('does not name a blocked author', async () => {
+    const { author, post, reader } = await shareRoute();
+    const copy = await copyPost(reader, post.id);
+
+    await reader.api.put(`/blocks/${author.id}`).expect(204);
+
+    expect((await fetchPlan(reader, copy.id)).credit).toBeNull();
+  });
+
+  it('keeps its credit through an edit during a block', async () => {
+    const { author, post, reader } = await shareRoute();
+    const { id, version } = await copyPost(reader, post.id);
+    await reader.api.put(`/blocks/${author.id}`).expect(204);
+
+    await reader.api.patch(`/plans/${id}`).send({ version, title: 'Mine' }).expect(200);
+    await reader.api.delete(`/blocks/${author.id}`).expect(204);
+
+    expect((await fetchPlan(reader, id)).credit).toMatchObject({ authorId: author.id });
+  });
+
   it('keeps its credit when the post is deleted', async () => {
     const { author, post, reader } = await shareRoute();
     const copy = await copyPost(reader, post.id);
