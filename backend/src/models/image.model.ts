@@ -31,6 +31,18 @@ export async function findVisibleJpeg(
   return row?.jpeg;
 }
 
+export async function findImageOwnerId(
+  database: Database,
+  imageId: string,
+): Promise<string | null | undefined> {
+  const row = await database
+    .selectFrom('images')
+    .select('ownerId')
+    .where('id', '=', imageId)
+    .executeTakeFirst();
+  return row?.ownerId;
+}
+
 export async function deleteImage(database: Database, imageId: string): Promise<void> {
   await database.deleteFrom('images').where('id', '=', imageId).execute();
 }

@@ -7,6 +7,7 @@ import {
 } from '@wayfinch/common';
 import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { findImageOwnerId } from '../../models/image.model.ts';
 import { listPlacesByIds } from '../../models/place.model.ts';
 import { insertPlacePhoto } from '../../models/placePhoto.model.ts';
 import { findPostAuthorId, insertPostRow } from '../../models/post.model.ts';
@@ -89,7 +90,10 @@ export async function uploadPostPhoto(
   const row = { ...image, id: imageId, ownerId: userId, createdAt: clock.now() };
 
   await database.transaction().execute(async (transaction) => {
-    if (!(await insertUnattachedPhoto(transaction, row))) return;
+    if (!(await insertUnattachedPhoto(transaction, row))) {
+      if ((await findImageOwnerId(transaction, imageId)) === userId) return;
+      throw new ApiError('NOT_FOUND', `Photo ${imageId} not found`);
+    }
     await consumeQuota(transaction, PHOTO_QUOTA, { subject: userId, usedAt: row.createdAt });
   });
 }
