@@ -103,8 +103,9 @@ export async function sendSignInCode(
   try {
     await mailer.sendEmail(createCodeEmail(request, code));
   } catch (error) {
-    // An SMTP response can quote the recipient.
-    logger.error('SMTP delivery failed', { cause: String(error).replaceAll(email, '[recipient]') });
+    // An SMTP response can quote the recipient and the subject.
+    const cause = String(error).replaceAll(email, '[recipient]').replaceAll(code, '[code]');
+    logger.error('SMTP delivery failed', { cause });
     await deleteSignInCode(database, email, codeHash);
     await refundQuota(database, EMAIL_QUOTA, emailUse);
     throw new ApiError('MAIL_UNAVAILABLE', 'The SMTP server did not accept the message');
