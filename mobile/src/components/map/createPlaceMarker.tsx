@@ -3,7 +3,7 @@ import type { MapMarker } from '../../adapters/mapView';
 import type { PlaceAppearance } from '../PlaceTile';
 import { PlacePin } from './PlacePin';
 
-type MarkerPlace = Coordinates & PlaceAppearance & { id: string; name: string };
+export type MarkerPlace = Coordinates & PlaceAppearance & { id: string; name: string };
 
 interface PlaceMarkerOptions {
   isSelected?: boolean;

@@ -4,13 +4,15 @@ import { useTranslation } from 'react-i18next';
 import type { MapMarker, MapViewport, MapViewProps } from '../../adapters/mapView';
 import { AppMap } from '../../components/map/AppMap';
 import { ClusterPin } from '../../components/map/ClusterPin';
-import { createPlaceMarker, MARKER_Z_INDEX } from '../../components/map/createPlaceMarker';
+import { createPlaceMarker, type MarkerPlace } from '../../components/map/createPlaceMarker';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { MapPosition } from '../../utils/mapCamera';
 import { getWorldSize, projectCoordinates, unprojectPoint } from '../../utils/mercator';
-import { createClusterIndex, queryClusterIndex, type Cluster } from './clusterIndex';
+import { CLUSTER_RADIUS, createClusters, type Cluster } from './createClusters';
 import { getAreaPosition } from './useExploreCamera';
 import { useExploreLayout } from './useExploreLayout';
+
+const CLUSTER_ZOOM_STEP = 1.5;
 
 interface ExploreMapProps extends Pick<MapViewProps, 'camera' | 'userLocation' | 'onPress'> {
   viewport: MapViewport | null;
@@ -35,8 +37,10 @@ function useClusters<Item extends Coordinates>(
   items: Item[] | undefined,
   viewport: MapViewport | null,
 ) {
-  const index = useMemo(() => createClusterIndex(items ?? []), [items]);
-  return viewport ? queryClusterIndex(index, viewport) : { items: [], clusters: [] };
+  return useMemo(
+    () => (items && viewport ? createClusters(items, viewport) : []),
+    [items, viewport],
+  );
 }
 
 export function ExploreMap({
@@ -56,47 +60,47 @@ export function ExploreMap({
     () => places?.filter(({ id }) => id !== selectedPlace?.id),
     [places, selectedPlace],
   );
-  const placePins = useClusters(unselectedPlaces, viewport);
-  const destinationPins = useClusters(destinations, viewport);
+  const placeClusters = useClusters(unselectedPlaces, viewport);
+  const destinationClusters = useClusters(destinations, viewport);
 
-  function toPlaceMarker(place: Place): MapMarker {
+  function toClusterMarker(place: MarkerPlace, count: number): MapMarker {
+    const zoom = (viewport?.zoom ?? 0) + CLUSTER_ZOOM_STEP;
+    return {
+      ...createPlaceMarker(place, { onPress: () => onMoveCamera({ center: place, zoom }) }),
+      label: t(destinations ? 'destinationCluster' : 'cluster', { count }),
+      content: <ClusterPin place={place} count={count} />,
+      contentKey: String(count),
+    };
+  }
+
+  function toPlaceMarker(cluster: Cluster<Place>): MapMarker {
+    const [place] = cluster;
+    if (cluster.length > 1) return toClusterMarker(place, cluster.length);
     const isSelected = place === selectedPlace;
     return createPlaceMarker(place, { isSelected, onPress: () => onPressPlace(place) });
   }
 
-  function toDestinationMarker(destination: Destination): MapMarker {
+  function toDestinationMarker(cluster: Cluster<Destination>): MapMarker {
+    const [destination] = cluster;
     const [type = 'pin'] = destination.coverTypes;
-    return createPlaceMarker(
-      { ...destination, name: formatCityName(destination.name), category: 'viewpoint', type },
-      { onPress: () => onMoveCamera(getAreaPosition(destination)) },
-    );
-  }
-
-  function toClusterMarker({ id, center, count, expansionZoom }: Cluster): MapMarker {
-    return {
-      id: `cluster:${id}`,
-      coordinates: center,
-      label: t(destinations ? 'destinationCluster' : 'cluster', { count }),
-      content: <ClusterPin count={count} />,
-      contentKey: String(count),
-      zIndex: MARKER_Z_INDEX.default,
-      onPress: () => onMoveCamera({ center, zoom: expansionZoom }),
-    };
+    const name = formatCityName(destination.name);
+    const place: MarkerPlace = { ...destination, name, category: 'viewpoint', type };
+    if (cluster.length > 1) return toClusterMarker(place, cluster.length);
+    return createPlaceMarker(place, { onPress: () => onMoveCamera(getAreaPosition(destination)) });
   }
 
   const markers = [
-    ...[...placePins.clusters, ...destinationPins.clusters].map(toClusterMarker),
-    ...destinationPins.items.map(toDestinationMarker),
-    ...placePins.items.map(toPlaceMarker),
+    ...destinationClusters.map(toDestinationMarker),
+    ...placeClusters.map(toPlaceMarker),
   ];
-  if (selectedPlace) markers.push(toPlaceMarker(selectedPlace));
+  if (selectedPlace) markers.push(toPlaceMarker([selectedPlace]));
 
   return (
     <AppMap
       label={t('mapLabel')}
       markers={markers}
       onViewportChange={(nextViewport) =>
-        onViewportChange(cropViewportTop(nextViewport, topBarBottom))
+        onViewportChange(cropViewportTop(nextViewport, topBarBottom + CLUSTER_RADIUS / 2))
       }
       {...mapProps}
     />

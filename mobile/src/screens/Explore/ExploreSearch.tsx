@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { Area, Coordinates, Destination, Place } from '@wayfinch/common';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -10,11 +11,15 @@ import { IconButton } from '../../components/IconButton';
 import { PlaceSearchResults } from '../../components/places/PlaceSearchResults';
 import { SearchField } from '../../components/SearchField';
 import { TextLink } from '../../components/TextLink';
-import { colors, spacing } from '../../config/theme';
+import { applyOpacity, colors, spacing } from '../../config/theme';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useRootNavigation } from '../../navigation/routes';
 import { SearchSuggestions } from './SearchSuggestions';
+import { useExploreLayout } from './useExploreLayout';
 import { useRecentSearches } from './useRecentSearches';
+
+/** Keeps the status bar readable over the labels and pins of the map. */
+const SCRIM_GRADIENT = [colors.background, applyOpacity(colors.background, 0)] as const;
 
 interface ExploreSearchProps {
   /** While open, the results cover the screen. */
@@ -40,6 +45,7 @@ export function ExploreSearch({
   const { t } = useTranslation(['explore', 'common', 'import']);
   const navigation = useRootNavigation();
   const insets = useSafeAreaInsets();
+  const { topBarBottom } = useExploreLayout();
   const isScreenFocused = useIsFocused();
   const { addRecentQuery } = useRecentSearches();
   const [text, setText] = useState('');
@@ -71,6 +77,7 @@ export function ExploreSearch({
         { paddingTop: insets.top },
       ]}
     >
+      <LinearGradient colors={SCRIM_GRADIENT} style={[styles.scrim, { height: topBarBottom }]} />
       <View style={styles.fieldRow}>
         <SearchField
           label={t('search.label')}
@@ -124,6 +131,7 @@ export function ExploreSearch({
 const styles = StyleSheet.create({
   open: { backgroundColor: colors.background },
   closed: { pointerEvents: 'box-none' },
+  scrim: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   fieldRow: {
     flexDirection: 'row',
     alignItems: 'center',
