@@ -29,15 +29,17 @@ import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { GuideCardLayout } from '../screens/Trip/GuideCardLayout';
 import { TripScreen } from '../screens/Trip/TripScreen';
 import type { RootParamList } from './routes';
-import { SLIDE_UP_SCREEN_OPTIONS, STACK_SCREEN_OPTIONS } from './screenOptions';
 import { TabNavigator } from './TabNavigator';
+import { useScreenOptions } from './useScreenOptions';
 
 const Stack = createStackNavigator<RootParamList>();
 
 export function SignedInNavigator() {
+  const { stackOptions, slideUpOptions } = useScreenOptions();
+
   return (
     <Stack.Navigator
-      screenOptions={STACK_SCREEN_OPTIONS}
+      screenOptions={stackOptions}
       layout={({ state, children }) => (
         <GuideCardLayout focusedRouteName={state.routes[state.index]?.name}>
           {children}
@@ -45,18 +47,10 @@ export function SignedInNavigator() {
       )}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen
-        name="Assistant"
-        component={AssistantScreen}
-        options={SLIDE_UP_SCREEN_OPTIONS}
-      />
+      <Stack.Screen name="Assistant" component={AssistantScreen} options={slideUpOptions} />
       <Stack.Screen name="ThreadHistory" component={ThreadHistoryScreen} />
       <Stack.Screen name="TripInterests" component={TripInterestsScreen} />
-      <Stack.Screen
-        name="ItineraryMap"
-        component={ItineraryMapScreen}
-        options={SLIDE_UP_SCREEN_OPTIONS}
-      />
+      <Stack.Screen name="ItineraryMap" component={ItineraryMapScreen} options={slideUpOptions} />
       <Stack.Screen name="Import" component={ImportScreen} />
       <Stack.Screen name="ImportJob" component={ImportJobScreen} />
       <Stack.Screen name="PlaceDetail" component={PlaceDetailScreen} />
@@ -64,7 +58,7 @@ export function SignedInNavigator() {
       <Stack.Screen name="Destination" component={DestinationScreen} />
       <Stack.Screen name="PlanDetail" component={PlanDetailScreen} />
       <Stack.Screen name="Route" component={RouteScreen} />
-      <Stack.Screen name="Trip" component={TripScreen} options={SLIDE_UP_SCREEN_OPTIONS} />
+      <Stack.Screen name="Trip" component={TripScreen} options={slideUpOptions} />
       <Stack.Screen name="Folder" component={FolderScreen} />
       <Stack.Screen name="JoinFolder" component={JoinFolderScreen} />
       <Stack.Screen name="HostApplication" component={HostApplicationScreen} />
@@ -74,16 +68,8 @@ export function SignedInNavigator() {
       <Stack.Screen name="Badges" component={BadgesScreen} />
       <Stack.Screen name="Leaderboard" component={LeaderboardScreen} />
       <Stack.Screen name="PostDetail" component={PostDetailScreen} />
-      <Stack.Screen
-        name="PostPhotos"
-        component={PostPhotosScreen}
-        options={SLIDE_UP_SCREEN_OPTIONS}
-      />
-      <Stack.Screen
-        name="PostComposer"
-        component={PostComposerScreen}
-        options={SLIDE_UP_SCREEN_OPTIONS}
-      />
+      <Stack.Screen name="PostPhotos" component={PostPhotosScreen} options={slideUpOptions} />
+      <Stack.Screen name="PostComposer" component={PostComposerScreen} options={slideUpOptions} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />

@@ -4,18 +4,19 @@ import { useRuntime } from '../runtime/RuntimeContext';
 import { CodeScreen } from '../screens/Onboarding/CodeScreen';
 import { EmailScreen } from '../screens/Onboarding/EmailScreen';
 import { WelcomeScreen } from '../screens/Onboarding/WelcomeScreen';
-import { STACK_SCREEN_OPTIONS } from './screenOptions';
 import type { SignedOutParamList } from './signedOutRoutes';
+import { useScreenOptions } from './useScreenOptions';
 
 const Stack = createStackNavigator<SignedOutParamList>();
 
 export function SignedOutNavigator() {
+  const { stackOptions } = useScreenOptions();
   const isSessionExpired = useStore(useRuntime().sessionStore, (state) => state.isExpired);
 
   return (
     <Stack.Navigator
       initialRouteName={isSessionExpired ? 'Email' : 'Welcome'}
-      screenOptions={STACK_SCREEN_OPTIONS}
+      screenOptions={stackOptions}
     >
       <Stack.Screen name="Welcome" component={WelcomeScreen} />
       <Stack.Screen name="Email" component={EmailScreen} />
