@@ -50,7 +50,7 @@ export function setSimulatedPermissions({
   document.dispatchEvent(new Event('visibilitychange'));
 }
 
-export function grantSimulatedPermission(scope: 'foreground' | 'background'): Promise<void> {
+function grantSimulatedPermission(scope: 'foreground' | 'background'): Promise<void> {
   simulatedLocationStore.setState(({ permissions }) => ({
     permissions: { ...permissions, [scope]: 'granted' },
   }));

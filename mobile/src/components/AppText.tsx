@@ -1,7 +1,7 @@
 import { Text, type TextProps, type TextStyle } from 'react-native';
 import { colors, typography } from '../config/theme';
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   variant?: keyof typeof typography;
   color?: string;
   align?: TextStyle['textAlign'];

@@ -11,10 +11,10 @@ interface AvatarStackProps {
   onlineUserIds?: string[];
   /** The color behind the stack, which separates the avatars. */
   backgroundColor?: string;
-  size?: number;
 }
 
 const MAX_VISIBLE_AVATARS = 3;
+const AVATAR_SIZE = 30;
 const AVATAR_OVERLAP = 14;
 
 export function AvatarStack({
@@ -22,7 +22,6 @@ export function AvatarStack({
   label,
   onlineUserIds = [],
   backgroundColor = colors.background,
-  size = 30,
 }: AvatarStackProps) {
   const overflowCount = users.length - MAX_VISIBLE_AVATARS;
 
@@ -39,13 +38,13 @@ export function AvatarStack({
           style={[styles.ring, onlineUserIds.includes(user.id) && styles.onlineRing]}
         >
           <View style={[styles.separator, { backgroundColor }]}>
-            <Avatar user={user} size={size} />
+            <Avatar user={user} size={AVATAR_SIZE} />
           </View>
         </View>
       ))}
       {overflowCount > 0 && (
         <View style={styles.ring}>
-          <View style={[styles.overflow, { minWidth: size, height: size }]}>
+          <View style={[styles.overflow, { minWidth: AVATAR_SIZE, height: AVATAR_SIZE }]}>
             <AppText variant="tag" allowFontScaling={false}>{`+${overflowCount}`}</AppText>
           </View>
         </View>

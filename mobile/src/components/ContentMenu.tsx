@@ -1,15 +1,13 @@
-import { useMutation } from '@tanstack/react-query';
 import type { PublicUser } from '@wayfinch/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../hooks/useCurrentUser';
-import { useErrorMessage } from '../hooks/useErrorMessage';
 import { useShowToast } from '../hooks/useShowToast';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { blockUser } from '../services/block.api';
 import { ActionSheet, type SheetAction } from './ActionSheet';
 import type { ButtonVariant } from './buttonVariants';
-import { ConfirmSheet } from './ConfirmSheet';
+import { ConfirmRequestSheet } from './ConfirmRequestSheet';
 import { IconButton } from './IconButton';
 import { ReportSheet } from './ReportSheet';
 
@@ -35,24 +33,16 @@ export function ContentMenu({
   const { t } = useTranslation('moderation');
   const { apiClient, queryClient } = useRuntime();
   const showToast = useShowToast();
-  const getErrorMessage = useErrorMessage();
   const isOwnContent = useCurrentUser().id === author.id;
   const [openSheet, setOpenSheet] = useState<'menu' | 'report' | 'block' | null>(null);
   const name = author.displayName || t('unnamedUser');
+  const closeSheet = () => setOpenSheet(null);
 
-  const blockMutation = useMutation({
-    mutationFn: () => blockUser(apiClient, author.id),
-    onSuccess: () => {
-      setOpenSheet(null);
-      showToast({ message: t('block.done', { name }), tone: 'success' });
-      onBlocked?.();
-      void queryClient.invalidateQueries();
-    },
-  });
-
-  function closeSheet() {
-    setOpenSheet(null);
-    blockMutation.reset();
+  async function blockAuthor(): Promise<void> {
+    await blockUser(apiClient, author.id);
+    showToast({ message: t('block.done', { name }), tone: 'success' });
+    onBlocked?.();
+    void queryClient.invalidateQueries();
   }
 
   if (isOwnContent && actions.length === 0) return null;
@@ -87,17 +77,15 @@ export function ContentMenu({
         actions={isOwnContent ? actions : [...actions, ...moderationActions]}
       />
       <ReportSheet isOpen={openSheet === 'report'} onClose={closeSheet} target={target} />
-      <ConfirmSheet
-        isOpen={openSheet === 'block'}
-        onClose={closeSheet}
-        title={t('block.title', { name })}
-        message={t('block.message')}
-        confirmLabel={t('block.confirm')}
-        isDestructive
-        isLoading={blockMutation.isPending}
-        error={blockMutation.error && getErrorMessage(blockMutation.error)}
-        onConfirm={() => blockMutation.mutate()}
-      />
+      {openSheet === 'block' && (
+        <ConfirmRequestSheet
+          title={t('block.title', { name })}
+          message={t('block.message')}
+          confirmLabel={t('block.confirm')}
+          sendRequest={blockAuthor}
+          onClose={closeSheet}
+        />
+      )}
     </>
   );
 }

@@ -13,7 +13,6 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onB
   /** Shows a counter. Longer text is kept, so that the form can refuse it without losing any. */
   characterLimit?: number;
   trailing?: ReactNode;
-  onBlur?: () => void;
 }
 
 export function TextField({
@@ -22,16 +21,10 @@ export function TextField({
   hint,
   characterLimit,
   trailing,
-  onBlur,
   ...inputProps
 }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
   const characterCount = inputProps.value.length;
-
-  function handleBlur() {
-    setIsFocused(false);
-    onBlur?.();
-  }
 
   return (
     <View style={styles.field}>
@@ -58,7 +51,7 @@ export function TextField({
         <AppTextInput
           aria-label={label}
           onFocus={() => setIsFocused(true)}
-          onBlur={handleBlur}
+          onBlur={() => setIsFocused(false)}
           style={[styles.input, inputProps.multiline && styles.multilineInput]}
           {...inputProps}
         />

@@ -4,7 +4,6 @@ import bell from '@lobehub/fluent-emoji-3d/assets/1f514.webp';
 import bookmark from '@lobehub/fluent-emoji-3d/assets/1f516.webp';
 import calendar from '@lobehub/fluent-emoji-3d/assets/1f4c5.webp';
 import camera from '@lobehub/fluent-emoji-3d/assets/1f4f8.webp';
-import clapperboard from '@lobehub/fluent-emoji-3d/assets/1f3ac.webp';
 import cloud from '@lobehub/fluent-emoji-3d/assets/2601-fe0f.webp';
 import compass from '@lobehub/fluent-emoji-3d/assets/1f9ed.webp';
 import envelope from '@lobehub/fluent-emoji-3d/assets/1f4e8.webp';
@@ -45,7 +44,6 @@ export const illustrations = {
   bookmark,
   calendar,
   camera,
-  clapperboard,
   cloud,
   compass,
   envelope,

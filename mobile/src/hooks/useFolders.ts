@@ -2,8 +2,8 @@ import { canManagePlan, type Folder, type PlanSummary } from '@wayfinch/common';
 import { useCurrentUser } from './useCurrentUser';
 import { usePlanStore } from './usePlanStore';
 
-export function useFolders(): { folders: Folder[] } {
-  return { folders: usePlanStore((state) => state.folders) };
+export function useFolders(): Folder[] {
+  return usePlanStore((state) => state.folders);
 }
 
 export function useFolder(folderId: string | null): Folder | undefined {

@@ -13,8 +13,6 @@ import {
 import { formatDistance, formatMinutes, formatNumber } from '../utils/formatQuantities';
 import { useCurrentUser } from './useCurrentUser';
 
-export type Formatters = ReturnType<typeof useFormatters>;
-
 /** Formatters bound to the signed-in user's language and units. */
 export function useFormatters() {
   const { t, i18n } = useTranslation('common');

@@ -1,7 +1,9 @@
-import { ApiError, errorResponseSchema } from '@wayfinch/common';
+import { AI_TIMEOUT_MS, ApiError, errorResponseSchema, hasErrorCode } from '@wayfinch/common';
 import { isAxiosError, isCancel, type AxiosInstance, type AxiosRequestConfig } from 'axios';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+/** Above AI_TIMEOUT_MS, so that the API's AI_TIMEOUT response arrives first. */
+export const AI_REQUEST_TIMEOUT_MS = AI_TIMEOUT_MS + 10_000;
 const PERMANENT_ERROR_STATUSES = [400, 403, 404, 413, 422];
 
 /** The request timed out, had no connection, or was answered by something other than the API. */
@@ -12,6 +14,12 @@ export class NetworkError extends Error {
 /** True when repeating the request cannot succeed. */
 export function isPermanentError(error: unknown): boolean {
   return error instanceof ApiError && PERMANENT_ERROR_STATUSES.includes(error.status);
+}
+
+/** A rejection handler for a request whose resource may not exist. */
+export function mapNotFoundToNull(error: unknown): null {
+  if (hasErrorCode(error, 'NOT_FOUND')) return null;
+  throw error;
 }
 
 /** Each method resolves to the response body, which the caller validates with a schema. */

@@ -1,5 +1,4 @@
 import {
-  AI_TIMEOUT_MS,
   assistantQuotaSchema,
   chatMessageSchema,
   createPageSchema,
@@ -18,10 +17,8 @@ import {
   type ThreadChanges,
   type TripPreferences,
 } from '@wayfinch/common';
-import type { ApiClient } from './apiClient';
+import { AI_REQUEST_TIMEOUT_MS, type ApiClient } from './apiClient';
 
-/** Above AI_TIMEOUT_MS, so that the API's AI_TIMEOUT response arrives first. */
-const REPLY_TIMEOUT_MS = AI_TIMEOUT_MS + 10_000;
 /** A turn is a user message and its reply. */
 const TURNS_PER_PAGE = 10;
 
@@ -67,7 +64,7 @@ export async function createMessage(
   threadId: string,
   message: NewMessage,
 ): Promise<Reply> {
-  const options = { timeout: REPLY_TIMEOUT_MS };
+  const options = { timeout: AI_REQUEST_TIMEOUT_MS };
   return replySchema.parse(await apiClient.post(`/threads/${threadId}/messages`, message, options));
 }
 

@@ -1,13 +1,6 @@
 import { infiniteQueryOptions, queryOptions, type QueryClient } from '@tanstack/react-query';
-import {
-  hasErrorCode,
-  type ChatMessage,
-  type NewThread,
-  type Page,
-  type Reply,
-  type UserMessage,
-} from '@wayfinch/common';
-import type { ApiClient } from './apiClient';
+import type { ChatMessage, NewThread, Page, Reply, UserMessage } from '@wayfinch/common';
+import { mapNotFoundToNull, type ApiClient } from './apiClient';
 import { createThread, fetchMessages, fetchThread, fetchThreads } from './assistant.api';
 
 interface QueryDependencies {
@@ -16,18 +9,13 @@ interface QueryDependencies {
 }
 
 export const ASSISTANT_QUOTA_KEY = ['assistantQuota'];
-export const THREAD_LIST_KEY = ['threadList'];
+const THREAD_LIST_KEY = ['threadList'];
 
 const FIRST_PAGE_CURSOR = '';
 const EMPTY_MESSAGE_PAGE: Page<ChatMessage> = { items: [], nextCursor: null };
 export const EMPTY_MESSAGE_PAGES = { pages: [EMPTY_MESSAGE_PAGE], pageParams: [FIRST_PAGE_CURSOR] };
 
 /** The API knows a thread only from its first message on. */
-function mapNotFoundToNull(error: unknown): null {
-  if (hasErrorCode(error, 'NOT_FOUND')) return null;
-  throw error;
-}
-
 export function getThreadQuery(apiClient: ApiClient, threadId: string) {
   return queryOptions({
     queryKey: ['thread', threadId],

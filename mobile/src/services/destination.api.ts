@@ -4,8 +4,7 @@ import {
   type Destination,
   type DestinationDetail,
 } from '@wayfinch/common';
-import type { ApiClient } from './apiClient';
-import { GUIDE_TIMEOUT_MS } from './place.api';
+import { AI_REQUEST_TIMEOUT_MS, type ApiClient } from './apiClient';
 
 export async function fetchDestinations(apiClient: ApiClient): Promise<Destination[]> {
   return destinationPageSchema.parse(await apiClient.get('/destinations')).items;
@@ -23,7 +22,7 @@ export async function translateDestinationHistory(
   apiClient: ApiClient,
   destinationId: string,
 ): Promise<DestinationDetail> {
-  const options = { timeout: GUIDE_TIMEOUT_MS };
+  const options = { timeout: AI_REQUEST_TIMEOUT_MS };
   return destinationDetailSchema.parse(
     await apiClient.post(`/destinations/${destinationId}/histories`, undefined, options),
   );

@@ -1,21 +1,12 @@
-import {
-  hasErrorCode,
-  hostApplicationSchema,
-  type HostApplication,
-  type HostProfile,
-} from '@wayfinch/common';
-import type { ApiClient } from './apiClient';
+import { hostApplicationSchema, type HostApplication, type HostProfile } from '@wayfinch/common';
+import { mapNotFoundToNull, type ApiClient } from './apiClient';
 
 const APPLICATION_PATH = '/me/host-application';
 
 /** Resolves to null when the user has not applied. */
 export async function fetchHostApplication(apiClient: ApiClient): Promise<HostApplication | null> {
-  try {
-    return hostApplicationSchema.parse(await apiClient.get(APPLICATION_PATH));
-  } catch (error) {
-    if (hasErrorCode(error, 'NOT_FOUND')) return null;
-    throw error;
-  }
+  const body = await apiClient.get(APPLICATION_PATH).catch(mapNotFoundToNull);
+  return hostApplicationSchema.nullable().parse(body);
 }
 
 export async function submitHostApplication(

@@ -1,5 +1,4 @@
 import {
-  AI_TIMEOUT_MS,
   nearbyPlacesSchema,
   placeDetailSchema,
   placeSearchResultSchema,
@@ -13,10 +12,7 @@ import {
   type ViewportPlaces,
   type ViewportQuery,
 } from '@wayfinch/common';
-import type { ApiClient } from './apiClient';
-
-/** Longer than the API's own deadline, so that its AI_TIMEOUT error arrives first. */
-export const GUIDE_TIMEOUT_MS = AI_TIMEOUT_MS + 5000;
+import { AI_REQUEST_TIMEOUT_MS, type ApiClient } from './apiClient';
 
 export async function searchPlaces(
   apiClient: ApiClient,
@@ -55,7 +51,7 @@ export async function generatePlaceDescription(
   apiClient: ApiClient,
   placeId: string,
 ): Promise<PlaceDetail> {
-  const options = { timeout: GUIDE_TIMEOUT_MS };
+  const options = { timeout: AI_REQUEST_TIMEOUT_MS };
   return placeDetailSchema.parse(
     await apiClient.post(`/places/${placeId}/descriptions`, undefined, options),
   );

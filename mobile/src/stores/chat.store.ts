@@ -39,7 +39,7 @@ interface ChatState {
   cancelMessage: (message: UserMessage) => Promise<void>;
 }
 
-export type ChatStore = StoreApi<ChatState>;
+type ChatStore = StoreApi<ChatState>;
 
 export function selectChat(state: ChatState, threadId: string): LocalChat {
   return state.chatsByThreadId[threadId] ?? EMPTY_LOCAL_CHAT;

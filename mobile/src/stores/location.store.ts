@@ -10,6 +10,8 @@ export interface LocationState {
   refreshPermissions: () => Promise<void>;
   /** Shows the system prompt, or opens the system settings when the permission is blocked. */
   requestPermission: (scope: 'foreground' | 'background') => Promise<void>;
+  /** Requests the foreground permission unless it is granted. Resolves to whether it is now. */
+  ensureForegroundPermission: () => Promise<boolean>;
   readCurrentLocation: () => Promise<LocationSample>;
   /** Keeps `lastReading` current until the returned function is called. */
   watchLocation: () => () => void;
@@ -40,6 +42,12 @@ export function createLocationStore({
       if (scope === 'foreground') await locationSource.requestForegroundPermission();
       else await locationSource.requestBackgroundPermission();
       await get().refreshPermissions();
+    },
+
+    ensureForegroundPermission: async () => {
+      const isGranted = () => get().permissions?.foreground === 'granted';
+      if (!isGranted()) await get().requestPermission('foreground');
+      return isGranted();
     },
 
     readCurrentLocation: async () => {

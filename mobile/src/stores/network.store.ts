@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { NetworkMonitor } from '../adapters/networkMonitor';
 
-export type NetworkStore = StoreApi<{ isOnline: boolean }>;
+type NetworkStore = StoreApi<{ isOnline: boolean }>;
 
 export function createNetworkStore(networkMonitor: NetworkMonitor): NetworkStore {
   const networkStore = createStore(() => ({ isOnline: true }));

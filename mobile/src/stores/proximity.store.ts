@@ -39,7 +39,7 @@ interface ProximityState extends SessionData {
   dismissCard: (cardId: string) => void;
 }
 
-export type ProximityStore = StoreApi<ProximityState>;
+type ProximityStore = StoreApi<ProximityState>;
 
 /** Must be created after the stores in `dependencies`, whose session listeners then run first. */
 export function createProximityStore(dependencies: ProximityDependencies): ProximityStore {

@@ -13,7 +13,7 @@ import {
 
 type SignOutHandler = (userId: string) => Promise<void>;
 
-export interface SessionState {
+interface SessionState {
   restoreStatus: 'pending' | 'done' | 'failed';
   session: Session | null;
   /** True from the API's rejection of the token until the next sign-in. */
@@ -34,7 +34,7 @@ export interface SessionState {
   syncUser: () => Promise<void>;
 }
 
-export type SessionStore = StoreApi<SessionState>;
+type SessionStore = StoreApi<SessionState>;
 
 export function createSessionStore(
   { storage, tokenStorage, logError }: Pick<AppAdapters, 'storage' | 'tokenStorage' | 'logError'>,

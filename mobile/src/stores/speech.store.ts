@@ -11,7 +11,7 @@ export interface AudioGuide {
   language: Language;
 }
 
-export interface Playback extends AudioGuide {
+interface Playback extends AudioGuide {
   status: 'playing' | 'paused' | 'failed';
   /** Playback resumes at the start of this sentence. */
   sentenceIndex: number;

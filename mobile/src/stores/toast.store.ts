@@ -25,7 +25,7 @@ interface ToastState {
   dismissToast: () => void;
 }
 
-export type ToastStore = StoreApi<ToastState>;
+type ToastStore = StoreApi<ToastState>;
 
 export function createToastStore(): ToastStore {
   let nextToastId = 1;

@@ -5,7 +5,7 @@ import type { Position } from 'geojson';
 import { feature } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 
-export interface MapLabel extends Coordinates {
+interface MapLabel extends Coordinates {
   name: string;
 }
 

@@ -13,21 +13,15 @@ interface DateRangeFieldProps {
   value: DateRange | null;
   /** The length of the range that choosing the first start date creates. */
   defaultDayCount?: number;
-  maxDayCount?: number;
   /** Also receives an invalid range, which the field explains. Check `findDateRangeIssue`. */
   onChange: (value: DateRange | null) => void;
 }
 
-export function DateRangeField({
-  value,
-  defaultDayCount = 1,
-  maxDayCount = MAX_PLAN_DAY_COUNT,
-  onChange,
-}: DateRangeFieldProps) {
+export function DateRangeField({ value, defaultDayCount = 1, onChange }: DateRangeFieldProps) {
   const { t } = useTranslation('plans');
   const { formatDate } = useFormatters();
   const today = useToday();
-  const issue = findDateRangeIssue(value, maxDayCount);
+  const issue = findDateRangeIssue(value);
 
   function formatFieldDate(date: CalendarDate): string {
     const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
@@ -65,7 +59,7 @@ export function DateRangeField({
           />
         )}
       </View>
-      {issue && <FieldError message={t(`fields.${issue}`, { maxDayCount })} />}
+      {issue && <FieldError message={t(`fields.${issue}`, { maxDayCount: MAX_PLAN_DAY_COUNT })} />}
       {value && (
         <TextLink
           label={t('fields.clearDates')}

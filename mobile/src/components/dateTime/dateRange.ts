@@ -21,9 +21,8 @@ export function countRangeDays({ startDate, endDate }: DateRange): number {
 
 export function findDateRangeIssue(
   range: DateRange | null,
-  maxDayCount = MAX_PLAN_DAY_COUNT,
 ): 'endBeforeStart' | 'tooManyDays' | null {
   if (!range) return null;
   if (range.endDate < range.startDate) return 'endBeforeStart';
-  return countRangeDays(range) > maxDayCount ? 'tooManyDays' : null;
+  return countRangeDays(range) > MAX_PLAN_DAY_COUNT ? 'tooManyDays' : null;
 }

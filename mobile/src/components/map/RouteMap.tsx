@@ -6,12 +6,12 @@ import { AppMap, type AppMapProps } from './AppMap';
 import { MARKER_Z_INDEX } from './createPlaceMarker';
 import { NumberedPin } from './NumberedPin';
 
-export interface RouteMapStop extends Coordinates {
+interface RouteMapStop extends Coordinates {
   id: string;
   name: string;
 }
 
-export interface RouteMapDay {
+interface RouteMapDay {
   /** Selects the color; null means "Ideas". */
   dayNumber: number | null;
   /** Numbered from 1, in this order. */

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatters } from '../../hooks/useFormatters';
 
-export interface OpenStatusLabel {
+interface OpenStatusLabel {
   text: string;
   tone: 'open' | 'opensLater' | 'closed' | 'unknown';
 }

@@ -1,6 +1,6 @@
 import type { SponsorshipEvent } from '@wayfinch/common';
 import { useEffect } from 'react';
-import { useShowErrorToast } from '../../hooks/useShowErrorToast';
+import { useOpenWebPage } from '../../hooks/useOpenWebPage';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { sendSponsorshipEvent } from '../../services/sponsorship.api';
 
@@ -11,7 +11,7 @@ export function useSponsoredLink(
   url: string,
 ): () => void {
   const { apiClient, adapters } = useRuntime();
-  const showErrorToast = useShowErrorToast();
+  const { openUrl } = useOpenWebPage();
 
   useEffect(() => {
     sendSponsorshipEvent(apiClient, { itemType, itemId, eventType: 'impression' }).catch(
@@ -23,6 +23,6 @@ export function useSponsoredLink(
     sendSponsorshipEvent(apiClient, { itemType, itemId, eventType: 'click' }).catch(
       adapters.logError,
     );
-    adapters.openInAppBrowser(url).catch(showErrorToast);
+    openUrl(url);
   };
 }

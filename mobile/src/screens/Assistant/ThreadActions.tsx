@@ -1,12 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
 import { MAX_PLAN_TITLE_LENGTH, threadTitleSchema } from '@wayfinch/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '../../components/ActionSheet';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ConfirmRequestSheet } from '../../components/ConfirmRequestSheet';
 import { IconButton } from '../../components/IconButton';
 import { PromptSheet } from '../../components/PromptSheet';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useShowToast } from '../../hooks/useShowToast';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { deleteThread, updateThread } from '../../services/assistant.api';
@@ -17,19 +15,15 @@ export function ThreadActions({ threadId, title }: { threadId: string; title: st
   const { t } = useTranslation(['assistant', 'common']);
   const runtime = useRuntime();
   const showToast = useShowToast();
-  const getErrorMessage = useErrorMessage();
   const [openSheet, setOpenSheet] = useState<'menu' | 'rename' | 'delete' | null>(null);
   const closeSheet = () => setOpenSheet(null);
 
-  const deletion = useMutation({
-    mutationFn: () => deleteThread(runtime.apiClient, threadId),
-    onSuccess: () => {
-      closeSheet();
-      runtime.chatStore.getState().removeChat(threadId);
-      cacheThreadDeletion(runtime, threadId);
-      showToast({ message: t('history.deleted') });
-    },
-  });
+  async function removeThread(): Promise<void> {
+    await deleteThread(runtime.apiClient, threadId);
+    runtime.chatStore.getState().removeChat(threadId);
+    cacheThreadDeletion(runtime, threadId);
+    showToast({ message: t('history.deleted') });
+  }
 
   async function renameThread(newTitle: string): Promise<void> {
     await updateThread(runtime.apiClient, threadId, { title: newTitle });
@@ -73,17 +67,15 @@ export function ThreadActions({ threadId, title }: { threadId: string; title: st
         validateValue={validateTitle}
         onSubmit={renameThread}
       />
-      <ConfirmSheet
-        isOpen={openSheet === 'delete'}
-        onClose={closeSheet}
-        title={t('history.deleteTitle')}
-        message={t('history.deleteMessage', { title })}
-        confirmLabel={t('history.deleteConfirm')}
-        isDestructive
-        isLoading={deletion.isPending}
-        error={deletion.isError ? getErrorMessage(deletion.error) : null}
-        onConfirm={() => deletion.mutate()}
-      />
+      {openSheet === 'delete' && (
+        <ConfirmRequestSheet
+          title={t('history.deleteTitle')}
+          message={t('history.deleteMessage', { title })}
+          confirmLabel={t('history.deleteConfirm')}
+          sendRequest={removeThread}
+          onClose={closeSheet}
+        />
+      )}
     </>
   );
 }

@@ -9,6 +9,7 @@ import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { ListRow } from '../../components/ListRow';
+import { loadNextPage, NextPageStatus } from '../../components/NextPageStatus';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -18,7 +19,6 @@ import { useFormatters } from '../../hooks/useFormatters';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { getThreadListQuery } from '../../services/assistantQueries';
-import { loadNextPage, NextPageStatus } from './NextPageStatus';
 import { ThreadActions } from './ThreadActions';
 
 export function ThreadHistoryScreen({ navigation, route }: RootScreenProps<'ThreadHistory'>) {

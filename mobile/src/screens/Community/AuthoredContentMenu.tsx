@@ -1,10 +1,10 @@
 import type { Author } from '@wayfinch/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ConfirmRequestSheet } from '../../components/ConfirmRequestSheet';
 import { ContentMenu } from '../../components/ContentMenu';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { ConfirmRequestSheet } from '../Folder/ConfirmRequestSheet';
-import { useOnlineActions } from '../Folder/useOnlineActions';
+import { useOnlineActions } from '../../hooks/useOnlineActions';
 
 interface AuthoredContentMenuProps {
   targetType: 'post' | 'comment';

@@ -10,9 +10,8 @@ import type { LocationStore } from '../../stores/location.store';
 
 /** Asks for the permission if necessary. Resolves to null when it is not granted. */
 async function locateUser({ getState }: LocationStore): Promise<Coordinates | null> {
-  const isGranted = () => getState().permissions?.foreground === 'granted';
-  if (!isGranted()) await getState().requestPermission('foreground');
-  if (!isGranted()) return null;
+  const isGranted = await getState().ensureForegroundPermission();
+  if (!isGranted) return null;
   return getState().lastReading ?? getState().readCurrentLocation();
 }
 

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '../../components/ActionSheet';
 import { IconButton } from '../../components/IconButton';
 import { PromptSheet } from '../../components/PromptSheet';
+import { useOnlineActions } from '../../hooks/useOnlineActions';
 import { useRootNavigation } from '../../navigation/routes';
 import { CreateFolderSheet } from './CreateFolderSheet';
-import { useOnlineActions } from './useOnlineActions';
 
 export function CreateFolderButton() {
   const { t } = useTranslation(['sync', 'common']);

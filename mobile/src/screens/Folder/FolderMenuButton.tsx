@@ -2,14 +2,14 @@ import { MAX_FOLDER_NAME_LENGTH, type Folder } from '@wayfinch/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet, type SheetAction } from '../../components/ActionSheet';
+import { ConfirmRequestSheet } from '../../components/ConfirmRequestSheet';
 import { IconButton } from '../../components/IconButton';
 import { PromptSheet } from '../../components/PromptSheet';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useOnlineActions } from '../../hooks/useOnlineActions';
 import { useRootNavigation } from '../../navigation/routes';
-import { ConfirmRequestSheet } from './ConfirmRequestSheet';
 import { useFolderActions } from './useFolderActions';
 import { useFolderTexts } from './useFolderTexts';
-import { useOnlineActions } from './useOnlineActions';
 
 export function FolderMenuButton({ folder }: { folder: Folder }) {
   const { t } = useTranslation('sync');

@@ -17,7 +17,7 @@ const COLLAPSED_FOLDER_COUNT = 4;
 
 export function FolderSection() {
   const { t } = useTranslation('sync');
-  const { folders } = useFolders();
+  const folders = useFolders();
   const [isExpanded, setIsExpanded] = useState(false);
   if (folders.length === 0) return null;
 

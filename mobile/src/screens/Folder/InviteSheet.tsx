@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { ConfirmRequestSheet } from '../../components/ConfirmRequestSheet';
 import { FieldError } from '../../components/FieldError';
 import { Icon } from '../../components/Icon';
 import { Illustration } from '../../components/Illustration';
@@ -13,7 +14,6 @@ import { colors, radii, spacing } from '../../config/theme';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { ConfirmRequestSheet } from './ConfirmRequestSheet';
 import { useFolderActions } from './useFolderActions';
 import { useInviteLink, type InviteTarget } from './useInviteLink';
 

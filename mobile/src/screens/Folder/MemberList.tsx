@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
+import { ConfirmRequestSheet } from '../../components/ConfirmRequestSheet';
 import { IconButton } from '../../components/IconButton';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
@@ -11,7 +12,6 @@ import { Tag } from '../../components/Tag';
 import { spacing } from '../../config/theme';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { usePlanStore } from '../../hooks/usePlanStore';
-import { ConfirmRequestSheet } from './ConfirmRequestSheet';
 import { useFolderActions } from './useFolderActions';
 import { useFolderTexts } from './useFolderTexts';
 

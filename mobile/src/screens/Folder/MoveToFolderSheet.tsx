@@ -5,10 +5,10 @@ import { ActionSheet, type SheetAction } from '../../components/ActionSheet';
 import type { SheetControlProps } from '../../components/Sheet';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFolders } from '../../hooks/useFolders';
+import { useOnlineActions } from '../../hooks/useOnlineActions';
 import { CreateFolderSheet } from './CreateFolderSheet';
 import { useFolderTexts } from './useFolderTexts';
 import { useMovePlan } from './useMovePlan';
-import { useOnlineActions } from './useOnlineActions';
 
 interface MoveToFolderSheetProps extends SheetControlProps {
   plan: Pick<PlanSummary, 'id' | 'ownerId' | 'folderId'>;
@@ -17,7 +17,7 @@ interface MoveToFolderSheetProps extends SheetControlProps {
 export function MoveToFolderSheet({ plan, ...sheetProps }: MoveToFolderSheetProps) {
   const { t } = useTranslation('sync');
   const { formatMemberCount } = useFolderTexts();
-  const { folders } = useFolders();
+  const folders = useFolders();
   const movePlan = useMovePlan();
   const isPlanOwner = useCurrentUser().id === plan.ownerId;
   const [isCreating, setIsCreating] = useState(false);

@@ -2,6 +2,8 @@ import type { HostApplication } from '@wayfinch/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { ConfirmRequestSheet } from '../../components/ConfirmRequestSheet';
+import { HostProfileCard } from '../../components/HostProfileCard';
 import type { IconName } from '../../components/Icon';
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { Tag, type TagTone } from '../../components/Tag';
@@ -9,9 +11,7 @@ import { TextLink } from '../../components/TextLink';
 import { colors, gradients } from '../../config/theme';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { withdrawHostApplication } from '../../services/hostApplication.api';
-import { ConfirmRequestSheet } from '../Folder/ConfirmRequestSheet';
 import { HostHeading, type HostCover } from './HostHeading';
-import { HostProfileCard } from './HostProfileCard';
 import { HOST_APPLICATION_QUERY_KEY } from './useHostApplication';
 
 interface StatusAppearance {

@@ -5,8 +5,7 @@ import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { Sheet, type SheetControlProps } from '../../components/Sheet';
 import { colors, radii, spacing } from '../../config/theme';
-import { useShowErrorToast } from '../../hooks/useShowErrorToast';
-import { useRuntime } from '../../runtime/RuntimeContext';
+import { useOpenWebPage } from '../../hooks/useOpenWebPage';
 
 interface SourceSheetProps extends SheetControlProps {
   job: ImportJob;
@@ -15,8 +14,7 @@ interface SourceSheetProps extends SheetControlProps {
 
 export function SourceSheet({ job, onDelete, ...sheetProps }: SourceSheetProps) {
   const { t } = useTranslation('import');
-  const { openInAppBrowser } = useRuntime().adapters;
-  const showErrorToast = useShowErrorToast();
+  const { openUrl } = useOpenWebPage();
   const { sourceType, sourceUrl, texts } = job;
 
   return (
@@ -41,7 +39,7 @@ export function SourceSheet({ job, onDelete, ...sheetProps }: SourceSheetProps) 
             icon="open-outline"
             title={t('source.openPost')}
             hasChevron={false}
-            onPress={() => void openInAppBrowser(sourceUrl).catch(showErrorToast)}
+            onPress={() => openUrl(sourceUrl)}
           />
         )}
         <ListRow

@@ -4,7 +4,7 @@ import { v4 as createUuid } from 'uuid';
 import { useShowErrorToast } from '../../hooks/useShowErrorToast';
 import { useRootNavigation } from '../../navigation/routes';
 import { useRuntime } from '../../runtime/RuntimeContext';
-import { coalesceCalls } from '../../services/planSync/coalesceCalls';
+import { coalesceCalls } from '../../utils/coalesceCalls';
 
 /** Opens Import with what another app has shared. The system holds a share until sign-in. */
 export function useSharedContent(): void {

@@ -8,13 +8,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '../../components/ActionSheet';
 import { Avatar } from '../../components/Avatar';
+import { HostProfileCard } from '../../components/HostProfileCard';
 import type { IconName } from '../../components/Icon';
 import { TextLink } from '../../components/TextLink';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRootNavigation } from '../../navigation/routes';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { sendHostDecision } from '../../services/moderation.api';
-import { HostProfileCard } from '../Host/HostProfileCard';
 import { ReviewCard } from './ReviewCard';
 import { useDecision } from './useDecision';
 

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { ErrorState } from '../../components/ErrorState';
+import { loadNextPage, NextPageStatus } from '../../components/NextPageStatus';
 import { spacing } from '../../config/theme';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { ApiClient } from '../../services/apiClient';
-import { loadNextPage, NextPageStatus } from '../Assistant/NextPageStatus';
 
 interface PagedListProps<Item> {
   /** Pulling down refetches every query that shares the first element. */

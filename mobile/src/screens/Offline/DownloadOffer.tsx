@@ -1,26 +1,19 @@
-import { useQuery } from '@tanstack/react-query';
 import type { Plan } from '@wayfinch/common';
 import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { colors } from '../../config/theme';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useRuntime } from '../../runtime/RuntimeContext';
-import { fetchTileSource } from '../../services/offline.api';
+import { useTileSource } from '../../hooks/useTileSource';
 import { estimateDownloadBytes } from '../../services/offline/estimateDownloadBytes';
 import { useDownloadTexts } from './useDownloadTexts';
 
 /** What a download of `plan` would contain, with its estimated size. */
 export function DownloadOffer({ plan }: { plan: Plan }) {
   const { t } = useTranslation('offline', { keyPrefix: 'offer' });
-  const { apiClient } = useRuntime();
   const { formatSize } = useDownloadTexts();
   const isOnline = useIsOnline();
-  const { data: tileSource } = useQuery({
-    queryKey: ['tileSource'],
-    queryFn: ({ signal }) => fetchTileSource(apiClient, signal),
-    enabled: isOnline,
-  });
+  const tileSource = useTileSource();
   // Listing the tiles of a large plan must not delay the render of an edit.
   const deferredPlan = useDeferredValue(plan);
   const sizeBytes = useMemo(

@@ -13,6 +13,7 @@ import { useAddToPlan } from '../../components/places/useAddToPlan';
 import { useExternalApps } from '../../hooks/useExternalApps';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePlaceDetail } from '../../hooks/usePlaceDetail';
 import type { RootScreenProps } from '../../navigation/routes';
 import { FactRow } from './FactRow';
 import { formatShareMessage } from './formatShareMessage';
@@ -23,7 +24,6 @@ import { PlaceMapPreview } from './PlaceMapPreview';
 import { PlaceStats } from './PlaceStats';
 import { PlaceTips } from './PlaceTips';
 import { SourceCredit } from './SourceCredit';
-import { usePlaceDetail } from './usePlaceDetail';
 
 export function PlaceDetailScreen({
   navigation,

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { PlanCover } from '../../components/plans/PlanCover';
 import { Tag } from '../../components/Tag';
 import { colors, radii, spacing } from '../../config/theme';
 import { useToday } from '../../hooks/useToday';
 import { useRootNavigation } from '../../navigation/routes';
 import { PlanAvatars } from '../Folder/PlanAvatars';
 import { PlanCardCaption } from './PlanCardCaption';
-import { PlanCover } from './PlanCover';
 import { PlanMenuButton } from './PlanMenuButton';
 
 function useCountdownText({ startDate, dayCount }: PlanSummary): string {

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Flag } from '../../components/Flag';
+import { PlanCover } from '../../components/plans/PlanCover';
 import { ScalePressable } from '../../components/ScalePressable';
 import { colors, radii, spacing } from '../../config/theme';
 import { useRootNavigation } from '../../navigation/routes';
 import { PlanCardCaption } from './PlanCardCaption';
-import { PlanCover } from './PlanCover';
 import { PlanMenuButton } from './PlanMenuButton';
 
 export function PlanRow({ plan }: { plan: PlanSummary }) {

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -9,18 +8,13 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { Tag } from '../../components/Tag';
 import { colors, spacing } from '../../config/theme';
 import { useOpenWebPage } from '../../hooks/useOpenWebPage';
-import { useRuntime } from '../../runtime/RuntimeContext';
-import { fetchTileSource } from '../../services/offline.api';
+import { useTileSource } from '../../hooks/useTileSource';
 import { CREDIT_GROUPS } from './credits';
 
 export function CreditsScreen() {
   const { t } = useTranslation('settings', { keyPrefix: 'credits' });
-  const { apiClient } = useRuntime();
   const { openUrl } = useOpenWebPage();
-  const { data: tileSource } = useQuery({
-    queryKey: ['tileSource'],
-    queryFn: ({ signal }) => fetchTileSource(apiClient, signal),
-  });
+  const tileSource = useTileSource();
 
   return (
     <Screen isScrollable header={<ScreenHeader title={t('title')} />} contentStyle={styles.content}>

@@ -4,7 +4,7 @@ import {
   type PlanDelta,
   type PlanSummary,
 } from '@wayfinch/common';
-import { coalesceCalls } from './coalesceCalls';
+import { coalesceCalls } from '../../utils/coalesceCalls';
 import type { FolderReplica } from './folderReplica';
 import type { FolderRooms } from './folderRooms';
 import type { PlanLoader } from './planLoader';

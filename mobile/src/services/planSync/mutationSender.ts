@@ -1,7 +1,7 @@
 import { ApiError, planSchema } from '@wayfinch/common';
+import { coalesceCalls } from '../../utils/coalesceCalls';
 import { isPermanentError, NetworkError } from '../apiClient';
 import { sendPlanCreation, sendPlanDeletion, sendPlanEdit } from '../plan.api';
-import { coalesceCalls } from './coalesceCalls';
 import type { MutationQueue, RejectedMutation, StoredMutation } from './mutationQueue';
 import type { PlanLoader } from './planLoader';
 import type { PlanReplica } from './planReplica';

@@ -1,6 +1,6 @@
 import { hasErrorCode, type PlanDelta } from '@wayfinch/common';
+import { coalesceCalls } from '../../utils/coalesceCalls';
 import { fetchAllPlanSummaries, fetchPlan } from '../plan.api';
-import { coalesceCalls } from './coalesceCalls';
 import type { PlanCache } from './planCache';
 import type { PlanReplica } from './planReplica';
 import type { SyncContext } from './syncContext';

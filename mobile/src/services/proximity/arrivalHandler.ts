@@ -19,12 +19,12 @@ export interface ArrivalListener {
   onLateAnswer: (placeName: string, result: VisitResult | null) => void;
 }
 
-async function waitAtMost(work: Promise<unknown>, timeoutMs: number): Promise<void> {
+async function waitWithTimeout(promise: Promise<unknown>, timeoutMs: number): Promise<void> {
   let timer: ReturnType<typeof setTimeout> | undefined;
   const timeout = new Promise<void>((resolve) => {
     timer = setTimeout(resolve, timeoutMs);
   });
-  await Promise.race([work, timeout]);
+  await Promise.race([promise, timeout]);
   clearTimeout(timer);
 }
 
@@ -85,7 +85,7 @@ export function createArrivalHandler(context: ProximityContext, listener: Arriva
     // A batch of samples can hold a whole stay, which is a visit but needs no card.
     const newCards = arrivals.map(recordArrival).filter((card) => !hasLeft(card));
     cardQueue.insertCards(newCards);
-    await waitAtMost(sendPendingRequests(), CARD_CONTENT_TIMEOUT_MS);
+    await waitWithTimeout(sendPendingRequests(), CARD_CONTENT_TIMEOUT_MS);
 
     const [firstCard] = cardQueue.listCards();
     if (!firstCard || !context.isEnabled()) return;

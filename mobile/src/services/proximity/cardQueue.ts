@@ -1,7 +1,7 @@
 import { compareWatchReasons } from '@wayfinch/common';
 import { millisecondsInHour } from 'date-fns/constants';
 import { z } from 'zod';
-import { coalesceCalls } from '../planSync/coalesceCalls';
+import { coalesceCalls } from '../../utils/coalesceCalls';
 import { createCardText, guideCardSchema, type GuideCard } from './guideCard';
 import type { ProximityContext } from './proximityContext';
 import { createStoredValue } from './storedValue';

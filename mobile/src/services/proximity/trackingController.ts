@@ -1,6 +1,6 @@
 import type { Geofence } from '@wayfinch/common';
 import type { BackgroundLocation, TripNotice } from '../../adapters/backgroundLocation';
-import { coalesceCalls } from '../planSync/coalesceCalls';
+import { coalesceCalls } from '../../utils/coalesceCalls';
 
 type Precision = 'coarse' | 'precise';
 

@@ -1,7 +1,7 @@
 import { visitRequestSchema, type VisitResult } from '@wayfinch/common';
 import { z } from 'zod';
+import { coalesceCalls } from '../../utils/coalesceCalls';
 import { isPermanentError } from '../apiClient';
-import { coalesceCalls } from '../planSync/coalesceCalls';
 import type { SyncContext } from '../planSync/syncContext';
 import { createVisit } from '../visit.api';
 import { createStoredValue } from './storedValue';

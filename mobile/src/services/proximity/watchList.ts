@@ -11,9 +11,9 @@ import {
   type WatchedPlace,
 } from '@wayfinch/common';
 import { z } from 'zod';
+import { coalesceCalls } from '../../utils/coalesceCalls';
 import { listTodayStops } from '../activeTrip';
 import { fetchNearbyPlaces } from '../place.api';
-import { coalesceCalls } from '../planSync/coalesceCalls';
 import type { ProximityContext } from './proximityContext';
 import { createStoredValue } from './storedValue';
 

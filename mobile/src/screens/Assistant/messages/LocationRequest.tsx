@@ -14,13 +14,12 @@ export function LocationRequest({ text }: { text: string }) {
   const { locationStore } = useRuntime();
   const { canSend, sendText } = useChatContext();
   const isBlocked = useLocationPermissions()?.foreground === 'blocked';
-  const isGranted = () => locationStore.getState().permissions?.foreground === 'granted';
 
   const locationRead = useMutation({
     mutationFn: async () => {
-      const { requestPermission, readCurrentLocation } = locationStore.getState();
-      if (!isGranted()) await requestPermission('foreground');
-      return isGranted() ? readCurrentLocation() : null;
+      const { ensureForegroundPermission, readCurrentLocation } = locationStore.getState();
+      const isGranted = await ensureForegroundPermission();
+      return isGranted ? readCurrentLocation() : null;
     },
     onSuccess: (reading) => reading && sendText(text),
   });

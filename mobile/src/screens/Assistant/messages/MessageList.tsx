@@ -4,8 +4,8 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { loadNextPage, NextPageStatus, type PagedQuery } from '../../../components/NextPageStatus';
 import { spacing } from '../../../config/theme';
-import { loadNextPage, NextPageStatus, type PagedQuery } from '../NextPageStatus';
 import type { ChatRow } from './buildChatRows';
 import { ChatRowView } from './ChatRowView';
 

@@ -91,7 +91,7 @@ export function ItinerarySaveBar(props: ItinerarySaveBarProps) {
     <SaveBar
       targetPlan={target.plan ?? plans.find(({ id }) => id === target.planId) ?? null}
       newPlanTitle={reply.itinerary.title}
-      onTargetChange={target.choosePlan}
+      onTargetChange={target.selectPlan}
       action={{ ...getAction(), isLoading: target.isLoading }}
     />
   );

@@ -34,7 +34,7 @@ export function useItinerarySaving({ reply, link, target }: ItinerarySavingOptio
     savedSelectionRef.current = selection;
     updateChat(() => ({ selectedPlaceIds: emptySelection }));
     setPlanLink({ planId: result.planId, savedMessageId });
-    target.clearChoice();
+    target.clearSelection();
 
     function undoSave(): void {
       result.undo?.();

@@ -16,19 +16,20 @@ function isOtherTrip(plan: Plan | null, reply: ItineraryReply | null): boolean {
  * last saved to. After a save, a trip to another destination defaults to a new plan.
  */
 export function useSaveTarget(link: PlanLink, reply: ItineraryReply | null) {
-  const [choice, setChoice] = useState<{ planId: string | null } | null>(null);
-  const candidateId = (choice ?? link).planId;
+  const [selection, setSelection] = useState<{ planId: string | null } | null>(null);
+  const candidateId = (selection ?? link).planId;
   const { plan, status } = usePlan(candidateId);
   const isNewPlan =
-    status === 'missing' || (!choice && link.savedMessageId !== null && isOtherTrip(plan, reply));
+    status === 'missing' ||
+    (!selection && link.savedMessageId !== null && isOtherTrip(plan, reply));
 
   return {
     planId: isNewPlan ? null : candidateId,
     /** Null for a new plan, and until the plan of `planId` has loaded. */
     plan: isNewPlan ? null : plan,
     isLoading: status === 'loading',
-    choosePlan: (planId: string | null) => setChoice({ planId }),
-    clearChoice: () => setChoice(null),
+    selectPlan: (planId: string | null) => setSelection({ planId }),
+    clearSelection: () => setSelection(null),
   };
 }
 

@@ -4,13 +4,13 @@ import type { AdContext, PostFilter, PostSummary, RowOrAd } from '@wayfinch/comm
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
+import { loadNextPage, NextPageStatus } from '../../../components/NextPageStatus';
 import { AdCard } from '../../../components/sponsorship/AdCard';
 import { spacing } from '../../../config/theme';
 import { useAdSlots } from '../../../hooks/useAdSlots';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useRuntime } from '../../../runtime/RuntimeContext';
 import { getPostListQuery } from '../../../services/communityQueries';
-import { loadNextPage, NextPageStatus } from '../../Assistant/NextPageStatus';
 import { LoadFailure } from '../LoadFailure';
 import { PostCard } from '../post/PostCard';
 import { PostSkeleton } from '../post/PostSkeleton';

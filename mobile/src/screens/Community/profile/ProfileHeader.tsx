@@ -6,13 +6,13 @@ import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { FollowButton } from '../../../components/FollowButton';
+import { HostProfileCard } from '../../../components/HostProfileCard';
 import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
 import { Tag } from '../../../components/Tag';
 import { colors, radii, spacing } from '../../../config/theme';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useRootNavigation } from '../../../navigation/routes';
-import { HostProfileCard } from '../../Host/HostProfileCard';
 import { useCommunityTexts } from '../useCommunityTexts';
 
 const AVATAR_SIZE = 96;

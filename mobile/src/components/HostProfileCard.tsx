@@ -1,12 +1,12 @@
 import type { HostProfile } from '@wayfinch/common';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
-import { Tag } from '../../components/Tag';
-import { colors, radii, spacing } from '../../config/theme';
-import { formatLanguageName } from '../../utils/formatLanguageName';
+import { colors, radii, spacing } from '../config/theme';
+import { formatLanguageName } from '../utils/formatLanguageName';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { Tag } from './Tag';
 
 export function HostProfileCard({ profile }: { profile: HostProfile }) {
   const { i18n } = useTranslation();

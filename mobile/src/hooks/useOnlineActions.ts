@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import type { SheetAction } from '../../components/ActionSheet';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import type { SheetAction } from '../components/ActionSheet';
+import { useIsOnline } from './useIsOnline';
 
 /** Returns `actions`, disabled with the reason while the device is offline. */
 export function useOnlineActions(actions: SheetAction[]): SheetAction[] {

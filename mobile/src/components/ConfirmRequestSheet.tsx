@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorMessage } from '../hooks/useErrorMessage';
+import { ConfirmSheet } from './ConfirmSheet';
 
 interface ConfirmRequestSheetProps {
   title: string;

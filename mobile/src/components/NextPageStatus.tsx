@@ -1,9 +1,9 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { NoticeBanner } from '../../components/NoticeBanner';
-import { SkeletonRows } from '../../components/Skeleton';
-import { spacing } from '../../config/theme';
+import { spacing } from '../config/theme';
+import { NoticeBanner } from './NoticeBanner';
+import { SkeletonRows } from './Skeleton';
 
 export type PagedQuery = Pick<
   UseInfiniteQueryResult,

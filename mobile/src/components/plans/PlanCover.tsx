@@ -1,7 +1,7 @@
 import type { PlanSummary } from '@wayfinch/common';
 import type { ComponentProps } from 'react';
-import { Cover, getCoverGradient } from '../../components/Cover';
 import type { IllustrationName } from '../../config/illustrations';
+import { Cover, getCoverGradient } from '../Cover';
 
 const EMPTY_PLAN_ILLUSTRATIONS: IllustrationName[] = ['suitcase', 'map', 'compass'];
 

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import type { PlaceOrigin } from '@wayfinch/common';
-import { useOfflineStore } from '../../hooks/useOfflineStore';
-import { useRuntime } from '../../runtime/RuntimeContext';
-import { fetchPlaceDetail } from '../../services/place.api';
+import { useRuntime } from '../runtime/RuntimeContext';
+import { fetchPlaceDetail } from '../services/place.api';
+import { useOfflineStore } from './useOfflineStore';
 
 /** Only a catalog place has a detail. For another `origin` the query stays idle. */
 export function usePlaceDetail(placeId: string, origin: PlaceOrigin = 'catalog') {
