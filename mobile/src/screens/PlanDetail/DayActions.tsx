@@ -6,9 +6,6 @@ import { EmptyState } from '../../components/EmptyState';
 import { colors, spacing } from '../../config/theme';
 import { useRootNavigation } from '../../navigation/routes';
 
-/** Lets the buttons scroll clear of a toast. */
-const BOTTOM_PADDING = 76;
-
 interface DayActionsProps {
   planId: string;
   day: PlanDay;
@@ -56,7 +53,7 @@ export function DayActions({ planId, day, onAddStop }: DayActionsProps) {
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: spacing.gutter, paddingBottom: BOTTOM_PADDING },
+  container: { paddingHorizontal: spacing.gutter },
   buttons: { flexDirection: 'row', gap: spacing.sm },
   button: { flex: 1 },
 });

@@ -1,8 +1,11 @@
 import { getDayStartTime, type Coordinates, type LocalTime, type Plan } from '@wayfinch/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
+import { SectionHeader } from '../../components/SectionHeader';
+import { spacing } from '../../config/theme';
 import { useEditPlan } from '../../hooks/useEditPlan';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { AccommodationChip } from './AccommodationChip';
@@ -23,21 +26,24 @@ export function DaySettingsRow({ plan, dayNumber, center }: DaySettingsRowProps)
   }
 
   return (
-    <ChipRow>
-      {dayNumber !== null && (
-        <>
-          <StartTimeChip plan={plan} dayNumber={dayNumber} />
-          <AccommodationChip plan={plan} center={center} />
-        </>
-      )}
-      <Chip
-        role="checkbox"
-        icon="repeat"
-        label={t('detail.roundTrip')}
-        isSelected={plan.isRoundTrip}
-        onPress={toggleRoundTrip}
-      />
-    </ChipRow>
+    <View style={styles.section}>
+      <SectionHeader title={t('detail.settingsTitle')} />
+      <ChipRow isWrapping>
+        {dayNumber !== null && (
+          <>
+            <StartTimeChip plan={plan} dayNumber={dayNumber} />
+            <AccommodationChip plan={plan} center={center} />
+          </>
+        )}
+        <Chip
+          role="checkbox"
+          icon="repeat"
+          label={t('detail.roundTrip')}
+          isSelected={plan.isRoundTrip}
+          onPress={toggleRoundTrip}
+        />
+      </ChipRow>
+    </View>
   );
 }
 
@@ -72,3 +78,7 @@ function StartTimeChip({ plan, dayNumber }: { plan: Plan; dayNumber: number }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  section: { paddingHorizontal: spacing.gutter },
+});

@@ -1,11 +1,11 @@
 import { MAX_PLAN_DAY_COUNT, type Plan, type PlanDay } from '@wayfinch/common';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { LayoutChangeEvent, ScrollView } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
 import { IconButton } from '../../components/IconButton';
-import { getDayColor, sizes } from '../../config/theme';
+import { getDayColor, sizes, spacing } from '../../config/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useUndoableEdit } from '../../hooks/useUndoableEdit';
 import { usePlanTexts } from '../Plans/usePlanTexts';
@@ -41,15 +41,17 @@ export function DayTabs({ plan, days, selectedDayNumber, onSelect }: DayTabsProp
 
   return (
     <ChipRow scrollRef={scrollRef}>
-      {days.map((day) => (
-        <DayTab
-          key={day.dayNumber ?? 'ideas'}
-          day={day}
-          isSelected={day.dayNumber === selectedDayNumber}
-          onLayout={day.dayNumber === selectedDayNumber ? scrollToTab : undefined}
-          onPress={() => onSelect(day.dayNumber)}
-        />
-      ))}
+      <View role="tablist" style={styles.tabs}>
+        {days.map((day) => (
+          <DayTab
+            key={day.dayNumber ?? 'ideas'}
+            day={day}
+            isSelected={day.dayNumber === selectedDayNumber}
+            onLayout={day.dayNumber === selectedDayNumber ? scrollToTab : undefined}
+            onPress={() => onSelect(day.dayNumber)}
+          />
+        ))}
+      </View>
       {plan.dayCount < MAX_PLAN_DAY_COUNT && (
         <IconButton
           icon="add"
@@ -93,3 +95,7 @@ function DayTab({ day: { dayNumber, date, stops, schedule }, ...chipProps }: Day
     />
   );
 }
+
+const styles = StyleSheet.create({
+  tabs: { flexDirection: 'row', gap: spacing.sm },
+});

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { colors, radii, spacing } from '../../config/theme';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useRootNavigation, type RootScreenProps } from '../../navigation/routes';
 import { PlanCredit } from '../Community/PlanCredit';
 import { SyncStatusBanner } from '../Folder/SyncStatusBanner';
@@ -25,6 +26,9 @@ import { TravelCard } from './TravelCard';
 import { usePlanCenter } from './usePlanCenter';
 import { useSelectedDay } from './useSelectedDay';
 
+/** Lets the end of the list scroll clear of a toast. */
+const LIST_BOTTOM_PADDING = 76;
+
 export function PlanDetailScreen({ route }: RootScreenProps<'PlanDetail'>) {
   return (
     <PlanLoader
@@ -38,6 +42,7 @@ function PlanDetail({ plan }: { plan: Plan }) {
   const { t } = useTranslation('plans');
   const navigation = useRootNavigation();
   const { days, ideas, selectedDay: day, selectDay } = useSelectedDay(plan);
+  const isShortScreen = useIsShortScreen();
   const center = usePlanCenter(plan, day);
   const [selectedStopId, setSelectedStopId] = useState<string | null>(null);
   const [editedStop, setEditedStop] = useState<Stop | null>(null);
@@ -50,6 +55,8 @@ function PlanDetail({ plan }: { plan: Plan }) {
     navigation.navigate('Route', { ...dayReference, shouldOptimize: true });
   const openStopPicker = () => setIsAddingStop(true);
 
+  // On a short screen the card follows the stops, which it would otherwise push out of view.
+  const travelCard = <TravelCard plan={plan} days={days} selectedDay={day} />;
   const listHeader = (
     <View>
       <View style={styles.controls}>
@@ -63,8 +70,7 @@ function PlanDetail({ plan }: { plan: Plan }) {
           selectedDayNumber={day.dayNumber}
           onSelect={selectDay}
         />
-        <TravelCard plan={plan} days={days} selectedDay={day} />
-        <DaySettingsRow plan={plan} dayNumber={day.dayNumber} center={center} />
+        {!isShortScreen && travelCard}
       </View>
       <DayDeparture day={day} />
     </View>
@@ -73,6 +79,10 @@ function PlanDetail({ plan }: { plan: Plan }) {
     <View>
       <DayReturn day={day} />
       <DayActions planId={plan.id} day={day} onAddStop={openStopPicker} />
+      <View style={styles.settings}>
+        <DaySettingsRow plan={plan} dayNumber={day.dayNumber} center={center} />
+        {isShortScreen && travelCard}
+      </View>
     </View>
   );
 
@@ -130,6 +140,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.background,
   },
-  controls: { gap: 6, paddingBottom: 6 },
+  controls: { gap: 6, paddingBottom: 10 },
+  settings: { gap: spacing.sm, paddingTop: spacing.xl, paddingBottom: LIST_BOTTOM_PADDING },
   banner: { marginHorizontal: spacing.gutter, marginTop: spacing.xs },
 });

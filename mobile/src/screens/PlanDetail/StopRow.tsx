@@ -42,7 +42,6 @@ export function StopRow({ step, number, activity, isSelected, onPress, onMove }:
       overline={formatOverline()}
       subtitle={note ?? t('stop.addNote')}
       isHighlighted={isSelected}
-      aria-selected={isSelected}
       onPress={onPress}
       trailing={<DragHandle stopName={place.name} onMove={onMove} />}
       footer={<StopWarning step={step} />}

@@ -21,7 +21,7 @@ export function TravelCard({ plan, days, selectedDay }: TravelCardProps) {
   const tripTotals = sumTravelTotals(days);
   const hasRoute = selectedDay.path.length > 1;
   const hasTripTotals =
-    selectedDay.dayNumber !== null && days.length > 1 && tripTotals.distanceM > 0;
+    selectedDay.dayNumber !== null && tripTotals.distanceM > selectedDay.schedule.distanceM;
 
   return (
     <ListGroup style={styles.card}>
