@@ -20,7 +20,6 @@ export function FollowButton({ user, isCompact = false, style }: FollowButtonPro
   const name = user.displayName || t('unnamedTraveler');
   const pressableProps = {
     'aria-label': t(isFollowed ? 'follow.followingName' : 'follow.followName', { name }),
-    'aria-selected': isFollowed,
     hasHaptics: true,
     onPress: toggleFollow,
   };

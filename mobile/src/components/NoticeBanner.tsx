@@ -35,17 +35,23 @@ export function NoticeBanner({
 }: NoticeBannerProps) {
   const { t } = useTranslation('common');
   const { color, defaultIcon } = noticeTones[tone];
+  // Two trailing controls would leave the message too narrow a column.
+  const isActionBelow = onDismiss !== undefined;
 
   return (
     <View style={[styles.banner, { borderColor: applyOpacity(color, 0.35) }, style]}>
       <Icon name={icon ?? defaultIcon} color={color} />
-      <View accessible role="alert" aria-live="polite" style={styles.texts}>
-        {title ? <AppText variant="label">{title}</AppText> : null}
-        <AppText variant="caption" color={title ? colors.textSecondary : colors.text}>
-          {message}
-        </AppText>
+      <View style={[styles.content, !isActionBelow && styles.inlineContent]}>
+        <View accessible role="alert" aria-live="polite" style={styles.texts}>
+          {title ? <AppText variant="label">{title}</AppText> : null}
+          <AppText variant="caption" color={title ? colors.textSecondary : colors.text}>
+            {message}
+          </AppText>
+        </View>
+        {action && (
+          <TextLink {...action} style={isActionBelow ? styles.actionBelow : styles.inlineAction} />
+        )}
       </View>
-      {action && <TextLink label={action.label} onPress={action.onPress} style={styles.action} />}
       {onDismiss && (
         <IconButton
           icon="close"
@@ -70,7 +76,15 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     backgroundColor: colors.surface,
   },
-  texts: { flex: 1, gap: 2, paddingVertical: spacing.md },
-  action: { maxWidth: '36%' },
+  content: { flex: 1 },
+  inlineContent: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 10,
+  },
+  texts: { flexShrink: 1, gap: 2, paddingVertical: spacing.md },
+  inlineAction: { maxWidth: '42%' },
+  actionBelow: { alignSelf: 'flex-start', marginTop: -spacing.xl },
   dismissButton: { marginHorizontal: -10 },
 });

@@ -55,7 +55,12 @@ export function PlaceRow({
       ]}
     >
       <View style={styles.row}>
-        <OptionalPressable style={styles.summary} {...pressableProps}>
+        <OptionalPressable
+          // ARIA does not allow aria-selected on a button.
+          accessibilityState={{ selected: isHighlighted }}
+          style={styles.summary}
+          {...pressableProps}
+        >
           <View>
             {place ? <PlaceTile place={place} /> : <UnresolvedTile />}
             {number !== undefined && (

@@ -56,7 +56,6 @@ export function PlaceSummaryRow({
       place={place}
       title={place.name}
       aria-label={labelParts.filter(Boolean).join(', ')}
-      aria-selected={rowProps.isHighlighted}
       subtitle={
         <>
           {score !== null && (

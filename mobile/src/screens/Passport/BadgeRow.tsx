@@ -39,7 +39,7 @@ export function BadgeRow({ badge }: { badge: Badge }) {
               trackColor={colors.borderStrong}
               style={styles.progressBar}
             />
-            <AppText variant="footnote" color={colors.textMuted}>
+            <AppText variant="footnote" color={colors.textMuted} align="right" style={styles.count}>
               {formatBadgeProgress(badge)}
             </AppText>
           </View>
@@ -53,5 +53,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 14, paddingVertical: spacing.md },
   texts: { flex: 1 },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: spacing.xs },
-  progressBar: { flex: 1, marginRight: spacing.sm },
+  progressBar: { flex: 1 },
+  // Gives the bars of all rows one length.
+  count: { minWidth: '42%' },
 });

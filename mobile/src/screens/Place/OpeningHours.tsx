@@ -74,7 +74,7 @@ function DayRow({ day, isToday }: { day: DayHours; isToday: boolean }) {
   }
 
   return (
-    <View accessible role="listitem" style={styles.day}>
+    <View accessible style={styles.day}>
       <AppText color={color}>{isToday ? t('today') : formatDate(day.date, 'weekdayLong')}</AppText>
       <AppText color={color} align="right" style={styles.ranges}>
         {formatRanges()}

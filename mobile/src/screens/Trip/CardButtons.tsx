@@ -48,6 +48,6 @@ export function CardButtons({ audioGuide, listenVariant, action }: CardButtonsPr
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1 },
 });

@@ -48,7 +48,7 @@ export function RouteItinerary({ overview, stops, action }: RouteItineraryProps)
         trailing={action}
       />
       {days.length > 1 && (
-        <ChipRow style={styles.dayTabs}>
+        <ChipRow role="tablist" style={styles.dayTabs}>
           {days.map(({ dayNumber }, index) => (
             <Chip
               key={index}
