@@ -1,4 +1,4 @@
-import { Router } from 'express';
+import type { IRouter } from 'express';
 import type { Dependencies } from '../dependencies.ts';
 import { getUserId } from '../middleware/authentication.ts';
 import { getUploadedImage, parseImageUpload } from '../middleware/imageUpload.ts';
@@ -9,8 +9,7 @@ import { replaceAvatar } from '../services/account/profile.service.ts';
 
 const MAX_EXPORTS_PER_MINUTE = 5;
 
-export function createAccountRouter(dependencies: Dependencies): Router {
-  const router = Router();
+export function addAccountRoutes(router: IRouter, dependencies: Dependencies): void {
   const limitExportRate = limitRequestRate(MAX_EXPORTS_PER_MINUTE, getUserId);
 
   router.put('/me/avatar', parseImageUpload, async (request, response) => {
@@ -30,6 +29,4 @@ export function createAccountRouter(dependencies: Dependencies): Router {
     await deleteAccount(dependencies, getUserId(request));
     response.sendStatus(204);
   });
-
-  return router;
 }

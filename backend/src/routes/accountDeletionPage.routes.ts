@@ -1,5 +1,5 @@
 import { parseRequest, signInCodeRequestSchema, signInRequestSchema } from '@wayfinch/common';
-import { Router, type Request } from 'express';
+import type { IRouter, Request } from 'express';
 import { z } from 'zod';
 import type { Dependencies } from '../dependencies.ts';
 import { toApiError } from '../middleware/errorHandler.ts';
@@ -22,9 +22,8 @@ function getFormState(request: Request) {
   return { ...typedEmailSchema.parse(request.body), language: getPageLanguage(request) };
 }
 
-export function createAccountDeletionPageRouter(dependencies: Dependencies): Router {
+export function addAccountDeletionPageRoutes(router: IRouter, dependencies: Dependencies): void {
   const { logger } = dependencies;
-  const router = Router();
   router.use('/delete-account', parsePublicFormBody);
 
   router.get('/delete-account{/codes}', (request, response) => {
@@ -61,6 +60,4 @@ export function createAccountDeletionPageRouter(dependencies: Dependencies): Rou
       sendPage(response.status(status), createCodeFormPage({ ...form, errorCode }));
     }
   });
-
-  return router;
 }

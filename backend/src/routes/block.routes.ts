@@ -1,13 +1,11 @@
 import { idParamsSchema, parseRequest } from '@wayfinch/common';
-import { Router } from 'express';
+import type { IRouter } from 'express';
 import { pageQuerySchema } from '../database/pagination.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { getUserId } from '../middleware/authentication.ts';
 import { blockUser, listBlockedUsers, unblockUser } from '../services/moderation/block.service.ts';
 
-export function createBlockRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function addBlockRoutes(router: IRouter, dependencies: Dependencies): void {
   router.get('/blocks', async (request, response) => {
     const pageQuery = parseRequest(pageQuerySchema, request.query);
     response.json(await listBlockedUsers(dependencies, getUserId(request), pageQuery));
@@ -24,6 +22,4 @@ export function createBlockRouter(dependencies: Dependencies): Router {
     await unblockUser(dependencies, getUserId(request), id);
     response.sendStatus(204);
   });
-
-  return router;
 }

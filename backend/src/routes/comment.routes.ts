@@ -1,5 +1,5 @@
 import { idParamsSchema, newCommentSchema, parseRequest } from '@wayfinch/common';
-import { Router } from 'express';
+import type { IRouter } from 'express';
 import { pageQuerySchema } from '../database/pagination.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { getUserId } from '../middleware/authentication.ts';
@@ -9,9 +9,7 @@ import {
   listComments,
 } from '../services/community/comment.service.ts';
 
-export function createCommentRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function addCommentRoutes(router: IRouter, dependencies: Dependencies): void {
   router.get('/posts/:id/comments', async (request, response) => {
     const { id } = parseRequest(idParamsSchema, request.params);
     const query = { ...parseRequest(pageQuerySchema, request.query), postId: id };
@@ -29,6 +27,4 @@ export function createCommentRouter(dependencies: Dependencies): Router {
     await deleteComment(dependencies, getUserId(request), id);
     response.sendStatus(204);
   });
-
-  return router;
 }

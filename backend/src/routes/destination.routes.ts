@@ -1,5 +1,5 @@
 import { destinationsQuerySchema, parseRequest } from '@wayfinch/common';
-import { Router } from 'express';
+import type { IRouter } from 'express';
 import type { Dependencies } from '../dependencies.ts';
 import { getUserId } from '../middleware/authentication.ts';
 import { getLanguage } from '../middleware/language.ts';
@@ -9,9 +9,8 @@ import {
   translateDestinationHistory,
 } from '../services/places/destination.service.ts';
 
-export function createDestinationRouter(dependencies: Dependencies): Router {
+export function addDestinationRoutes(router: IRouter, dependencies: Dependencies): void {
   const { database } = dependencies;
-  const router = Router();
 
   router.get('/destinations', async (request, response) => {
     const query = parseRequest(destinationsQuerySchema, request.query);
@@ -30,6 +29,4 @@ export function createDestinationRouter(dependencies: Dependencies): Router {
     };
     response.json(await translateDestinationHistory(dependencies, input));
   });
-
-  return router;
 }

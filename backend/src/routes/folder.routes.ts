@@ -7,7 +7,7 @@ import {
   parseRequest,
   pushRegistrationSchema,
 } from '@wayfinch/common';
-import { Router, type Request } from 'express';
+import type { IRouter, Request } from 'express';
 import type { Dependencies } from '../dependencies.ts';
 import { getSession, getUserId } from '../middleware/authentication.ts';
 import {
@@ -26,9 +26,7 @@ function getMembership(request: Request) {
   return { userId: getUserId(request), folderId: parseRequest(idParamsSchema, request.params).id };
 }
 
-export function createFolderRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function addFolderRoutes(router: IRouter, dependencies: Dependencies): void {
   router.get('/folders', async (request, response) => {
     response.json(await listFolders(dependencies, getUserId(request)));
   });
@@ -77,6 +75,4 @@ export function createFolderRouter(dependencies: Dependencies): Router {
     await registerPushToken(dependencies, getSession(request).id, token);
     response.sendStatus(204);
   });
-
-  return router;
 }

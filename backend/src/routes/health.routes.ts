@@ -1,13 +1,9 @@
-import { Router } from 'express';
+import type { IRouter } from 'express';
 import type { Dependencies } from '../dependencies.ts';
 import { checkHealth } from '../services/health.service.ts';
 
-export function createHealthRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function addHealthRoutes(router: IRouter, dependencies: Dependencies): void {
   router.get('/health', async (_request, response) => {
     response.json(await checkHealth(dependencies));
   });
-
-  return router;
 }

@@ -1,5 +1,5 @@
 import { hostProfileSchema, parseRequest } from '@wayfinch/common';
-import { Router } from 'express';
+import type { IRouter } from 'express';
 import type { Dependencies } from '../dependencies.ts';
 import { getUserId } from '../middleware/authentication.ts';
 import {
@@ -8,9 +8,7 @@ import {
   withdrawHostApplication,
 } from '../services/moderation/hostApplication.service.ts';
 
-export function createHostApplicationRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function addHostApplicationRoutes(router: IRouter, dependencies: Dependencies): void {
   router.get('/me/host-application', async (request, response) => {
     response.json(await getHostApplication(dependencies, getUserId(request)));
   });
@@ -24,6 +22,4 @@ export function createHostApplicationRouter(dependencies: Dependencies): Router 
     await withdrawHostApplication(dependencies, getUserId(request));
     response.sendStatus(204);
   });
-
-  return router;
 }

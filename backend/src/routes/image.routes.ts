@@ -1,11 +1,9 @@
 import { idParamsSchema, parseRequest } from '@wayfinch/common';
-import { Router } from 'express';
+import type { IRouter } from 'express';
 import type { Dependencies } from '../dependencies.ts';
 import { getJpeg } from '../services/image.service.ts';
 
-export function createImageRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function addImageRoutes(router: IRouter, dependencies: Dependencies): void {
   router.get('/images/:id', async (request, response) => {
     const { id } = parseRequest(idParamsSchema, request.params);
     const jpeg = await getJpeg(dependencies, id);
@@ -16,6 +14,4 @@ export function createImageRouter(dependencies: Dependencies): Router {
     });
     response.type('jpeg').send(jpeg);
   });
-
-  return router;
 }

@@ -6,7 +6,7 @@ import {
   newLinkImportSchema,
   parseRequest,
 } from '@wayfinch/common';
-import { Router, type Request } from 'express';
+import type { IRouter, Request } from 'express';
 import { pageQuerySchema } from '../database/pagination.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { getUserId } from '../middleware/authentication.ts';
@@ -31,9 +31,7 @@ function getCandidateReference(request: Request) {
   return { ...parseRequest(candidateParamsSchema, request.params), userId: getUserId(request) };
 }
 
-export function createImportRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function addImportRoutes(router: IRouter, dependencies: Dependencies): void {
   router.get('/imports', async (request, response) => {
     const pageQuery = parseRequest(pageQuerySchema, request.query);
     response.json(await listImports(dependencies, getUserId(request), pageQuery));
@@ -70,6 +68,4 @@ export function createImportRouter(dependencies: Dependencies): Router {
     const reference = getCandidateReference(request);
     response.json(await setCandidateRemoved(dependencies, reference, isRemoved));
   });
-
-  return router;
 }

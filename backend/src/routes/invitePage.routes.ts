@@ -1,5 +1,5 @@
 import { inviteCodeSchema, type InvitePreview, type Language } from '@wayfinch/common';
-import { Router, type Response } from 'express';
+import type { IRouter, Response } from 'express';
 import type { Dependencies } from '../dependencies.ts';
 import { getTranslator } from '../locales/getTranslator.ts';
 import { getLanguage } from '../middleware/language.ts';
@@ -37,9 +37,7 @@ function sendExpiredPage(response: Response, language: Language): void {
   sendPage(response.status(404), { language, title, description: message, body });
 }
 
-export function createInvitePageRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function addInvitePageRoutes(router: IRouter, dependencies: Dependencies): void {
   router.get('/invites/:inviteCode', async (request, response) => {
     const inviteCode = inviteCodeSchema.safeParse(request.params.inviteCode).data;
     const invite = inviteCode && (await findInvite(dependencies, inviteCode));
@@ -47,6 +45,4 @@ export function createInvitePageRouter(dependencies: Dependencies): Router {
     if (invite) sendInvitePage(response, getLanguage(request), { ...invite, inviteCode });
     else sendExpiredPage(response, getLanguage(request));
   });
-
-  return router;
 }

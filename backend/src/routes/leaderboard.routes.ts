@@ -1,5 +1,5 @@
 import { idParamsSchema, parseRequest } from '@wayfinch/common';
-import { Router } from 'express';
+import type { IRouter } from 'express';
 import type { Dependencies } from '../dependencies.ts';
 import { getUserId } from '../middleware/authentication.ts';
 import {
@@ -10,9 +10,7 @@ import {
 import { getLeaderboard } from '../services/passport/leaderboard.service.ts';
 import { leaderboardQuerySchema } from '../services/passport/leaderboardQuery.ts';
 
-export function createLeaderboardRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function addLeaderboardRoutes(router: IRouter, dependencies: Dependencies): void {
   router.get('/leaderboard', async (request, response) => {
     const query = parseRequest(leaderboardQuerySchema, request.query);
     response.json(await getLeaderboard(dependencies, getUserId(request), query));
@@ -33,6 +31,4 @@ export function createLeaderboardRouter(dependencies: Dependencies): Router {
     await unfollowUser(dependencies, { followerId: getUserId(request), followeeId: id });
     response.sendStatus(204);
   });
-
-  return router;
 }

@@ -5,7 +5,7 @@ import {
   idSchema,
   parseRequest,
 } from '@wayfinch/common';
-import { Router } from 'express';
+import type { IRouter } from 'express';
 import { pageQuerySchema } from '../database/pagination.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { requireModerator } from '../middleware/requireModerator.ts';
@@ -22,8 +22,7 @@ import {
 
 const imageParamsSchema = idParamsSchema.extend({ imageId: idSchema });
 
-export function createModerationRouter(dependencies: Dependencies): Router {
-  const router = Router();
+export function addModerationRoutes(router: IRouter, dependencies: Dependencies): void {
   router.use('/moderation', requireModerator(dependencies));
 
   router.get('/moderation/counts', async (_request, response) => {
@@ -56,6 +55,4 @@ export function createModerationRouter(dependencies: Dependencies): Router {
     await reviewHostApplication(dependencies, id, parseRequest(hostDecisionSchema, request.body));
     response.sendStatus(204);
   });
-
-  return router;
 }

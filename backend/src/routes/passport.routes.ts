@@ -1,14 +1,12 @@
 import { parseRequest, visitRequestSchema } from '@wayfinch/common';
-import { Router } from 'express';
+import type { IRouter } from 'express';
 import { pageQuerySchema } from '../database/pagination.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { getUserId } from '../middleware/authentication.ts';
 import { getPassport } from '../services/passport/passport.service.ts';
 import { listVisits, recordVisit } from '../services/passport/visit.service.ts';
 
-export function createPassportRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function addPassportRoutes(router: IRouter, dependencies: Dependencies): void {
   router.post('/visits', async (request, response) => {
     const visit = parseRequest(visitRequestSchema, request.body);
     response.json(await recordVisit(dependencies, getUserId(request), visit));
@@ -22,6 +20,4 @@ export function createPassportRouter(dependencies: Dependencies): Router {
   router.get('/passport', async (request, response) => {
     response.json(await getPassport(dependencies, getUserId(request)));
   });
-
-  return router;
 }

@@ -6,7 +6,7 @@ import {
   placeSearchQuerySchema,
   viewportQuerySchema,
 } from '@wayfinch/common';
-import { Router } from 'express';
+import type { IRouter } from 'express';
 import type { Dependencies } from '../dependencies.ts';
 import { getUserId } from '../middleware/authentication.ts';
 import { getLanguage } from '../middleware/language.ts';
@@ -18,9 +18,8 @@ import {
 import { getNearbyPlaces, getViewportPlaces } from '../services/places/placeMap.service.ts';
 import { searchPlaces } from '../services/places/placeSearch.service.ts';
 
-export function createPlaceRouter(dependencies: Dependencies): Router {
+export function addPlaceRoutes(router: IRouter, dependencies: Dependencies): void {
   const { database } = dependencies;
-  const router = Router();
 
   router.get('/places', async (request, response) => {
     const query = parseRequest(placeSearchQuerySchema, request.query);
@@ -55,6 +54,4 @@ export function createPlaceRouter(dependencies: Dependencies): Router {
     const input = { userId: getUserId(request), placeId: id, language: getLanguage(request) };
     response.json(await generatePlaceDescription(dependencies, input));
   });
-
-  return router;
 }

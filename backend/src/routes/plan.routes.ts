@@ -5,7 +5,7 @@ import {
   parseRequest,
   updatePlanRequestSchema,
 } from '@wayfinch/common';
-import { Router } from 'express';
+import type { IRouter } from 'express';
 import { pageQuerySchema } from '../database/pagination.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { getUserId } from '../middleware/authentication.ts';
@@ -18,9 +18,7 @@ import {
 } from '../services/plans/plan.service.ts';
 import { getRequester } from './getRequester.ts';
 
-export function createPlanRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function addPlanRoutes(router: IRouter, dependencies: Dependencies): void {
   router.get('/plans', async (request, response) => {
     const query = parseRequest(pageQuerySchema, request.query);
     response.json(await listPlans(dependencies, getUserId(request), query));
@@ -53,6 +51,4 @@ export function createPlanRouter(dependencies: Dependencies): Router {
     await deletePlan(dependencies, getRequester(request), id);
     response.sendStatus(204);
   });
-
-  return router;
 }

@@ -7,7 +7,7 @@ import {
   postFilterSchema,
   postReactionSchema,
 } from '@wayfinch/common';
-import { Router } from 'express';
+import type { IRouter } from 'express';
 import { z } from 'zod';
 import { pageQuerySchema } from '../database/pagination.ts';
 import type { Dependencies } from '../dependencies.ts';
@@ -26,9 +26,7 @@ import { createPost, uploadPostPhoto } from '../services/community/publish.servi
 const postQuerySchema = postFilterSchema.extend(pageQuerySchema.shape);
 const reactionParamsSchema = z.object({ postId: idSchema, reaction: postReactionSchema });
 
-export function createPostRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function addPostRoutes(router: IRouter, dependencies: Dependencies): void {
   router.get('/posts', async (request, response) => {
     const query = parseRequest(postQuerySchema, request.query);
     response.json(await listPosts(dependencies, getUserId(request), query));
@@ -74,6 +72,4 @@ export function createPostRouter(dependencies: Dependencies): Router {
     await removeReaction(dependencies, { ...params, userId: getUserId(request) });
     response.sendStatus(204);
   });
-
-  return router;
 }

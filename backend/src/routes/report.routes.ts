@@ -1,17 +1,13 @@
 import { parseRequest, reportRequestSchema } from '@wayfinch/common';
-import { Router } from 'express';
+import type { IRouter } from 'express';
 import type { Dependencies } from '../dependencies.ts';
 import { getUserId } from '../middleware/authentication.ts';
 import { createReport } from '../services/moderation/report.service.ts';
 
-export function createReportRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function addReportRoutes(router: IRouter, dependencies: Dependencies): void {
   router.post('/reports', async (request, response) => {
     const report = parseRequest(reportRequestSchema, request.body);
     await createReport(dependencies, getUserId(request), report);
     response.sendStatus(204);
   });
-
-  return router;
 }

@@ -1,13 +1,12 @@
 import { parseRequest, signInCodeRequestSchema, signInRequestSchema } from '@wayfinch/common';
-import { Router } from 'express';
+import type { IRouter } from 'express';
 import type { Dependencies } from '../dependencies.ts';
 import { getLanguage } from '../middleware/language.ts';
 import { getIpAddress } from '../middleware/rateLimit.ts';
 import { parsePublicJsonBody } from '../middleware/requestParsing.ts';
 import { sendSignInCode, signInWithCode } from '../services/signIn.service.ts';
 
-export function createSignInRouter(dependencies: Dependencies): Router {
-  const router = Router();
+export function addSignInRoutes(router: IRouter, dependencies: Dependencies): void {
   router.use('/auth', parsePublicJsonBody);
 
   router.post('/auth/codes', async (request, response) => {
@@ -27,6 +26,4 @@ export function createSignInRouter(dependencies: Dependencies): Router {
       await signInWithCode(dependencies, { ...credentials, language: getLanguage(request) }),
     );
   });
-
-  return router;
 }

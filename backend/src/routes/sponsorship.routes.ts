@@ -4,14 +4,12 @@ import {
   sponsoredItemIdSchema,
   sponsorshipEventSchema,
 } from '@wayfinch/common';
-import { Router } from 'express';
+import type { IRouter } from 'express';
 import type { Dependencies } from '../dependencies.ts';
 import { getUserId } from '../middleware/authentication.ts';
 import { hideAd, listAds, recordSponsorshipEvent } from '../services/sponsorship.service.ts';
 
-export function createSponsorshipRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function addSponsorshipRoutes(router: IRouter, dependencies: Dependencies): void {
   router.get('/ads', async (request, response) => {
     const context = parseRequest(adContextSchema, request.query);
     response.json(await listAds(dependencies, getUserId(request), context));
@@ -28,6 +26,4 @@ export function createSponsorshipRouter(dependencies: Dependencies): Router {
     await recordSponsorshipEvent(dependencies, getUserId(request), event);
     response.sendStatus(204);
   });
-
-  return router;
 }

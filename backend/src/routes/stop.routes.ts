@@ -4,14 +4,12 @@ import {
   parseRequest,
   updateStopRequestSchema,
 } from '@wayfinch/common';
-import { Router } from 'express';
+import type { IRouter } from 'express';
 import type { Dependencies } from '../dependencies.ts';
 import { editPlan, editStop } from '../services/plans/plan.service.ts';
 import { getRequester } from './getRequester.ts';
 
-export function createStopRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function addStopRoutes(router: IRouter, dependencies: Dependencies): void {
   router.post('/stops', async (request, response) => {
     const { planId, ...body } = parseRequest(addStopsRequestSchema, request.body);
     response.json(await editPlan(dependencies, getRequester(request), planId, body));
@@ -22,6 +20,4 @@ export function createStopRouter(dependencies: Dependencies): Router {
     const body = parseRequest(updateStopRequestSchema, request.body);
     response.json(await editStop(dependencies, getRequester(request), id, body));
   });
-
-  return router;
 }

@@ -7,7 +7,7 @@ import {
   parseRequest,
   threadChangesSchema,
 } from '@wayfinch/common';
-import { Router, type Request } from 'express';
+import type { IRouter, Request } from 'express';
 import { pageQuerySchema } from '../database/pagination.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { getUserId } from '../middleware/authentication.ts';
@@ -40,9 +40,7 @@ function getSender(request: Request): MessageSender {
   return { ...getThreadKey(request), language: getLanguage(request) };
 }
 
-export function createThreadRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function addThreadRoutes(router: IRouter, dependencies: Dependencies): void {
   router.get('/assistant/quota', async (request, response) => {
     response.json(await getAssistantQuota(dependencies, getUserId(request)));
   });
@@ -94,6 +92,4 @@ export function createThreadRouter(dependencies: Dependencies): Router {
     const message = parseRequest(interestsMessageSchema, request.body);
     response.json(await sendInterestsMessage(dependencies, getSender(request), message));
   });
-
-  return router;
 }

@@ -1,12 +1,8 @@
-import { Router } from 'express';
+import type { IRouter } from 'express';
 import type { Dependencies } from '../dependencies.ts';
 
-export function createTileSourceRouter({ config }: Dependencies): Router {
-  const router = Router();
-
+export function addTileSourceRoutes(router: IRouter, { config }: Dependencies): void {
   router.get('/tile-source', (_request, response) => {
     response.json({ tileSource: config.tileSource });
   });
-
-  return router;
 }

@@ -1,13 +1,9 @@
 import { computeDurationMatrix, parseRequest, travelMatrixRequestSchema } from '@wayfinch/common';
-import { Router } from 'express';
+import type { IRouter } from 'express';
 
-export function createTravelMatrixRouter(): Router {
-  const router = Router();
-
+export function addTravelMatrixRoutes(router: IRouter): void {
   router.post('/travel-matrix', (request, response) => {
     const { points, travelMode } = parseRequest(travelMatrixRequestSchema, request.body);
     response.json({ durationsS: computeDurationMatrix(points, travelMode) });
   });
-
-  return router;
 }

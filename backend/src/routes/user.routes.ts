@@ -1,14 +1,12 @@
 import { parseRequest, userChangesSchema } from '@wayfinch/common';
-import { Router } from 'express';
+import type { IRouter } from 'express';
 import type { Dependencies } from '../dependencies.ts';
 import { getSession, getUserId } from '../middleware/authentication.ts';
 import { updateProfile } from '../services/account/profile.service.ts';
 import { endSession } from '../services/session.service.ts';
 import { getCurrentUser } from '../services/user.service.ts';
 
-export function createUserRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
+export function addUserRoutes(router: IRouter, dependencies: Dependencies): void {
   router.get('/me', async (request, response) => {
     response.json(await getCurrentUser(dependencies, getUserId(request)));
   });
@@ -22,6 +20,4 @@ export function createUserRouter(dependencies: Dependencies): Router {
     await endSession(dependencies, getSession(request).id);
     response.sendStatus(204);
   });
-
-  return router;
 }
