@@ -5,6 +5,9 @@ import { RuntimeContext } from '@wayfinch/mobile/src/runtime/RuntimeContext';
 import { registerRootComponent } from 'expo';
 import { createPreviewAdapters } from './src/createPreviewAdapters';
 import { PreviewFrame } from './src/frame/PreviewFrame';
+import { preloadIllustrations } from './src/preloadIllustrations';
+
+preloadIllustrations();
 
 const runtime = createAppRuntime(createPreviewAdapters());
 
