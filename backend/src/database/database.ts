@@ -1,6 +1,8 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { Kysely } from 'kysely';
 import pg from 'pg';
 import type { Logger } from '../config/logger.ts';
+import { createPreparingPool } from './preparedStatements.ts';
+import { CamelCaseResultPlugin, SnakeCaseDialect } from './snakeCase.ts';
 import type { Tables } from './tables.ts';
 
 /** A connection pool or a transaction. */
@@ -39,7 +41,7 @@ export function createPool(
 
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    dialect: new SnakeCaseDialect({ pool: createPreparingPool(pool) }),
+    plugins: [new CamelCaseResultPlugin({ maintainNestedObjectKeys: true })],
   });
 }

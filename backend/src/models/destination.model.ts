@@ -23,8 +23,15 @@ const PLACE_COUNT = sql<number>`(
   SELECT count(*) FROM places WHERE destination_id = destinations.id AND is_listed
 )`.as('placeCount');
 
-export function listDestinationOutlines(database: Database): Promise<DestinationOutline[]> {
-  return database.selectFrom('destinations').select(OUTLINE_COLUMNS).orderBy('name').execute();
+const outlinesByDatabase = new WeakMap<Database, DestinationOutline[]>();
+
+/** Reads the table once, because only `prepareDatabase` writes it. */
+export async function listDestinationOutlines(database: Database): Promise<DestinationOutline[]> {
+  const outlines =
+    outlinesByDatabase.get(database) ??
+    (await database.selectFrom('destinations').select(OUTLINE_COLUMNS).orderBy('name').execute());
+  outlinesByDatabase.set(database, outlines);
+  return [...outlines];
 }
 
 export function listDestinations(

@@ -1,6 +1,7 @@
 import type { Place, Stop } from '@wayfinch/common';
 import { sql } from 'kysely';
 import type { Database } from '../database/database.ts';
+import { toSnakeCase } from '../database/snakeCase.ts';
 import { PLACE_COLUMNS } from './place.model.ts';
 
 export interface PositionedStop extends Stop {
@@ -24,11 +25,8 @@ const STOP_COLUMNS = [
 
 /** Returns the arguments of json_build_object for columns written as `table.name`. */
 function listJsonFields(columns: readonly string[]) {
-  const fields = columns.map((column) => {
-    const snakeCaseColumn = column.replace(/[A-Z]/g, '_$&').toLowerCase();
-    return `'${column.split('.')[1]}', ${snakeCaseColumn}`;
-  });
-  // One raw node, because Kysely transforms and compiles every node again for each query.
+  const fields = columns.map((column) => `'${column.split('.')[1]}', ${toSnakeCase(column)}`);
+  // One raw node, because Kysely compiles every node again for each query.
   return sql.raw(fields.join(', '));
 }
 

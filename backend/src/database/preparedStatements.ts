@@ -1,0 +1,50 @@
+import type { PostgresCursor, PostgresPool, PostgresPoolClient, PostgresQueryResult } from 'kysely';
+import pg from 'pg';
+
+/** Bounds the memory of each connection. Further statements run unprepared. */
+const MAX_PREPARED_STATEMENT_COUNT = 500;
+
+/** "cached plan must not change result type", after a migration by another instance. */
+const SQLSTATE_FEATURE_NOT_SUPPORTED = '0A000';
+
+const statementNameByText = new Map<string, string>();
+
+function getStatementName(text: string): string | undefined {
+  if (!statementNameByText.has(text) && statementNameByText.size < MAX_PREPARED_STATEMENT_COUNT) {
+    statementNameByText.set(text, `wayfinch_${statementNameByText.size}`);
+  }
+  return statementNameByText.get(text);
+}
+
+function createPreparingClient(client: pg.PoolClient): PostgresPoolClient {
+  let hasStaleStatement = false;
+
+  async function runStatement(text: string, values: unknown[]): Promise<pg.QueryResult> {
+    // A text without parameters may hold several statements, which cannot be prepared.
+    const name = values.length > 0 ? getStatementName(text) : undefined;
+    try {
+      return await client.query({ name, text, values });
+    } catch (error) {
+      hasStaleStatement ||=
+        error instanceof pg.DatabaseError && error.code === SQLSTATE_FEATURE_NOT_SUPPORTED;
+      throw error;
+    }
+  }
+
+  function query<Row>(text: string, values: readonly unknown[]): Promise<PostgresQueryResult<Row>>;
+  function query<Row>(cursor: PostgresCursor<Row>): PostgresCursor<Row>;
+  function query(text: unknown, values: readonly unknown[] = []): unknown {
+    if (typeof text !== 'string') throw new TypeError('text must be a string, received a cursor');
+    return runStatement(text, [...values]);
+  }
+
+  return { query, release: (isBroken) => client.release(hasStaleStatement || isBroken) };
+}
+
+/** Adapts `pool` for Kysely, so that a connection parses a statement once and can reuse its plan. */
+export function createPreparingPool(pool: pg.Pool): PostgresPool {
+  return {
+    connect: async () => createPreparingClient(await pool.connect()),
+    end: () => pool.end(),
+  };
+}
