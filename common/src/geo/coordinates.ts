@@ -3,9 +3,16 @@ import { z } from 'zod';
 const EARTH_RADIUS_M = 6_371_000;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
+/** About 0.1 mm. Far smaller values underflow in the geometry functions of PostgreSQL. */
+const MIN_NONZERO_DEGREES = 1e-9;
+
+const degreesSchema = z
+  .number()
+  .overwrite((degrees) => (Math.abs(degrees) < MIN_NONZERO_DEGREES ? 0 : degrees));
+
 export const coordinatesSchema = z.object({
-  lat: z.number().min(-90).max(90),
-  lng: z.number().min(-180).max(180),
+  lat: degreesSchema.min(-90).max(90),
+  lng: degreesSchema.min(-180).max(180),
 });
 export type Coordinates = z.infer<typeof coordinatesSchema>;
 

@@ -46,7 +46,7 @@ export const nearbyQuerySchema = z.object({
   lat: latParameterSchema,
   lng: lngParameterSchema,
   radiusM: numberParameterSchema
-    .pipe(z.number().positive().max(MAX_NEARBY_RADIUS_M))
+    .pipe(z.number().min(1).max(MAX_NEARBY_RADIUS_M))
     .default(DEFAULT_NEARBY_RADIUS_M),
   category: placeCategorySchema.optional(),
   minRating: numberParameterSchema.pipe(z.number().min(0).max(5)).optional(),
