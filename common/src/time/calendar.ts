@@ -1,5 +1,3 @@
-import { TZDate } from '@date-fns/tz';
-import { lightFormat } from 'date-fns/lightFormat';
 import { z } from 'zod';
 
 export const MINUTES_PER_DAY = 24 * 60;
@@ -32,14 +30,36 @@ export function getWeekday(date: CalendarDate): number {
   return new Date(date).getUTCDay() || 7;
 }
 
+const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
+/** Formats as "05/31/2027, 18:30". Cached, because creating a formatter is slow. */
+function getDateTimeFormatter(timeZone: string): Intl.DateTimeFormat {
+  const formatter =
+    formattersByTimeZone.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      hour: '2-digit',
+      minute: '2-digit',
+      hour12: false,
+    });
+  formattersByTimeZone.set(timeZone, formatter);
+  return formatter;
+}
+
+/** Avoids @date-fns/tz, which needs a polyfill of Intl.DateTimeFormat on Hermes. */
 export function getLocalDateTime(
   instant: Date,
   timeZone: string,
 ): { date: CalendarDate; minuteOfDay: number } {
-  const zonedDate = new TZDate(instant, timeZone);
+  const formattedText = getDateTimeFormatter(timeZone).format(instant);
+  const [month, day, year, hours, minutes] = formattedText.split(/\D+/);
   return {
-    date: lightFormat(zonedDate, 'yyyy-MM-dd'),
-    minuteOfDay: zonedDate.getHours() * 60 + zonedDate.getMinutes(),
+    date: `${year}-${month}-${day}`,
+    // Some engines format the hour after midnight as 24.
+    minuteOfDay: (Number(hours) % 24) * 60 + Number(minutes),
   };
 }
 
