@@ -2,9 +2,10 @@ import path from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 import { z } from 'zod';
 
-const { APPLICATION_ID, GOOGLE_MAPS_IOS_API_KEY, GOOGLE_MAPS_ANDROID_API_KEY } = z
+const { APPLICATION_ID, EAS_PROJECT_ID, GOOGLE_MAPS_IOS_API_KEY, GOOGLE_MAPS_ANDROID_API_KEY } = z
   .object({
     APPLICATION_ID: z.string().default('app.wayfinch'),
+    EAS_PROJECT_ID: z.string().optional(),
     GOOGLE_MAPS_IOS_API_KEY: z.string().optional(),
     GOOGLE_MAPS_ANDROID_API_KEY: z.string().optional(),
   })
@@ -17,6 +18,7 @@ const NOTIFEE_MAVEN_DIRECTORY = path.join(
   'android/libs',
 );
 
+// The app never asks for motion data, but App Store Connect requires a text for every linked API.
 const permissionTexts = {
   en: {
     NSLocationWhenInUseUsageDescription:
@@ -25,6 +27,8 @@ const permissionTexts = {
       'Wayfinch uses your location to offer a guide and a stamp when you reach a place, even while the app is closed.',
     NSPhotoLibraryUsageDescription:
       'Wayfinch uses the pictures you choose to find places in a screenshot, or to add them to your posts and profile.',
+    NSMotionUsageDescription:
+      'Wayfinch’s location service can use motion data to tell whether you are walking or standing still.',
   },
   es: {
     NSLocationWhenInUseUsageDescription:
@@ -33,6 +37,8 @@ const permissionTexts = {
       'Wayfinch usa tu ubicación para ofrecerte una guía y un sello cuando llegas a un lugar, incluso con la app cerrada.',
     NSPhotoLibraryUsageDescription:
       'Wayfinch usa las imágenes que eliges para encontrar lugares en una captura o añadirlas a tus publicaciones y a tu perfil.',
+    NSMotionUsageDescription:
+      'El servicio de ubicación de Wayfinch puede usar datos de movimiento para saber si caminas o te has detenido.',
   },
   pt: {
     NSLocationWhenInUseUsageDescription:
@@ -41,6 +47,8 @@ const permissionTexts = {
       'O Wayfinch usa sua localização para oferecer um guia e um carimbo quando você chega a um lugar, mesmo com o app fechado.',
     NSPhotoLibraryUsageDescription:
       'O Wayfinch usa as imagens que você escolhe para encontrar lugares em uma captura de tela ou adicioná-las aos seus posts e ao seu perfil.',
+    NSMotionUsageDescription:
+      'O serviço de localização do Wayfinch pode usar dados de movimento para saber se você está andando ou se parou.',
   },
 };
 
@@ -56,12 +64,18 @@ const config: ExpoConfig = {
   backgroundColor: BACKGROUND_COLOR,
   primaryColor: '#5B5FEA',
   icon: './assets/icon.png',
+  extra: { eas: { projectId: EAS_PROJECT_ID } },
   locales: {
     en: { ios: permissionTexts.en },
     es: { ios: permissionTexts.es },
     pt: { ios: permissionTexts.pt },
   },
-  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+    // Guides start and keep playing while the screen is locked.
+    infoPlist: { UIBackgroundModes: ['audio'] },
+  },
   android: {
     package: APPLICATION_ID,
     // A restored mutation queue would replay old edits from another phone.
@@ -75,9 +89,17 @@ const config: ExpoConfig = {
       'android.permission.POST_NOTIFICATIONS',
       'android.permission.RECEIVE_BOOT_COMPLETED',
     ],
-    blockedPermissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SCHEDULE_EXACT_ALARM',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
   },
   plugins: [
+    ['./plugins/withRequiredSettings.ts', 'ios'],
+    ['./plugins/withRequiredSettings.ts', 'android'],
+    './plugins/withShareExtensionName.ts',
     'expo-font',
     'expo-image',
     'expo-web-browser',
@@ -99,6 +121,7 @@ const config: ExpoConfig = {
         locationAlwaysAndWhenInUsePermission:
           permissionTexts.en.NSLocationAlwaysAndWhenInUseUsageDescription,
         locationAlwaysPermission: permissionTexts.en.NSLocationAlwaysAndWhenInUseUsageDescription,
+        motionUsagePermission: permissionTexts.en.NSMotionUsageDescription,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
@@ -112,6 +135,7 @@ const config: ExpoConfig = {
       {
         ios: {
           enabled: true,
+          appGroupId: `group.${APPLICATION_ID}`,
           activationRule: {
             supportsText: true,
             supportsWebUrlWithMaxCount: 1,
