@@ -1,10 +1,10 @@
-import { PortalProvider } from '@gorhom/portal';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ApiError } from '@wayfinch/common';
 import { ActionSheet } from '@wayfinch/mobile/src/components/ActionSheet';
 import { Button } from '@wayfinch/mobile/src/components/Button';
 import { ErrorBoundary } from '@wayfinch/mobile/src/components/ErrorBoundary';
+import { ModalHost } from '@wayfinch/mobile/src/components/ModalHost';
 import { PromptSheet } from '@wayfinch/mobile/src/components/PromptSheet';
 import { ToastHost } from '@wayfinch/mobile/src/components/ToastHost';
 import { createAppRuntime } from '@wayfinch/mobile/src/runtime/createAppRuntime';
@@ -21,7 +21,7 @@ function renderComponent(element: ReactNode) {
     <RuntimeContext value={runtime}>
       <I18nextProvider i18n={runtime.i18n}>
         <QueryClientProvider client={runtime.queryClient}>
-          <PortalProvider>{element}</PortalProvider>
+          <ModalHost>{element}</ModalHost>
         </QueryClientProvider>
       </I18nextProvider>
     </RuntimeContext>,
@@ -31,7 +31,6 @@ function renderComponent(element: ReactNode) {
 
 afterEach(() => {
   jest.restoreAllMocks();
-  jest.useRealTimers();
 });
 
 it('ignores a press on a loading button', () => {
@@ -67,6 +66,25 @@ it('shows the crash screen when a child throws', () => {
   );
 
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+});
+
+describe('Sheet', () => {
+  it.each([
+    { isOpen: true, expectedCount: 0 },
+    { isOpen: false, expectedCount: 1 },
+  ])(
+    'exposes $expectedCount controls behind it when isOpen is $isOpen',
+    ({ isOpen, expectedCount }) => {
+      renderComponent(
+        <>
+          <Button label="Behind" onPress={jest.fn()} />
+          <ActionSheet isOpen={isOpen} title="Plan" actions={[]} onClose={jest.fn()} />
+        </>,
+      );
+
+      expect(screen.queryAllByRole('button', { name: 'Behind' })).toHaveLength(expectedCount);
+    },
+  );
 });
 
 describe('PromptSheet', () => {
@@ -111,7 +129,6 @@ describe('PromptSheet', () => {
 
 describe('ToastHost', () => {
   function showUndoToast(onPress = jest.fn()) {
-    jest.useFakeTimers();
     const { showToast } = renderComponent(<ToastHost />).toastStore.getState();
     act(() => showToast({ message: 'Stop removed', actions: [{ label: 'Undo', onPress }] }));
   }

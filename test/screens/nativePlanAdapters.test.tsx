@@ -1,6 +1,6 @@
-import { PortalProvider } from '@gorhom/portal';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { ModalHost } from '@wayfinch/mobile/src/components/ModalHost';
 import type { DateTimePickerProps } from '@wayfinch/mobile/src/adapters/dateTimePicker';
 import { createI18n } from '@wayfinch/mobile/src/config/i18n';
 import { NativeDateTimePicker } from '@wayfinch/mobile/src/native/NativeDateTimePicker';
@@ -27,7 +27,7 @@ const i18n = createI18n('en');
 function Providers({ children }: PropsWithChildren) {
   return (
     <I18nextProvider i18n={i18n}>
-      <PortalProvider>{children}</PortalProvider>
+      <ModalHost>{children}</ModalHost>
     </I18nextProvider>
   );
 }

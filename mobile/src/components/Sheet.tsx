@@ -1,5 +1,4 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { Portal } from '@gorhom/portal';
 import { createContext, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
@@ -9,6 +8,7 @@ import { colors, motion, sizes, spacing } from '../config/theme';
 import { useHardwareBack } from '../hooks/useHardwareBack';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { ModalPortal } from './ModalHost';
 import { SheetBackground, SheetHandle } from './SheetParts';
 
 export interface SheetControlProps {
@@ -23,6 +23,8 @@ interface SheetProps extends SheetControlProps {
   isFullHeight?: boolean;
   /** Ignores the backdrop and the swipe, so that an accidental touch loses no typed text. */
   hasUnsavedInput?: boolean;
+  /** Leaves vertical swipes on the content to a native control, such as a picker wheel. */
+  hasVerticalGestures?: boolean;
   children: ReactNode;
 }
 
@@ -43,9 +45,9 @@ export function Sheet({ isOpen, ...sheetProps }: SheetProps) {
   if (!isOpen) return null;
 
   return (
-    <Portal>
+    <ModalPortal>
       <OpenSheet {...sheetProps} />
-    </Portal>
+    </ModalPortal>
   );
 }
 
@@ -55,6 +57,7 @@ function OpenSheet({
   subtitle,
   isFullHeight = false,
   hasUnsavedInput = false,
+  hasVerticalGestures = false,
   children,
 }: Omit<SheetProps, 'isOpen'>) {
   const { t } = useTranslation('common');
@@ -79,6 +82,8 @@ function OpenSheet({
       <Animated.View
         role="dialog"
         aria-modal
+        accessibilityViewIsModal
+        onAccessibilityEscape={onClose}
         aria-label={title}
         exiting={SlideOutDown}
         style={[StyleSheet.absoluteFill, styles.container]}
@@ -94,6 +99,7 @@ function OpenSheet({
           snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
           topInset={insets.top + spacing.sm}
           enablePanDownToClose={!hasUnsavedInput}
+          enableContentPanningGesture={!hasVerticalGestures}
           enableBlurKeyboardOnGesture
           keyboardBlurBehavior="restore"
           onClose={onClose}

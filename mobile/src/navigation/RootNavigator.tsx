@@ -1,6 +1,6 @@
-import { PortalProvider } from '@gorhom/portal';
 import { NavigationContainer } from '@react-navigation/native';
 import { useStore } from 'zustand';
+import { ModalHost } from '../components/ModalHost';
 import { ToastHost } from '../components/ToastHost';
 import { navigationTheme } from '../config/navigationTheme';
 import { CurrentUserContext } from '../hooks/useCurrentUser';
@@ -17,7 +17,7 @@ export function RootNavigator() {
     // The key unmounts every screen and open sheet in the render in which the user changes.
     <CurrentUserContext key={user?.id} value={user}>
       <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-        <PortalProvider>
+        <ModalHost>
           {user ? (
             <AccountSetupGate>
               <SignedInNavigator />
@@ -25,7 +25,7 @@ export function RootNavigator() {
           ) : (
             <SignedOutNavigator />
           )}
-        </PortalProvider>
+        </ModalHost>
         {user && <CelebrationHost />}
         <ToastHost />
       </NavigationContainer>

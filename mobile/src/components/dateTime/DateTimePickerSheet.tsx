@@ -26,7 +26,7 @@ export function DateTimePickerSheet({
   const [value, setValue] = useState(initialValue);
 
   return (
-    <Sheet isOpen title={title} onClose={onCancel}>
+    <Sheet isOpen hasVerticalGestures title={title} onClose={onCancel}>
       <InlinePicker mode={mode} value={value} onChange={setValue} />
       <Button label={t('done')} onPress={() => onConfirm(value)} />
     </Sheet>

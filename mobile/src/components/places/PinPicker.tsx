@@ -100,6 +100,8 @@ export function PinPicker({
     <Animated.View
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
+      onAccessibilityEscape={onBack}
       aria-label={t('title')}
       entering={FadeIn}
       style={StyleSheet.absoluteFill}

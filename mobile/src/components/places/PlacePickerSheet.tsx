@@ -1,7 +1,7 @@
-import { Portal } from '@gorhom/portal';
 import type { Coordinates, Place } from '@wayfinch/common';
 import { useState } from 'react';
 import { useRuntime } from '../../runtime/RuntimeContext';
+import { ModalPortal } from '../ModalHost';
 import { Sheet, type SheetControlProps } from '../Sheet';
 import { PinPicker, type PinType } from './PinPicker';
 import { PlacePickerSearch, type PickerSearch } from './PlacePickerSearch';
@@ -52,7 +52,7 @@ function OpenPlacePicker({
   // The map fills the screen, because a sheet would capture its pan gesture.
   if (mode === 'pin') {
     return (
-      <Portal>
+      <ModalPortal>
         <PinPicker
           initialName={search.query}
           initialCenter={search.center}
@@ -60,7 +60,7 @@ function OpenPlacePicker({
           onSelect={selectPlace}
           onBack={initialMode === 'pin' ? onClose : () => setMode('search')}
         />
-      </Portal>
+      </ModalPortal>
     );
   }
 
