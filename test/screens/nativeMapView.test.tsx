@@ -5,6 +5,7 @@ import { createI18n } from '@wayfinch/mobile/src/config/i18n';
 import { NativeMapView } from '@wayfinch/mobile/src/native/NativeMapView';
 import { I18nextProvider } from 'react-i18next';
 import { Platform } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { mapCommands } from './support/reactNativeMapsMock';
 
 jest.mock('react-native-maps', () => jest.requireActual<object>('./support/reactNativeMapsMock'));
@@ -64,8 +65,8 @@ function renderReadyMap(props: Partial<MapViewProps> = {}) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   jest.clearAllMocks();
+  jest.mocked(useReducedMotion).mockReturnValue(false);
   jest.replaceProperty(Platform, 'OS', 'ios');
 });
 
@@ -102,6 +103,15 @@ describe('camera', () => {
     updateMap({ camera: { ...CAMERA, requestId: 1 } });
 
     expect(mapCommands.animateCamera).toHaveBeenCalledTimes(1);
+  });
+
+  it('reports no viewport when Android repeats onMapReady', () => {
+    const onViewportChange = jest.fn();
+    renderReadyMap({ onViewportChange });
+
+    emitMapReady();
+
+    expect(onViewportChange).not.toHaveBeenCalled();
   });
 
   it('reports the zoom of the region after a movement', () => {

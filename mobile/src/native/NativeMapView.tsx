@@ -74,6 +74,8 @@ function MeasuredMap(props: MapViewProps & { size: MapSize; isAppleMap: boolean 
   }
 
   function handleMapReady() {
+    // Android repeats the event on each return to the screen, with the camera where it was left.
+    if (isMapReady) return;
     setIsMapReady(true);
     reportViewport(target);
   }

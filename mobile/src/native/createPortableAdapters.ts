@@ -4,6 +4,7 @@ import { systemClock } from '@wayfinch/common';
 import axios from 'axios';
 import { getLocales } from 'expo-localization';
 import { openBrowserAsync } from 'expo-web-browser';
+import { AppState } from 'react-native';
 import { io } from 'socket.io-client';
 import type { AppAdapters } from '../adapters/appAdapters';
 import type { NetworkMonitor } from '../adapters/networkMonitor';
@@ -15,6 +16,10 @@ function createNetworkMonitor(apiUrl: string): NetworkMonitor {
     // Any answer from the API proves the connection, whatever its status.
     reachabilityTest: (response) => Promise.resolve(!response.redirected),
     useNativeReachability: false,
+  });
+  // A check that the system suspended fails, and iOS reports no network change to a suspended app.
+  AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') void NetInfo.refresh();
   });
   return {
     // Both fields are null while unknown.
