@@ -1,5 +1,6 @@
 import { MINUTES_PER_DAY, type OpeningInterval, type OpeningRange } from '@wayfinch/common';
-import { eachDayOfInterval, getISODay } from 'date-fns';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { getISODay } from 'date-fns/getISODay';
 import OpeningHours, { type opening_hours_warning_type as WarningType } from 'opening_hours';
 
 /** Non-leap years that start on seven different weekdays, so each date falls on every weekday. */

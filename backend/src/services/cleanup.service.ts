@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import type { Dependencies } from '../dependencies.ts';
 import { deleteExpiredAccountTokens } from '../models/deletedAccountToken.model.ts';
 import { deleteUnattachedPhotosBefore } from '../models/postPhoto.model.ts';

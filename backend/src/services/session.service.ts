@@ -1,6 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 import { ApiError } from '@wayfinch/common';
-import { addDays, differenceInDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { differenceInDays } from 'date-fns/differenceInDays';
 import type { Database } from '../database/database.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { isDeletedAccountToken } from '../models/deletedAccountToken.model.ts';

@@ -10,7 +10,8 @@ import {
   type SignInRequest,
   type SignInResponse,
 } from '@wayfinch/common';
-import { subMinutes, subSeconds } from 'date-fns';
+import { subMinutes } from 'date-fns/subMinutes';
+import { subSeconds } from 'date-fns/subSeconds';
 import type { Email } from '../clients/mailer.ts';
 import type { Database } from '../database/database.ts';
 import type { Dependencies } from '../dependencies.ts';

@@ -4,7 +4,8 @@ import {
   type ImportErrorCode,
   type ImportJob,
 } from '@wayfinch/common';
-import { subDays, subMilliseconds } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import type { Dependencies } from '../../dependencies.ts';
 import { insertCandidates } from '../../models/importCandidate.model.ts';
 import {

@@ -1,6 +1,6 @@
 import { setTimeout as waitForMs } from 'node:timers/promises';
 import { hasErrorCode, isImportActive, type ImportStage } from '@wayfinch/common';
-import { addMilliseconds } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { isConnectionError } from '../../database/isConnectionError.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import {

@@ -12,7 +12,7 @@ import {
   type VisitRequest,
   type VisitResult,
 } from '@wayfinch/common';
-import { min as getEarliestDate } from 'date-fns';
+import { min as getEarliestDate } from 'date-fns/min';
 import type { Database } from '../../database/database.ts';
 import type { PageQuery } from '../../database/pagination.ts';
 import type { Dependencies } from '../../dependencies.ts';

@@ -6,7 +6,9 @@ import {
   MAX_LOCATION_ACCURACY_M,
   type LocationSample,
 } from '@wayfinch/common';
-import { addDays, addMinutes, subDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMinutes } from 'date-fns/addMinutes';
+import { subDays } from 'date-fns/subDays';
 import { millisecondsInSecond } from 'date-fns/constants';
 import type { Database } from '../../database/database.ts';
 import { listVisitPositions, type VisitPosition } from '../../models/visit.model.ts';

@@ -1,6 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import { AI_TIMEOUT_MS, ApiError, MAX_DESCRIPTIONS_PER_DAY } from '@wayfinch/common';
-import { addDays, addMilliseconds } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import type { DescribePlaceInput } from '../../clients/aiClient.ts';
 import { sanitizeModelText } from '../../clients/sanitizeModelText.ts';
 import type { Dependencies } from '../../dependencies.ts';

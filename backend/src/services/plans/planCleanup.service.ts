@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import type { Dependencies } from '../../dependencies.ts';
 import { deleteIdempotencyKeysBefore } from '../../models/idempotencyKey.model.ts';
 import { deleteUnreferencedPrivatePlaces } from '../../models/placeAccess.model.ts';

@@ -14,7 +14,7 @@ import {
   type PlanEdit,
   type Stop,
 } from '@wayfinch/common';
-import { isMatch } from 'es-toolkit/compat';
+import isMatch from 'es-toolkit/compat/isMatch';
 import type { Database } from '../../database/database.ts';
 import { insertPrivatePlaces, listPlacesByIds } from '../../models/place.model.ts';
 import { listAccessiblePlaces } from '../../models/placeAccess.model.ts';

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import type { Dependencies } from '@wayfinch/backend/src/dependencies.ts';
 import { recordVisit } from '@wayfinch/backend/src/services/passport/visit.service.ts';
 import { MIN_DWELL_MS, type Coordinates, type VisitRequest } from '@wayfinch/common';
-import { sub, subMilliseconds } from 'date-fns';
+import { sub } from 'date-fns/sub';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 
 export interface DemoTrip {
   destinationId: string;

@@ -8,7 +8,7 @@ import { createComment } from '@wayfinch/backend/src/services/community/comment.
 import { createPost } from '@wayfinch/backend/src/services/community/publish.service.ts';
 import { createPlan } from '@wayfinch/backend/src/services/plans/plan.service.ts';
 import type { NewPost } from '@wayfinch/common';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { minutesInHour } from 'date-fns/constants';
 import { DEMO_AUTHORS, type DemoAuthor } from './demoAuthors.ts';
 import { DEMO_POSTS, type DemoPost } from './demoPosts.ts';

@@ -7,7 +7,10 @@ import {
   type CalendarDate,
   type Language,
 } from '@wayfinch/common';
-import { en, es, pt, type ParsedComponents, type ParsedResult } from 'chrono-node';
+import type { ParsedComponents, ParsedResult } from 'chrono-node';
+import * as en from 'chrono-node/en';
+import * as es from 'chrono-node/es';
+import * as pt from 'chrono-node/pt';
 import type { Message } from '../message/readMessage.ts';
 import { findNumber, findValue, startsWithPhrase } from '../vocabulary/phrases.ts';
 import {
