@@ -135,6 +135,9 @@ describe('the sponsor file', () => {
     ['a placeholder in the host', { urlTemplate: 'https://{destination}.example' }, false],
     ['an unknown placeholder', { urlTemplate: 'https://stays.example/{city}' }, false],
     ['an end before the start', { startDate: '2027-06-02', endDate: '2027-06-01' }, false],
+    ['a date in another format', { startDate: '01/06/2027' }, false],
+    ['an id between spaces', { id: ' stays ' }, true],
+    ['a name with NUL', { name: 'Stays\0' }, false],
   ])('validates %s', (_label, fields, isExpectedValid) => {
     const result = sponsorshipFileSchema.safeParse({
       partners: [{ ...partner, ...fields }],

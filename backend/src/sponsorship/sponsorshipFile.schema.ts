@@ -10,7 +10,21 @@ import { URL_PLACEHOLDER_NAMES } from './urlTemplate.ts';
 
 const KNOWN_PLACEHOLDER_PATTERN = new RegExp(`\\{(${URL_PLACEHOLDER_NAMES.join('|')})\\}`, 'g');
 
-const labelSchema = z.string().trim().min(1).max(60);
+const labelSchema = z
+  .string()
+  .trim()
+  .min(1)
+  .max(60)
+  .regex(/^[^\0]*$/, 'must not contain NUL');
+const optionalDateSchema = z
+  .string()
+  .trim()
+  .refine((text) => calendarDateSchema.safeParse(text).success, {
+    error: (issue) => `must be a date as YYYY-MM-DD, received "${String(issue.input)}"`,
+    abort: true,
+  })
+  .nullable()
+  .default(null);
 const httpsUrlSchema = z.url({
   protocol: /^https$/,
   hostname: z.regexes.domain,
@@ -24,10 +38,10 @@ const urlTemplateSchema = httpsUrlSchema.refine(
 
 const sponsoredItemSchema = z
   .strictObject({
-    id: sponsoredItemIdSchema,
+    id: z.string().trim().pipe(sponsoredItemIdSchema),
     destinationId: z.string().nullable().default(null),
-    startDate: calendarDateSchema.nullable().default(null),
-    endDate: calendarDateSchema.nullable().default(null),
+    startDate: optionalDateSchema,
+    endDate: optionalDateSchema,
   })
   .refine(
     ({ startDate, endDate }) => !startDate || !endDate || startDate <= endDate,
