@@ -14,6 +14,15 @@ export interface TestDatabase {
   drop: () => Promise<void>;
 }
 
+/** Avoids WITH (FORCE), which fails for a role that is not a superuser while autovacuum runs. */
+async function dropDatabase(name: string): Promise<void> {
+  await runServerStatement(
+    'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
+    [name],
+  );
+  await runServerStatement(`DROP DATABASE ${name}`);
+}
+
 /** Clones the database that `setUpTemplateDatabase` prepared, or `templateName` when given. */
 export async function createTestDatabase(
   templateName = process.env.TEST_TEMPLATE_DATABASE,
@@ -23,9 +32,7 @@ export async function createTestDatabase(
   return {
     name,
     url: getDatabaseUrl(name),
-    drop: async () => {
-      await runServerStatement(`DROP DATABASE ${name} WITH (FORCE)`);
-    },
+    drop: () => dropDatabase(name),
   };
 }
 
