@@ -119,6 +119,12 @@ describe('preferences', () => {
     expect(places.filter(({ isTopSight }) => isTopSight).length).toBeGreaterThanOrEqual(5);
   });
 
+  it('opens a museum trip with a museum', () => {
+    const [firstPlace] = listPlaces(buildTrip('lisbon', 2, { interests: ['museums'] }).days);
+
+    expect(firstPlace?.category).toBe('museum');
+  });
+
   it('starts 90 minutes after the arrival', () => {
     expect(buildTrip('lisbon', 2, { arrivalTime: '14:00' }).days[0]?.startTime).toMatch(
       /^(15:[3-5]|16:)/,

@@ -1,5 +1,5 @@
 import { groupBy, sortBy, sumBy } from 'es-toolkit';
-import { isRequired } from './candidateRules.ts';
+import { isMainSight } from './candidateRules.ts';
 import { createItineraryDay } from './day/createItineraryDay.ts';
 import { createDayContexts, type DayContext } from './day/dayContext.ts';
 import { getSightMinutes } from './day/insertVisit.ts';
@@ -9,7 +9,7 @@ import { listDayNotices, listPlaceIds, listPlaceNotices } from './notices.ts';
 import { createRegionLookup } from './region.ts';
 import { outlineStay } from './trip/outlineStay.ts';
 import { planDays, type DayDraft } from './trip/planDays.ts';
-import type { TripRequest } from './trip/tripRequest.ts';
+import type { SchedulingRequest } from './trip/schedulingRequest.ts';
 
 const MIN_DAY_SIGHT_MINUTES = 135;
 /** A day with a short window needs sights for only this share of it. */
@@ -26,7 +26,7 @@ function getFirstDayNumber(stays: Stay[], stayIndex: number): number {
   return 1 + sumBy(stays.slice(0, stayIndex), ({ dayCount }) => dayCount);
 }
 
-function planUnlockedDays(contexts: DayContext[], { lockedDays, getRegion }: TripRequest) {
+function planUnlockedDays(contexts: DayContext[], { lockedDays, getRegion }: SchedulingRequest) {
   const usedIds = new Set(listPlaceIds(lockedDays));
   const unlockedContexts = contexts.filter(({ dayNumber }) =>
     lockedDays.every((day) => day.dayNumber !== dayNumber),
@@ -43,10 +43,7 @@ function planUnlockedDays(contexts: DayContext[], { lockedDays, getRegion }: Tri
 /** The day of an arrival or a departure stays, even when it is empty, to keep the dates. */
 function isUnderfilled({ route, context }: DayDraft): boolean {
   if (context.isTravelDay) return false;
-  const hasMainSight = route.some(
-    ({ candidate }) => candidate.isTopSight || isRequired(candidate, context.preferences),
-  );
-  if (hasMainSight) return false;
+  if (route.some(({ candidate }) => isMainSight(candidate, context.preferences))) return false;
   const windowMinutes = context.endMinute - context.startMinute;
   return getSightMinutes(route) < Math.min(MIN_DAY_SIGHT_MINUTES, windowMinutes * MIN_WINDOW_SHARE);
 }
@@ -62,7 +59,7 @@ function getReducedDayCount({ dayCount }: Stay, stayDrafts: DayDraft[]): number 
 }
 
 /** Plans the trip, and plans it again with shorter stays for as long as a day is underfilled. */
-function planTrip(request: TripRequest): TripDraft {
+function draftTrip(request: SchedulingRequest): TripDraft {
   const { stays, preferences, getRegion } = request;
   const outlines = stays.flatMap((stay, stayIndex) =>
     outlineStay(stay, getFirstDayNumber(stays, stayIndex), request),
@@ -83,7 +80,7 @@ function planTrip(request: TripRequest): TripDraft {
     return { ...stay, dayCount: getReducedDayCount(stay, removableDrafts) };
   });
   const isReduced = sumBy(reducedStays, ({ dayCount }) => dayCount) < outlines.length;
-  return isReduced ? planTrip({ ...request, stays: reducedStays }) : { stays, contexts, drafts };
+  return isReduced ? draftTrip({ ...request, stays: reducedStays }) : { stays, contexts, drafts };
 }
 
 function listStayNotices(requestedStays: Stay[], plannedStays: Stay[]): ItineraryNotice[] {
@@ -99,7 +96,7 @@ export function buildItinerary(input: BuildItineraryInput): Itinerary {
   const preferences = { ...DEFAULT_PREFERENCES, ...input.preferences };
   const lockedDays = input.lockedDays ?? [];
   const getRegion = createRegionLookup(input.destinations);
-  const { stays, contexts, drafts } = planTrip({ ...input, preferences, lockedDays, getRegion });
+  const { stays, contexts, drafts } = draftTrip({ ...input, preferences, lockedDays, getRegion });
 
   const plannedDays = sortBy(drafts, [({ context }) => context.dayNumber]).map(
     ({ route, context }) => ({ day: createItineraryDay(route, context), context }),

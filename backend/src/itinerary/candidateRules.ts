@@ -3,6 +3,7 @@ import type { Candidate, ItineraryPreferences, PlaceKind } from './itinerary.typ
 
 export const EXPENSIVE_PRICE_LEVEL = 3;
 const MAX_LOW_COST_PRICE_LEVEL = 1;
+const MUSEUM_INTERESTS: Interest[] = ['museums', 'art', 'science'];
 const MARKET_TYPES: PlaceType[] = ['market', 'streetFood'];
 const DRY_WEATHER_TYPES: PlaceType[] = ['beach', 'trail', 'mountain', 'volcano'];
 
@@ -15,6 +16,10 @@ export function isRequired({ id }: Candidate, preferences: ItineraryPreferences)
   return preferences.requiredPlaceIds.includes(id);
 }
 
+export function isMainSight(candidate: Candidate, preferences: ItineraryPreferences): boolean {
+  return candidate.isTopSight || isRequired(candidate, preferences);
+}
+
 /** False for a restaurant, which is scheduled only as a lunch or a dinner. */
 export function canVisitWithoutMeal({ mealTypes, type }: Candidate): boolean {
   return mealTypes.length === 0 || MARKET_TYPES.includes(type);
@@ -22,7 +27,7 @@ export function canVisitWithoutMeal({ mealTypes, type }: Candidate): boolean {
 
 /** True for a place that a day is planned around; other eateries are chosen by the route. */
 export function isAttraction(candidate: Candidate, preferences: ItineraryPreferences): boolean {
-  if (candidate.isTopSight || isRequired(candidate, preferences)) return true;
+  if (isMainSight(candidate, preferences)) return true;
   if (preferences.interests.includes('food')) return canVisitWithoutMeal(candidate);
   return candidate.mealTypes.length === 0;
 }
@@ -62,6 +67,10 @@ export function matchesInterests(
   { interests }: ItineraryPreferences,
 ): boolean {
   return interests.some((interest) => matchesKind(candidate, interest));
+}
+
+export function hasMuseumInterest({ interests }: ItineraryPreferences): boolean {
+  return interests.some((interest) => MUSEUM_INTERESTS.includes(interest));
 }
 
 function hasExcludedInterest(candidate: Candidate, preferences: ItineraryPreferences): boolean {

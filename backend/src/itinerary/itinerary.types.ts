@@ -114,7 +114,12 @@ export type ItineraryNotice =
   | { type: 'revisionNotApplied'; operation: RevisionOperation; cause: RevisionFailureCause };
 
 export type RevisionFailureCause =
-  'dayNotFound' | 'placeNotFound' | 'noMatchingPlace' | 'dayLimit' | 'nothingToChange';
+  | 'dayNotFound'
+  | 'placeNotFound'
+  | 'alreadyScheduled'
+  | 'noMatchingPlace'
+  | 'dayLimit'
+  | 'nothingToChange';
 
 /** Plain JSON: store it with the reply and pass it back to `reviseItinerary`. */
 export interface Itinerary {
@@ -148,6 +153,7 @@ export type RevisionOperation =
   /** A null `destinationId` extends the last stay. */
   | { type: 'addDay'; destinationId: string | null }
   | { type: 'removeDay'; dayNumber: number }
+  | { type: 'swapDays'; dayNumber: number; otherDayNumber: number }
   | { type: 'setPace'; pace: Pace }
   | { type: 'setStartDate'; startDate: CalendarDate | null }
   | { type: 'setConditions'; conditions: Partial<TripConditions>; dayNumber: number | null };

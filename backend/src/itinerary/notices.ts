@@ -34,14 +34,14 @@ export function listPlaceNotices(
   preferences: ItineraryPreferences,
 ): ItineraryNotice[] {
   const { requiredPlaceIds, excludedPlaceIds } = preferences;
-  const settledIds = [...listPlaceIds(days), ...excludedPlaceIds];
+  const handledIds = [...listPlaceIds(days), ...excludedPlaceIds];
   const topSightIds = uniq(contexts.map(({ region }) => region))
     .flatMap(({ candidates }) => candidates)
     .filter((candidate) => candidate.isTopSight && isEligible(candidate, preferences))
     .map(({ id }) => id);
 
   return uniq([...requiredPlaceIds, ...topSightIds])
-    .filter((placeId) => !settledIds.includes(placeId))
+    .filter((placeId) => !handledIds.includes(placeId))
     .flatMap((placeId): ItineraryNotice[] => {
       const cause = getUnscheduledCause(placeId, contexts);
       if (requiredPlaceIds.includes(placeId))

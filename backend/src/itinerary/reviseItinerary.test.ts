@@ -71,6 +71,7 @@ it.each<[RevisionFailureCause, RevisionOperation]>([
   ['dayNotFound', { type: 'lightenDay', dayNumber: 3 }],
   ['placeNotFound', { type: 'removePlace', placeId: 'lisbon/estufa-fria' }],
   ['noMatchingPlace', { type: 'swapPlace', placeId: MONASTERY_ID, kind: 'beaches' }],
+  ['alreadyScheduled', { type: 'addPlace', placeId: MONASTERY_ID, dayNumber: null }],
   ['nothingToChange', { type: 'setPace', pace: 'normal' }],
 ])('changes only the notices for the cause %s', (cause, operation) => {
   expect(applyOperation(operation)).toEqual({
@@ -83,6 +84,26 @@ it('adds food stops for more food', () => {
   const revised = applyOperation({ type: 'increaseInterest', interest: 'food', dayNumber: null });
 
   expect(countCategory(revised, 'food')).toBeGreaterThan(countCategory(original, 'food'));
+});
+
+it('keeps the museums of a museum trip for more food', () => {
+  const revised = applyOperation({ type: 'increaseInterest', interest: 'food', dayNumber: null });
+
+  expect(countCategory(revised, 'museum')).toBe(countCategory(original, 'museum'));
+});
+
+it('swaps two days', () => {
+  const undated = buildTrip('lisbon', 2);
+
+  const { days } = applyOperation({ type: 'swapDays', dayNumber: 1, otherDayNumber: 2 }, undated);
+
+  expect(listPlaceIds(days)).toEqual(listPlaceIds(undated.days.toReversed()));
+});
+
+it('refuses to swap a top sight onto its closing day', () => {
+  const { days } = applyOperation({ type: 'swapDays', dayNumber: 1, otherDayNumber: 2 });
+
+  expect(days).toEqual(original.days);
 });
 
 it('removes museums for fewer museums', () => {

@@ -1,6 +1,6 @@
 import type { Itinerary, ReviseItineraryInput, RevisionOperation } from './itinerary.types.ts';
 import { createRegionLookup } from './region.ts';
-import { addDay, removeDay, setStartDate } from './revision/calendarOperations.ts';
+import { addDay, removeDay, setStartDate, swapDays } from './revision/calendarOperations.ts';
 import {
   decreaseInterest,
   excludeInterest,
@@ -10,6 +10,8 @@ import { fillDay, lightenDay, setPace } from './revision/paceOperations.ts';
 import { removePlace, schedulePlace, swapPlace } from './revision/placeOperations.ts';
 import { addNotices, type RevisionResult, type RevisionState } from './revision/revisionState.ts';
 import { setConditions } from './revision/setConditions.ts';
+
+type RevisionSubject = Omit<ReviseItineraryInput, 'operations'>;
 
 function runOperation(state: RevisionState, operation: RevisionOperation): RevisionResult {
   const dayNumber = 'dayNumber' in operation ? operation.dayNumber : null;
@@ -39,6 +41,8 @@ function runOperation(state: RevisionState, operation: RevisionOperation): Revis
       return addDay(state, operation.destinationId);
     case 'removeDay':
       return removeDay(state, operation.dayNumber);
+    case 'swapDays':
+      return swapDays(state, operation);
     case 'setStartDate':
       return setStartDate(state, operation.startDate);
     case 'setConditions':
@@ -52,14 +56,24 @@ function applyOperation(state: RevisionState, operation: RevisionOperation): Rev
   return addNotices(state, [{ type: 'revisionNotApplied', operation, cause: result }]);
 }
 
+function createState({ itinerary, destinations }: RevisionSubject): RevisionState {
+  return { ...itinerary, notices: [], destinations, getRegion: createRegionLookup(destinations) };
+}
+
 /** Applies `operations` in order. The notices of the result concern this revision only. */
-export function reviseItinerary({
-  itinerary,
-  operations,
-  destinations,
-}: ReviseItineraryInput): Itinerary {
-  const getRegion = createRegionLookup(destinations);
-  const initialState: RevisionState = { ...itinerary, notices: [], destinations, getRegion };
-  const { preferences, days, notices } = operations.reduce(applyOperation, initialState);
+export function reviseItinerary(input: ReviseItineraryInput): Itinerary {
+  const { preferences, days, notices } = input.operations.reduce(
+    applyOperation,
+    createState(input),
+  );
   return { preferences, days, notices };
+}
+
+/** Tries each of `operations` alone, and returns the first that would succeed. */
+export function findApplicableOperation<Operation extends RevisionOperation>(
+  subject: RevisionSubject,
+  operations: Operation[],
+): Operation | undefined {
+  const state = createState(subject);
+  return operations.find((operation) => typeof runOperation(state, operation) !== 'string');
 }

@@ -1,7 +1,8 @@
-import type { Interest, PlaceType } from '@wayfinch/common';
+import type { PlaceType } from '@wayfinch/common';
 import {
   EXPENSIVE_PRICE_LEVEL,
   getInterests,
+  hasMuseumInterest,
   isRequired,
   isSnackStop,
   matchesKind,
@@ -26,7 +27,6 @@ const REPEATED_TYPE_FACTOR = 0.75;
 const MAX_MUSEUM_COUNT = { usual: 2, preferred: 3 };
 const MAX_SNACK_STOP_COUNT = { usual: 1, preferred: 2 };
 
-const MUSEUM_INTERESTS: Interest[] = ['museums', 'art', 'science'];
 const CHILD_ATTRACTION_TYPES: PlaceType[] = [
   'zoo',
   'aquarium',
@@ -71,12 +71,12 @@ export function scoreCandidate(candidate: Candidate, preferences: ItineraryPrefe
   return preferences.isLowBudget ? score * getBudgetFactor(candidate) : score;
 }
 
-function getCategoryLimit(candidate: Candidate, { interests, isRainy }: ItineraryPreferences) {
+function getCategoryLimit(candidate: Candidate, preferences: ItineraryPreferences): number {
   if (isSnackStop(candidate)) {
-    return interests.includes('food') ? MAX_SNACK_STOP_COUNT.preferred : MAX_SNACK_STOP_COUNT.usual;
+    return MAX_SNACK_STOP_COUNT[preferences.interests.includes('food') ? 'preferred' : 'usual'];
   }
   if (candidate.category !== 'museum') return Infinity;
-  const isPreferred = isRainy || interests.some((interest) => MUSEUM_INTERESTS.includes(interest));
+  const isPreferred = preferences.isRainy || hasMuseumInterest(preferences);
   return isPreferred ? MAX_MUSEUM_COUNT.preferred : MAX_MUSEUM_COUNT.usual;
 }
 

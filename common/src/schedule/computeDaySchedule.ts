@@ -3,7 +3,11 @@ import { estimateTravelLeg, type TravelLeg, type TravelMode } from '../geo/trave
 import type { Place } from '../places/place.schema.ts';
 import type { MealType } from '../places/placeTaxonomy.ts';
 import { parseLocalTime, type CalendarDate, type LocalTime } from '../time/calendar.ts';
-import { getOverlappingRanges, type OpeningInterval, type OpeningRange } from './openingHours.ts';
+import {
+  createOverlappingRangeLookup,
+  type OpeningInterval,
+  type OpeningRange,
+} from './openingHours.ts';
 import { getUsualClosures, getUsualRanges, type UsualClosures } from './usualHours.ts';
 import {
   findVisitConflict,
@@ -58,13 +62,11 @@ export interface DaySchedule<Stop extends ScheduleStop = ScheduleStop> {
   travelDurationS: number;
 }
 
-/** Returns the hours that a schedule applies: those of `date`, or the usual ones without it. */
-export function getScheduleRanges(
-  intervals: OpeningInterval[] | null,
-  date: CalendarDate | null,
-): OpeningRange[] | null {
-  if (!intervals) return null;
-  return date ? getOverlappingRanges(intervals, date) : getUsualRanges(intervals);
+/** Returns a lookup of the hours that a schedule applies: those of `date`, or the usual ones. */
+export function createScheduleRangeLookup(date: CalendarDate | null) {
+  const getRanges = date ? createOverlappingRangeLookup(date) : getUsualRanges;
+  return (intervals: OpeningInterval[] | null): OpeningRange[] | null =>
+    intervals && getRanges(intervals);
 }
 
 export function getLegMinutes(leg: TravelLeg | null): number {
@@ -78,8 +80,9 @@ function createStep<Stop extends ScheduleStop>(
   date: CalendarDate | null,
 ): ScheduleStep<Stop> {
   const { openingIntervals } = stop.place;
+  const getRanges = createScheduleRangeLookup(date);
   const visit: VisitConstraints = {
-    openingRanges: getScheduleRanges(openingIntervals, date),
+    openingRanges: getRanges(openingIntervals),
     durationMinutes: stop.durationMinutes,
     mealType: stop.mealType ?? null,
     fixedStartMinute: stop.fixedStartTime ? parseLocalTime(stop.fixedStartTime) : null,

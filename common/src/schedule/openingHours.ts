@@ -19,6 +19,13 @@ export type OpeningInterval = z.infer<typeof openingIntervalSchema>;
 
 export type OpeningRange = Pick<OpeningInterval, 'openMinute' | 'closeMinute'>;
 
+const DAY_OFFSETS = [-1, 0, 1];
+
+interface CalendarDay {
+  monthDay: string;
+  weekday: number;
+}
+
 export function getValidIntervals(
   intervals: OpeningInterval[],
   monthDay: string,
@@ -33,10 +40,17 @@ export function getWeekdayRanges(intervals: OpeningInterval[], weekday: number):
     .sort((first, second) => first.openMinute - second.openMinute);
 }
 
+function getCalendarDay(date: CalendarDate): CalendarDay {
+  return { monthDay: date.slice(5).replace('02-29', '02-28'), weekday: getWeekday(date) };
+}
+
+function getDayRanges(intervals: OpeningInterval[], day: CalendarDay): OpeningRange[] {
+  return getWeekdayRanges(getValidIntervals(intervals, day.monthDay), day.weekday);
+}
+
 /** Returns the ranges that start on `date`, earliest first. */
 export function getOpeningRanges(intervals: OpeningInterval[], date: CalendarDate): OpeningRange[] {
-  const monthDay = date.slice(5).replace('02-29', '02-28');
-  return getWeekdayRanges(getValidIntervals(intervals, monthDay), getWeekday(date));
+  return getDayRanges(intervals, getCalendarDay(date));
 }
 
 /**
@@ -47,7 +61,7 @@ export function mergeAdjacentDays(
   getRanges: (dayOffset: number) => OpeningRange[],
 ): OpeningRange[] {
   const mergedRanges: OpeningRange[] = [];
-  for (const dayOffset of [-1, 0, 1]) {
+  for (const dayOffset of DAY_OFFSETS) {
     for (const range of getRanges(dayOffset)) {
       const openMinute = range.openMinute + dayOffset * MINUTES_PER_DAY;
       const closeMinute = range.closeMinute + dayOffset * MINUTES_PER_DAY;
@@ -64,12 +78,21 @@ export function mergeAdjacentDays(
   );
 }
 
+/** Returns `getOverlappingRanges` for one date, with the date arithmetic done once. */
+export function createOverlappingRangeLookup(date: CalendarDate) {
+  const adjacentDays = DAY_OFFSETS.map((dayOffset) =>
+    getCalendarDay(addCalendarDays(date, dayOffset)),
+  );
+  return (intervals: OpeningInterval[]): OpeningRange[] => {
+    const rangesByDay = adjacentDays.map((day) => getDayRanges(intervals, day));
+    return mergeAdjacentDays((dayOffset) => rangesByDay[DAY_OFFSETS.indexOf(dayOffset)] ?? []);
+  };
+}
+
 /** Returns the ranges that overlap `date`, including one that started the evening before. */
 export function getOverlappingRanges(
   intervals: OpeningInterval[],
   date: CalendarDate,
 ): OpeningRange[] {
-  return mergeAdjacentDays((dayOffset) =>
-    getOpeningRanges(intervals, addCalendarDays(date, dayOffset)),
-  );
+  return createOverlappingRangeLookup(date)(intervals);
 }

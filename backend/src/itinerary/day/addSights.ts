@@ -5,8 +5,8 @@ import type { DayContext } from './dayContext.ts';
 import { getSightMinutes, insertCandidate } from './insertVisit.ts';
 import { getRouteCost } from './routeCost.ts';
 import {
-  getMaxSightRadii,
   getRadiiFromRoute,
+  isNearRoute,
   isOnWayToCenter,
   isSparseDay,
   MAX_SIGHT_RADII,
@@ -17,12 +17,10 @@ import { listSights, type Route } from './visits.ts';
 const MAX_ADDED_COST = 2;
 
 function isWithinRange(candidate: Candidate, route: Route, context: DayContext): boolean {
-  const sightMinutes = getSightMinutes(route);
-  const maxRadii = getMaxSightRadii(candidate, sightMinutes, context);
-  if (getRadiiFromRoute(candidate, route, context) <= maxRadii) return true;
+  if (isNearRoute(candidate, route, context)) return true;
   return (
     !context.origin &&
-    isSparseDay(sightMinutes, context) &&
+    isSparseDay(getSightMinutes(route), context) &&
     isOnWayToCenter(candidate, route, context)
   );
 }

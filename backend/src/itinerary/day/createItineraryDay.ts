@@ -3,6 +3,7 @@ import type { ItineraryDay, ItineraryStop } from '../itinerary.types.ts';
 import type { DayContext } from './dayContext.ts';
 import { getDayDistricts } from './dayDistricts.ts';
 import { distributeSlack } from './distributeSlack.ts';
+import { orderRoute } from './orderRoute.ts';
 import type { RouteStep } from './routeStep.ts';
 import type { Route } from './visits.ts';
 
@@ -21,7 +22,9 @@ function createStop(step: RouteStep, stepIndex: number): ItineraryStop {
   };
 }
 
-export function createItineraryDay(route: Route, context: DayContext): ItineraryDay {
+/** Orders and times the visits of a feasible route. */
+export function createItineraryDay(visits: Route, context: DayContext): ItineraryDay {
+  const route = orderRoute(visits, context);
   const steps = distributeSlack(route, context);
   return {
     ...context.outline,

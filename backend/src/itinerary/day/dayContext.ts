@@ -1,21 +1,16 @@
-import { tzOffset } from '@date-fns/tz';
 import {
   addCalendarDays,
   computeDistanceM,
-  getLocalDateTime,
   type CalendarDate,
   type Coordinates,
   type MealType,
 } from '@wayfinch/common';
 import { memoize } from 'es-toolkit';
-import { getTimes } from 'suncalc';
 import type { Candidate, ItineraryDay, ItineraryPreferences } from '../itinerary.types.ts';
 import { PACE_LIMITS, type SightLimits } from '../paceLimits.ts';
 import type { Region, RegionLookup } from '../region.ts';
 import { scoreCandidate } from '../scoreCandidate.ts';
 import { getDayWindow, listWindowMealTypes, type DayWindow } from './dayWindow.ts';
-
-const DEFAULT_SUNSET_MINUTE = 18.5 * 60;
 
 export type DayOutline = Pick<ItineraryDay, 'destinationId' | 'isDayTrip' | 'pace' | 'conditions'>;
 
@@ -34,17 +29,6 @@ export interface DayContext extends DayWindow {
   sunsetMinute: number;
   origin: Coordinates | null;
   getScore: (candidate: Candidate) => number;
-}
-
-function getSunsetMinute({ lat, lng, timeZone }: Region, date: CalendarDate | null): number {
-  if (!date) return DEFAULT_SUNSET_MINUTE;
-
-  const noonUtc = new Date(`${date}T12:00:00Z`);
-  const { sunset, solarNoon } = getTimes(noonUtc, lat, lng, 0, tzOffset(timeZone, noonUtc));
-  if (!sunset) return DEFAULT_SUNSET_MINUTE;
-  // Counted from noon, so that a sunset after midnight exceeds MINUTES_PER_DAY.
-  const afternoonMinutes = Math.round((sunset.getTime() - solarNoon.getTime()) / 60_000);
-  return getLocalDateTime(solarNoon, timeZone).minuteOfDay + afternoonMinutes;
 }
 
 /** Falls from 1 at no distance to 0.5 at `areaRadiusM`. */
@@ -83,7 +67,7 @@ export function createDayContexts(
       limits: PACE_LIMITS[pace],
       costUnitM: region.areaRadiusM,
       mealTypes: listWindowMealTypes(window),
-      sunsetMinute: getSunsetMinute(region, date),
+      sunsetMinute: region.getSunsetMinute(date),
       origin,
       getScore: memoize(
         (candidate: Candidate) =>

@@ -83,6 +83,7 @@ export function orderRoute(route: Route, dayContext: DayContext): Route {
   const getSpanningDistanceM = createSpanningDistanceLookup(
     route.map(({ candidate }) => candidate),
   );
+  const currentCost = getRouteCost(route, context);
   let beam: PartialRoute[] = [{ visitMask: 0, remainingMask: ~0, cost: 0 }];
   for (let visitCount = 0; visitCount < route.length; visitCount++) {
     beam = extendBeam(beam, route, context)
@@ -91,6 +92,7 @@ export function orderRoute(route: Route, dayContext: DayContext): Route {
         minTotalCost:
           partial.cost + getSpanningDistanceM(partial.remainingMask) / context.costUnitM,
       }))
+      .filter(({ minTotalCost }) => minTotalCost < currentCost)
       .sort((first, second) => first.minTotalCost - second.minTotalCost)
       .slice(0, BEAM_WIDTH)
       .map(({ partial }) => partial);

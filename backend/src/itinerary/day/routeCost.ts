@@ -1,6 +1,7 @@
 import { EARLIEST_MEAL_MINUTE } from '@wayfinch/common';
 import { clamp } from 'es-toolkit';
-import { matchesInterests } from '../candidateRules.ts';
+import { hasMuseumInterest, matchesInterests } from '../candidateRules.ts';
+import type { Candidate } from '../itinerary.types.ts';
 import type { DayContext } from './dayContext.ts';
 import { computeRouteSteps, type RouteStep } from './routeStep.ts';
 import { getIdealLateStartMinute, type Route } from './visits.ts';
@@ -12,7 +13,8 @@ export const MAX_START_DELAY_MINUTES = 60;
 const WAIT_COST_PER_MINUTE = 1 / 40;
 const FREE_TIME_COST_PER_MINUTE = 1 / 240;
 const MISTIMED_LUNCH_COST_PER_MINUTE = 1 / 180;
-const EMPTY_MORNING_COST = 2;
+const EMPTY_MORNING_COST = 4;
+const MISSED_OPENING_MUSEUM_COST = 3.5;
 const UNRELATED_FIRST_STOP_COST = 0.3;
 const MISSED_MORNING_COST = 0.2;
 const MISSED_EVENING_COST = 0.6;
@@ -65,14 +67,18 @@ export function isDaytimeStep({ visit }: RouteStep, context: DayContext): boolea
   return getIdealLateStartMinute(visit.candidate, context) === null;
 }
 
-function getFirstStepCost(
-  { visit, waitMinutes, startMinute }: RouteStep,
-  { preferences }: DayContext,
-): number {
-  if (waitMinutes > 0 && startMinute > MORNING_END_MINUTE) return EMPTY_MORNING_COST;
-  const isUnrelated =
-    preferences.interests.length > 0 && !matchesInterests(visit.candidate, preferences);
-  return isUnrelated ? UNRELATED_FIRST_STOP_COST : 0;
+/** A museum trip opens with a museum, and any other day preferably with a stated interest. */
+function getOpeningStopCost(candidate: Candidate, { preferences, dayNumber }: DayContext): number {
+  if (preferences.interests.length === 0) return 0;
+
+  const needsMuseum = dayNumber === 1 && hasMuseumInterest(preferences);
+  if (needsMuseum && candidate.category !== 'museum') return MISSED_OPENING_MUSEUM_COST;
+  return matchesInterests(candidate, preferences) ? 0 : UNRELATED_FIRST_STOP_COST;
+}
+
+function getFirstStepCost(step: RouteStep, context: DayContext): number {
+  const isMorningEmpty = step.waitMinutes > 0 && step.startMinute > MORNING_END_MINUTE;
+  return isMorningEmpty ? EMPTY_MORNING_COST : getOpeningStopCost(step.visit.candidate, context);
 }
 
 export function getStepCost(

@@ -2,10 +2,11 @@ import { computeDistanceM } from '@wayfinch/common';
 import { matchesInterests } from '../candidateRules.ts';
 import type { Candidate } from '../itinerary.types.ts';
 import type { DayContext } from './dayContext.ts';
+import { getSightMinutes } from './insertVisit.ts';
 import type { Route } from './visits.ts';
 
 /** The farthest that a sight may lie from the other stops, in units of `areaRadiusM`. */
-export const MAX_SIGHT_RADII = { usual: 1.5, interest: 2, requested: 3, sparseDay: 5 };
+export const MAX_SIGHT_RADII = { usual: 1.5, interest: 2, requested: 3, sparseDay: 4 };
 /** A day is sparse below this share of its pace's sightseeing time. */
 const SPARSE_DAY_SHARE = 0.55;
 const MAX_RETURN_DETOUR_SHARE = 0.2;
@@ -19,13 +20,31 @@ export function isSparseDay(
   );
 }
 
-export function getMaxSightRadii(
+/**
+ * True when `candidate` lies near one of the day's stops, which are `distancesM` away. A sparse day
+ * may take a second area, but that has to be within range of every stop, so there is never a third.
+ */
+export function isNearStops(
   candidate: Candidate,
+  distancesM: number[],
   sightMinutes: number,
   context: DayContext,
-): number {
-  if (isSparseDay(sightMinutes, context)) return MAX_SIGHT_RADII.sparseDay;
-  return MAX_SIGHT_RADII[matchesInterests(candidate, context.preferences) ? 'interest' : 'usual'];
+): boolean {
+  if (distancesM.length === 0) return true;
+
+  const { areaRadiusM } = context.region;
+  const isMatch = matchesInterests(candidate, context.preferences);
+  const maxRadii = isMatch ? MAX_SIGHT_RADII.interest : MAX_SIGHT_RADII.usual;
+  if (Math.min(...distancesM) <= maxRadii * areaRadiusM) return true;
+  return (
+    isSparseDay(sightMinutes, context) &&
+    Math.max(...distancesM) <= MAX_SIGHT_RADII.sparseDay * areaRadiusM
+  );
+}
+
+export function isNearRoute(candidate: Candidate, route: Route, context: DayContext): boolean {
+  const distancesM = route.map((visit) => computeDistanceM(visit.candidate, candidate));
+  return isNearStops(candidate, distancesM, getSightMinutes(route), context);
 }
 
 export function getNearestDistanceM(candidate: Candidate, others: Candidate[]): number {

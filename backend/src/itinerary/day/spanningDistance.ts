@@ -12,23 +12,21 @@ export function createSpanningDistanceLookup(points: Coordinates[]): (mask: numb
   }));
 
   return memoize((mask: number) => {
-    const outsideNodes = nodes
+    let outsideNodes = nodes
       .filter(({ index }) => mask & (1 << index))
       .map((node, nodeIndex) => ({ node, edgeM: nodeIndex === 0 ? 0 : Infinity }));
     let totalM = 0;
-    for (
-      let nearest = outsideNodes[0];
-      nearest;
-      nearest = minBy(outsideNodes, ({ edgeM }) => edgeM)
-    ) {
-      totalM += nearest.edgeM;
-      outsideNodes.splice(outsideNodes.indexOf(nearest), 1);
+    let [nearest] = outsideNodes;
+    // Prim's algorithm. edgeM is the shortest edge from a node to the tree.
+    while (nearest) {
+      const { node: addedNode, edgeM } = nearest;
+      totalM += edgeM;
+      outsideNodes = outsideNodes.filter(({ node }) => node !== addedNode);
       for (const outside of outsideNodes) {
-        outside.edgeM = Math.min(
-          outside.edgeM,
-          nearest.node.distancesM[outside.node.index] ?? Infinity,
-        );
+        const distanceM = addedNode.distancesM[outside.node.index] ?? Infinity;
+        outside.edgeM = Math.min(outside.edgeM, distanceM);
       }
+      nearest = minBy(outsideNodes, (outside) => outside.edgeM);
     }
     return totalM;
   });

@@ -1,6 +1,7 @@
 import { MAX_ITINERARY_DAY_COUNT, type CalendarDate } from '@wayfinch/common';
 import { sortBy } from 'es-toolkit';
 import { buildItinerary } from '../buildItinerary.ts';
+import { isMainSight } from '../candidateRules.ts';
 import { addSights, limitSightCount } from '../day/addSights.ts';
 import { listSights } from '../day/visits.ts';
 import type { ItineraryDay, Stay } from '../itinerary.types.ts';
@@ -52,6 +53,29 @@ export function setStartDate(state: RevisionState, startDate: CalendarDate | nul
 export function removeDay(state: RevisionState, dayNumber: number): RevisionResult {
   if (state.days.length === 1) return 'dayLimit';
   return redateDays({ ...state, days: state.days.toSpliced(dayNumber - 1, 1) }, dayNumber - 1);
+}
+
+/** Nothing changes when a top sight or a required place would not fit its new day. */
+export function swapDays(
+  state: RevisionState,
+  { dayNumber, otherDayNumber }: { dayNumber: number; otherDayNumber: number },
+): RevisionResult {
+  const day = state.days[dayNumber - 1];
+  const otherDay = state.days[otherDayNumber - 1];
+  if (!day || !otherDay) return 'dayNotFound';
+  if (day === otherDay) return 'nothingToChange';
+
+  const days = state.days
+    .with(dayNumber - 1, { ...otherDay, dayNumber, date: day.date })
+    .with(otherDayNumber - 1, { ...day, dayNumber: otherDayNumber, date: otherDay.date });
+  const revisedState = days
+    .filter((swappedDay) => !state.days.includes(swappedDay))
+    .reduce(repairDay, { ...state, days });
+  const blockingNotices = revisedState.notices.slice(state.notices.length).filter((notice) => {
+    const candidate = 'placeId' in notice && findCandidate(state, notice.placeId);
+    return candidate && isMainSight(candidate, state.preferences);
+  });
+  return blockingNotices.length > 0 ? addNotices(state, blockingNotices) : revisedState;
 }
 
 function groupIntoStays(days: Pick<ItineraryDay, 'destinationId' | 'isDayTrip'>[]): Stay[] {

@@ -1,7 +1,6 @@
 import { difference, zip } from 'es-toolkit';
 import { createItineraryDay } from '../day/createItineraryDay.ts';
 import type { DayContext } from '../day/dayContext.ts';
-import { orderRoute } from '../day/orderRoute.ts';
 import type { Route } from '../day/visits.ts';
 import type { Candidate, ItineraryDay, ItineraryNotice } from '../itinerary.types.ts';
 import { getUnscheduledCause, listPlaceIds } from '../notices.ts';
@@ -34,7 +33,11 @@ function editDay(
   if (editedRoute === route && hasValidTimes(state, day, context)) return state;
 
   const restoredIds = route.map(({ candidate }) => candidate.id);
-  const droppedIds = difference(listPlaceIds([day]), [
+  // A meal outside the day's new hours is not missed.
+  const expectedIds = day.stops
+    .filter(({ mealType }) => mealType === null || context.mealTypes.includes(mealType))
+    .map(({ placeId }) => placeId);
+  const droppedIds = difference(expectedIds, [
     ...restoredIds,
     ...state.preferences.excludedPlaceIds,
   ]);
@@ -43,7 +46,7 @@ function editDay(
     placeId,
     cause: getUnscheduledCause(placeId, [context]),
   }));
-  const editedDay = createItineraryDay(orderRoute(editedRoute, context), context);
+  const editedDay = createItineraryDay(editedRoute, context);
   return addNotices(
     updateDays(state, day.dayNumber, () => editedDay),
     notices,

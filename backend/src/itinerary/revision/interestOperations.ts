@@ -1,11 +1,12 @@
 import type { Interest } from '@wayfinch/common';
 import { union, without } from 'es-toolkit';
-import { isEligible, matchesKind } from '../candidateRules.ts';
+import { isAttraction, isEligible, matchesInterests, matchesKind } from '../candidateRules.ts';
 import { addBestSight } from '../day/addSights.ts';
 import type { DayContext } from '../day/dayContext.ts';
 import type { Route } from '../day/visits.ts';
 import type { Candidate } from '../itinerary.types.ts';
 import { editDays } from './editDays.ts';
+import { raisePace } from './paceOperations.ts';
 import { removeVisits } from './restoreRoute.ts';
 import {
   hasSameDays,
@@ -20,7 +21,7 @@ interface InterestChange {
   dayNumber: number | null;
 }
 
-/** In a full day, the least valuable sight that neither matches nor is a top sight makes room. */
+/** In a full day, the least valuable sight that is neither a top sight nor of interest makes room. */
 function addMatchingSight(
   route: Route,
   interest: Interest,
@@ -29,9 +30,15 @@ function addMatchingSight(
 ): Route {
   const interests = union(dayContext.preferences.interests, [interest]);
   const context = { ...dayContext, preferences: { ...dayContext.preferences, interests } };
-  const matches = unused.filter((candidate) => matchesKind(candidate, interest));
+  const matches = unused.filter(
+    (candidate) => matchesKind(candidate, interest) && isAttraction(candidate, context.preferences),
+  );
+  if (matches.length === 0) return route;
+
   const reducedRoutes = listOptionalSights(route, context)
-    .filter(({ candidate }) => !candidate.isTopSight && !matchesKind(candidate, interest))
+    .filter(
+      ({ candidate }) => !candidate.isTopSight && !matchesInterests(candidate, context.preferences),
+    )
     .map((visit) => removeVisits(route, [visit], context));
 
   for (const baseRoute of [route, ...reducedRoutes]) {
@@ -39,6 +46,17 @@ function addMatchingSight(
     if (extendedRoute) return extendedRoute;
   }
   return route;
+}
+
+/** A day with no sight to spare takes the new one at the next faster pace. */
+function addMatchToDay(state: RevisionState, interest: Interest, dayNumber: number): RevisionState {
+  for (const baseState of [state, raisePace(state, dayNumber)]) {
+    const revisedState = editDays(baseState, dayNumber, (route, context, unused) =>
+      addMatchingSight(route, interest, unused, context),
+    );
+    if (!hasSameDays(baseState, revisedState)) return revisedState;
+  }
+  return state;
 }
 
 export function increaseInterest(
@@ -50,13 +68,15 @@ export function increaseInterest(
     interests: dayNumber === null ? union(interests, [interest]) : interests,
     excludedInterests: without(excludedInterests, interest),
   });
-  const revisedState = editDays(updatedState, dayNumber, (route, context, unused) =>
-    addMatchingSight(route, interest, unused, context),
-  );
+  const dayNumbers = dayNumber === null ? state.days.map((day) => day.dayNumber) : [dayNumber];
+  let revisedState = updatedState;
+  for (const targetDayNumber of dayNumbers) {
+    revisedState = addMatchToDay(revisedState, interest, targetDayNumber);
+  }
   return hasSameDays(state, revisedState) ? 'noMatchingPlace' : revisedState;
 }
 
-function forgetInterest(state: RevisionState, { interest, dayNumber }: InterestChange) {
+function removeInterest(state: RevisionState, { interest, dayNumber }: InterestChange) {
   if (dayNumber !== null) return state;
   return updatePreferences(state, { interests: without(state.preferences.interests, interest) });
 }
@@ -65,7 +85,7 @@ function forgetInterest(state: RevisionState, { interest, dayNumber }: InterestC
 export function decreaseInterest(state: RevisionState, change: InterestChange): RevisionResult {
   const isMatch = (candidate: Candidate) => matchesKind(candidate, change.interest);
   const revisedState = editDays(
-    forgetInterest(state, change),
+    removeInterest(state, change),
     change.dayNumber,
     (route, context, unused) => {
       const matches = listOptionalSights(route, context).filter((visit) =>
@@ -81,7 +101,7 @@ export function decreaseInterest(state: RevisionState, change: InterestChange): 
 }
 
 export function excludeInterest(state: RevisionState, change: InterestChange): RevisionResult {
-  const excludingState = updatePreferences(forgetInterest(state, change), {
+  const excludingState = updatePreferences(removeInterest(state, change), {
     excludedInterests: union(state.preferences.excludedInterests, [change.interest]),
   });
   const isAllowed = (candidate: Candidate) => isEligible(candidate, excludingState.preferences);

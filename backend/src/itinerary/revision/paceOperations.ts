@@ -35,8 +35,12 @@ export function lightenDay(state: RevisionState, dayNumber: number): RevisionRes
   return hasSameDays(slowerState, revisedState) ? 'nothingToChange' : revisedState;
 }
 
+export function raisePace(state: RevisionState, dayNumber: number): RevisionState {
+  return updateDays(state, dayNumber, ({ pace }) => ({ pace: FASTER_PACE[pace] }));
+}
+
 export function fillDay(state: RevisionState, dayNumber: number): RevisionResult {
-  const fasterState = updateDays(state, dayNumber, ({ pace }) => ({ pace: FASTER_PACE[pace] }));
+  const fasterState = raisePace(state, dayNumber);
   const revisedState = editDays(fasterState, dayNumber, (route, context, unused) => {
     const longerRoute = addBestSight(route, unused, context, { isRequested: true });
     if (!longerRoute) return route;

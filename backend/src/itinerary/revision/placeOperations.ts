@@ -78,12 +78,11 @@ export function schedulePlace(
   const isTargetDay = (otherDayNumber: number) =>
     dayNumber === null || otherDayNumber === dayNumber;
   const currentDay = findDayOfPlace(state, placeId);
-  if (currentDay && isTargetDay(currentDay.dayNumber)) return 'nothingToChange';
+  if (currentDay && isTargetDay(currentDay.dayNumber)) return 'alreadyScheduled';
 
   const requiringState = requirePlace(removeFromDay(state, placeId), placeId);
-  for (const targetDayNumber of listSuitableDayNumbers(requiringState, candidate).filter(
-    isTargetDay,
-  )) {
+  const targetDayNumbers = listSuitableDayNumbers(requiringState, candidate).filter(isTargetDay);
+  for (const targetDayNumber of targetDayNumbers) {
     const revisedState = editDays(requiringState, targetDayNumber, (route, context, unused) => {
       const extendedRoute = forceIntoRoute(route, candidate, context);
       return extendedRoute ? addMissingMeals(extendedRoute, unused, context) : route;

@@ -3,7 +3,7 @@ import { isAttraction, isEligible, isRequired } from '../candidateRules.ts';
 import type { DayOutline } from '../day/dayContext.ts';
 import { listDayTripDestinations } from '../dayTrips.ts';
 import type { ItineraryDestination, Stay } from '../itinerary.types.ts';
-import type { TripRequest } from './tripRequest.ts';
+import type { SchedulingRequest } from './schedulingRequest.ts';
 
 const MIN_DAY_TRIP_STAY_DAY_COUNT = 4;
 const MIN_DAY_TRIP_SIGHT_COUNT = 4;
@@ -12,7 +12,7 @@ const PREFERRED_DAY_TRIP_INDEX = 2;
 /** A required place in a nearby destination brings the day trip into any stay of several days. */
 function findDayTripDestination(
   stay: Stay,
-  request: TripRequest,
+  request: SchedulingRequest,
 ): ItineraryDestination | undefined {
   const { stays, lockedDays, destinations, preferences, getRegion } = request;
   const visitedIds = [...stays, ...lockedDays].map(({ destinationId }) => destinationId);
@@ -37,7 +37,7 @@ function findDayTripDestination(
 export function outlineStay(
   stay: Stay,
   firstDayNumber: number,
-  request: TripRequest,
+  request: SchedulingRequest,
 ): DayOutline[] {
   const dayIndexes = range(stay.dayCount);
   const findLockedDay = (dayIndex: number) =>

@@ -1,11 +1,12 @@
+import { computeDistanceM } from '@wayfinch/common';
 import { difference, orderBy, sortBy } from 'es-toolkit';
 import { isAttraction, isEligible, isRequired } from '../candidateRules.ts';
 import { addMeal } from '../day/addMeal.ts';
 import { addSights } from '../day/addSights.ts';
 import type { DayContext } from '../day/dayContext.ts';
-import { getMaxSightRadii, getNearestDistanceM, getRadiiFromRoute } from '../day/routeProximity.ts';
-import { getSightMinutes, insertCandidate } from '../day/insertVisit.ts';
+import { insertCandidate } from '../day/insertVisit.ts';
 import { orderRoute } from '../day/orderRoute.ts';
+import { getNearestDistanceM, isNearRoute } from '../day/routeProximity.ts';
 import { listSights, type Route } from '../day/visits.ts';
 import type { Candidate } from '../itinerary.types.ts';
 import { getVarietyFactor } from '../scoreCandidate.ts';
@@ -14,8 +15,8 @@ import { selectAreas, type Area } from './selectAreas.ts';
 
 /** These sights are scheduled before any meal, so that no eatery takes their time. */
 const CORE_SIGHT_COUNT = 2;
-/** A top sight joins a day whose area lies within this many times `areaRadiusM`. */
-const MAX_TOP_SIGHT_RADII = 2.5;
+/** The range of a top sight from the members of an area that it joins, in `areaRadiusM`. */
+const MAX_TOP_SIGHT_RADII = { nearest: 2.5, farthest: 3.5 };
 
 export interface DayDraft {
   context: DayContext;
@@ -41,26 +42,39 @@ function createDrafts(candidates: Candidate[], contexts: DayContext[]): DayDraft
 }
 
 function listUnused(candidates: Candidate[], drafts: DayDraft[]): Candidate[] {
-  return difference(
-    candidates,
-    drafts.flatMap(({ route }) => route.map((visit) => visit.candidate)),
-  );
+  const unused = new Set(candidates);
+  for (const { route } of drafts) {
+    for (const { candidate } of route) unused.delete(candidate);
+  }
+  return [...unused];
 }
 
 function getRadiiFromArea(candidate: Candidate, { area, context }: DayDraft): number {
   return getNearestDistanceM(candidate, area) / context.region.areaRadiusM;
 }
 
+function canJoinArea(topSight: Candidate, { area, context }: DayDraft): boolean {
+  if (area.includes(topSight)) return true;
+  const radii = area.map(
+    (member) => computeDistanceM(member, topSight) / context.region.areaRadiusM,
+  );
+  return (
+    Math.min(...radii) <= MAX_TOP_SIGHT_RADII.nearest &&
+    Math.max(...radii) <= MAX_TOP_SIGHT_RADII.farthest
+  );
+}
+
 function belongsToDay(candidate: Candidate, draft: DayDraft): boolean {
   const { area, route, context } = draft;
   if (!isEligible(candidate, context.preferences)) return false;
   if (isRequired(candidate, context.preferences)) return true;
+  if (!candidate.isTopSight && !area.includes(candidate)) return false;
 
   const sights = listSights(route).map((visit) => visit.candidate);
   if (getVarietyFactor(candidate, sights, context.preferences) === 0) return false;
-  if (candidate.isTopSight) return getRadiiFromArea(candidate, draft) <= MAX_TOP_SIGHT_RADII;
-  const maxRadii = getMaxSightRadii(candidate, getSightMinutes(route), context);
-  return area.includes(candidate) && getRadiiFromRoute(candidate, route, context) <= maxRadii;
+  return candidate.isTopSight
+    ? canJoinArea(candidate, draft)
+    : isNearRoute(candidate, route, context);
 }
 
 /** Adds `candidate` to the day with the nearest area that has room for it. */
@@ -111,7 +125,8 @@ function reselectMeal({ route, context }: DayDraft, unused: Candidate[]): Route 
 
 /**
  * Plans days in one region. Each phase runs for every day before the next phase starts, so an
- * early day takes neither the sights nor the only lunch of a later one.
+ * early day takes neither the sights nor the only lunch of a later one. The routes are feasible,
+ * but not yet in their best order.
  */
 export function planDays(candidates: Candidate[], contexts: DayContext[]): DayDraft[] {
   const drafts = createDrafts(candidates, contexts);
@@ -128,6 +143,5 @@ export function planDays(candidates: Candidate[], contexts: DayContext[]): DayDr
   runPhase(({ route, context }, unused) => addSights(route, unused, context));
   runPhase(({ route, context }, unused) => addMeal(route, 'lunch', unused, context));
   runPhase(({ route, context }, unused) => addMeal(route, 'dinner', unused, context));
-  runPhase(({ route, context }) => orderRoute(route, context));
   return drafts;
 }

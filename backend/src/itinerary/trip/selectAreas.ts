@@ -1,7 +1,7 @@
 import { computeDistanceM } from '@wayfinch/common';
 import { difference, maxBy, mean, pull, sumBy, without } from 'es-toolkit';
 import { isAttraction, isEligible, matchesInterests } from '../candidateRules.ts';
-import { getMaxSightRadii, getNearestDistanceM } from '../day/routeProximity.ts';
+import { getNearestDistanceM, isNearStops } from '../day/routeProximity.ts';
 import { getProximityFactor, type DayContext } from '../day/dayContext.ts';
 import { isVisitable } from '../day/insertVisit.ts';
 import type { Candidate } from '../itinerary.types.ts';
@@ -26,6 +26,12 @@ const MAX_NEIGHBOR_COUNT = 20;
 /** Sights that lie together and fill one day, the most important first. */
 export type Area = Candidate[];
 
+interface Neighbor {
+  candidate: Candidate;
+  /** The distance to each member of the area that is being grown. */
+  distancesM: number[];
+}
+
 function sumMinutes(candidates: Candidate[]): number {
   return sumBy(candidates, ({ durationMinutes }) => durationMinutes);
 }
@@ -48,24 +54,39 @@ function getSightValue(candidate: Candidate, { getScore }: DayContext): number {
   return getScore(candidate) ** 2 * Math.sqrt(candidate.durationMinutes / 60);
 }
 
-function getInterestFactor(
-  candidate: Candidate,
-  area: Area,
-  { preferences, limits }: DayContext,
-): number {
-  if (!matchesInterests(candidate, preferences)) return 1;
+function needsInterestMatch(area: Area, { preferences, limits }: DayContext): boolean {
   const matchCount = area.filter((member) => matchesInterests(member, preferences)).length;
-  return matchCount < limits.maxSightCount / 2 ? MISSING_INTEREST_FACTOR : 1;
+  return matchCount < limits.maxSightCount / 2;
 }
 
-function getMemberFactor(candidate: Candidate, area: Area, context: DayContext): number {
-  const { region, preferences } = context;
-  const distancesM = area.map((member) => computeDistanceM(member, candidate));
-  const maxDistanceM = getMaxSightRadii(candidate, sumMinutes(area), context) * region.areaRadiusM;
-  if (Math.min(...distancesM) > maxDistanceM) return 0;
+/** Returns the share of its score, from 0 to 1, that the neighbor would keep in `area`. */
+function getMemberFactor({ candidate, distancesM }: Neighbor, area: Area, context: DayContext) {
+  if (!isNearStops(candidate, distancesM, sumMinutes(area), context)) return 0;
   return (
-    getProximityFactor(mean(distancesM), region) * getVarietyFactor(candidate, area, preferences)
+    getProximityFactor(mean(distancesM), context.region) *
+    getVarietyFactor(candidate, area, context.preferences)
   );
+}
+
+function listNeighbors(anchor: Candidate, sights: Candidate[], context: DayContext): Neighbor[] {
+  return without(sights, anchor)
+    .map((candidate) => {
+      const distanceM = computeDistanceM(anchor, candidate);
+      const weight = context.getScore(candidate) * getProximityFactor(distanceM, context.region);
+      return { candidate, distancesM: [distanceM], weight };
+    })
+    .sort((first, second) => second.weight - first.weight)
+    .slice(0, MAX_NEIGHBOR_COUNT);
+}
+
+function findBestNeighbor(neighbors: Neighbor[], area: Area, context: DayContext) {
+  const favorsInterests = needsInterestMatch(area, context);
+  return maxBy(neighbors, (neighbor) => {
+    const { candidate } = neighbor;
+    const isFavored = favorsInterests && matchesInterests(candidate, context.preferences);
+    const score = context.getScore(candidate) * getMemberFactor(neighbor, area, context);
+    return isFavored ? score * MISSING_INTEREST_FACTOR : score;
+  });
 }
 
 function growArea(
@@ -74,32 +95,23 @@ function growArea(
   limits: SightLimits,
   context: DayContext,
 ) {
-  const neighbors = sights
-    .map((candidate) => ({
-      candidate,
-      weight:
-        context.getScore(candidate) *
-        getProximityFactor(computeDistanceM(anchor, candidate), context.region),
-    }))
-    .sort((first, second) => second.weight - first.weight)
-    .slice(0, MAX_NEIGHBOR_COUNT)
-    .map(({ candidate }) => candidate);
-
   const area = [anchor];
   let value = getSightValue(anchor, context);
+  let neighbors = listNeighbors(anchor, sights, context);
   while (area.length < limits.maxSightCount) {
     const freeMinutes = limits.maxSightMinutes - sumMinutes(area);
-    const options = neighbors
-      .filter((candidate) => !area.includes(candidate) && candidate.durationMinutes <= freeMinutes)
-      .map((candidate) => ({ candidate, factor: getMemberFactor(candidate, area, context) }));
-    const best = maxBy(
-      options,
-      ({ candidate, factor }) =>
-        context.getScore(candidate) * factor * getInterestFactor(candidate, area, context),
+    neighbors = neighbors.filter(
+      ({ candidate }) => !area.includes(candidate) && candidate.durationMinutes <= freeMinutes,
     );
-    if (!best || best.factor === 0) break;
+    const best = findBestNeighbor(neighbors, area, context);
+    const factor = best ? getMemberFactor(best, area, context) : 0;
+    if (!best || factor === 0) break;
+
     area.push(best.candidate);
-    value += getSightValue(best.candidate, context) * best.factor;
+    value += getSightValue(best.candidate, context) * factor;
+    for (const { candidate, distancesM } of neighbors) {
+      distancesM.push(computeDistanceM(best.candidate, candidate));
+    }
   }
   return { area, value };
 }

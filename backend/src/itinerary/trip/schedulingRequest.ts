@@ -2,7 +2,7 @@ import type { BuildItineraryInput, ItineraryPreferences } from '../itinerary.typ
 import type { RegionLookup } from '../region.ts';
 
 /** A `BuildItineraryInput` with its defaults applied. */
-export interface TripRequest extends Required<BuildItineraryInput> {
+export interface SchedulingRequest extends Required<BuildItineraryInput> {
   preferences: ItineraryPreferences;
   getRegion: RegionLookup;
 }
