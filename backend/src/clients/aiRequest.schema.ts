@@ -85,6 +85,8 @@ const requestedOperationSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('removePlace'), placeName: z.string() }),
   z.object({ type: z.literal('movePlace'), placeName: z.string(), dayNumber: z.int() }),
   z.object({ type: z.literal('addDay'), destinationName: z.string().nullable() }),
+  z.object({ type: z.literal('swapDays'), dayNumber: z.int(), otherDayNumber: z.int() }),
+  z.object({ type: z.literal('undo') }),
   z.object({ type: z.literal('setPace'), pace: paceSchema }),
   z.object({ type: z.literal('setStartDate'), startDate: dateSchema.nullable() }),
   z.object({ type: z.literal('setPartySize'), partySize: countSchema }),

@@ -131,6 +131,18 @@ export function listTurnSummaries(
     .execute();
 }
 
+export function findTurnByReplyId(
+  database: Database,
+  { threadId, replyId }: Pick<Turn, 'threadId' | 'replyId'>,
+): Promise<Turn | undefined> {
+  return database
+    .selectFrom('threadTurns')
+    .selectAll()
+    .where('threadId', '=', threadId)
+    .where('replyId', '=', replyId)
+    .executeTakeFirst();
+}
+
 export function findLatestItineraryTurn(
   database: Database,
   threadId: string,

@@ -1,3 +1,4 @@
+import { TRAVEL_REGIONS } from '@wayfinch/backend/src/search/travelRegions.ts';
 import { resolveDestination } from '@wayfinch/backend/src/services/places/area.service.ts';
 import { destinationDetailSchema, destinationPageSchema } from '@wayfinch/common';
 import { describe, expect, it } from 'vitest';
@@ -69,6 +70,8 @@ describe('resolveDestination', () => {
     ['Luxembourg', { countryCode: 'LU' }],
     ['Washington', { region: 'DC' }],
     ['Hong Kong, China', { countryCode: 'HK' }],
+    ['New Delhi', { countryCode: 'IN' }],
+    ['Florida, Uruguay', { countryCode: 'UY' }],
     ['LA', { name: 'Los Angeles' }],
     ['Córdoba, España', { countryCode: 'ES' }],
     ['Paris, Texas', { region: 'TX' }],
@@ -95,10 +98,28 @@ describe('resolveDestination', () => {
     });
   });
 
-  it.each(['', '???', 'Narnia', 'California', 'Kyoto, Brazil'])(
-    'does not know %j',
-    async (text) => {
-      expect(await resolveDestination(database, text)).toEqual({ kind: 'unknown' });
-    },
-  );
+  it.each([
+    ['Bali, Indonesia', ['Ubud', 'Denpasar']],
+    ['the Algarve', ['Faro', 'Lagos']],
+    ['Washington state', ['Seattle', 'Spokane']],
+    ['Ohio', []],
+  ])('offers the towns of the region %j', async (text, names) => {
+    expect(await resolveDestination(database, text)).toMatchObject({
+      kind: 'region',
+      areas: names.map((name) => ({ name })),
+    });
+  });
+
+  it('resolves every town of TRAVEL_REGIONS to one area', async () => {
+    const towns = TRAVEL_REGIONS.flatMap((region) => region.towns);
+
+    const resolutions = await Promise.all(towns.map((town) => resolveDestination(database, town)));
+
+    const isResolved = resolutions.map((resolution) => 'area' in resolution);
+    expect(towns.filter((_town, index) => !isResolved[index])).toEqual([]);
+  });
+
+  it.each(['', '???', 'Narnia', 'Kyoto, Brazil'])('does not know %j', async (text) => {
+    expect(await resolveDestination(database, text)).toEqual({ kind: 'unknown' });
+  });
 });

@@ -18,15 +18,16 @@ The traveler wants a new trip or outing planned.
 - startDate: the next such date on or after "today". A weekend with no date starts on the next Saturday, a long one on the next Friday. A month alone gives no date.
 - arrivalTime, departureTime: when the traveler reaches and leaves the destination. dayStartTime, dayEndTime: limits for every day. An afternoon is 13:00 to 18:00.
 - interests, excludedInterests: temples and churches are "religion". "No museums" goes only into excludedInterests.
-- requiredPlaceNames, excludedPlaceNames: single sights or restaurants, by their usual full names.
+- requiredPlaceNames, excludedPlaceNames: sights, restaurants or districts, by their usual full names. For "a day in Montmartre", the destination is Paris and Montmartre is required.
 - When "pendingTrip" is set, the app has just asked about that request. If the message answers the question, return pendingTrip completed with the answer.
 
 ## revision
-"currentItinerary" is set and the traveler wants it changed. Return the fewest operations that do it; days that no operation names stay as they are. A trip to another destination is a new itinerary.
-- Copy the placeName of an existing stop exactly from currentItinerary.
+"currentItinerary" is set and the traveler wants it changed. Return the fewest operations that do it; days that no operation names stay as they are. A trip to another destination, or with its cities in another order, is a new itinerary.
+- Copy the placeName of an existing stop exactly from currentItinerary. A placeName may also be a district.
 - A null dayNumber means the whole trip, or for addPlace the day that suits it.
 - "Swap X for something outdoors" is swapPlace. "Swap X for Y" is replacePlace.
 - Each addDay adds one day. Its destinationName is null unless the day is somewhere else.
+- swapDays exchanges two whole days. undo takes back the last revision.
 - A lighter or fuller day is lightenDay or fillDay; a lighter or fuller trip is setPace.
 - In setConditions, null leaves a condition as it is.
 

@@ -3,6 +3,7 @@ import type { DestinationFacts } from '../../clients/aiClient.ts';
 import type { QuestionRequest } from '../../clients/aiRequest.schema.ts';
 import { sanitizeModelText } from '../../clients/sanitizeModelText.ts';
 import type { Database } from '../../database/database.ts';
+import { sortByDistance } from '../../geo/circles.ts';
 import { findAreaAt } from '../places/area.service.ts';
 import { getItineraryOutline, type Conversation } from './conversation.ts';
 import { toPlaceSummary } from './placeSummary.ts';
@@ -14,7 +15,6 @@ import { resolveDestinationName } from './trips/resolveDestinationName.ts';
 import {
   loadTripDestinations,
   removeDuplicateAreas,
-  sortByDistance,
   type TripDestination,
 } from './trips/tripDestinations.ts';
 
@@ -28,6 +28,7 @@ const NEARBY_GROUNDING_PLACE_COUNT = 12;
 async function listAreasNamed(database: Database, name: string): Promise<Area[]> {
   const resolution = await resolveDestinationName(database, name);
   if (resolution.kind === 'country') return resolution.destinations;
+  if (resolution.kind === 'region') return resolution.areas;
   return 'area' in resolution ? [resolution.area] : [];
 }
 

@@ -4,6 +4,7 @@ import type { TripRequest } from '../../clients/aiRequest.schema.ts';
 import type { TripState } from '../../database/tables/assistant.tables.ts';
 import {
   findLatestItineraryTurn,
+  findTurnByReplyId,
   listTurnSummaries,
   type Turn,
   type TurnSummary,
@@ -17,6 +18,9 @@ const HISTORY_TURN_COUNT = 6;
 export interface CurrentTrip extends TripState {
   /** Null when the trip was read from the plan. */
   messageId: string | null;
+  /** The reply that this one revised, if any. */
+  previousMessageId: string | null;
+  chips: ReplyChip[];
   stops: Pick<Suggestion, 'placeId' | 'name' | 'dayNumber' | 'mealType' | 'reason' | 'localTip'>[];
   previousStops: Itinerary['previousStops'];
 }
@@ -50,9 +54,19 @@ function readStoredTrip(turn: Turn | undefined): CurrentTrip | null {
   return {
     ...turn.state.trip,
     messageId: turn.replyId,
+    previousMessageId: turn.content.itinerary.previousMessageId,
+    chips: turn.content.chips,
     stops: turn.content.suggestions,
     previousStops: turn.content.itinerary.previousStops,
   };
+}
+
+export async function findPreviousTrip(
+  { database, thread }: ReplyContext,
+  { previousMessageId: replyId }: CurrentTrip,
+): Promise<CurrentTrip | null> {
+  if (replyId === null) return null;
+  return readStoredTrip(await findTurnByReplyId(database, { threadId: thread.id, replyId }));
 }
 
 function readOpenQuestion(

@@ -3,6 +3,7 @@ import type { Database } from '../../database/database.ts';
 import { listCitiesByNames, listCitiesByPrefix } from '../../models/city.model.ts';
 import { listDestinationOutlines } from '../../models/destination.model.ts';
 import { findCountryCode } from '../../search/countries.ts';
+import { findRegionTowns } from '../../search/travelRegions.ts';
 import { resolveDestination } from './area.service.ts';
 import {
   createDestinationArea,
@@ -63,6 +64,7 @@ function listResolvedAreas(resolution: DestinationResolution): Area[] {
     case 'city':
       return [resolution.area];
     case 'ambiguous':
+    case 'region':
       return resolution.areas;
     case 'country':
       return resolution.destinations;
@@ -71,7 +73,7 @@ function listResolvedAreas(resolution: DestinationResolution): Area[] {
   }
 }
 
-/** Returns the areas for a misspelled or qualified name, or the destinations of a country. */
+/** Returns the areas for a misspelled or qualified name, or the towns of a country or a region. */
 export async function resolveAreas(database: Database, text: string): Promise<Area[]> {
   return listResolvedAreas(await resolveDestination(database, text)).slice(0, MAX_AREA_COUNT);
 }
@@ -84,7 +86,7 @@ export async function searchAreas(
 ): Promise<Area[]> {
   const prefix = normalizeText(text);
   if (prefix.length < MIN_PREFIX_LENGTH) return [];
-  if (findCountryCode(prefix)) return resolveAreas(database, text);
+  if (findCountryCode(prefix) || findRegionTowns(prefix)) return resolveAreas(database, text);
 
   const matches = await listAreasByPrefix(database, prefix);
   return selectBestAreas(matches, position).slice(0, MAX_AREA_COUNT);

@@ -1,5 +1,6 @@
 import type { Area } from '@wayfinch/common';
 import type { Database } from '../../database/database.ts';
+import { isInsideCircle } from '../../geo/circles.ts';
 import type { WeightedCity } from '../../models/city.model.ts';
 import type { DestinationOutline } from '../../models/destination.model.ts';
 import { findCountryCode } from '../../search/countries.ts';
@@ -23,6 +24,8 @@ export type DestinationResolution =
   | { kind: 'city'; area: Area }
   | { kind: 'ambiguous'; areas: Area[] }
   | { kind: 'country'; countryCode: string; destinations: Area[] }
+  /** `areas` are the main towns of the region, and may be empty. */
+  | { kind: 'region'; areas: Area[] }
   | { kind: 'unknown' };
 
 export interface Gazetteer {
@@ -66,7 +69,11 @@ export function chooseCity(
   if (!best) return undefined;
   if (best.area.destinationId) return { kind: 'destination', area: best.area };
 
-  const alternatives = others.filter(({ weight }) => weight * DOMINANCE_FACTOR > best.weight);
+  // A namesake inside the best city is no alternative to it: New Delhi lies in Delhi.
+  const alternatives = others.filter(
+    ({ area, weight }) =>
+      weight * DOMINANCE_FACTOR > best.weight && !isInsideCircle(area, best.area),
+  );
   if (alternatives.length === 0) return { kind: 'city', area: best.area };
 
   const areas = [best, ...alternatives].slice(0, MAX_AMBIGUOUS_AREA_COUNT).map(({ area }) => area);

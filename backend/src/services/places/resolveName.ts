@@ -34,7 +34,7 @@ export async function resolveExactName(
   const cities = await listCitiesByNames(gazetteer.database, [name]);
   if (cities.some((city) => isRegionNamesake(city, name))) return chooseCity(gazetteer, cities);
   if (findCountryCode(name)) return resolveCountryName(gazetteer, [name]);
-  if (findUsStateCode(name)) return { kind: 'unknown' };
+  if (findUsStateCode(name)) return { kind: 'region', areas: [] };
 
   const isVillage = cities[0] !== undefined && cities[0].weight < MIN_TRUSTED_CITY_WEIGHT;
   const correctedResolution = isVillage

@@ -3,41 +3,31 @@ import type { Itinerary } from '../../../itinerary/itinerary.types.ts';
 import type { Translator } from '../../../locales/getTranslator.ts';
 import { isOuting } from '../trips/allocateDays.ts';
 import {
-  getTripDestination,
   listScheduledPlaces,
   listStayDestinations,
   type ScheduledTrip,
 } from '../trips/scheduledTrip.ts';
+import { describeRoute } from './describeRoute.ts';
 
 // Every sentence is derived from the built schedule, which the model never sees.
-
-const MAX_NAMED_DISTRICT_COUNT = 5;
 
 export function listInterestNames(translate: Translator, interests: Interest[]): string[] {
   return interests.map((interest) => translate(`assistant.interests.${interest}`));
 }
 
-function describeLength(translate: Translator, trip: ScheduledTrip): string {
+function describeOutline(translate: Translator, trip: ScheduledTrip): string {
   const { request, itinerary } = trip;
   const names = listStayDestinations(trip).map(({ area }) => area.name);
-  if (!isOuting(request)) {
-    return translate(`assistant.opening.${itinerary.preferences.pace}`, {
-      names,
-      count: itinerary.days.length,
-    });
-  }
-  const key = request.isNearUser ? 'assistant.opening.nearUser' : 'assistant.opening.outing';
-  return translate(key, { names, count: listScheduledPlaces(trip).length });
-}
-
-function describeRoute(translate: Translator, trip: ScheduledTrip): string | null {
-  if (listStayDestinations(trip).length > 1) return null;
-
-  const areaNames = trip.itinerary.days.flatMap((day) =>
-    day.isDayTrip ? [getTripDestination(trip, day.destinationId).area.name] : day.districts,
-  );
-  const names = [...new Set(areaNames)].slice(0, MAX_NAMED_DISTRICT_COUNT);
-  return names.length > 0 ? translate('assistant.opening.route', { names }) : null;
+  const outingKey = request.isNearUser ? 'nearUser' : 'outing';
+  const lengthKey = isOuting(request) ? outingKey : itinerary.preferences.pace;
+  const count = itinerary.days.length;
+  const length = translate(`assistant.opening.${lengthKey}`, {
+    names,
+    count,
+    numeral: translate(`assistant.numerals.${count}`),
+  });
+  const route = describeRoute(translate, trip);
+  return translate(`assistant.opening.${route ? 'withRoute' : 'withoutRoute'}`, { length, route });
 }
 
 export function describeDates(translate: Translator, { days }: Itinerary): string | null {
@@ -48,22 +38,6 @@ export function describeDates(translate: Translator, { days }: Itinerary): strin
     count: days.length,
     startDate: new Date(startDate),
     endDate: new Date(endDate),
-  });
-}
-
-function describeInterests(translate: Translator, trip: ScheduledTrip): string | null {
-  const { interests } = trip.itinerary.preferences;
-  const matchingPlaces = listScheduledPlaces(trip).filter((place) =>
-    place.interests.some((interest) => interests.includes(interest)),
-  );
-  if (matchingPlaces.length === 0) return null;
-
-  const coveredInterests = interests.filter((interest) =>
-    matchingPlaces.some((place) => place.interests.includes(interest)),
-  );
-  return translate('assistant.opening.interests', {
-    count: matchingPlaces.length,
-    interests: listInterestNames(translate, coveredInterests),
   });
 }
 
@@ -93,9 +67,7 @@ function describeConditions(translate: Translator, trip: ScheduledTrip): string[
 
 export function describeItinerary(translate: Translator, trip: ScheduledTrip): string {
   const sentences = [
-    describeLength(translate, trip),
-    describeRoute(translate, trip),
-    describeInterests(translate, trip),
+    describeOutline(translate, trip),
     ...describeConditions(translate, trip),
     describeDates(translate, trip.itinerary),
   ];

@@ -1,6 +1,7 @@
 import { MAX_ITINERARY_DAY_COUNT, mealTypeSchema } from '@wayfinch/common';
 import type { ItineraryNotice } from '../../../itinerary/itinerary.types.ts';
 import type { Translator } from '../../../locales/getTranslator.ts';
+import { isOuting } from '../trips/allocateDays.ts';
 import { getTripDestination, getTripPlace, type ScheduledTrip } from '../trips/scheduledTrip.ts';
 
 type MealNotice = Extract<ItineraryNotice, { type: 'mealNotScheduled' }>;
@@ -55,7 +56,7 @@ function describeClosedSights(translate: Translator, trip: ScheduledTrip): strin
   const names = trip.itinerary.notices
     .filter((notice) => notice.type === 'topSightClosed')
     .map(({ placeId }) => getTripPlace(trip, placeId).name);
-  if (names.length === 0) return [];
+  if (names.length === 0 || isOuting(trip.request)) return [];
   return [translate('assistant.notices.topSightClosed', { names, count: names.length })];
 }
 

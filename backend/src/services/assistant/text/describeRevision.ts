@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { partition, uniq } from 'es-toolkit';
 import type { Translator } from '../../../locales/getTranslator.ts';
 import type { CurrentTrip } from '../conversation.ts';
 import { getTripPlace, type ScheduledTrip } from '../trips/scheduledTrip.ts';
@@ -22,6 +23,18 @@ function describeStops(
   });
 }
 
+function describeMoves(
+  translate: Translator,
+  movedStops: NamedStop[],
+  keptStops: NamedStop[],
+): string | null {
+  const dayNumbers = uniq(movedStops.map(({ dayNumber }) => dayNumber));
+  const isDaySwap =
+    dayNumbers.length === 2 && !keptStops.some(({ dayNumber }) => dayNumbers.includes(dayNumber));
+  if (!isDaySwap) return describeStops(translate, 'moved', movedStops);
+  return translate('assistant.revision.swappedDays', { dayNumbers: dayNumbers.map(String) });
+}
+
 function describeStopChanges(
   translate: Translator,
   previousTrip: CurrentTrip,
@@ -39,23 +52,23 @@ function describeStopChanges(
   const previousDayNumbers = new Map(
     previousTrip.stops.map(({ placeId, dayNumber }) => [placeId, dayNumber]),
   );
-  // Removing a day renumbers the later ones, which does not move their stops.
-  const isRenumbered = days.length < previousTrip.itinerary.days.length;
-  const movedStops = stops.filter(
-    ({ placeId, dayNumber }) => (previousDayNumbers.get(placeId) ?? dayNumber) !== dayNumber,
+  // Adding or removing a day renumbers the later ones, which does not move their stops.
+  const isRenumbered = days.length !== previousTrip.itinerary.days.length;
+  const [earlierStops, addedStops] = partition(stops, ({ placeId }) =>
+    previousDayNumbers.has(placeId),
+  );
+  const [keptStops, movedStops] = partition(
+    earlierStops,
+    ({ placeId, dayNumber }) => previousDayNumbers.get(placeId) === dayNumber,
   );
   return [
-    describeStops(
-      translate,
-      'added',
-      stops.filter(({ placeId }) => !previousDayNumbers.has(placeId)),
-    ),
+    describeStops(translate, 'added', addedStops),
     describeStops(
       translate,
       'removed',
       previousTrip.stops.filter(({ placeId }) => !placeIds.has(placeId)),
     ),
-    describeStops(translate, 'moved', isRenumbered ? [] : movedStops),
+    isRenumbered ? null : describeMoves(translate, movedStops, keptStops),
   ];
 }
 

@@ -1,9 +1,10 @@
+import { sumBy } from 'es-toolkit';
 import type { TripRequest } from '../../../clients/aiRequest.schema.ts';
 
 export const DEFAULT_STAY_DAY_COUNT = 2;
 
 export function sumDayCounts(dayCounts: (number | null)[]): number {
-  return dayCounts.reduce((sum: number, dayCount) => sum + (dayCount ?? 0), 0);
+  return sumBy(dayCounts, (dayCount) => dayCount ?? 0);
 }
 
 /** True for a request that covers part of one day, or the surroundings of the user. */

@@ -7,11 +7,11 @@ import {
   type Language,
   type ReplyChip,
 } from '@wayfinch/common';
+import { sortByDistance } from '../../../geo/circles.ts';
 import { listDestinationsByInterests } from '../../../models/destinationRanking.model.ts';
 import { getCountryName } from '../../../search/countries.ts';
 import type { ReplyContext, ReplyDraft } from '../replyContext.ts';
 import { createChip } from '../text/chips.ts';
-import { sortByDistance } from './tripDestinations.ts';
 
 const MAX_DESTINATION_CHIP_COUNT = 6;
 const OFFERED_DAY_COUNTS = [MAX_ITINERARY_DAY_COUNT, 7, 3];
@@ -105,11 +105,23 @@ export async function askForCityInCountry(
   };
 }
 
-export function askWhichCity(
+export function askForCityInRegion(
   { translate, language }: ReplyContext,
-
   areas: Area[],
 ): ReplyDraft {
+  const names = areas.map(({ name }) => name);
+  const key = names.length > 0 ? 'region' : 'regionWithoutTowns';
+  return {
+    kind: 'clarification',
+    text: translate(`assistant.clarification.${key}`, { names, count: names.length }),
+    chips: areas.map((area) => {
+      const label = formatCityName(area.name, language);
+      return { label, text: area.destinationId ? label : getQualifiedName(area, language) };
+    }),
+  };
+}
+
+export function askWhichCity({ translate, language }: ReplyContext, areas: Area[]): ReplyDraft {
   const labels = areas.map((area) => getQualifiedName(area, language));
   return {
     kind: 'clarification',

@@ -5,10 +5,11 @@ import {
   type Suggestion,
   type UnresolvedSuggestion,
 } from '@wayfinch/common';
+import { uniqBy } from 'es-toolkit';
 import type { TripState } from '../../../database/tables/assistant.tables.ts';
 import type { CurrentTrip } from '../conversation.ts';
 import type { ReplyContext, ReplyDraft } from '../replyContext.ts';
-import { listItineraryChips } from '../text/chips.ts';
+import { listItineraryChips } from '../text/itineraryChips.ts';
 import { getDayTitle, getTripTitle } from '../text/titles.ts';
 import {
   getTripDestination,
@@ -50,10 +51,7 @@ function listSuggestions(trip: ScheduledTrip): Suggestion[] {
 /** Each name is listed once, under the last day in its destination. */
 function listUnresolvedSuggestions(trip: ScheduledTrip): UnresolvedSuggestion[] {
   const { days } = trip.itinerary;
-  const uniqueNames = new Map(
-    trip.unresolvedNames.map((entry) => [normalizeText(entry.name), entry]),
-  );
-  return [...uniqueNames.values()]
+  return uniqBy(trip.unresolvedNames, ({ name }) => normalizeText(name))
     .slice(0, MAX_UNRESOLVED_SUGGESTION_COUNT)
     .flatMap(({ name, reason, destinationId }) => {
       const searchDestinationId = destinationId ?? days[0]?.destinationId;

@@ -1,4 +1,4 @@
-import { MAX_ITINERARY_DAY_COUNT } from '@wayfinch/common';
+import { MAX_ITINERARY_DAY_COUNT, type Coordinates } from '@wayfinch/common';
 import type { TripRequest } from '../../../clients/aiRequest.schema.ts';
 import { buildItinerary } from '../../../itinerary/buildItinerary.ts';
 import type { ItineraryPreferences } from '../../../itinerary/itinerary.types.ts';
@@ -54,7 +54,7 @@ function listStays(
 
 /** The profile supplies the pace and the interests that the request leaves open. */
 function getPreferences(
-  { user, clock, location }: ReplyContext,
+  { user, clock }: ReplyContext,
   request: TripRequest,
   timeZone: string,
 ): Partial<ItineraryPreferences> {
@@ -71,8 +71,20 @@ function getPreferences(
     pace: request.pace ?? user.pace,
     interests: interests.filter((interest) => !excludedInterests.includes(interest)),
     excludedInterests,
-    origin: request.isNearUser ? location : null,
   };
+}
+
+/** Returns the position that the first day stays near, for a trip that does not start at the user. */
+function findOrigin(
+  [firstStay]: DestinationStay[],
+  districtPosition: Coordinates | null,
+): Coordinates | null {
+  if (firstStay?.dayCount === 1 && districtPosition) return districtPosition;
+  // The circle of a borough such as Brooklyn also holds the top sights of the city around it.
+  const destination = firstStay?.destination;
+  const isBorough =
+    destination?.guide === null && destination.candidates.some(({ isTopSight }) => isTopSight);
+  return isBorough ? destination.area : null;
 }
 
 async function scheduleTrip(context: ReplyContext, input: SchedulingInput): Promise<ScheduledTrip> {
@@ -84,6 +96,9 @@ async function scheduleTrip(context: ReplyContext, input: SchedulingInput): Prom
     destinations,
     preferences: {
       ...getPreferences(context, request, stays[0]?.destination.timeZone ?? 'UTC'),
+      origin: request.isNearUser
+        ? context.location
+        : findOrigin(stays, namedPlaces.districtPosition),
       rankedPlaceIds: suggestions.rankedPlaces.map(({ placeId }) => placeId),
       requiredPlaceIds: namedPlaces.requiredPlaces.map(({ id }) => id),
       excludedPlaceIds: namedPlaces.excludedPlaces.map(({ id }) => id),

@@ -1,7 +1,9 @@
-import { normalizeText } from '@wayfinch/common';
+import type { Coordinates } from '@wayfinch/common';
+import { compact, partition } from 'es-toolkit';
 import type { TripRequest } from '../../../clients/aiRequest.schema.ts';
 import type { Database } from '../../../database/database.ts';
 import type { CandidatePlace } from '../../../models/place.model.ts';
+import { isDistrictName, listDistrictPlaces, listMainDistrictSights } from './districtPlaces.ts';
 import { matchPlaceNames } from './matchPlaceNames.ts';
 import { sanitizeName, type UnresolvedName } from './resolveSuggestions.ts';
 import type { TripDestination } from './tripDestinations.ts';
@@ -11,6 +13,8 @@ const MAX_NAMED_PLACE_COUNT = 20;
 interface NamedPlaces {
   requiredPlaces: CandidatePlace[];
   excludedPlaces: CandidatePlace[];
+  /** Where the first required district lies. */
+  districtPosition: Coordinates | null;
   unresolvedNames: UnresolvedName[];
 }
 
@@ -21,34 +25,28 @@ function sanitizeNames(names: string[]): string[] {
     .filter((name) => name !== '');
 }
 
-function listDistrictPlaces(
-  destinations: TripDestination[],
-  districtNames: string[],
-): CandidatePlace[] {
-  const normalizedNames = districtNames.map(normalizeText);
-  return destinations
-    .flatMap(({ candidates }) => candidates)
-    .filter(
-      ({ district }) => district !== null && normalizedNames.includes(normalizeText(district)),
-    );
-}
-
-/** Resolves the must-see and excluded names. An excluded district excludes all of its places. */
+/** Resolves the must-see and excluded names, each of which is a place or a district. */
 export async function resolveNamedPlaces(
   database: Database,
   destinations: TripDestination[],
   trip: TripRequest,
 ): Promise<NamedPlaces> {
-  const requiredNames = sanitizeNames(trip.requiredPlaceNames);
+  const [districtNames, requiredNames] = partition(sanitizeNames(trip.requiredPlaceNames), (name) =>
+    isDistrictName(destinations, name),
+  );
   const excludedNames = sanitizeNames(trip.excludedPlaceNames);
   const requiredMatches = await matchPlaceNames(database, destinations, requiredNames);
   const excludedMatches = await matchPlaceNames(database, destinations, excludedNames);
+  const districtSights = districtNames.flatMap((name) =>
+    listMainDistrictSights(destinations, name),
+  );
   return {
-    requiredPlaces: requiredMatches.filter((place) => place !== undefined),
+    requiredPlaces: [...compact(requiredMatches), ...districtSights],
     excludedPlaces: [
-      ...excludedMatches.filter((place) => place !== undefined),
-      ...listDistrictPlaces(destinations, excludedNames),
+      ...compact(excludedMatches),
+      ...excludedNames.flatMap((name) => listDistrictPlaces(destinations, name)),
     ],
+    districtPosition: districtSights[0] ?? null,
     unresolvedNames: requiredNames
       .filter((_name, index) => requiredMatches[index] === undefined)
       .map((name) => ({ name, reason: '', destinationId: null })),

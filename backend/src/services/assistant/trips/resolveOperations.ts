@@ -4,6 +4,7 @@ import type { Database } from '../../../database/database.ts';
 import type { RevisionOperation, TripConditions } from '../../../itinerary/itinerary.types.ts';
 import type { CandidatePlace } from '../../../models/place.model.ts';
 import type { CurrentTrip } from '../conversation.ts';
+import { isDistrictName, listDistrictPlaces, listMainDistrictSights } from './districtPlaces.ts';
 import { matchPlaceNames } from './matchPlaceNames.ts';
 import { resolveDestinationName } from './resolveDestinationName.ts';
 import { sanitizeName } from './resolveSuggestions.ts';
@@ -28,6 +29,25 @@ export async function resolveAreaNames(
     areaByName.set(name, 'area' in resolution ? resolution.area : undefined);
   }
   return areaByName;
+}
+
+/** "Add Alfama" adds the main sights of that district, and "skip Belém" removes its stops. */
+export function expandDistrict(
+  operation: RequestedOperation,
+  destinations: TripDestination[],
+  { stops }: CurrentTrip,
+): RequestedOperation[] {
+  if (!('placeName' in operation) || !isDistrictName(destinations, operation.placeName)) {
+    return [operation];
+  }
+  const scheduledPlaces = listDistrictPlaces(destinations, operation.placeName).filter(({ id }) =>
+    stops.some(({ placeId }) => placeId === id),
+  );
+  const places =
+    operation.type === 'addPlace' || scheduledPlaces.length === 0
+      ? listMainDistrictSights(destinations, operation.placeName)
+      : scheduledPlaces;
+  return places.map(({ name }) => ({ ...operation, placeName: name }));
 }
 
 function listPlaceNames(operation: RequestedOperation): string[] {
@@ -93,8 +113,9 @@ export function toRevisionOperations(
       const conditions: Partial<TripConditions> = Object.fromEntries(statedFields);
       return [{ type, dayNumber, conditions }];
     }
-    // The party size affects only the booking links.
+    // `reviseTrip` applies these, which do not concern the scheduler.
     case 'setPartySize':
+    case 'undo':
       return [];
     default:
       return [operation];

@@ -4,6 +4,7 @@ import { findAreaAt, type DestinationResolution } from '../../places/area.servic
 import type { ReplyContext, ReplyDraft } from '../replyContext.ts';
 import {
   askForCityInCountry,
+  askForCityInRegion,
   askForDestination,
   askForLocation,
   askWhichCity,
@@ -53,17 +54,22 @@ function listRequestedAreas(resolvedNames: ResolvedName[]): RequestedArea[] {
 
 /** In "Portugal: Lisbon and Porto", the country is covered by its cities. */
 function isSkipped({ resolution }: ResolvedName, requestedAreas: RequestedArea[]): boolean {
-  if (resolution.kind !== 'country') return resolution.kind === 'unknown';
-  return !requestedAreas.some(({ area }) => area.countryCode === resolution.countryCode);
+  const countryCodes = requestedAreas.map(({ area }) => area.countryCode);
+  if (resolution.kind === 'country') return !countryCodes.includes(resolution.countryCode);
+  if (resolution.kind === 'region') {
+    return !resolution.areas.some(({ countryCode }) => countryCodes.includes(countryCode));
+  }
+  return resolution.kind === 'unknown';
 }
 
-function askAboutName(
+async function askAboutName(
   context: ReplyContext,
   { name, resolution }: ResolvedName,
 ): Promise<ReplyDraft> {
   if (resolution.kind === 'country') {
     return askForCityInCountry(context, resolution.destinations);
   }
+  if (resolution.kind === 'region') return askForCityInRegion(context, resolution.areas);
   return offerCatalogDestinations(
     context,
     context.translate('assistant.clarification.unknownDestination', { name }),

@@ -4,13 +4,14 @@ import type { RequestedOperation } from '../../../clients/aiRequest.schema.ts';
 import type { Database } from '../../../database/database.ts';
 import { reviseItinerary } from '../../../itinerary/reviseItinerary.ts';
 import { listCandidatePlacesByIds } from '../../../models/place.model.ts';
-import type { CurrentTrip } from '../conversation.ts';
+import { findPreviousTrip, type CurrentTrip } from '../conversation.ts';
 import type { ReplyContext, ReplyDraft } from '../replyContext.ts';
-import { listItineraryChips, listStarterChips } from '../text/chips.ts';
+import { listStarterChips } from '../text/chips.ts';
 import { describeNotices } from '../text/describeNotices.ts';
 import { describeRevision } from '../text/describeRevision.ts';
 import { createItineraryReply } from './createItineraryReply.ts';
 import {
+  expandDistrict,
   listUnknownNames,
   orderOperations,
   resolveAreaNames,
@@ -93,9 +94,12 @@ async function applyOperations(
   );
 
   await context.reportStage('scheduling');
-  const placeByName = await resolvePlaceNames(database, rankedDestinations, requestedOperations);
+  const namedOperations = orderOperations(requestedOperations).flatMap((operation) =>
+    expandDistrict(operation, rankedDestinations, currentTrip),
+  );
+  const placeByName = await resolvePlaceNames(database, rankedDestinations, namedOperations);
   const names = { areaByName, placeByName };
-  const operations = orderOperations(requestedOperations).flatMap((operation) =>
+  const operations = namedOperations.flatMap((operation) =>
     toRevisionOperations(operation, names, currentTrip),
   );
   const namedPlaces = [...placeByName.values()].filter((place) => place !== undefined);
@@ -133,12 +137,18 @@ export async function reviseTrip(
     };
   }
 
+  const { chips } = currentTrip;
+  const isUndo = operations.some(({ type }) => type === 'undo');
+  const baseTrip = isUndo ? await findPreviousTrip(context, currentTrip) : currentTrip;
+  if (!baseTrip) {
+    return { kind: 'answer', text: translate('assistant.revision.nothingToUndo'), chips };
+  }
+
   const { trip, unknownNames } = await applyOperations(
     context,
-    currentTrip,
+    baseTrip,
     operations.slice(0, MAX_OPERATION_COUNT),
   );
-  const chips = listItineraryChips(translate, currentTrip);
   if (listScheduledPlaces(trip).length === 0) {
     return { kind: 'answer', text: translate('assistant.revision.nothingLeft'), chips };
   }

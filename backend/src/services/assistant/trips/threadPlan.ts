@@ -15,6 +15,7 @@ import { findAreaAt } from '../../places/area.service.ts';
 import { getPlan } from '../../plans/plan.service.ts';
 import type { CurrentTrip } from '../conversation.ts';
 import type { ReplyContext } from '../replyContext.ts';
+import { createGettingAroundChip } from '../text/chips.ts';
 import {
   addCandidates,
   getAreaId,
@@ -70,7 +71,7 @@ function toItineraryStop(plan: Plan, stop: Stop): ItineraryStop {
 
 /** Returns null for a plan with no stop on any day. Notes are not read. */
 export async function createTripFromPlan(
-  { database, user }: ReplyContext,
+  { database, user, translate }: ReplyContext,
   plan: Plan,
 ): Promise<CurrentTrip | null> {
   const days = await listPlanDays(database, plan);
@@ -97,6 +98,8 @@ export async function createTripFromPlan(
     areas,
     itinerary,
     messageId: null,
+    previousMessageId: null,
+    chips: [createGettingAroundChip(translate)],
     stops: days.flatMap(({ dayNumber, stops }) =>
       stops.map(({ placeId, place, mealType, localTip }) => ({
         placeId,

@@ -1,6 +1,8 @@
-import { computeDistanceM, type Area, type Coordinates } from '@wayfinch/common';
+import type { Area } from '@wayfinch/common';
+import { uniqBy } from 'es-toolkit';
 import type { DestinationFacts } from '../../../clients/aiClient.ts';
 import type { Database } from '../../../database/database.ts';
+import { sortByDistance } from '../../../geo/circles.ts';
 import { listDayTripDestinations } from '../../../itinerary/dayTrips.ts';
 import type { ItineraryDestination } from '../../../itinerary/itinerary.types.ts';
 import { findDestination, listDestinationOutlines } from '../../../models/destination.model.ts';
@@ -19,7 +21,7 @@ export function getAreaId({ destinationId, lat, lng }: Area): string {
 }
 
 export function removeDuplicateAreas(areas: Area[]): Area[] {
-  return [...new Map(areas.map((area) => [getAreaId(area), area])).values()];
+  return uniqBy(areas, getAreaId);
 }
 
 async function loadTripDestination(database: Database, area: Area): Promise<TripDestination> {
@@ -57,15 +59,6 @@ export async function addDayTripAreas(database: Database, areas: Area[]): Promis
     )
     .map(createDestinationArea);
   return removeDuplicateAreas([...areas, ...dayTripAreas]);
-}
-
-export function sortByDistance<Point extends Coordinates>(
-  points: Point[],
-  origin: Coordinates,
-): Point[] {
-  return points.toSorted(
-    (first, second) => computeDistanceM(origin, first) - computeDistanceM(origin, second),
-  );
 }
 
 /** Makes each of `places` a candidate of the nearest destination, unless it is a candidate already. */
