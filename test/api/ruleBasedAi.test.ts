@@ -72,6 +72,8 @@ describe('a trip request', () => {
     ["3 days in Seoul for Anna's birthday", ['Seoul']],
     ['day trip from Lisbon', ['Sintra']],
     ["I'd love to see the Eiffel Tower, 2 days", ['Paris']],
+    ['road trip in Washington state', ['Washington state']],
+    ['anything but museums in Amsterdam, one day', ['Amsterdam']],
     ['4 days of parks and beaches', []],
   ])('"%s" goes to %j', async (message, names) => {
     expect(await parseMessage(message)).toMatchObject({
@@ -97,6 +99,7 @@ describe('a trip request', () => {
     ],
     ['Vienna tomorrow 10-4pm', { dayCount: 1, dayStartTime: '10:00', dayEndTime: '16:00' }],
     ['an afternoon in Porto', { dayStartTime: '13:00', dayEndTime: '18:00' }],
+    ['Madrid Tue-Thu, free only in the evenings', { dayCount: 3, dayStartTime: '17:00' }],
     ['half a day in Florence', { dayCount: null, durationMinutes: 240 }],
     ['an hour and a half in Sintra', { durationMinutes: 90 }],
     ['Three free hours near me', { isNearUser: true, durationMinutes: 180, isLowBudget: false }],
@@ -169,6 +172,8 @@ describe('a follow-up', () => {
     ['add a day', [{ type: 'addDay', destinationName: null }]],
     ['add Sintra', [{ type: 'addDay', destinationName: 'Sintra' }]],
     ['make it 4 days', [{ type: 'addDay' }, { type: 'addDay' }]],
+    ['swap day 1 and day 2', [{ type: 'swapDays', dayNumber: 1, otherDayNumber: 2 }]],
+    ['put it back', [{ type: 'undo' }]],
     ['drop day 1', [{ type: 'removeDay', dayNumber: 1 }]],
     ["it's going to rain on Sunday", [{ isRainy: true, dayNumber: 2 }]],
     ['can we start later?', [{ dayStartTime: '11:00' }]],
@@ -176,6 +181,12 @@ describe('a follow-up', () => {
     ['we are 4 people', [{ type: 'setPartySize', partySize: 4 }]],
   ])('"%s" means %j', async (message, operations) => {
     expect(await parseMessage(message, LISBON_ITINERARY)).toMatchObject({ operations });
+  });
+
+  it('adds no day for a declined day trip', async () => {
+    expect(await parseMessage('no day trip please', LISBON_ITINERARY)).toMatchObject({
+      kind: 'clarification',
+    });
   });
 
   it('keeps the preferences for another destination', async () => {
@@ -192,6 +203,11 @@ describe('a conversation', () => {
     [['A weekend of eating in Rome'], '2 days in Rome'],
     [['Three free hours near me'], 'A few hours in Lisbon'],
     [['3 days of beaches', 'cape town'], '3 days in Cape Town'],
+    [['3 days in Tuscany', 'yes'], '3 days in Florence'],
+    [['tipping in Lisbon', 'Belém'], '2 days in Lisbon'],
+    [['tipping in Bangkok', 'plan it'], '2 days in Bangkok'],
+    [['an afternoon in Porto', 'make it a full day'], 'A day in Porto'],
+    [['Lisbon and Porto, 2 days', 'do Porto first'], '2 days in Porto and Lisbon'],
     [['3 days in Morocco', 'yes'], '3 days in Marrakesh'],
     [['3 days in Italy', 'the second one'], '3 days in Rome'],
     [['3 days in Italy', 'both'], '3 days in Florence and Rome'],

@@ -21,7 +21,6 @@ export interface CatalogIndex {
   /** By the name of the destination that the day trip starts from. */
   dayTripNames: Map<string, string>;
   placesByAlias: Map<string, IndexedPlace[]>;
-  /** Most prominent first within a destination. */
   placesByDistrict: Map<string, IndexedPlace[]>;
 }
 

@@ -3,9 +3,10 @@ import type { ParsedRequest, TripRequest } from '@wayfinch/backend/src/clients/a
 import { splitClauses } from './message/clauses.ts';
 import type { Message } from './message/readMessage.ts';
 import type { CurrentItinerary } from './revision/command.ts';
+import { findReplannedTrip } from './revision/findReplannedTrip.ts';
 import { parseRevision } from './revision/parseRevision.ts';
 import { listTopicNames, locateDestinations } from './trip/parseNames.ts';
-import { getStatedFields, mergeTrips, parseTrip } from './trip/parseTrip.ts';
+import { getStatedFields, hasTarget, mergeTrips, parseTrip } from './trip/parseTrip.ts';
 import { PROPOSAL_OPENERS, QUESTION_OPENERS } from './vocabulary/grammar.ts';
 import { findValue, startsWithPhrase } from './vocabulary/phrases.ts';
 import {
@@ -56,12 +57,11 @@ function isPhrasedAsQuestion({ text }: Message): boolean {
 
 /** "What should I do in Rome for 3 days?" asks for a trip, and "tipping in Rome" for an answer. */
 function isQuestion(message: Message, trip: TripRequest): boolean {
-  const hasTarget = trip.destinations.length > 0 || trip.isNearUser;
-  if (hasTarget && PLANNING_PHRASES.test(message.text) && hasLength(trip)) return false;
+  if (hasTarget(trip) && PLANNING_PHRASES.test(message.text) && hasLength(trip)) return false;
   if (isPhrasedAsQuestion(message)) {
     return (
       asksForFacts(message) ||
-      !(hasTarget && (hasLength(trip) || PLANNING_PHRASES.test(message.text)))
+      !(hasTarget(trip) && (hasLength(trip) || PLANNING_PHRASES.test(message.text)))
     );
   }
   if (hasLength(trip) || PLANNING_PHRASES.test(message.text)) return false;
@@ -140,6 +140,9 @@ function classifyFollowUp(
     return { kind: 'itinerary', trip: hasLength(trip) ? trip : mergeTrips(earlierTrip, trip) };
   }
   if (revision) return revision;
+
+  const replannedTrip = findReplannedTrip(message, trip, itinerary.trip);
+  if (replannedTrip) return { kind: 'itinerary', trip: replannedTrip };
   if (TRIP_WISH_PHRASES.test(message.text)) return { kind: 'itinerary', trip };
 
   const isConversational =
@@ -162,7 +165,7 @@ export function classifyMessage(message: Message, input: ParseTripRequestInput):
   if (isQuestion(message, trip)) return createQuestion(message, trip, input);
 
   const statesTrip = Object.keys(getStatedFields(trip)).length > 0;
-  const isComplete = (trip.destinations.length > 0 || trip.isNearUser) && hasLength(trip);
+  const isComplete = hasTarget(trip) && hasLength(trip);
   if (pendingTrip && statesTrip && !isComplete)
     return { kind: 'itinerary', trip: mergeTrips(pendingTrip, trip) };
   if (currentItinerary) return classifyFollowUp(message, trip, input, currentItinerary);

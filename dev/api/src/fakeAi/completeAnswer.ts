@@ -16,6 +16,8 @@ import { findNumber, findValue } from './vocabulary/phrases.ts';
 import { MEAL_PHRASES } from './vocabulary/revisions.ts';
 
 const MAX_ANSWER_WORD_COUNT = 7;
+/** More options than this are examples, of which "yes" chooses none. */
+const MAX_PROPOSAL_OPTION_COUNT = 3;
 
 /** Reads "yes", "the second one" and a distinctive part of a label, such as "the one in Spain". */
 function findChosenOption(
@@ -27,7 +29,9 @@ function findChosenOption(
   if (exactOption) return exactOption;
 
   const text = normalizeText(translateText(message, language));
-  const optionNumber = AGREEMENT_PHRASES.test(text)
+  const acceptsProposal =
+    AGREEMENT_PHRASES.test(text) && options.length <= MAX_PROPOSAL_OPTION_COUNT;
+  const optionNumber = acceptsProposal
     ? 1
     : findNumber(rewriteNumbers(text), OPTION_NUMBER_PHRASES);
   if (optionNumber) return options[optionNumber - 1];

@@ -4,7 +4,10 @@ import { getCalendarDayDifference, type Language } from '@wayfinch/common';
 import { classifyMessage } from './classifyMessage.ts';
 import { completeAnswer } from './completeAnswer.ts';
 import type { KnownNames, MessageReader } from './message/readMessage.ts';
-import { parseDestinations } from './trip/parseNames.ts';
+import { listTopicNames, parseDestinations } from './trip/parseNames.ts';
+import { hasTarget } from './trip/parseTrip.ts';
+
+const NO_KNOWN_NAMES: KnownNames = { destinationNames: [], stopNames: [] };
 
 /** A thread that was started from an empty plan takes the dates and the destination from it. */
 async function applyPlanDefaults(
@@ -13,17 +16,31 @@ async function applyPlanDefaults(
   plan: NonNullable<ParseTripRequestInput['plan']>,
 ): Promise<TripRequest> {
   const { title, startDate, endDate } = plan;
-  const hasTarget = trip.destinations.length > 0 || trip.isNearUser;
   const planDayCount =
     startDate && endDate ? getCalendarDayDifference(endDate, startDate) + 1 : null;
   return {
     ...trip,
-    destinations: hasTarget
+    destinations: hasTarget(trip)
       ? trip.destinations
-      : parseDestinations(await readMessage(title, { destinationNames: [], stopNames: [] })),
+      : parseDestinations(await readMessage(title, NO_KNOWN_NAMES)),
     startDate: trip.startDate ?? startDate,
     dayCount: trip.dayCount ?? planDayCount,
   };
+}
+
+/** Returns the destinations of the itinerary, or else of the latest question that names any. */
+async function listThreadDestinationNames(
+  readMessage: MessageReader,
+  { currentItinerary, pendingTrip, history }: ParseTripRequestInput,
+): Promise<string[]> {
+  if (currentItinerary) return currentItinerary.trip.destinations.map(({ name }) => name);
+  if (pendingTrip) return [];
+
+  for (const { text } of history.filter(({ role }) => role === 'user').toReversed()) {
+    const names = listTopicNames(await readMessage(text, NO_KNOWN_NAMES));
+    if (names.length > 0) return names;
+  }
+  return [];
 }
 
 export async function parseTripRequest(
@@ -32,14 +49,19 @@ export async function parseTripRequest(
   language: Language,
 ): Promise<ParsedRequest> {
   const { currentItinerary, plan } = input;
-  const knownNames: KnownNames = {
-    destinationNames: currentItinerary?.trip.destinations.map(({ name }) => name) ?? [],
-    stopNames: currentItinerary?.days.flatMap(({ placeNames }) => placeNames) ?? [],
+  const destinationNames = await listThreadDestinationNames(readMessage, input);
+  const stopNames = currentItinerary?.days.flatMap(({ placeNames }) => placeNames) ?? [];
+  const message = await readMessage(completeAnswer(input, language), {
+    destinationNames,
+    stopNames,
+  });
+  const request = classifyMessage(message, input);
+  if (request.kind !== 'itinerary' || currentItinerary) return request;
+
+  const destinations = destinationNames.map((name) => ({ name, dayCount: null }));
+  const trip = hasTarget(request.trip) ? request.trip : { ...request.trip, destinations };
+  return {
+    kind: 'itinerary',
+    trip: plan ? await applyPlanDefaults(readMessage, trip, plan) : trip,
   };
-  const request = classifyMessage(
-    await readMessage(completeAnswer(input, language), knownNames),
-    input,
-  );
-  if (request.kind !== 'itinerary' || !plan || currentItinerary) return request;
-  return { kind: 'itinerary', trip: await applyPlanDefaults(readMessage, request.trip, plan) };
 }

@@ -38,6 +38,8 @@ const REVISION_ROWS: GlossaryRow[] = [
     '(?:tir|retir|pul)(?:e|a|ar), remov(?:a|e|er), exclu(?:a|ir)',
   ],
   ['swap', '(?:cambia|reemplaza)r?, sustitu(?:ye|ir)', 'tro(?:que|ca|car), substitu(?:a|ir)'],
+  ['swap', 'intercambiar?', 'invert(?:a|e|er)'],
+  ['undo', 'deshaz(?:lo)?, deshacer', 'desfa(?:z|ca|zer)'],
   ['move', 'mueve, mover, pasa, pon', 'mov(?:a|e|er), mud(?:e|a|ar), passe, colo(?:que|ca)'],
   ['make it', 'hazlo, que sean?', '(?:mude|muda) para, faca em'],
   ['make', 'haz(?:me)?, deja, crea', 'deix(?:e|a|ar), faca, crie'],

@@ -1,4 +1,5 @@
 import { findCountryCode } from '@wayfinch/backend/src/search/countries.ts';
+import { findRegionTowns } from '@wayfinch/backend/src/search/travelRegions.ts';
 import { isOneEditApart } from '@wayfinch/backend/src/search/typos.ts';
 import { findUsStateCode } from '@wayfinch/backend/src/search/usStates.ts';
 import { normalizeText } from '@wayfinch/common';
@@ -69,7 +70,9 @@ export function matchRegion(span: Token[], context: MentionContext): Mention | u
     const isQualifier = FOLLOWS_MENTION_PATTERN.test(context.precedingText);
     return { kind: 'region', name: isQualifier ? countryName : joinSources(span) };
   }
-  if (!findCountryCode(alias) && !findUsStateCode(alias)) return undefined;
+  if (!findCountryCode(alias) && !findUsStateCode(alias) && !findRegionTowns(alias)) {
+    return undefined;
+  }
 
   const isAccepted =
     alias.length > REGION_CODE_LENGTH || span.every((token) => isRegionCode(token, context));

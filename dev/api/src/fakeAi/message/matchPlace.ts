@@ -58,10 +58,5 @@ export function matchDistrict(span: Token[], context: MentionContext): Mention |
 
   const place = findContextPlace(places, context) ?? findUnambiguousPlace(places, alias, context);
   if (!place?.district) return undefined;
-  return {
-    kind: 'district',
-    name: place.district,
-    destinationName: place.destinationName,
-    topPlaceName: place.name,
-  };
+  return { kind: 'district', name: place.district, destinationName: place.destinationName };
 }

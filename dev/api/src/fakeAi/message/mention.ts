@@ -7,7 +7,7 @@ import type { CatalogIndex } from '../catalogIndex.ts';
 export type Mention =
   | { kind: 'city' | 'region' | 'unknown'; name: string; isDayTrip?: boolean }
   | { kind: 'place'; name: string; destinationName: string | null }
-  | { kind: 'district'; name: string; destinationName: string; topPlaceName: string };
+  | { kind: 'district'; name: string; destinationName: string };
 
 export interface MentionMatch {
   mention: Mention;

@@ -1,8 +1,9 @@
 import type { RequestedOperation } from '@wayfinch/backend/src/clients/aiRequest.schema.ts';
 import { MAX_ITINERARY_DAY_COUNT } from '@wayfinch/common';
+import { isAffirmedIn } from '../message/clauses.ts';
 import { parseDayCount } from '../trip/parseLength.ts';
 import { locateDestinations } from '../trip/parseNames.ts';
-import { endsWithPhrase, findNumber } from '../vocabulary/phrases.ts';
+import { endsWithPhrase, findNumber, listNumbers } from '../vocabulary/phrases.ts';
 import {
   ADD_DAY_PHRASES,
   ADDED_DAY_COUNT_PHRASES,
@@ -10,6 +11,8 @@ import {
   NEW_LENGTH_PHRASES,
   REMOVE_DAY_PHRASES,
   REMOVED_DAY_COUNT_PHRASES,
+  REVERSE_DAYS_PHRASES,
+  SWAP_DAYS_PHRASES,
 } from '../vocabulary/revisions.ts';
 import { findDayNumber, type Command } from './command.ts';
 
@@ -30,8 +33,19 @@ export function changeLength(command: Command, dayCount: number): RequestedOpera
   return difference > 0 ? addDays(difference, null) : removeLastDays(command, -difference);
 }
 
-/** Reads "add a day", "add Sintra", "drop day 2" and "make it 4 days". */
+function parseDaySwap({ text, itinerary }: Command): RequestedOperation | null {
+  if (itinerary.days.length === 2 && REVERSE_DAYS_PHRASES.test(text)) {
+    return { type: 'swapDays', dayNumber: 1, otherDayNumber: 2 };
+  }
+  const [dayNumber, otherDayNumber] = listNumbers(text, SWAP_DAYS_PHRASES);
+  return dayNumber && otherDayNumber ? { type: 'swapDays', dayNumber, otherDayNumber } : null;
+}
+
+/** Reads "swap days 1 and 2", "add a day", "add Sintra", "drop day 2" and "make it 4 days". */
 export function parseDayCommand(command: Command): RequestedOperation[] {
+  const daySwap = parseDaySwap(command);
+  if (daySwap) return [daySwap];
+
   const { text } = command;
   const dayNumber = findDayNumber(command);
   if (REMOVE_DAY_PHRASES.test(text) && dayNumber !== null)
@@ -44,7 +58,7 @@ export function parseDayCommand(command: Command): RequestedOperation[] {
   const addedDayCount = findNumber(text, ADDED_DAY_COUNT_PHRASES);
   const addsDestination =
     destination !== undefined && endsWithPhrase(destination.textBefore, ADDED_DESTINATION_CUES);
-  if (addedDayCount || addsDestination || ADD_DAY_PHRASES.test(text)) {
+  if (addedDayCount || addsDestination || isAffirmedIn(text, ADD_DAY_PHRASES)) {
     return addDays(addedDayCount ?? parseDayCount(text) ?? 1, destination?.mention.name ?? null);
   }
 

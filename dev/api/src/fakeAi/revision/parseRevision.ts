@@ -7,7 +7,7 @@ import type { CalendarDate } from '@wayfinch/common';
 import { splitClauses } from '../message/clauses.ts';
 import type { Message } from '../message/readMessage.ts';
 import { parseDates } from '../trip/parseDates.ts';
-import { COMMAND_SEPARATORS } from '../vocabulary/revisions.ts';
+import { COMMAND_SEPARATORS, UNDO_PHRASES } from '../vocabulary/revisions.ts';
 import { findDayNumber, type Command, type CurrentItinerary } from './command.ts';
 import { changeLength, parseDayCommand } from './parseDayCommand.ts';
 import { parsePreferenceCommand } from './parsePreferenceCommand.ts';
@@ -18,6 +18,8 @@ import {
 } from './parseStopCommand.ts';
 
 function parseCommand(command: Command, earlierDayNumber: number | null): StopCommandResult {
+  if (UNDO_PHRASES.test(command.text)) return { operations: [{ type: 'undo' }] };
+
   const dayOperations = parseDayCommand(command);
   if (dayOperations.length > 0) return { operations: dayOperations };
 

@@ -5,6 +5,7 @@ import type { Message } from '../message/readMessage.ts';
 import {
   DAY_TRIP_CUES,
   ORIGIN_CUES,
+  SETTING_CUES,
   STAY_LENGTH_AFTER_PHRASES,
   STAY_LENGTH_BEFORE_PHRASES,
 } from '../vocabulary/destinations.ts';
@@ -12,12 +13,15 @@ import { endsWithPhrase, findNumber } from '../vocabulary/phrases.ts';
 
 type MessagePart = Pick<Message, 'text' | 'mentions'>;
 
+/** In "no museums in Rome", the negation ends before the destination. */
+function isTarget({ mention, isNegated, textBefore }: LocatedMention): boolean {
+  if (isNegated && !endsWithPhrase(textBefore, SETTING_CUES)) return false;
+  return 'isDayTrip' in mention || !endsWithPhrase(textBefore, ORIGIN_CUES);
+}
+
 /** Returns the cities and regions that the traveler is going to. */
 export function locateDestinations(message: MessagePart): LocatedMention[] {
-  const targets = locateMentions(message).filter(
-    ({ mention, isNegated, textBefore }) =>
-      !isNegated && ('isDayTrip' in mention || !endsWithPhrase(textBefore, ORIGIN_CUES)),
-  );
+  const targets = locateMentions(message).filter(isTarget);
   const knownTargets = targets.filter(
     ({ mention }) => mention.kind === 'city' || mention.kind === 'region',
   );
@@ -85,7 +89,7 @@ export function parsePlaceNames(
   return {
     requiredPlaceNames: places
       .filter(({ isNegated }) => !isNegated)
-      .map(({ mention }) => (mention.kind === 'district' ? mention.topPlaceName : mention.name)),
+      .map(({ mention }) => mention.name),
     excludedPlaceNames: places
       .filter(({ isNegated }) => isNegated)
       .map(({ mention }) => mention.name),

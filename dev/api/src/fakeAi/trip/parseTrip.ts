@@ -36,6 +36,10 @@ export function parseTrip(message: Message, today: CalendarDate): TripRequest {
   };
 }
 
+export function hasTarget({ destinations, isNearUser }: TripRequest): boolean {
+  return destinations.length > 0 || isNearUser;
+}
+
 /** Returns the fields that the traveler stated, without the null, false and empty ones. */
 export function getStatedFields(trip: TripRequest): Partial<TripRequest> {
   return Object.fromEntries(

@@ -10,6 +10,9 @@ export const LOCATION_CUES = definePhrases(`
   (?:in|to|at|for|of|around|near|about|from|across|through|visit|visiting|explore|exploring|plan|is|makes|on|into|via|why)(?: the)?,
   northern, southern, eastern, western, central, downtown`);
 
+/** What follows is where the preceding words apply. */
+export const SETTING_CUES = definePhrases('(?<!not |interested )in');
+
 /** Joins the destinations of a list. */
 export const DESTINATION_CONNECTORS = definePhrases('and then, and, then, or, plus, vs, versus');
 
@@ -22,7 +25,7 @@ export const NEAR_USER_PHRASES = definePhrases(`
   (?:near|around|close to|next to) (?:me|us|here), nearby, near by, close by, from here, where i am,
   my (?:current )?(?:location|area)`);
 
-/** Regions that the gazetteer does not know, with the country that stands in for them. */
+/** After a city, a region that the gazetteer does not know is replaced by its country. */
 export const COUNTRY_BY_REGION: PhraseTable<string> = [
   ['Canada', definePhrases('ontario, british columbia, alberta, nova scotia, manitoba')],
   ['Australia', definePhrases('new south wales, queensland, tasmania')],

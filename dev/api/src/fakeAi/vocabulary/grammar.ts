@@ -47,8 +47,8 @@ export const AFFIRMATIONS = definePhrases(`
 export const ALTERNATIVE_WORDS = definePhrases('or, nor');
 
 export const QUESTION_OPENERS = definePhrases(`
-  what, whats, when, whens, where, wheres, which, who, why, how, hows, is, are, do, does, did, should, will,
-  (?:can|could) (?:i|we) (?!add|swap|skip|drop|remove|move|start|make|have|do|stay|see|go)[a-z]+, any, tell me, explain,
+  what, whats, when, whens, where, wheres, which, who, why, how, hows, is, are, do(?! @), does, did, should, will,
+  (?:can|could) (?:i|we) (?!add|swap|switch|replace|skip|drop|remove|move|put|start|sleep in|finish|make|have|do|stay|see|go)[a-z]+, any, tell me, explain,
   describe, list, name, write, discuss, compare, (?:can|could) you (?:tell|offer|explain|list)`);
 
 /** Opens like a question, but asks for a change. */

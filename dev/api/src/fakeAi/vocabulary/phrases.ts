@@ -15,10 +15,13 @@ export function listMatches(text: string, phrases: RegExp): RegExpExecArray[] {
   return [...text.matchAll(new RegExp(phrases, 'g'))];
 }
 
-/** Returns the number that the first matching phrase captures. */
+/** Returns the numbers that the first matching phrase captures. */
+export function listNumbers(text: string, phrases: RegExp): number[] {
+  return phrases.exec(text)?.slice(1).filter(Boolean).map(Number) ?? [];
+}
+
 export function findNumber(text: string, phrases: RegExp): number | null {
-  const digits = phrases.exec(text)?.slice(1).find(Boolean);
-  return digits === undefined ? null : Number(digits);
+  return listNumbers(text, phrases)[0] ?? null;
 }
 
 export function listValues<Value>(text: string, table: PhraseTable<Value>): Value[] {

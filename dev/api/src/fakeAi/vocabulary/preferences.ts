@@ -3,7 +3,7 @@ import { definePhrases, type PhraseTable } from './phrases.ts';
 
 export const INTEREST_PHRASES: PhraseTable<Interest> = [
   ['museums', definePhrases('museums?, exhibitions?, culture, cultural')],
-  ['art', definePhrases('arts?, artsy, galler(?:y|ies), paintings?, sculptures?, design')],
+  ['art', definePhrases('arts?, artsy, galler(?:y|ies), paintings?, sculptures?, murals?, design')],
   [
     'history',
     definePhrases(
@@ -32,7 +32,7 @@ export const INTEREST_PHRASES: PhraseTable<Interest> = [
   [
     'food',
     definePhrases(
-      'food, foodies?, eat, eats, eating, restaurants?, cuisine, culinary, dining, cafes?, coffee, pastr(?:y|ies), bakeries, tapas, sushi, ramen, pizza, pasta, tacos, seafood, gelato, wine',
+      'food, foodies?, eat, eats, eating, restaurants?, cuisine, culinary, dining, cafes?, coffee, pastr(?:y|ies), bakeries, tapas, sushi, ramen, pizza, pasta, tacos, seafood, gelato, cakes?, wine',
     ),
   ],
   ['shopping', definePhrases('shopping, shops?, boutiques?, markets?, souvenirs?, vintage')],
@@ -53,7 +53,7 @@ export const PACE_PHRASES: PhraseTable<Pace> = [
   [
     'relaxed',
     definePhrases(`
-      (?:not|nothing|no|dont|cant|cannot|without|less)(?: want| to| be| too| so| very| being)* (?:rush(?:ed|ing)?|busy|packed|hectic|intense|tiring|(?:much )?walking|walk (?:too |very )?(?:much|far)),
+      (?:not|nothing|no|dont|cant|cannot|without|less)(?: want| to| be| too| so| very| being)* (?:rush(?:ed|ing)?|busy|packed|hectic|intense|tiring|strenuous|(?:much )?walking|walk (?:too |very )?(?:much|far)),
       too (?:busy|packed|full|much|long|tiring|hectic|intense|many (?:stops|things|places)), relax(?:ed|ing)?, slow(?:ly|er)?,
       easy, easier, easygoing, lazy, leisurely, chill(?:ed)?, laid back, gentle, calm(?:er)?, light(?:er|en)?, unhurried,
       (?:fewer|less) (?:stops|things|places|stuff), elderly`),

@@ -66,9 +66,20 @@ export const ADDED_DAY_COUNT_PHRASES = definePhrases(`
 export const ADD_DAY_PHRASES = definePhrases(`
   another (?:day|night), extra day, add (?:(?:a|an|the) )?(?:[0-9]+th )?day, day trip, (?:it|trip|stay) longer`);
 export const REMOVED_DAY_COUNT_PHRASES = definePhrases(`
-  ([0-9]+) days? (?:less|fewer|shorter), ([0-9]+) (?:less|fewer) days?, (?:remove|drop|cut|shorten(?: it| the trip)? by) ([0-9]+) days?`);
+  ([0-9]+) days? (?:less|fewer|shorter), ([0-9]+) (?:less|fewer) days?, (?:remove|drop|cut|shorten(?: it| the trip)? by) (?:the last )?([0-9]+) days?`);
 export const REMOVE_DAY_PHRASES = definePhrases(`
   (?:remove|drop|delete|cut|skip|cancel|ditch|take out|get rid of) (?:the )?(?:day [0-9]+|(?:[0-9]+th|last|final) day)`);
+export const SWAP_DAYS_PHRASES = definePhrases(`
+  (?:swap|switch|exchange|trade|flip) (?:the )?days? ([0-9]+) (?:and|with|for) (?:the )?(?:day )?([0-9]+),
+  (?:swap|switch|exchange|trade|flip) (?:the )?([0-9]+)th (?:day )?(?:and|with|for) (?:the )?([0-9]+)th days?`);
+export const REVERSE_DAYS_PHRASES = definePhrases(
+  '(?:swap|switch|exchange|flip|reverse)(?: the| order| of| both| 2)* days(?! [0-9])',
+);
+export const UNDO_PHRASES = definePhrases(
+  'undo, revert, (?:put|change|bring|add) (?:it|that|them) back, ^go back$, (?:previous|earlier) (?:version|itinerary)',
+);
+/** Follows the destination that the trip should begin in. */
+export const FIRST_STAY_PHRASES = definePhrases('1th(?! day)');
 export const NEW_LENGTH_PHRASES = definePhrases(`
   (?:make (?:it|that|this|the trip)|only|just|have|got|to|actually|stay|staying|for|do|its|about) (?:[0-9]+ (?:days?|nights?|weeks?)|a (?:long )?weekend),
   ^[0-9]+ (?:days|nights|weeks?), 1 day (?:only|instead)`);

@@ -144,6 +144,8 @@ export const DAY_START_TIME_BY_PHRASE: PhraseTable<LocalTime> = [
       'sleep in, lie in, later? (?:starts?|mornings), start(?: [a-z0-9]+)* later?, no early (?:starts?|mornings), not (?:a )?morning (?:person|people)',
     ),
   ],
+  ['13:00', definePhrases('afternoons only, (?:only|just|free)(?: in| the| have)* afternoons')],
+  ['17:00', definePhrases('evenings only, (?:only|just|free)(?: in| the| have)* evenings')],
   [
     '08:00',
     definePhrases('earl(?:y|ier) (?:starts?|risers?|birds?), start(?: [a-z0-9]+)* earl(?:y|ier)'),
