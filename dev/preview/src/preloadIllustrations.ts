@@ -4,13 +4,17 @@ import { z } from 'zod';
 /** What Metro exports for an image on the web. */
 const webAssetSchema = z.object({ uri: z.string() });
 
-/** A phone bundles the illustrations. A browser has them offline only while an element holds them. */
-export function preloadIllustrations(): void {
-  for (const asset of new Set(Object.values(illustrations))) {
-    const image = new Image();
-    image.fetchPriority = 'low';
-    image.src = webAssetSchema.parse(asset).uri;
-    image.hidden = true;
-    document.body.append(image);
-  }
+/**
+ * A phone bundles the illustrations, but a browser has one offline only while an element holds it.
+ * They load in sequence, which leaves the other connections to the fonts.
+ */
+export function preloadIllustrations(assets = Object.values(illustrations)): void {
+  const [asset, ...remainingAssets] = assets;
+  if (asset === undefined) return;
+
+  const image = new Image();
+  image.hidden = true;
+  image.onload = () => preloadIllustrations(remainingAssets);
+  image.src = webAssetSchema.parse(asset).uri;
+  document.body.append(image);
 }

@@ -16,6 +16,8 @@ const phoneCss = `
   :root { color-scheme: dark; -webkit-font-smoothing: antialiased; }
   /* A browser scrolls an overflow: hidden box to a focused input, which would displace a sheet. */
   #phone, #phone [role='dialog'] > div { overflow: clip !important; }
+  /* A phone detaches an inactive tab. A browser would still paint it and focus its controls. */
+  #phone [style*='z-index: -1'] > [aria-hidden='true'] { visibility: hidden; }
   #phone * { scrollbar-width: none; }
   [data-testid='drag-handle'] { touch-action: none; cursor: grab; }
 `;

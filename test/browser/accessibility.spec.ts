@@ -1,0 +1,25 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import { expect, test } from './support/fixtures.ts';
+import { visitMainScreens } from './support/visitMainScreens.ts';
+
+const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
+
+async function listSeriousViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    .options({ runOnly: WCAG_TAGS, resultTypes: ['violations'] })
+    // Skips the blank page that axe opens to merge the results of frames.
+    .setLegacyMode()
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
+}
+
+test('the main screens have no serious accessibility violation', async ({ page, server }) => {
+  test.slow();
+
+  await visitMainScreens(page, server, async (screenName) => {
+    expect.soft(await listSeriousViolations(page), screenName).toEqual([]);
+  });
+});

@@ -1,0 +1,32 @@
+import { test } from '../browser/support/fixtures.ts';
+import { visitMainScreens } from '../browser/support/visitMainScreens.ts';
+import { saveScreenshot } from './saveScreenshot.ts';
+
+const FONT_SCALE = 1.3;
+const MAX_SIZE_PX = 48;
+/** Icons and the numbers on map pins keep their size on a phone. */
+const UNSCALED_SELECTOR = '[aria-hidden], .pigeon-overlays *';
+
+/** react-native-web has no font scale, so these rules override each inline size. */
+function createScaleRules(property: string): string[] {
+  return Array.from(
+    { length: MAX_SIZE_PX },
+    (_, sizePx) =>
+      `[style*="${property}: ${sizePx}px"]:not(${UNSCALED_SELECTOR}) {
+        ${property}: ${sizePx * FONT_SCALE}px !important;
+      }`,
+  );
+}
+
+test('main screens with 130% text', async ({ page, server }) => {
+  test.slow();
+  await page.addInitScript((css) => {
+    const styleSheet = new CSSStyleSheet();
+    styleSheet.replaceSync(css);
+    document.adoptedStyleSheets.push(styleSheet);
+  }, ['font-size', 'line-height'].flatMap(createScaleRules).join('\n'));
+
+  await visitMainScreens(page, server, (screenName) =>
+    saveScreenshot(page, `large-text-${screenName}`),
+  );
+});
