@@ -19,15 +19,10 @@ import {
 } from '../support/moderationRequests.ts';
 import { postPlan } from '../support/planRequests.ts';
 import { postRecommendation, uploadPhoto } from '../support/postRequests.ts';
-import { saveScreenshot } from './saveScreenshot.ts';
+import { saveWithButton } from './saveWithButton.ts';
+import { saveWithText } from './saveWithText.ts';
 
 const LONG_NAME = 'Maria Eduarda Vasconcelos Albuquerque';
-
-/** A trial click waits until the button has stopped moving. */
-async function saveWithButton(page: Page, buttonName: string, sceneName: string): Promise<void> {
-  await page.getByRole('button', { name: buttonName, exact: true }).last().click({ trial: true });
-  await saveScreenshot(page, sceneName);
-}
 
 async function reopenSettingsRow(page: Page, name: RegExp): Promise<void> {
   await pressButton(page, 'Back');
@@ -147,8 +142,7 @@ test('ad menu', async ({ page, server }) => {
   await pressButton(page, 'Ad options');
   await saveWithButton(page, 'Why this ad?', 'ad-menu');
   await pressButton(page, 'Why this ad?');
-  await page.getByText('Not based on who you are').click({ trial: true });
-  await saveScreenshot(page, 'ad-explanation');
+  await saveWithText(page, 'Not based on who you are', 'ad-explanation');
   await pressButton(page, 'Close');
   await pressButton(page, 'Ad options');
   await pressButton(page, 'Report this ad');
@@ -156,6 +150,5 @@ test('ad menu', async ({ page, server }) => {
   await pressButton(page, 'Close');
   await pressButton(page, 'Ad options');
   await pressButton(page, 'Hide this ad');
-  await page.getByText("You won't see that ad again.").click({ trial: true });
-  await saveScreenshot(page, 'ad-hidden');
+  await saveWithText(page, "You won't see that ad again.", 'ad-hidden');
 });

@@ -9,11 +9,13 @@ import {
 import { openPlansTab } from '../browser/support/planSteps.ts';
 import { pressButton } from '../browser/support/pressButton.ts';
 import { saveScreenshot } from './saveScreenshot.ts';
+import { saveWithButton } from './saveWithButton.ts';
+import { saveWithText } from './saveWithText.ts';
 
 const STREET_LEVEL_TILES = /\/dev\/tiles\/15\//;
 
 async function saveWhenVisible(page: Page, text: string | RegExp, name: string): Promise<void> {
-  await page.getByText(text).last().waitFor();
+  await page.getByText(text).last().scrollIntoViewIfNeeded();
   await saveScreenshot(page, name);
 }
 
@@ -57,8 +59,7 @@ test('downloading a plan', async ({ page, server }) => {
   await saveWhenVisible(page, /^Ready offline/, 'offline-ready');
 
   await getDownloadSwitch(page).click();
-  await page.getByRole('button', { name: 'Remove download' }).click({ trial: true });
-  await saveScreenshot(page, 'offline-removal');
+  await saveWithButton(page, 'Remove download', 'offline-removal');
   await pressButton(page, 'Cancel');
 
   await pressButton(page, 'Back');
@@ -104,12 +105,10 @@ test('offline storage in Settings', async ({ page, server }) => {
   await pressButton(page, 'Back');
   await page.getByRole('tab', { name: 'Passport' }).click();
   await pressButton(page, 'Settings');
-  await page.getByText('Clear cache').click({ trial: true });
-  await saveScreenshot(page, 'offline-storage');
+  await saveWithText(page, 'Clear cache', 'offline-storage');
 
   await pressButton(page, 'Clear cache');
-  await page.getByText('Clear the cache?').click({ trial: true });
-  await saveScreenshot(page, 'offline-clear-cache');
+  await saveWithText(page, 'Clear the cache?', 'offline-clear-cache');
 
   await pressButton(page, 'Clear');
   await page.getByText('Clear the cache?').waitFor({ state: 'hidden' });

@@ -1,4 +1,3 @@
-import type { Page, Route } from '@playwright/test';
 import { leaderboardPageSchema } from '@wayfinch/common';
 import { recordDemoTrip } from '@wayfinch/dev-api/src/demoData/recordDemoTrip.ts';
 import { subDays } from 'date-fns';
@@ -8,6 +7,7 @@ import { openPassport, scrollUntilRendered } from '../browser/support/passportSt
 import { pressButton } from '../browser/support/pressButton.ts';
 import { NEAR_CASTLE } from '../browser/support/tripSteps.ts';
 import { createUser } from '../support/createUser.ts';
+import { saveRequestStates } from './saveRequestStates.ts';
 import { saveScreenshot } from './saveScreenshot.ts';
 
 const LEADERBOARD_URL = /\/leaderboard\?/;
@@ -20,25 +20,6 @@ const TRIPS = [
   { destinationId: 'madrid', stampCount: 3, ageDays: 45 },
   { destinationId: 'lisbon', stampCount: 7, ageDays: 0 },
 ];
-
-/** Saves the loading and error states of the request to `url` that `startRequest` causes. */
-async function saveRequestStates(
-  page: Page,
-  { name, url }: { name: string; url: RegExp },
-  startRequest: () => Promise<void>,
-): Promise<void> {
-  const heldRoutes: Route[] = [];
-  await page.route(url, (route) => heldRoutes.push(route));
-  await startRequest();
-  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
-  await saveScreenshot(page, `${name}-loading`);
-
-  await page.route(url, (route) => route.abort());
-  await Promise.all(heldRoutes.map((route) => route.abort()));
-  await page.getByRole('button', { name: 'Retry' }).waitFor();
-  await saveScreenshot(page, `${name}-error`);
-  await page.unroute(url);
-}
 
 test('traveler with stamps', async ({ page, server }) => {
   const user = await createUser(server);

@@ -1,11 +1,14 @@
-import type { Page, Route } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { addCalendarDays, getWeekday, type NewPlan } from '@wayfinch/common';
 import { test } from '../browser/support/fixtures.ts';
 import { openApp } from '../browser/support/openApp.ts';
 import { openNewPlan, openPlansTab, SCATTERED_LISBON_SLUGS } from '../browser/support/planSteps.ts';
+import { pressButton } from '../browser/support/pressButton.ts';
 import { createUser } from '../support/createUser.ts';
 import { createCatalogStops, postPlan } from '../support/planRequests.ts';
+import { saveRequestStates } from './saveRequestStates.ts';
 import { saveScreenshot } from './saveScreenshot.ts';
+import { saveWithButton } from './saveWithButton.ts';
 
 const today = new Date().toISOString().slice(0, 10);
 const nextMonday = addCalendarDays(today, 8 - getWeekday(today));
@@ -39,12 +42,7 @@ async function clickAndSave(page: Page, buttonName: string | RegExp, sceneName: 
 
 async function saveSheet(page: Page, buttonName: string | RegExp, sceneName: string) {
   await page.getByRole('button', { name: buttonName }).last().click();
-  await page.getByRole('button', { name: 'Close', exact: true }).last().click({ trial: true });
-  await saveScreenshot(page, sceneName);
-}
-
-async function closeSheet(page: Page) {
-  await page.getByRole('button', { name: 'Close', exact: true }).last().click();
+  await saveWithButton(page, 'Close', sceneName);
 }
 
 test('empty list and new plan', async ({ page, server }) => {
@@ -91,33 +89,14 @@ test('list', async ({ page, server }) => {
   await saveSheet(page, 'Delete plan', 'plans-delete');
 });
 
-/** Holds the requests that match `pathPattern` for the loading scene, then fails them. */
-async function saveLoadingAndError(
-  page: Page,
-  pathPattern: RegExp,
-  scenePrefix: string,
-  openScreen: () => Promise<void>,
-) {
-  const heldRoutes: Route[] = [];
-  await page.route(pathPattern, (route) => void heldRoutes.push(route));
-  await openScreen();
-  await saveScreenshot(page, `${scenePrefix}-loading`);
-
-  await page.route(pathPattern, (route) => route.abort());
-  await Promise.all(heldRoutes.map((route) => route.abort()));
-  await page.getByRole('button', { name: 'Retry' }).waitFor();
-  await saveScreenshot(page, `${scenePrefix}-error`);
-  await page.unroute(pathPattern);
-}
-
 test('loading and failure', async ({ page, server }) => {
   const user = await createUser(server);
   const plan = await postPlan(user, createLisbonPlan());
-  await saveLoadingAndError(page, /\/plans(\?|$)/, 'plans', async () => {
+  await saveRequestStates(page, { name: 'plans', url: /\/plans(\?|$)/ }, async () => {
     await openApp(page, server, { user });
     await openPlansTab(page);
   });
-  await saveLoadingAndError(page, new RegExp(plan.id), 'plan', async () => {
+  await saveRequestStates(page, { name: 'plan', url: new RegExp(plan.id) }, async () => {
     await page.getByRole('button', { name: 'Retry' }).click();
     await page.getByText(plan.title).click();
   });
@@ -134,15 +113,15 @@ test('plan', async ({ page, server }) => {
   await saveSheet(page, 'Options for', 'plan-menu');
   await page.getByRole('button', { name: 'Change dates' }).click();
   await saveSheet(page, 'Decrease Trip length', 'plan-dates');
-  await closeSheet(page);
+  await pressButton(page, 'Close');
   await saveSheet(page, 'Travel mode', 'plan-travel-mode');
-  await closeSheet(page);
+  await pressButton(page, 'Close');
   await saveSheet(page, /Bertrand Bookshop.*note/, 'plan-stop');
   await saveSheet(page, 'Move to another day', 'plan-stop-move');
-  await closeSheet(page);
+  await pressButton(page, 'Close');
   await page.getByText('Carmo Convent').last().click();
   await saveSheet(page, 'Edit note', 'plan-stop-note');
-  await closeSheet(page);
+  await pressButton(page, 'Close');
   await page.getByRole('tab', { name: 'Ideas' }).click();
   await saveScreenshot(page, 'plan-ideas');
 });

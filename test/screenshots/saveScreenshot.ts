@@ -5,7 +5,7 @@ const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../screenshots');
 
 async function waitForAssets(page: Page): Promise<void> {
   await page.waitForFunction(() => {
-    const images = Array.from(document.images);
+    const images = Array.from(document.images).filter((image) => !image.hidden);
     for (const image of images) image.loading = 'eager';
     return (
       document.fonts.status === 'loaded' &&

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from '../browser/support/fixtures.ts';
+import { pressButton } from '../browser/support/pressButton.ts';
 import {
   getGuideCard,
   NEAR_CASTLE,
@@ -27,10 +28,6 @@ function createTwoDayStops() {
   ];
 }
 
-function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
-
 async function saveScene(page: Page, name: string): Promise<void> {
   await page.clock.runFor(TRANSITION_DURATION_MS);
   await saveScreenshot(page, name);
@@ -52,35 +49,35 @@ async function selectPermission(page: Page, name: string): Promise<void> {
 
 test("today's view", async ({ page, server }) => {
   await openPlanAt(page, server, LISBON_BAIXA, { stops: createTwoDayStops() });
-  await clickButton(page, 'Start trip');
+  await pressButton(page, 'Start trip');
   await saveSheetScene(page, 'Which day are you starting?', 'trip-day-choice');
-  await clickButton(page, /^Day 1 6 stops/);
+  await pressButton(page, /^Day 1 6 stops/);
   await page.getByRole('button', { name: 'Listen' }).waitFor();
   await saveScene(page, 'trip-next-stop');
 
-  await clickButton(page, 'Skip');
+  await pressButton(page, 'Skip');
   await saveScene(page, 'trip-skipped');
   await page.clock.fastForward(10_000);
-  await clickButton(page, "Today's stops");
+  await pressButton(page, "Today's stops");
   await saveSheetScene(page, "Today's stops", 'trip-stops');
-  await clickButton(page, 'Close');
+  await pressButton(page, 'Close');
 
-  await clickButton(page, /^Leave this view/);
-  await clickButton(page, 'Back');
+  await pressButton(page, /^Leave this view/);
+  await pressButton(page, 'Back');
   await page.getByRole('tab', { name: 'Explore' }).click();
   await saveScene(page, 'trip-running-bar');
-  await clickButton(page, 'Resume trip');
+  await pressButton(page, 'Resume trip');
 
-  for (let stopIndex = 0; stopIndex < 3; stopIndex++) await clickButton(page, 'Done');
+  for (let stopIndex = 0; stopIndex < 3; stopIndex++) await pressButton(page, 'Done');
   await page.clock.fastForward(10_000);
   await saveScene(page, 'trip-day-done');
-  await clickButton(page, 'See summary');
+  await pressButton(page, 'See summary');
   await saveSheetScene(page, 'End this trip?', 'trip-summary');
 });
 
 test('the guide card on a trip', async ({ page, server }) => {
   await openPlanAt(page, server, NEAR_CASTLE, { stops: createTwoDayStops().slice(0, -1) });
-  await clickButton(page, 'Start trip');
+  await pressButton(page, 'Start trip');
   await simulateDwell(page, 25);
   await expect(getGuideCard(page)).toContainText('New country');
   await page.clock.fastForward(20_000);
@@ -97,7 +94,7 @@ test('guide cards in a dense quarter', async ({ page, context, server }) => {
 
   await page.unroute('**/visits');
   await context.setOffline(false);
-  await clickButton(page, 'Listen');
+  await pressButton(page, 'Listen');
   await saveScene(page, 'guide-listening');
 });
 
@@ -105,7 +102,7 @@ test('a refused visit, then a trip past its last day', async ({ page, server }) 
   const json = { error: { code: 'IMPOSSIBLE_TRAVEL', message: 'Simulated refusal' } };
   await page.route('**/visits', (route) => route.fulfill({ status: 422, json }));
   await openPlanAt(page, server, NEAR_CASTLE);
-  await clickButton(page, 'Start trip');
+  await pressButton(page, 'Start trip');
   await simulateDwell(page, 25);
   await expect(getGuideCard(page)).toContainText("We couldn't confirm");
   await saveScene(page, 'guide-refused');
@@ -118,7 +115,7 @@ test('a refused visit, then a trip past its last day', async ({ page, server }) 
 
 test('permission states', async ({ page, server }) => {
   await openPlanAt(page, server, 'denied');
-  await clickButton(page, 'Start trip');
+  await pressButton(page, 'Start trip');
   await page.getByRole('button', { name: 'Listen' }).waitFor();
   await saveScene(page, 'trip-location-denied');
   await selectPermission(page, 'Approximate');
@@ -126,14 +123,14 @@ test('permission states', async ({ page, server }) => {
   await selectPermission(page, 'No notifications');
   await saveScene(page, 'trip-notifications-denied');
   await selectPermission(page, 'While using');
-  await clickButton(page, 'Turn on');
+  await pressButton(page, 'Turn on');
   await saveSheetScene(page, 'Guides as you arrive', 'trip-background-disclosure');
 
-  await clickButton(page, 'Not now');
-  await clickButton(page, /^Leave this view/);
-  await clickButton(page, 'Back');
+  await pressButton(page, 'Not now');
+  await pressButton(page, /^Leave this view/);
+  await pressButton(page, 'Back');
   await page.getByRole('tab', { name: 'Passport' }).click();
-  await clickButton(page, 'Settings');
+  await pressButton(page, 'Settings');
   await page.getByText(/^A guide appears once/).scrollIntoViewIfNeeded();
   await saveScene(page, 'settings-arrival-guides');
 });
