@@ -1,3 +1,4 @@
+import type { InitialState } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
@@ -16,12 +17,14 @@ import { SessionUnreadableScreen } from './screens/Onboarding/SessionUnreadableS
 
 interface AppProps {
   runtime: AppRuntime;
+  /** The screens to start on. Defaults to Explore. */
+  initialNavigationState?: InitialState;
   /** Called when the first screen has been laid out. */
   onReady?: () => void;
 }
 
 /** The entry point supplies the safe-area context. */
-export function App({ runtime, onReady }: AppProps) {
+export function App({ runtime, initialNavigationState, onReady }: AppProps) {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const restoreStatus = useStore(runtime.sessionStore, (state) => state.restoreStatus);
   if (restoreStatus === 'pending' || (!areFontsLoaded && !fontError)) return null;
@@ -34,7 +37,11 @@ export function App({ runtime, onReady }: AppProps) {
           <QueryClientProvider client={runtime.queryClient}>
             <KeyboardProvider>
               <ErrorBoundary>
-                {restoreStatus === 'failed' ? <SessionUnreadableScreen /> : <RootNavigator />}
+                {restoreStatus === 'failed' ? (
+                  <SessionUnreadableScreen />
+                ) : (
+                  <RootNavigator initialState={initialNavigationState} />
+                )}
               </ErrorBoundary>
             </KeyboardProvider>
           </QueryClientProvider>

@@ -2,6 +2,7 @@ import type { PublicUser } from '@wayfinch/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../hooks/useCurrentUser';
+import { useFormatters } from '../hooks/useFormatters';
 import { useShowToast } from '../hooks/useShowToast';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { blockUser } from '../services/block.api';
@@ -35,7 +36,7 @@ export function ContentMenu({
   const showToast = useShowToast();
   const isOwnContent = useCurrentUser().id === author.id;
   const [openSheet, setOpenSheet] = useState<'menu' | 'report' | 'block' | null>(null);
-  const name = author.displayName || t('unnamedUser');
+  const name = useFormatters().formatUserName(author);
   const closeSheet = () => setOpenSheet(null);
 
   async function blockAuthor(): Promise<void> {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radii, sizes } from '../config/theme';
 import { useFollow } from '../hooks/useFollow';
+import { useFormatters } from '../hooks/useFormatters';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { ScalePressable } from './ScalePressable';
@@ -17,7 +18,7 @@ interface FollowButtonProps {
 export function FollowButton({ user, isCompact = false, style }: FollowButtonProps) {
   const { t } = useTranslation('passport');
   const { isFollowed, toggleFollow } = useFollow(user.id);
-  const name = user.displayName || t('unnamedTraveler');
+  const name = useFormatters().formatUserName(user);
   const pressableProps = {
     'aria-label': t(isFollowed ? 'follow.followingName' : 'follow.followName', { name }),
     hasHaptics: true,

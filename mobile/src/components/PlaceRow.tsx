@@ -39,14 +39,12 @@ export function PlaceRow({
   footer,
   isHighlighted = false,
   style,
-  testID,
   ...pressableProps
 }: PlaceRowProps) {
   const textColors = place ? resolvedTextColors : unresolvedTextColors;
 
   return (
     <View
-      testID={testID}
       style={[
         styles.card,
         !place && styles.unresolvedCard,

@@ -1,4 +1,3 @@
-import airplane from '@lobehub/fluent-emoji-3d/assets/2708-fe0f.webp';
 import backpack from '@lobehub/fluent-emoji-3d/assets/1f392.webp';
 import bell from '@lobehub/fluent-emoji-3d/assets/1f514.webp';
 import bookmark from '@lobehub/fluent-emoji-3d/assets/1f516.webp';
@@ -23,12 +22,10 @@ import goldMedal from '@lobehub/fluent-emoji-3d/assets/1f947.webp';
 import silverMedal from '@lobehub/fluent-emoji-3d/assets/1f948.webp';
 import bronzeMedal from '@lobehub/fluent-emoji-3d/assets/1f949.webp';
 import partyPopper from '@lobehub/fluent-emoji-3d/assets/1f389.webp';
-import phone from '@lobehub/fluent-emoji-3d/assets/1f4f1.webp';
 import rainCloud from '@lobehub/fluent-emoji-3d/assets/1f327-fe0f.webp';
 import shield from '@lobehub/fluent-emoji-3d/assets/1f6e1-fe0f.webp';
 import sparkles from '@lobehub/fluent-emoji-3d/assets/2728.webp';
 import speechBubble from '@lobehub/fluent-emoji-3d/assets/1f4ac.webp';
-import star from '@lobehub/fluent-emoji-3d/assets/2b50.webp';
 import suitcase from '@lobehub/fluent-emoji-3d/assets/1f9f3.webp';
 import ticket from '@lobehub/fluent-emoji-3d/assets/1f39f-fe0f.webp';
 import trophy from '@lobehub/fluent-emoji-3d/assets/1f3c6.webp';
@@ -38,7 +35,6 @@ import { placeIllustrations } from './placeIllustrations';
 
 export const illustrations = {
   ...placeIllustrations,
-  airplane,
   backpack,
   bell,
   bookmark,
@@ -63,12 +59,10 @@ export const illustrations = {
   silverMedal,
   bronzeMedal,
   partyPopper,
-  phone,
   rainCloud,
   shield,
   sparkles,
   speechBubble,
-  star,
   suitcase,
   ticket,
   trophy,

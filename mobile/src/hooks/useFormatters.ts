@@ -1,4 +1,4 @@
-import { formatCityName, formatLocalTime, type PlaceType } from '@wayfinch/common';
+import { formatCityName, type PlaceType, type PublicUser } from '@wayfinch/common';
 import { secondsInMinute } from 'date-fns/constants';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +28,6 @@ export function useFormatters() {
       formatDistance: (distanceM: number) => formatDistance(distanceM, units, language),
       formatMinutes,
       formatSeconds: (durationS: number) => formatMinutes(durationS / secondsInMinute),
-      formatTimeOfDay: formatLocalTime,
       formatDate: (isoDate: string, style?: DateStyle) => formatDate(isoDate, language, style),
       formatDateRange: (startDate: string, endDate: string | null) =>
         formatDateRange(startDate, endDate ?? startDate, language, clock.now()),
@@ -36,6 +35,8 @@ export function useFormatters() {
         formatRelativeTime(timestamp, language, clock.now(), t),
       formatCityName: (name: string) => formatCityName(name, language),
       formatCountryName: (countryCode: string) => formatCountryName(countryCode, language),
+      formatUserName: (user: Pick<PublicUser, 'displayName'> | null) =>
+        user?.displayName || t('unnamedUser'),
       formatPlaceType: (placeType: PlaceType) => translatePlaceType(placeType),
     }),
     [clock, language, t, translatePlaceType, units],

@@ -62,6 +62,8 @@ export function createCoreRuntime(adapters: AppAdapters) {
 
   subscribeToSession(sessionStore, (session) => {
     queryClient.clear();
+    // The text and the actions of a toast refer to the data of the previous session.
+    toastStore.getState().dismissToast();
     setSocketToken(session?.token);
     void syncUser();
   });

@@ -17,6 +17,8 @@ interface PostDraftState {
   selectPlan: (planId: string | null) => void;
   clearDraft: () => void;
   setCommentText: (postId: string, text: string) => void;
+  /** Keeps the text that was typed while the request for `sentText` was running. */
+  removeSentComment: (postId: string, sentText: string) => void;
 }
 
 function createEmptyDraft(): PostDraft {
@@ -51,6 +53,11 @@ export function createPostDraftStore({
     setCommentText: (postId, text) => {
       const comment = { id: createUuid(), text };
       set({ commentDraftsByPostId: { ...get().commentDraftsByPostId, [postId]: comment } });
+    },
+    removeSentComment: (postId, sentText) => {
+      const text = get().commentDraftsByPostId[postId]?.text ?? '';
+      if (text.startsWith(sentText))
+        get().setCommentText(postId, text.slice(sentText.length).trimStart());
     },
   }));
 

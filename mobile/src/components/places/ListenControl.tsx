@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { colors, radii, spacing } from '../../config/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useGuidePlayback } from '../../hooks/useGuidePlayback';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { AudioGuide } from '../../stores/speech.store';
 import { AppText } from '../AppText';
@@ -16,39 +17,27 @@ import { ProgressBar } from '../ProgressBar';
 
 const SPOKEN_CHARACTERS_PER_MINUTE = 900;
 
-export const actionByStatus = {
-  idle: 'play',
-  failed: 'play',
-  playing: 'pause',
-  paused: 'resume',
-} as const;
-
 /** Plays and pauses one audio guide. Leaving the screen pauses it. */
 export function ListenControl({ text, language }: AudioGuide) {
   const { t } = useTranslation('place', { keyPrefix: 'listen' });
   const { formatMinutes } = useFormatters();
   const { speechStore } = useRuntime();
-  const { playback, playGuide, pausePlayback } = useStore(speechStore);
-  const status = playback?.text === text ? playback.status : 'idle';
-  const action = actionByStatus[status];
+  const progress = useStore(speechStore, ({ playback }) => playback?.progress ?? 0);
+  const { status, action, togglePlayback } = useGuidePlayback({ text, language });
 
   useFocusEffect(
     useCallback(
       () => () => {
-        if (speechStore.getState().playback?.text === text) pausePlayback();
+        const { playback, pausePlayback } = speechStore.getState();
+        if (playback?.text === text) pausePlayback();
       },
-      [speechStore, pausePlayback, text],
+      [speechStore, text],
     ),
   );
 
   return (
     <View style={styles.container}>
-      <Card
-        isPadded={false}
-        aria-label={t(action)}
-        onPress={action === 'pause' ? pausePlayback : () => void playGuide({ text, language })}
-        style={styles.pill}
-      >
+      <Card isPadded={false} aria-label={t(action)} onPress={togglePlayback} style={styles.pill}>
         <View style={styles.circle}>
           <Icon name={action === 'pause' ? 'pause' : 'play'} color={colors.cardText} />
         </View>
@@ -61,11 +50,7 @@ export function ListenControl({ text, language }: AudioGuide) {
               })}
             </AppText>
           ) : (
-            <ProgressBar
-              label={t('progress')}
-              progress={playback?.progress ?? 0}
-              style={styles.progress}
-            />
+            <ProgressBar label={t('progress')} progress={progress} style={styles.progress} />
           )}
         </View>
         <Illustration name="headphones" size={32} />

@@ -1,5 +1,6 @@
 import {
   addCalendarDays,
+  formatLocalTime,
   getLocalDateTime,
   getOpenStatus,
   MINUTES_PER_DAY,
@@ -17,7 +18,7 @@ interface OpenStatusLabel {
 /** Describes the current open status in the time zone of `place`. */
 export function useOpenStatusLabel(place: Place): OpenStatusLabel {
   const { t } = useTranslation('place', { keyPrefix: 'hours' });
-  const { formatTimeOfDay, formatDate } = useFormatters();
+  const { formatDate } = useFormatters();
   const now = useCurrentTime();
   const status = getOpenStatus(place, now);
 
@@ -28,18 +29,18 @@ export function useOpenStatusLabel(place: Place): OpenStatusLabel {
       return { tone: 'open', text: t('open24Hours') };
     case 'open': {
       const key = status.closeMinute === MINUTES_PER_DAY ? 'openUntilMidnight' : 'openUntil';
-      return { tone: 'open', text: t(key, { time: formatTimeOfDay(status.closeMinute) }) };
+      return { tone: 'open', text: t(key, { time: formatLocalTime(status.closeMinute) }) };
     }
     case 'opensLater':
       return {
         tone: 'opensLater',
-        text: t('opensAt', { time: formatTimeOfDay(status.openMinute) }),
+        text: t('opensAt', { time: formatLocalTime(status.openMinute) }),
       };
     case 'closed': {
       const { nextOpening } = status;
       if (!nextOpening || !place.timeZone) return { tone: 'closed', text: t('closed') };
 
-      const time = formatTimeOfDay(nextOpening.openMinute);
+      const time = formatLocalTime(nextOpening.openMinute);
       if (nextOpening.dayOffset === 1)
         return { tone: 'closed', text: t('opensTomorrow', { time }) };
 

@@ -1,19 +1,17 @@
-import { normalizeText, type PlanSummary } from '@wayfinch/common';
+import { normalizeText } from '@wayfinch/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../config/theme';
-import { useFormatters } from '../../hooks/useFormatters';
 import { usePlanList } from '../../hooks/usePlanList';
+import { usePlanTexts } from '../../hooks/usePlanTexts';
 import { AppText } from '../AppText';
-import { getCoverGradient } from '../Cover';
 import { ErrorState } from '../ErrorState';
-import { GradientView } from '../GradientView';
-import { Illustration } from '../Illustration';
 import { ListRow } from '../ListRow';
 import { SearchField } from '../SearchField';
 import { Sheet, type SheetControlProps } from '../Sheet';
 import { SkeletonRows } from '../Skeleton';
+import { PlanCover } from './PlanCover';
 
 interface PlanOptionsProps {
   /** Null selects "New plan". When omitted, the rows are buttons instead of radio buttons. */
@@ -28,6 +26,7 @@ interface PlanPickerSheetProps extends SheetControlProps, PlanOptionsProps {
   title: string;
 }
 
+const COVER_SIZE = 36;
 const MIN_SEARCHABLE_PLAN_COUNT = 8;
 /** The rows are not virtualized. Older plans are reached through the search field. */
 const MAX_LISTED_PLAN_COUNT = 30;
@@ -42,7 +41,7 @@ export function PlanPickerSheet({ isOpen, onClose, title, ...optionsProps }: Pla
 
 function PlanOptions({ selectedPlanId, newPlanTitle, onSelect }: PlanOptionsProps) {
   const { t } = useTranslation('assistant');
-  const { formatDateRange } = useFormatters();
+  const { formatPlanSummary } = usePlanTexts();
   const { plans, status, error, refetch } = usePlanList();
   const [query, setQuery] = useState('');
   const normalizedQuery = normalizeText(query);
@@ -51,13 +50,6 @@ function PlanOptions({ selectedPlanId, newPlanTitle, onSelect }: PlanOptionsProp
   function getOptionProps(planId: string | null) {
     const isSelected = selectedPlanId === undefined ? undefined : planId === selectedPlanId;
     return { isSelected, hasHaptics: true, onPress: () => onSelect(planId) };
-  }
-
-  function describePlan({ startDate, endDate, dayCount, stopCount }: PlanSummary): string {
-    const days = startDate
-      ? formatDateRange(startDate, endDate)
-      : t('dayCount', { count: dayCount });
-    return `${days} · ${t('stopCount', { count: stopCount })}`;
   }
 
   return (
@@ -78,11 +70,14 @@ function PlanOptions({ selectedPlanId, newPlanTitle, onSelect }: PlanOptionsProp
           <ListRow
             key={plan.id}
             title={plan.title}
-            subtitle={describePlan(plan)}
+            subtitle={formatPlanSummary(plan)}
             leading={
-              <GradientView gradient={getCoverGradient(plan.id)} style={styles.cover}>
-                <Illustration name={plan.coverTypes[0] ?? 'map'} size={26} />
-              </GradientView>
+              <PlanCover
+                plan={plan}
+                height={COVER_SIZE}
+                maxIllustrationCount={1}
+                style={styles.cover}
+              />
             }
             {...getOptionProps(plan.id)}
           />
@@ -105,11 +100,5 @@ function Hint({ text }: { text: string }) {
 }
 
 const styles = StyleSheet.create({
-  cover: {
-    width: 36,
-    height: 36,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: spacing.md,
-  },
+  cover: { width: COVER_SIZE, borderRadius: spacing.md },
 });

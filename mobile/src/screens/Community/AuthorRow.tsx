@@ -7,8 +7,8 @@ import { Avatar } from '../../components/Avatar';
 import { ScalePressable } from '../../components/ScalePressable';
 import { Tag } from '../../components/Tag';
 import { colors, sizes, spacing } from '../../config/theme';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useRootNavigation } from '../../navigation/routes';
-import { useCommunityTexts } from './useCommunityTexts';
 
 interface AuthorRowProps {
   author: Author;
@@ -21,7 +21,7 @@ export const AUTHOR_AVATAR_SIZE = 40;
 /** The heading of a post or a comment. It opens the author's profile. */
 export function AuthorRow({ author, caption, menu }: AuthorRowProps) {
   const { t } = useTranslation('community');
-  const { formatUserName } = useCommunityTexts();
+  const { formatUserName } = useFormatters();
   const navigation = useRootNavigation();
 
   return (

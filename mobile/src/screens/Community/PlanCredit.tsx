@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TextLink } from '../../components/TextLink';
 import { spacing } from '../../config/theme';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useRootNavigation } from '../../navigation/routes';
-import { useCommunityTexts } from './useCommunityTexts';
 
 /** Names the author of a copied route. It opens the post, or the profile once the post is gone. */
 export function PlanCredit({ credit }: { credit: NonNullable<Plan['credit']> }) {
   const { t } = useTranslation('community');
-  const { formatUserName } = useCommunityTexts();
+  const { formatUserName } = useFormatters();
   const navigation = useRootNavigation();
   const { postId, authorId, authorName } = credit;
 

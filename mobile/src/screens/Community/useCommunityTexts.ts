@@ -1,14 +1,10 @@
-import type { PublicUser, RouteOverview } from '@wayfinch/common';
+import type { RouteOverview } from '@wayfinch/common';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 
 export function useCommunityTexts() {
-  const { t } = useTranslation(['plans', 'moderation']);
+  const { t } = useTranslation('plans');
   const { formatDistance } = useFormatters();
-
-  function formatUserName({ displayName }: Pick<PublicUser, 'displayName'>): string {
-    return displayName || t('moderation:unnamedUser');
-  }
 
   /** "5 stops · 2.1 km", or "2 days · 9 stops" for several days. */
   function formatRouteSummary({ dayCount, stopCount, distanceM }: RouteOverview): string {
@@ -17,5 +13,5 @@ export function useCommunityTexts() {
     return distanceM > 0 ? `${stops} · ${formatDistance(distanceM)}` : stops;
   }
 
-  return { formatUserName, formatRouteSummary };
+  return { formatRouteSummary };
 }

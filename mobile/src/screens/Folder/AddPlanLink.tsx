@@ -2,10 +2,10 @@ import type { Folder } from '@wayfinch/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet, type SheetAction } from '../../components/ActionSheet';
+import { CreatePlanSheet } from '../../components/plans/CreatePlanSheet';
 import { TextLink } from '../../components/TextLink';
 import { usePlanList } from '../../hooks/usePlanList';
-import { CreatePlanSheet } from '../Plans/CreatePlanSheet';
-import { usePlanTexts } from '../Plans/usePlanTexts';
+import { usePlanTexts } from '../../hooks/usePlanTexts';
 import { useMovePlan } from './useMovePlan';
 
 /** Offers a new plan, and each plan that is in no folder. */

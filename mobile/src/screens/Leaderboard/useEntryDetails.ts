@@ -10,9 +10,9 @@ const UNRANKED_TEXT = '–';
 export function useEntryDetails({ id, displayName, rank, xp }: LeaderboardEntry) {
   const { t } = useTranslation('passport');
   const navigation = useRootNavigation();
-  const { formatNumber } = useFormatters();
+  const { formatNumber, formatUserName } = useFormatters();
   const isCurrentUser = useCurrentUser().id === id;
-  const name = isCurrentUser ? t('leaderboard.you') : displayName || t('unnamedTraveler');
+  const name = isCurrentUser ? t('leaderboard.you') : formatUserName({ displayName });
 
   return {
     isCurrentUser,

@@ -30,9 +30,9 @@ export function ApplicationCard({ application }: { application: HostApplication 
   const { t } = useTranslation('moderation');
   const { apiClient } = useRuntime();
   const navigation = useRootNavigation();
-  const { formatRelativeTime } = useFormatters();
+  const { formatRelativeTime, formatUserName } = useFormatters();
   const [isReasonSheetOpen, setIsReasonSheetOpen] = useState(false);
-  const name = applicant.displayName || t('unnamedUser');
+  const name = formatUserName(applicant);
   const decision = useDecision<HostDecision>(
     (body) => sendHostDecision(apiClient, applicant.id, body),
     ({ status }) => t(`review.applications.done.${status}`, { name }),

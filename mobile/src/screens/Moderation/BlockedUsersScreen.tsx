@@ -11,6 +11,7 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SkeletonRows } from '../../components/Skeleton';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useShowErrorToast } from '../../hooks/useShowErrorToast';
 import { useShowToast } from '../../hooks/useShowToast';
@@ -48,7 +49,7 @@ function BlockedUserRow({ user }: { user: PublicUser }) {
   const showToast = useShowToast();
   const showErrorToast = useShowErrorToast();
   const isOnline = useIsOnline();
-  const name = user.displayName || t('unnamedUser');
+  const name = useFormatters().formatUserName(user);
 
   const undoMutation = useMutation({
     mutationFn: () => blockUser(apiClient, user.id),

@@ -27,14 +27,14 @@ export function CaseCard({ moderationCase }: { moderationCase: ModerationCase })
   const { targetType } = target;
   const { t } = useTranslation('moderation');
   const { apiClient } = useRuntime();
-  const { formatRelativeTime } = useFormatters();
+  const { formatRelativeTime, formatUserName } = useFormatters();
   const [isConfirmationOpen, setIsConfirmationOpen] = useState(false);
   const decision = useDecision<CaseDecision>(
     (body) => sendCaseDecision(apiClient, id, body),
     ({ action }) => t(`review.cases.done.${action}`),
   );
   const pendingAction = decision.isPending ? decision.variables.action : null;
-  const name = content.author?.displayName || t('unnamedUser');
+  const name = formatUserName(content.author);
 
   function confirmRemoval() {
     setIsConfirmationOpen(false);

@@ -1,4 +1,10 @@
-import { getLocalDateTime, getWeekHours, type DayHours, type Place } from '@wayfinch/common';
+import {
+  formatLocalTime,
+  getLocalDateTime,
+  getWeekHours,
+  type DayHours,
+  type Place,
+} from '@wayfinch/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -19,7 +25,6 @@ const statusColors = {
 /** The open status, which expands to the next seven days in the time zone of the place. */
 export function OpeningHours({ place }: { place: Place }) {
   const { t } = useTranslation('place', { keyPrefix: 'hours' });
-  const { formatTimeOfDay } = useFormatters();
   const now = useCurrentTime();
   const status = useOpenStatusLabel(place);
   const [isExpanded, setIsExpanded] = useState(false);
@@ -32,7 +37,7 @@ export function OpeningHours({ place }: { place: Place }) {
   );
   if (!weekHours || !place.timeZone) return <FactRow icon="time-outline">{statusText}</FactRow>;
 
-  const localTime = formatTimeOfDay(getLocalDateTime(now, place.timeZone).minuteOfDay);
+  const localTime = formatLocalTime(getLocalDateTime(now, place.timeZone).minuteOfDay);
   return (
     <>
       <FactRow
@@ -59,7 +64,7 @@ export function OpeningHours({ place }: { place: Place }) {
 
 function DayRow({ day, isToday }: { day: DayHours; isToday: boolean }) {
   const { t } = useTranslation('place', { keyPrefix: 'hours' });
-  const { formatDate, formatTimeOfDay } = useFormatters();
+  const { formatDate } = useFormatters();
   const color = isToday ? colors.text : colors.textSecondary;
 
   function formatRanges(): string {
@@ -68,7 +73,7 @@ function DayRow({ day, isToday }: { day: DayHours; isToday: boolean }) {
     return day.ranges
       .map(
         ({ openMinute, closeMinute }) =>
-          `${formatTimeOfDay(openMinute)}–${formatTimeOfDay(closeMinute)}`,
+          `${formatLocalTime(openMinute)}–${formatLocalTime(closeMinute)}`,
       )
       .join('\n');
   }

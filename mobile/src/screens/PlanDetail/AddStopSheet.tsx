@@ -4,8 +4,8 @@ import { v4 as createUuid } from 'uuid';
 import { PlacePickerSheet } from '../../components/places/PlacePickerSheet';
 import type { SheetControlProps } from '../../components/Sheet';
 import { useEditPlan } from '../../hooks/useEditPlan';
+import { usePlanTexts } from '../../hooks/usePlanTexts';
 import { playSuccessHaptic } from '../../utils/haptics';
-import { usePlanTexts } from '../Plans/usePlanTexts';
 
 interface AddStopSheetProps extends SheetControlProps {
   planId: string;

@@ -7,8 +7,8 @@ import { ChipRow } from '../../components/ChipRow';
 import { IconButton } from '../../components/IconButton';
 import { getDayColor, sizes, spacing } from '../../config/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { usePlanTexts } from '../../hooks/usePlanTexts';
 import { useUndoableEdit } from '../../hooks/useUndoableEdit';
-import { usePlanTexts } from '../Plans/usePlanTexts';
 
 /** Leaves the tab before the selected one in view. */
 const SELECTED_TAB_OFFSET = 140;

@@ -1,10 +1,10 @@
 import { hasFields, pickChangedFields, type Plan, type PlanEdit } from '@wayfinch/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PlanFormSheet, type PlanFormValues } from '../../components/plans/PlanFormSheet';
 import type { SheetControlProps } from '../../components/Sheet';
 import { useEditPlan } from '../../hooks/useEditPlan';
 import { useUndoableEdit } from '../../hooks/useUndoableEdit';
-import { PlanFormSheet, type PlanFormValues } from '../Plans/PlanFormSheet';
 
 interface EditPlanSheetProps extends SheetControlProps {
   plan: Plan;

@@ -2,8 +2,8 @@ import type { PlanDay, Stop } from '@wayfinch/common';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet, type SheetAction } from '../../components/ActionSheet';
 import { useFormatters } from '../../hooks/useFormatters';
+import { usePlanTexts } from '../../hooks/usePlanTexts';
 import { useUndoableEdit } from '../../hooks/useUndoableEdit';
-import { usePlanTexts } from '../Plans/usePlanTexts';
 
 interface MoveToDaySheetProps {
   planId: string;

@@ -1,8 +1,8 @@
 import type { Coordinates, PlanDay } from '@wayfinch/common';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DayMap } from '../../components/plans/DayMap';
 import { radii, sizes, spacing } from '../../config/theme';
-import { DayMap } from './DayMap';
 
 /** The visible height below the status bar, as a fraction of the window. */
 const MAP_HEIGHT_RATIO = 0.22;

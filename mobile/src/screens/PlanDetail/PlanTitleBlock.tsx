@@ -6,8 +6,8 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { ScalePressable } from '../../components/ScalePressable';
 import { colors, sizes, spacing } from '../../config/theme';
+import { usePlanTexts } from '../../hooks/usePlanTexts';
 import { PlanAvatars } from '../Folder/PlanAvatars';
-import { usePlanTexts } from '../Plans/usePlanTexts';
 import { EditPlanSheet } from './EditPlanSheet';
 
 export function PlanTitleBlock({ plan }: { plan: Plan }) {

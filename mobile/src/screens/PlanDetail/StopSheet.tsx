@@ -15,9 +15,9 @@ import { Sheet } from '../../components/Sheet';
 import { Stepper } from '../../components/Stepper';
 import { useEditPlan } from '../../hooks/useEditPlan';
 import { useFormatters } from '../../hooks/useFormatters';
+import { usePlanTexts } from '../../hooks/usePlanTexts';
 import { useScheduleTexts } from '../../hooks/useScheduleTexts';
 import { useUndoableEdit } from '../../hooks/useUndoableEdit';
-import { usePlanTexts } from '../Plans/usePlanTexts';
 import { StopActionRow } from './StopActionRow';
 import { StopScheduleFields } from './StopScheduleFields';
 

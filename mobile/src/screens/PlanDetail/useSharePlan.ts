@@ -11,7 +11,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { useExternalApps } from '../../hooks/useExternalApps';
 import { useFormatters } from '../../hooks/useFormatters';
-import { usePlanTexts } from '../Plans/usePlanTexts';
+import { usePlanTexts } from '../../hooks/usePlanTexts';
 
 function formatStepLine({ stop, startMinute }: ScheduleStep<Stop>): string {
   const prefix = stop.dayNumber === null ? '•' : formatLocalTime(startMinute);

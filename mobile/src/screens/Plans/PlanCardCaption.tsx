@@ -2,8 +2,8 @@ import type { PlanSummary } from '@wayfinch/common';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { colors, spacing } from '../../config/theme';
+import { usePlanTexts } from '../../hooks/usePlanTexts';
 import { OfflineMark } from '../Offline/OfflineMark';
-import { usePlanTexts } from './usePlanTexts';
 
 /** The line under the title of a plan on a white card. */
 export function PlanCardCaption({ plan }: { plan: PlanSummary }) {

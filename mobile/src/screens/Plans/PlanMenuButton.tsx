@@ -7,11 +7,11 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconButton } from '../../components/IconButton';
 import { useEditPlan } from '../../hooks/useEditPlan';
 import { useCanManagePlan } from '../../hooks/useFolders';
+import { usePlanTexts } from '../../hooks/usePlanTexts';
 import { useShareToCommunityAction } from '../Community/composer/useShareToCommunityAction';
 import { MoveToFolderSheet } from '../Folder/MoveToFolderSheet';
 import { RenamePlanSheet } from './RenamePlanSheet';
 import { useDuplicatePlan } from './useDuplicatePlan';
-import { usePlanTexts } from './usePlanTexts';
 
 interface PlanMenuButtonProps {
   plan: PlanSummary;

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
+import { CreatePlanSheet } from '../../components/plans/CreatePlanSheet';
 import { LargeTitleHeader } from '../../components/ScreenHeader';
 import { CreateFolderButton } from '../Folder/CreateFolderButton';
-import { CreatePlanSheet } from './CreatePlanSheet';
 
 export function PlansHeader() {
   const { t } = useTranslation('plans');

@@ -1,21 +1,22 @@
-import { useMutation } from '@tanstack/react-query';
 import type { RowOrAd } from '@wayfinch/common';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { ErrorState } from '../../components/ErrorState';
 import { OfflineBanner } from '../../components/OfflineBanner';
+import { SyncStatusBanner } from '../../components/plans/SyncStatusBanner';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { AdCard } from '../../components/sponsorship/AdCard';
 import { StaggeredFadeIn } from '../../components/StaggeredFadeIn';
-import { colors, radii, spacing } from '../../config/theme';
+import { radii, spacing } from '../../config/theme';
 import { useAdSlots } from '../../hooks/useAdSlots';
 import { usePlanList } from '../../hooks/usePlanList';
+import { usePlanSync } from '../../hooks/usePlanStore';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useToday } from '../../hooks/useToday';
 import { FolderSection } from '../Folder/FolderSection';
-import { SyncStatusBanner } from '../Folder/SyncStatusBanner';
 import { FeaturedPlanCard } from './FeaturedPlanCard';
 import { groupPlans, type PlanListRow } from './groupPlans';
 import { PlanRow } from './PlanRow';
@@ -27,7 +28,7 @@ export function PlansScreen() {
   const today = useToday();
   const { featuredPlan, rows } = useMemo(() => groupPlans(plans, today), [plans, today]);
   const items = useAdSlots(rows, { destinationId: featuredPlan?.destinationId ?? undefined });
-  const refresh = useMutation({ mutationFn: () => refetch() });
+  const refreshControl = usePullToRefresh(usePlanSync().refetchAll);
 
   function renderEmptyList() {
     if (plans.length > 0) return null;
@@ -51,13 +52,7 @@ export function PlansScreen() {
           </View>
         }
         ListEmptyComponent={renderEmptyList()}
-        refreshControl={
-          <RefreshControl
-            refreshing={refresh.isPending}
-            onRefresh={refresh.mutate}
-            tintColor={colors.textMuted}
-          />
-        }
+        refreshControl={refreshControl}
         contentContainerStyle={styles.content}
       />
     </Screen>

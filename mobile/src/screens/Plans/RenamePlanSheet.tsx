@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { PromptSheet } from '../../components/PromptSheet';
 import type { SheetControlProps } from '../../components/Sheet';
 import { useEditPlan } from '../../hooks/useEditPlan';
-import { usePlanTexts } from './usePlanTexts';
+import { usePlanTexts } from '../../hooks/usePlanTexts';
 
 interface RenamePlanSheetProps extends SheetControlProps {
   plan: Pick<PlanSummary, 'id' | 'title'>;

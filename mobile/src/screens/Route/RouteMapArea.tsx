@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MapPolyline } from '../../adapters/mapView';
 import { PlaceRow } from '../../components/PlaceRow';
+import { DayMap } from '../../components/plans/DayMap';
 import { colors, getDayColor, radii, shadows, sizes, spacing } from '../../config/theme';
 import { useOpenPlace } from '../../hooks/useOpenPlace';
 import { useScheduleTexts } from '../../hooks/useScheduleTexts';
-import { DayMap } from '../PlanDetail/DayMap';
 
 const SELECTED_STOP_CARD_HEIGHT = 84;
 

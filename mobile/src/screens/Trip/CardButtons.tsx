@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { AppText } from '../../components/AppText';
 import { Button, type ButtonProps } from '../../components/Button';
-import { actionByStatus } from '../../components/places/ListenControl';
 import { colors, spacing } from '../../config/theme';
-import { useRuntime } from '../../runtime/RuntimeContext';
+import { useGuidePlayback } from '../../hooks/useGuidePlayback';
 import type { AudioGuide } from '../../stores/speech.store';
 
 interface CardButtonsProps {
@@ -18,21 +16,17 @@ interface CardButtonsProps {
 /** Listen, and one more action beside it. */
 export function CardButtons({ audioGuide, listenVariant, action }: CardButtonsProps) {
   const { t } = useTranslation('place', { keyPrefix: 'listen' });
-  const { speechStore } = useRuntime();
-  const { playGuide, pausePlayback } = speechStore.getState();
-  const status = useStore(speechStore, ({ playback }) =>
-    playback && playback.text === audioGuide?.text ? playback.status : 'idle',
-  );
+  const { status, action: playbackAction, togglePlayback } = useGuidePlayback(audioGuide);
 
   return (
     <>
       <View style={styles.row}>
         {audioGuide && (
           <Button
-            label={t(actionByStatus[status])}
+            label={t(playbackAction)}
             icon={status === 'playing' ? 'pause' : 'play'}
             variant={listenVariant}
-            onPress={status === 'playing' ? pausePlayback : () => void playGuide(audioGuide)}
+            onPress={togglePlayback}
             style={styles.button}
           />
         )}

@@ -16,7 +16,7 @@ import { TermsSheet } from '../TermsSheet';
 export function CommentComposer({ postId, onSent }: { postId: string; onSent: () => void }) {
   const { t } = useTranslation('community');
   const { apiClient, queryClient, postDraftStore } = useRuntime();
-  const { commentDraftsByPostId, setCommentText } = useStore(postDraftStore);
+  const { commentDraftsByPostId, setCommentText, removeSentComment } = useStore(postDraftStore);
   const { runWithConsent, consentSheetProps } = useConsent('hasAcceptedTerms');
   const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
@@ -25,7 +25,7 @@ export function CommentComposer({ postId, onSent }: { postId: string; onSent: ()
   const send = useMutation({
     mutationFn: async (comment: NewComment) => {
       await createComment(apiClient, postId, comment);
-      setCommentText(postId, '');
+      removeSentComment(postId, comment.text);
       onSent();
       await invalidatePost(queryClient, postId);
     },

@@ -8,8 +8,8 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { usePlan } from '../../../hooks/usePlan';
+import { usePlanTexts } from '../../../hooks/usePlanTexts';
 import type { PostDraft } from '../../../services/postDraft';
-import { usePlanTexts } from '../../Plans/usePlanTexts';
 
 interface PostFormErrors {
   /** About the place of a recommendation, or the plan of a route. */

@@ -9,7 +9,7 @@ import { LegRow } from '../../../components/LegRow';
 import { RouteMap } from '../../../components/map/RouteMap';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { getDayColor, spacing } from '../../../config/theme';
-import { usePlanTexts } from '../../Plans/usePlanTexts';
+import { usePlanTexts } from '../../../hooks/usePlanTexts';
 import { useCommunityTexts } from '../useCommunityTexts';
 import { groupStopsByDay } from './groupStopsByDay';
 import { PostPlaceRow } from './PostPlaceRow';

@@ -13,7 +13,6 @@ import { colors, radii, spacing } from '../../../config/theme';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useRootNavigation } from '../../../navigation/routes';
-import { useCommunityTexts } from '../useCommunityTexts';
 
 const AVATAR_SIZE = 96;
 const COUNT_NAMES = ['postCount', 'followerCount', 'followingCount'] as const;
@@ -25,8 +24,7 @@ interface ProfileHeaderProps {
 
 export function ProfileHeader({ profile, isOwnProfile }: ProfileHeaderProps) {
   const { t } = useTranslation('community');
-  const { formatNumber } = useFormatters();
-  const { formatUserName } = useCommunityTexts();
+  const { formatNumber, formatUserName } = useFormatters();
 
   return (
     <View style={styles.header}>

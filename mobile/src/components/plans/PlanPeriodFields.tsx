@@ -5,10 +5,10 @@ import {
   createDateRange,
   findDateRangeIssue,
   type DateRange,
-} from '../../components/dateTime/dateRange';
-import { DateRangeField } from '../../components/dateTime/DateRangeField';
-import { ListRow } from '../../components/ListRow';
-import { Stepper } from '../../components/Stepper';
+} from '../dateTime/dateRange';
+import { DateRangeField } from '../dateTime/DateRangeField';
+import { ListRow } from '../ListRow';
+import { Stepper } from '../Stepper';
 
 export interface PlanPeriod {
   /** May be invalid while it is edited. */

@@ -1,9 +1,9 @@
 import type { PlanDay } from '@wayfinch/common';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { createPlaceMarker } from '../../components/map/createPlaceMarker';
-import { RouteMap } from '../../components/map/RouteMap';
-import { usePlanTexts } from '../Plans/usePlanTexts';
+import { usePlanTexts } from '../../hooks/usePlanTexts';
+import { createPlaceMarker } from '../map/createPlaceMarker';
+import { RouteMap } from '../map/RouteMap';
 
 interface DayMapProps extends Omit<ComponentProps<typeof RouteMap>, 'days' | 'label' | 'markers'> {
   day: PlanDay;

@@ -1,13 +1,13 @@
 import { MAX_PLAN_TITLE_LENGTH, type Plan } from '@wayfinch/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { createDateRange, findDateRangeIssue } from '../../components/dateTime/dateRange';
-import { NoticeBanner } from '../../components/NoticeBanner';
-import { Sheet } from '../../components/Sheet';
-import { TextField } from '../../components/TextField';
+import { usePlanTexts } from '../../hooks/usePlanTexts';
+import { Button } from '../Button';
+import { createDateRange, findDateRangeIssue } from '../dateTime/dateRange';
+import { NoticeBanner } from '../NoticeBanner';
+import { Sheet } from '../Sheet';
+import { TextField } from '../TextField';
 import { PlanPeriodFields, type PlanPeriod } from './PlanPeriodFields';
-import { usePlanTexts } from './usePlanTexts';
 
 export type PlanFormValues = Pick<Plan, 'title' | 'startDate' | 'dayCount'>;
 
@@ -55,6 +55,11 @@ function PlanForm({
     onEdit();
   }
 
+  function handleChangePeriod(nextPeriod: PlanPeriod) {
+    setPeriod(nextPeriod);
+    onEdit();
+  }
+
   function handleSubmit() {
     const { dateRange, dayCount } = period;
     setHasSubmitted(true);
@@ -74,7 +79,7 @@ function PlanForm({
         returnKeyType="done"
         onChangeText={handleChangeTitle}
       />
-      <PlanPeriodFields value={period} onChange={setPeriod} />
+      <PlanPeriodFields value={period} onChange={handleChangePeriod} />
       {notice ? <NoticeBanner message={notice} /> : null}
       <Button label={submitLabel} onPress={handleSubmit} />
     </>

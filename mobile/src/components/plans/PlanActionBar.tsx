@@ -8,10 +8,10 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { BottomActionBar } from '../../components/BottomActionBar';
-import { Button } from '../../components/Button';
 import { colors, spacing } from '../../config/theme';
+import { AppText } from '../AppText';
+import { BottomActionBar } from '../BottomActionBar';
+import { Button } from '../Button';
 
 const STOP_COUNT_LIMITS = { min: MIN_OPTIMIZE_STOP_COUNT, max: MAX_OPTIMIZE_STOP_COUNT };
 

@@ -1,6 +1,6 @@
 import { MAX_PLAN_TITLE_LENGTH, planTitleSchema, type PlanSummary } from '@wayfinch/common';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from './useFormatters';
 
 export function usePlanTexts() {
   const { t } = useTranslation('plans');

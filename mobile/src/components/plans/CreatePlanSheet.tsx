@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
-import type { SheetControlProps } from '../../components/Sheet';
 import { useEditPlan } from '../../hooks/useEditPlan';
 import { useRootNavigation } from '../../navigation/routes';
+import type { SheetControlProps } from '../Sheet';
 import { PlanFormSheet, type PlanFormValues } from './PlanFormSheet';
 
 interface CreatePlanSheetProps extends SheetControlProps {

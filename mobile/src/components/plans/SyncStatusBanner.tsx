@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { NoticeBanner } from '../../components/NoticeBanner';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePlanStore, usePlanSync } from '../../hooks/usePlanStore';
+import { NoticeBanner } from '../NoticeBanner';
 
 /** Counts the edits that wait for the API and those that it rejected. */
 export function SyncStatusBanner({ style }: { style?: StyleProp<ViewStyle> }) {

@@ -2,15 +2,15 @@ import type { Plan } from '@wayfinch/common';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { radii, sizes, spacing } from '../../config/theme';
 import { usePlan } from '../../hooks/usePlan';
 import { useRootNavigation } from '../../navigation/routes';
+import { Button } from '../Button';
+import { EmptyState } from '../EmptyState';
+import { ErrorState } from '../ErrorState';
+import { Screen } from '../Screen';
+import { ScreenHeader } from '../ScreenHeader';
+import { Skeleton, SkeletonGroup } from '../Skeleton';
 
 interface PlanLoaderProps {
   planId: string;
