@@ -7,27 +7,34 @@ import { setUpTestServer } from '../../support/setUpTestServer.ts';
 import { MODERATORS } from './accessRules.ts';
 import { applyInputChange, listInputChanges } from './malformedValues.ts';
 import { createPlanBody } from './requestInputs.ts';
-import { createValidInput, openRequest, sendRequest, type RouteRow } from './routeRow.ts';
+import {
+  createValidInput,
+  isReadOnly,
+  openRequest,
+  sendRequest,
+  type RouteRow,
+} from './routeRow.ts';
 import { ROUTE_ROWS } from './routeTable.ts';
 import { createScenario } from './scenario.ts';
 import { setUpLogCheck } from './setUpLogCheck.ts';
 
 const server = await setUpTestServer({ logger: setUpLogCheck().logger });
+const sharedScenario = await createScenario(server);
 
 function hasInput({ route, query, body }: RouteRow): boolean {
   return route.includes(':') || query !== undefined || body !== undefined;
 }
 
 async function listServerErrors(row: RouteRow) {
-  const scenario = await createScenario(server);
+  const scenario = isReadOnly(row) ? sharedScenario : await createScenario(server);
   const user = row.access === MODERATORS ? scenario.moderator : scenario.owner;
   const serverErrors = [];
   let input = await createValidInput(scenario, row);
   for (const change of listInputChanges(row, input)) {
     const { ok, status } = await sendRequest(user, row, applyInputChange(input, change));
     if (status >= 500) serverErrors.push({ ...change, status });
-    // An accepted request has used the ids and the version of the input.
-    if (ok) input = await createValidInput(scenario, row);
+    // An accepted write has used the ids and the version of the input.
+    if (ok && !isReadOnly(row)) input = await createValidInput(scenario, row);
   }
   return serverErrors;
 }

@@ -3,12 +3,20 @@ import { describe, expect, it } from 'vitest';
 import { z } from 'zod';
 import { setUpTestServer } from '../../support/setUpTestServer.ts';
 import { REFERENCE_ROWS } from './referenceTable.ts';
-import { createValidInput, getRowTitle, sendRequest, type RouteRow } from './routeRow.ts';
+import {
+  createValidInput,
+  getRowTitle,
+  isReadOnly,
+  sendRequest,
+  type RouteInput,
+  type RouteRow,
+} from './routeRow.ts';
 import { ROUTE_ROWS } from './routeTable.ts';
 import { createScenario, ROLES } from './scenario.ts';
 import { setUpLogCheck } from './setUpLogCheck.ts';
 
 const server = await setUpTestServer({ logger: setUpLogCheck().logger });
+const sharedScenario = await createScenario(server);
 
 const layerSchema = z.object({
   route: z.object({ path: z.string(), methods: z.record(z.string(), z.boolean()) }).optional(),
@@ -28,13 +36,15 @@ function listRoutes(router: object): string[] {
 }
 
 async function sendAsEachRole(row: RouteRow) {
-  const scenario = await createScenario(server);
+  const scenario = isReadOnly(row) ? sharedScenario : await createScenario(server);
   const statusByRole: Record<string, 'allowed' | number> = {};
+  let input: RouteInput | undefined;
   for (const role of ROLES) {
-    const input = await createValidInput(scenario, row);
+    input ??= await createValidInput(scenario, row);
     // The header shows that a rate limit counted the request.
     const response = await sendRequest(scenario[role], row, input).expect('RateLimit-Limit', /\d/);
     statusByRole[role] = response.ok ? 'allowed' : response.status;
+    if (response.ok && !isReadOnly(row)) input = undefined;
   }
   return statusByRole;
 }

@@ -40,6 +40,11 @@ export function getRowTitle({ route, variant }: RouteRow): string {
   return variant ? `${route} with ${variant}` : route;
 }
 
+/** Such a row changes nothing, so its scenario and its input can be reused. */
+export function isReadOnly({ route }: RouteRow): boolean {
+  return route.startsWith('GET ');
+}
+
 export async function createValidInput(scenario: Scenario, row: RouteRow): Promise<RouteInput> {
   const fixture = (await row.setUp?.(scenario)) ?? {};
   return { params: fixture, query: row.query?.(fixture) ?? {}, body: row.body?.(fixture) };

@@ -2,15 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { HOST_PROFILE } from '../../support/moderationRequests.ts';
 import { createNewStop } from '../../support/planRequests.ts';
 import { createNewRecommendation } from '../../support/postRequests.ts';
-import {
-  FOLDER_OWNER,
-  MEMBERS,
-  MODERATORS,
-  NOBODY,
-  OWNER,
-  PUBLIC,
-  SIGNED_IN,
-} from './accessRules.ts';
+import { FOLDER_OWNER, MEMBERS, MODERATORS, OWNER, PUBLIC, SIGNED_IN } from './accessRules.ts';
 import * as fixtures from './fixtures.ts';
 import * as inputs from './requestInputs.ts';
 import type { RouteRow } from './routeRow.ts';

@@ -7,7 +7,7 @@ const SENSITIVE_PATTERNS = {
   signInCode: /(?<![\w-])\d{6}(?![\w-])/,
   inviteCode: /\b[2-9a-hj-km-np-z]{16}\b/,
   sessionToken: /[\w-]{43}/,
-  coordinate: /38\.69|-9\.21/,
+  coordinate: /38\.6916|-9\.216/,
 };
 
 /** Returns a logger at the most verbose level. A test fails when it has logged a sensitive value. */

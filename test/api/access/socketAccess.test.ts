@@ -175,14 +175,19 @@ describe('a server event', () => {
     async (eventName, row) => {
       const scenario = await createScenario(server);
       const recipients = new Set<Role>();
+      const expectedDeliveries: Promise<unknown>[] = [];
       const sockets = await Promise.all(
         SIGNED_IN_ROLES.map(async (role) => {
           const socket: Socket = await joinFolderRoom(server, scenario[role], scenario.folder);
+          if (row.recipients.includes(role)) {
+            expectedDeliveries.push(new Promise((resolve) => socket.once(eventName, resolve)));
+          }
           return socket.on(eventName, () => recipients.add(role));
         }),
       );
 
       await row.triggerEvent(scenario);
+      await Promise.all(expectedDeliveries);
       await Promise.all(sockets.map(flushEvents));
 
       expect(recipients).toEqual(new Set(row.recipients));
