@@ -20,10 +20,10 @@ export type Thread = z.infer<typeof threadSchema>;
 export const newThreadSchema = z.object({ id: idSchema, planId: idSchema.nullish() });
 export type NewThread = z.infer<typeof newThreadSchema>;
 
-export const threadChangesSchema = threadSchema
-  .pick({ planId: true, savedMessageId: true })
-  .extend({ title: threadTitleSchema })
-  .partial();
+export const planLinkSchema = threadSchema.pick({ planId: true, savedMessageId: true });
+export type PlanLink = z.infer<typeof planLinkSchema>;
+
+export const threadChangesSchema = planLinkSchema.extend({ title: threadTitleSchema }).partial();
 export type ThreadChanges = z.infer<typeof threadChangesSchema>;
 
 export const assistantQuotaSchema = z.object({

@@ -8,7 +8,11 @@ import { playSuccessHaptic } from '../utils/haptics';
 import { useEditPlan } from './useEditPlan';
 import { useShowErrorToast } from './useShowErrorToast';
 
-interface SaveRequest extends PlanDraft {
+interface SaveDraft extends PlanDraft {
+  getStopId?: (planId: string, placeId: string) => string;
+}
+
+interface SaveRequest extends SaveDraft {
   /** Null creates a plan. */
   planId: string | null;
   /** True for a place that is added by hand. */
@@ -41,7 +45,11 @@ export function useSaveToPlan(): (request: SaveRequest) => Promise<SaveResult | 
     return plan;
   }
 
-  function saveDraft(plan: Plan | null, draft: PlanDraft, skippedCount: number): SaveResult | null {
+  function saveDraft(
+    plan: Plan | null,
+    { getStopId, ...draft }: SaveDraft,
+    skippedCount: number,
+  ): SaveResult | null {
     if (plan && draft.stops.length === 0) {
       const message = t('save.allSkipped', { count: skippedCount });
       return { planId: plan.id, message, detail: plan.title, undo: null };
@@ -49,8 +57,12 @@ export function useSaveToPlan(): (request: SaveRequest) => Promise<SaveResult | 
 
     const planId = plan?.id ?? createUuid();
     const title = plan?.title ?? draft.title;
-    const places = draft.stops.map((stop) => stop.place);
-    const appliedEdit = editPlan(planId, createSaveEdit(plan, draft), places);
+    const stops = draft.stops.map((stop) => ({
+      ...stop,
+      stopId: getStopId?.(planId, stop.place.id),
+    }));
+    const places = stops.map((stop) => stop.place);
+    const appliedEdit = editPlan(planId, createSaveEdit(plan, { ...draft, stops }), places);
     if (!appliedEdit) return null;
 
     playSuccessHaptic();

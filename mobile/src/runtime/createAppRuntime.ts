@@ -6,6 +6,7 @@ import { createInviteStore } from '../stores/invite.store';
 import { createNotificationStore } from '../stores/notification.store';
 import { createOfflineStore } from '../stores/offline.store';
 import { createPlanStore } from '../stores/plan.store';
+import { createPlanLinkStore } from '../stores/planLink.store';
 import { createProximityStore } from '../stores/proximity.store';
 import { createPostDraftStore } from '../stores/postDraft.store';
 import { createSpeechStore } from '../stores/speech.store';
@@ -23,6 +24,7 @@ export function createAppRuntime(adapters: AppAdapters) {
     inviteStore: createInviteStore(core),
     notificationStore: createNotificationStore(core),
     offlineStore: createOfflineStore(core, planStore),
+    planLinkStore: createPlanLinkStore(core),
     postDraftStore: createPostDraftStore(core),
     speechStore: createSpeechStore(core),
     tripStore: createTripStore(core, planStore),

@@ -12,6 +12,8 @@ import { v4 as createUuid } from 'uuid';
 
 export interface StopDraft extends Omit<NewStop, 'id' | 'placeId' | 'afterStopId'> {
   place: Place;
+  /** Defaults to a random id. */
+  stopId?: string;
 }
 
 /** Places to save, with the fields of the plan that is created when there is no target plan. */
@@ -25,7 +27,7 @@ export interface PlanDraft extends Pick<
 export function createNewStop(draft: StopDraft): NewStop {
   return {
     ...stopChangesSchema.parse(draft),
-    id: createUuid(),
+    id: draft.stopId ?? createUuid(),
     placeId: draft.place.id,
     dayNumber: draft.dayNumber,
   };

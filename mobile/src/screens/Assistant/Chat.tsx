@@ -1,7 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
+import type { PlanLink } from '@wayfinch/common';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 import { AiConsentSheet } from '../../components/AiConsentSheet';
 import { BottomActionBar } from '../../components/BottomActionBar';
 import { ErrorState } from '../../components/ErrorState';
@@ -18,7 +20,7 @@ import { Composer } from './Composer';
 import { buildChatRows } from './messages/buildChatRows';
 import { MessageList } from './messages/MessageList';
 import { ItinerarySaveBar } from './saving/ItinerarySaveBar';
-import { useSaveTarget, type PlanLink } from './saving/useSaveTarget';
+import { useSaveTarget } from './saving/useSaveTarget';
 import { useAssistantQuota } from './useAssistantQuota';
 import { useExpandedItinerary } from './useExpandedItinerary';
 import { useMessageSending } from './useMessageSending';
@@ -34,14 +36,15 @@ interface ChatProps {
 
 export function Chat({ threadId, isNewThread, sourcePlanId }: ChatProps) {
   const { t } = useTranslation('assistant');
-  const { apiClient } = useRuntime();
+  const { apiClient, planLinkStore } = useRuntime();
   const navigation = useRootNavigation();
   const threadQuery = useQuery({
     ...getThreadQuery(apiClient, threadId),
     initialData: isNewThread ? null : undefined,
   });
   const thread = threadQuery.data;
-  const link: PlanLink = {
+  const unsyncedLink = useStore(planLinkStore, (state) => state.unsyncedLinksByThreadId[threadId]);
+  const link: PlanLink = unsyncedLink ?? {
     planId: thread ? thread.planId : sourcePlanId,
     savedMessageId: thread?.savedMessageId ?? null,
   };

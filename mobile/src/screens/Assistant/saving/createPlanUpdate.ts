@@ -17,6 +17,7 @@ import {
 import { createNewStop } from '../../../utils/createSaveEdit';
 import type { ItineraryReply } from '../itinerary/scheduleItinerary';
 import type { Baseline } from './findBaseline';
+import { getSuggestedStopId } from './getSuggestedStopId';
 
 interface PlanUpdateInput {
   plan: Plan;
@@ -28,10 +29,9 @@ interface PlanUpdateInput {
 export interface PlanUpdate {
   edits: SingleEdit[];
   addedPlaces: Place[];
-  /** The stops that leave their day, those of `keptNoteCount` included. */
+  /** The stops that leave their day, those of `movedToIdeasCount` included. */
   removedCount: number;
-  /** A stop with a note moves to Ideas instead of being removed. */
-  keptNoteCount: number;
+  movedToIdeasCount: number;
 }
 
 function findByPlaceId<Item extends { placeId: string }>(items: Item[], placeId: string) {
@@ -53,11 +53,16 @@ function listDroppedStops(input: PlanUpdateInput): Stop[] {
   return [...new Set(stops)];
 }
 
-function createRemovalEdits(droppedStops: Stop[]): SingleEdit[] {
-  return droppedStops.map(({ id, note }) =>
-    note
-      ? { type: 'moveStop', stopId: id, dayNumber: null }
-      : { type: 'removeStops', stopIds: [id] },
+/** A stop with a note, or one that the thread did not save, holds the user's own work. */
+function isRemovable({ plan, revision }: PlanUpdateInput, stop: Stop): boolean {
+  return !stop.note && stop.id === getSuggestedStopId(revision.threadId, plan.id, stop.placeId);
+}
+
+function createRemovalEdits(input: PlanUpdateInput, droppedStops: Stop[]): SingleEdit[] {
+  return droppedStops.map((stop) =>
+    isRemovable(input, stop)
+      ? { type: 'removeStops', stopIds: [stop.id] }
+      : { type: 'moveStop', stopId: stop.id, dayNumber: null },
   );
 }
 
@@ -94,7 +99,8 @@ function createDayEdits(input: PlanUpdateInput, dayNumber: number): SingleEdit[]
     if (!stop) {
       // A baseline place that the plan lacks was left unselected or was removed by hand.
       if (baselineStop) continue;
-      const newStop: NewStop = { ...createNewStop(suggestion), afterStopId };
+      const stopId = getSuggestedStopId(revision.threadId, plan.id, suggestion.placeId);
+      const newStop: NewStop = { ...createNewStop({ ...suggestion, stopId }), afterStopId };
       edits.push({ type: 'addStops', stops: [newStop] });
       afterStopId = newStop.id;
       continue;
@@ -157,7 +163,7 @@ export function createPlanUpdate(input: PlanUpdateInput): PlanUpdate | null {
   const { plan, baseline, revision } = input;
   const droppedStops = listDroppedStops(input);
   const edits = [
-    ...createRemovalEdits(droppedStops),
+    ...createRemovalEdits(input, droppedStops),
     ...revision.itinerary.days.flatMap(({ dayNumber }) => createDayEdits(input, dayNumber)),
     ...createPlanFieldEdits(input, droppedStops),
   ];
@@ -170,6 +176,6 @@ export function createPlanUpdate(input: PlanUpdateInput): PlanUpdate | null {
       .filter(({ placeId }) => !findByPlaceId(knownStops, placeId))
       .map((suggestion) => suggestion.place),
     removedCount: droppedStops.length,
-    keptNoteCount: droppedStops.filter((stop) => stop.note).length,
+    movedToIdeasCount: droppedStops.filter((stop) => !isRemovable(input, stop)).length,
   };
 }

@@ -1,14 +1,15 @@
-import type { Suggestion } from '@wayfinch/common';
+import type { PlanLink, Suggestion } from '@wayfinch/common';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEditPlan } from '../../../hooks/useEditPlan';
 import { useSaveToPlan, type SaveResult } from '../../../hooks/useSaveToPlan';
+import { useRuntime } from '../../../runtime/RuntimeContext';
 import { playSuccessHaptic } from '../../../utils/haptics';
 import type { ItineraryReply } from '../itinerary/scheduleItinerary';
 import { useLocalChat, useUpdateLocalChat } from '../useLocalChat';
 import type { PlanUpdate } from './createPlanUpdate';
-import type { PlanLink, SaveTarget } from './useSaveTarget';
-import { useSetPlanLink } from './useSetPlanLink';
+import { getSuggestedStopId } from './getSuggestedStopId';
+import type { SaveTarget } from './useSaveTarget';
 
 export interface ItinerarySavingOptions {
   reply: ItineraryReply;
@@ -20,7 +21,7 @@ export function useItinerarySaving({ reply, link, target }: ItinerarySavingOptio
   const { t } = useTranslation('assistant');
   const saveToPlan = useSaveToPlan();
   const editPlan = useEditPlan();
-  const setPlanLink = useSetPlanLink(reply.threadId);
+  const { setPlanLink } = useRuntime().planLinkStore.getState();
   const updateChat = useUpdateLocalChat(reply.threadId);
   const selection = useLocalChat(reply.threadId, (chat) => chat.selectedPlaceIds);
   const [lastSave, setLastSave] = useState<{ result: SaveResult; selection: string[] } | null>(
@@ -33,12 +34,12 @@ export function useItinerarySaving({ reply, link, target }: ItinerarySavingOptio
     const emptySelection: string[] = [];
     savedSelectionRef.current = selection;
     updateChat(() => ({ selectedPlaceIds: emptySelection }));
-    setPlanLink({ planId: result.planId, savedMessageId });
+    setPlanLink(reply.threadId, { planId: result.planId, savedMessageId });
     target.clearSelection();
 
     function undoSave(): void {
       result.undo?.();
-      setPlanLink(link);
+      setPlanLink(reply.threadId, link);
       updateChat(() => ({ selectedPlaceIds: [...selection] }));
     }
     setLastSave({
@@ -61,18 +62,20 @@ export function useItinerarySaving({ reply, link, target }: ItinerarySavingOptio
       dayCount: days.at(-1)?.dayNumber,
       dayStartTimes: Object.fromEntries(days.map((day) => [day.dayNumber, day.startTime])),
       stops,
+      getStopId: (planId, placeId) => getSuggestedStopId(reply.threadId, planId, placeId),
     });
     if (result) finishSave(result, savedMessageId);
   }
 
-  function applyUpdate({ edits, addedPlaces, keptNoteCount }: PlanUpdate): void {
+  function applyUpdate({ edits, addedPlaces, movedToIdeasCount }: PlanUpdate): void {
     const { plan } = target;
     if (!plan || savedSelectionRef.current === selection) return;
     const appliedEdit = editPlan(plan.id, { type: 'batch', edits }, addedPlaces);
     if (!appliedEdit) return;
 
     playSuccessHaptic();
-    const detail = keptNoteCount > 0 ? t('save.keptNotes', { count: keptNoteCount }) : plan.title;
+    const detail =
+      movedToIdeasCount > 0 ? t('save.movedToIdeas', { count: movedToIdeasCount }) : plan.title;
     finishSave(
       { planId: plan.id, message: t('save.updated'), detail, undo: appliedEdit.undo },
       reply.id,

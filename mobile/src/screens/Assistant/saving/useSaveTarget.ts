@@ -1,9 +1,7 @@
-import type { Plan, Thread } from '@wayfinch/common';
+import type { Plan, PlanLink } from '@wayfinch/common';
 import { useState } from 'react';
 import { usePlan } from '../../../hooks/usePlan';
 import type { ItineraryReply } from '../itinerary/scheduleItinerary';
-
-export type PlanLink = Pick<Thread, 'planId' | 'savedMessageId'>;
 
 function isOtherTrip(plan: Plan | null, reply: ItineraryReply | null): boolean {
   if (!plan?.stops.length || !reply || reply.itinerary.previousStops.length > 0) return false;
