@@ -1,5 +1,5 @@
 import { createApp } from '@wayfinch/backend/src/app.ts';
-import { createOpenAiClient } from '@wayfinch/backend/src/clients/openAi/openAiClient.ts';
+import type { AiClient } from '@wayfinch/backend/src/clients/aiClient.ts';
 import { createSmtpMailer } from '@wayfinch/backend/src/clients/smtpMailer.ts';
 import { aiConfigSchema } from '@wayfinch/backend/src/config/config.ts';
 import { createLogger } from '@wayfinch/backend/src/config/logger.ts';
@@ -7,7 +7,11 @@ import {
   parseEnvironment,
   type Environment,
 } from '@wayfinch/backend/src/config/parseEnvironment.ts';
-import { createDatabase, createPool } from '@wayfinch/backend/src/database/database.ts';
+import {
+  createDatabase,
+  createPool,
+  type Database,
+} from '@wayfinch/backend/src/database/database.ts';
 import { createDependencies, type Dependencies } from '@wayfinch/backend/src/dependencies.ts';
 import { createErrorHandler } from '@wayfinch/backend/src/middleware/errorHandler.ts';
 import { startServer, type RunningServer } from '@wayfinch/backend/src/startServer.ts';
@@ -42,6 +46,15 @@ function createDevApp(dependencies: Dependencies, inbox: SmtpInbox, pushRouter: 
   return app;
 }
 
+async function createDevAiClient(environment: Environment, database: Database): Promise<AiClient> {
+  if (!environment.AI_BASE_URL) return createRuleBasedAiClient(database);
+
+  // Imported on demand, because the SDK's 200 modules slow every start.
+  const { createOpenAiClient } =
+    await import('@wayfinch/backend/src/clients/openAi/openAiClient.ts');
+  return createOpenAiClient(parseEnvironment(aiConfigSchema, environment));
+}
+
 /** Starts the API with the dev stand-ins and demo data, on a prepared database. */
 export async function startDevServer(
   environment: Environment,
@@ -60,9 +73,7 @@ export async function startDevServer(
     clock: systemClock,
     mailer: createSmtpMailer(config),
     linkMetadataClient: createSampleLinkClient(),
-    aiClient: environment.AI_BASE_URL
-      ? createOpenAiClient(parseEnvironment(aiConfigSchema, environment))
-      : createRuleBasedAiClient(createDatabase(pool)),
+    aiClient: await createDevAiClient(environment, createDatabase(pool)),
   });
 
   await seedDemoData(dependencies);
