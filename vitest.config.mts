@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{common,backend,dev/api,test,bench}/**/*.test.ts'],
+    include: ['{common,backend,mobile/src,dev/api,test,bench}/**/*.test.ts'],
     exclude: ['**/node_modules', 'test/screens'],
     globalSetup: 'test/support/globalSetup.ts',
     // No module holds test state, so files share the imports of their worker.

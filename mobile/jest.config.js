@@ -9,26 +9,27 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
   '@gorhom',
   '@notifee',
-  '@shopify/flash-list',
-  '@formatjs',
   '@lobehub',
   'circle-flags',
   'uuid',
   'supercluster',
   'kdbush',
-  'd3-',
-  'internmap',
 ];
 
 module.exports = {
-  preset: 'jest-expo',
-  roots: ['<rootDir>/src', '<rootDir>/../test/screens'],
+  preset: 'jest-expo/ios',
+  roots: ['<rootDir>/../test/screens'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/../test/screens/support/mockNativeLibraries.ts'],
-  transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
-  moduleNameMapper: {
-    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
-    '^react-native-reorderable-list$': 'react-native-reorderable-list/src',
-  },
+  setupFilesAfterEnv: [
+    '<rootDir>/../test/screens/support/mockNativeLibraries.ts',
+    '<rootDir>/../test/screens/support/setUpTestEnvironment.ts',
+  ],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+    '/node_modules/.+/lib/commonjs/.+\\.js$',
+  ],
+  moduleNameMapper: { '^react-native-reorderable-list$': 'react-native-reorderable-list/src' },
+  // `findBy` and `waitFor` advance the timers, so no test waits for a debounce, a poll or a retry.
+  fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
   testTimeout: 120_000,
 };

@@ -3,7 +3,6 @@ import { ApiError, type ErrorCode } from '@wayfinch/common';
 import { TIME_OUT_MARKET } from '../inMemoryServer/placeFixtures.ts';
 import { createItineraryContent } from '../inMemoryServer/replyFixtures.ts';
 import {
-  createServer,
   deferReply,
   getComposer,
   insertThread,
@@ -12,7 +11,8 @@ import {
   REQUEST_TEXT,
   sendMessage,
 } from './support/assistantSteps';
-import { pressLabel, pressText } from './support/exploreSteps';
+import { createServer } from './support/serverSetup';
+import { pressLabel, pressText, typeText } from './support/userActions';
 
 async function openPendingReply() {
   const server = createServer();
@@ -95,7 +95,7 @@ describe('sending', () => {
 
   it('shows a reply that finished while the app was closed', async () => {
     const { server, adapters, runtime, finishReply } = await openPendingReply();
-    screen.unmount();
+    await screen.unmountAsync();
     runtime.sessionStore.setState({ session: null });
     finishReply();
 
@@ -230,7 +230,7 @@ describe('history', () => {
     await openHistory();
     await pressLabel('Options for Tipping in Rome');
     await pressText('Rename');
-    fireEvent.changeText(await screen.findByLabelText('Name'), ' Rome notes ');
+    await typeText('Name', ' Rome notes ');
 
     await pressLabel('Save');
 

@@ -11,9 +11,10 @@ import {
   TIME_OUT_MARKET,
 } from '../inMemoryServer/placeFixtures.ts';
 import { createItineraryContent } from '../inMemoryServer/replyFixtures.ts';
-import { createServer, openReply, sendMessage } from './support/assistantSteps';
-import { getRowLabel, pressLabel, pressSave, pressText } from './support/exploreSteps';
-import { renderApp } from './support/renderApp';
+import { openReply, sendMessage } from './support/assistantSteps';
+import { createServer } from './support/serverSetup';
+import { getRowLabel, pressLabel, pressText } from './support/userActions';
+import { createTabRoute, renderApp } from './support/renderApp';
 
 const DAY_PLACES = [SAO_JORGE_CASTLE, TIME_OUT_MARKET, CARMO_MUSEUM];
 
@@ -37,7 +38,7 @@ async function expectStoredPlans(server: InMemoryServer, placesByPlan: Place[][]
 
 async function openRevisionOfSavedItinerary() {
   const { server } = await openItinerary();
-  await pressSave('Save all (3)');
+  await pressLabel('Save all (3)');
   const previousMessageId = server.assistant.messages[1]?.id;
   server.assistant.generateContent = () =>
     createItineraryContent([[SAO_JORGE_CASTLE, LISBON_CATHEDRAL, TIME_OUT_MARKET, BELEM_TOWER]], {
@@ -69,7 +70,7 @@ it('marks only the saved places', async () => {
   await openItinerary();
   await pressLabel(CARMO_MUSEUM.name);
 
-  await pressSave('Save selected (1)');
+  await pressLabel('Save selected (1)');
 
   expect(await screen.findByLabelText(/, saved$/)).toHaveAccessibleName(
     `${CARMO_MUSEUM.name}, saved`,
@@ -79,7 +80,7 @@ it('marks only the saved places', async () => {
 it('saves the schedule fields of the itinerary', async () => {
   const { server } = await openItinerary();
 
-  await pressSave('Save all (3)');
+  await pressLabel('Save all (3)');
 
   await expectStoredPlans(server, [DAY_PLACES]);
   expect([...server.plans.plansById.values()][0]).toMatchObject({
@@ -102,7 +103,7 @@ it('makes one plan on a double tap', async () => {
 
 it('deletes the new plan on Undo', async () => {
   const { server } = await openItinerary();
-  await pressSave('Save all (3)');
+  await pressLabel('Save all (3)');
   await expectStoredPlans(server, [DAY_PLACES]);
 
   await pressLabel('Undo');
@@ -113,7 +114,7 @@ it('deletes the new plan on Undo', async () => {
 it('sends a save that was made offline after reconnecting', async () => {
   const { server, setIsOnline } = await openItinerary();
   setIsOnline(false);
-  await pressSave('Save all (3)');
+  await pressLabel('Save all (3)');
   await screen.findByText('3 places saved');
 
   setIsOnline(true);
@@ -127,7 +128,7 @@ it('skips a place that the chosen plan already has', async () => {
   await pressLabel('Save to: New plan');
   await pressText('Spring trip');
 
-  await pressSave('Save all (2)');
+  await pressLabel('Save all (2)');
 
   expect(await screen.findByText('1 was already in Spring trip')).toBeOnTheScreen();
   await expectStoredPlans(server, [DAY_PLACES]);
@@ -135,7 +136,7 @@ it('skips a place that the chosen plan already has', async () => {
 
 it('targets a new plan for a trip to another destination', async () => {
   const { server } = await openItinerary();
-  await pressSave('Save all (3)');
+  await pressLabel('Save all (3)');
   const romePlace = { ...BELEM_TOWER, destinationId: 'rome' };
   server.assistant.generateContent = () => createItineraryContent([[romePlace]]);
 
@@ -146,8 +147,7 @@ it('targets a new plan for a trip to another destination', async () => {
 });
 
 it('targets the plan that the chat was started from', async () => {
-  await renderApp({ server: createServerWithPlan() });
-  await pressText('Plans');
+  await renderApp({ server: createServerWithPlan(), routes: [createTabRoute('Plans')] });
   await pressText('Spring trip');
   await pressLabel('Ask assistant');
   await screen.findByText('What shall we change?');
@@ -172,7 +172,7 @@ it('saves an unresolved place once it is found by search', async () => {
   await pressLabel('Search for Cathedral');
   await pressLabel(getRowLabel(LISBON_CATHEDRAL));
 
-  await pressSave('Save all (2)');
+  await pressLabel('Save all (2)');
 
   await expectStoredPlans(server, [[CARMO_MUSEUM, LISBON_CATHEDRAL]]);
 });

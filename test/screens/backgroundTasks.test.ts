@@ -28,7 +28,7 @@ import {
   createStop,
   listVisitedNames,
   PLAN_ID,
-} from './support/tripFixtures';
+} from './support/planFixtures';
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 

@@ -1,41 +1,48 @@
 import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { ApiError, type PushMessage, type PushReceiver, type StopChanges } from '@wayfinch/common';
+import type { PushMessage, PushReceiver, StopChanges } from '@wayfinch/common';
 import { Linking } from 'react-native';
-import {
-  createInMemoryServer,
-  type InMemoryServer,
-} from '../inMemoryServer/createInMemoryServer.ts';
+import type { InMemoryServer } from '../inMemoryServer/createInMemoryServer.ts';
 import { createFolder } from '../inMemoryServer/folder.routes.ts';
 import { BELEM_TOWER } from '../inMemoryServer/placeFixtures.ts';
-import { pressLabel, pressText } from './support/exploreSteps';
-import { renderApp } from './support/renderApp';
+import { PLAN_ID, PLAN_ROUTE } from './support/planFixtures';
+import { createServer, failRoute } from './support/serverSetup';
+import { pressLabel, pressText, typeText } from './support/userActions';
+import {
+  createTabRoute,
+  renderApp,
+  type RenderAppOptions,
+  type RenderedApp,
+} from './support/renderApp';
 
 const KAI = { id: randomUUID(), displayName: 'Kai', avatarUrl: null };
 const FOLDER = { id: randomUUID(), name: 'Iberia' };
-const PLAN_ID = randomUUID();
 const STOP_ID = randomUUID();
 
-type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
-
-function createServer(folderId: string | null = FOLDER.id): InMemoryServer {
-  const server = createInMemoryServer({ displayName: 'Ana' });
+function createServerWithFolder(folderId: string | null = FOLDER.id): InMemoryServer {
+  const server = createServer();
   server.folders.push(createFolder(FOLDER, server.account.user, [KAI]));
   const stops = [{ id: STOP_ID, placeId: BELEM_TOWER.id }];
   server.plans.createPlan(PLAN_ID, { title: 'City break', folderId, stops });
   return server;
 }
 
-async function openPlans(options: Parameters<typeof renderApp>[0] = {}): Promise<RenderedApp> {
-  const app = await renderApp({ server: createServer(), ...options });
-  await pressLabel('Plans');
+async function openPlans(options: RenderAppOptions = {}): Promise<RenderedApp> {
+  const app = await renderApp({
+    server: createServerWithFolder(),
+    ...options,
+    routes: [createTabRoute('Plans')],
+  });
   await screen.findByText('City break');
   return app;
 }
 
-async function openPlan(options?: Parameters<typeof renderApp>[0]): Promise<RenderedApp> {
-  const app = await openPlans(options);
-  await pressText('City break');
+async function openPlan(options?: RenderAppOptions): Promise<RenderedApp> {
+  const app = await renderApp({
+    server: createServerWithFolder(),
+    ...options,
+    routes: [PLAN_ROUTE],
+  });
   await screen.findByText(BELEM_TOWER.name);
   return app;
 }
@@ -60,12 +67,10 @@ function changeStopAsKai({ plans }: InMemoryServer, changes: StopChanges): void 
 describe('folders', () => {
   it('keeps the typed name when the folder limit is reached', async () => {
     const { server } = await openPlans();
-    server.routes['POST /folders'] = () => {
-      throw new ApiError('FOLDER_LIMIT_REACHED', 'membershipCount is 50');
-    };
+    failRoute(server, 'POST /folders', 'FOLDER_LIMIT_REACHED');
     await pressLabel('New folder or join one');
     await pressText('New folder');
-    fireEvent.changeText(await screen.findByLabelText('Folder name'), 'Summer');
+    await typeText('Folder name', 'Summer');
 
     await pressText('Create folder');
 
@@ -74,7 +79,7 @@ describe('folders', () => {
   });
 
   it('moves a plan into a folder', async () => {
-    await openPlans({ server: createServer(null) });
+    await openPlans({ server: createServerWithFolder(null) });
     await pressLabel('Options for City break');
     await pressText('Move to folder');
 
@@ -88,7 +93,7 @@ describe('folders', () => {
     await pressText('Iberia');
     await pressLabel('Folder options');
     await pressText('Rename folder');
-    fireEvent.changeText(await screen.findByLabelText('Folder name'), 'Summer');
+    await typeText('Folder name', 'Summer');
 
     await pressText('Save');
 
@@ -110,7 +115,7 @@ describe('folders', () => {
 
 describe('invites', () => {
   it('shares the link of a folder that it creates for the plan', async () => {
-    const { server, adapters } = await openPlan({ server: createServer(null) });
+    const { server, adapters } = await openPlan({ server: createServerWithFolder(null) });
     await pressLabel('Invite people');
 
     await pressText('Share invite link');
@@ -123,7 +128,7 @@ describe('invites', () => {
   });
 
   it('shows a link opened while signed out after a restart and sign-in', async () => {
-    const server = createServer();
+    const server = createServerWithFolder();
     const folder = createFolder({ id: randomUUID(), name: 'Kyoto' }, KAI);
     server.folders.push(folder);
     jest
@@ -131,7 +136,7 @@ describe('invites', () => {
       .mockResolvedValueOnce(`wayfinch://invites/${folder.inviteCode}`);
     const { adapters } = await renderApp({ server, isSignedIn: false });
     await screen.findByText('Skip');
-    screen.unmount();
+    await screen.unmountAsync();
 
     await renderApp({ server, adapters });
 
@@ -142,7 +147,7 @@ describe('invites', () => {
 describe('a shared plan', () => {
   it('marks a stop that another member changed since the last visit', async () => {
     const { server, adapters } = await openPlan();
-    screen.unmount();
+    await screen.unmountAsync();
     changeStopAsKai(server, { note: 'Booked' });
 
     await openPlan({ server, adapters });

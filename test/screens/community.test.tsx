@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
-  ApiError,
   createPrivatePlace,
   createSharedRoute,
   MAX_POST_LENGTH,
@@ -14,8 +13,9 @@ import {
   type InMemoryServer,
 } from '../inMemoryServer/createInMemoryServer.ts';
 import { BELEM_TOWER } from '../inMemoryServer/placeFixtures.ts';
-import { pressLabel, pressText } from './support/exploreSteps';
-import { renderApp } from './support/renderApp';
+import { deferRoute, failRoute, SERVER_ERROR_TEXT, serveTwoPages } from './support/serverSetup';
+import { pressLabel, pressText, typeText } from './support/userActions';
+import { createTabRoute, renderApp, type RenderAppOptions } from './support/renderApp';
 
 const INES = { id: randomUUID(), displayName: 'Ines', avatarUrl: null, isHost: true };
 const RAVI = { id: randomUUID(), displayName: 'Ravi', avatarUrl: null, isHost: false };
@@ -29,7 +29,7 @@ const PIN = createPrivatePlace({
 });
 
 /** The user has one plan. The feed has a tip by Ravi, then a route by Ines. */
-function createServer(userFields: Partial<User> = {}): InMemoryServer {
+function createServerWithPosts(userFields: Partial<User> = {}): InMemoryServer {
   const server = createInMemoryServer({
     displayName: 'Ana',
     hasAcceptedTerms: true,
@@ -45,38 +45,28 @@ function createServer(userFields: Partial<User> = {}): InMemoryServer {
   return server;
 }
 
-async function openCommunity(options: Parameters<typeof renderApp>[0] = {}) {
-  const app = await renderApp({ server: createServer(), ...options });
-  await pressLabel('Community');
+async function openCommunity(options: RenderAppOptions = {}) {
+  const app = await renderApp({
+    server: createServerWithPosts(),
+    ...options,
+    routes: [createTabRoute('Community')],
+  });
   await screen.findByText(TIP_TEXT);
   return app;
 }
 
-async function writeTip(text: string, server = createServer()) {
+async function writeTip(text: string, server = createServerWithPosts()) {
   const app = await openCommunity({ server });
   act(() => app.runtime.postDraftStore.getState().updateDraft({ place: BELEM_TOWER }));
   await pressLabel('New post');
-  fireEvent.changeText(await screen.findByLabelText('Your tip'), text);
+  await typeText('Your tip', text);
   return app;
 }
 
 async function sendComment(text: string): Promise<void> {
   await pressText(TIP_TEXT);
-  fireEvent.changeText(await screen.findByLabelText('Comment'), text);
+  await typeText('Comment', text);
   await pressLabel('Send comment');
-}
-
-function failRoute(server: InMemoryServer, route: string): void {
-  server.routes[route] = () => {
-    throw new ApiError('DATABASE_UNAVAILABLE', 'Connection refused');
-  };
-}
-
-function serveTwoPages(server: InMemoryServer, route: string, [first, second]: unknown[]): void {
-  server.routes[route] = ({ query }) =>
-    JSON.stringify(query).includes('page-2')
-      ? { items: [second], nextCursor: null }
-      : { items: [first], nextCursor: 'page-2' };
 }
 
 describe('the feed', () => {
@@ -90,7 +80,7 @@ describe('the feed', () => {
   });
 
   it('loads the next page at the end of the list', async () => {
-    const server = createServer();
+    const server = createServerWithPosts();
     serveTwoPages(server, 'GET /posts', server.community.posts);
     await openCommunity({ server });
 
@@ -110,7 +100,7 @@ describe('the feed', () => {
 
   it('counts a like before the API answers', async () => {
     const { server } = await openCommunity();
-    server.routes['PUT /posts/:id/like'] = () => new Promise(() => undefined);
+    deferRoute(server, 'PUT /posts/:id/like');
 
     await pressLabel('Like, 4 likes');
 
@@ -123,7 +113,7 @@ describe('the feed', () => {
 
     await pressLabel('Like, 4 likes');
 
-    await screen.findByText(/briefly unavailable/);
+    await screen.findByText(SERVER_ERROR_TEXT);
     expect(await screen.findByLabelText('Like, 4 likes')).not.toBeChecked();
   });
 
@@ -147,7 +137,7 @@ describe('the feed', () => {
   });
 
   it('removes a post that its author deletes', async () => {
-    await openCommunity({ server: createServer({ id: RAVI.id }) });
+    await openCommunity({ server: createServerWithPosts({ id: RAVI.id }) });
     await pressLabel(/options.*Ravi/i);
     await pressText('Delete post');
 
@@ -173,8 +163,19 @@ describe('a post', () => {
 
     await sendComment('How early?');
 
-    await screen.findByText(/briefly unavailable/);
+    await screen.findByText(SERVER_ERROR_TEXT);
     expect(screen.getByLabelText('Comment')).toHaveDisplayValue('How early?');
+  });
+
+  it('keeps the text that is typed while a comment is being sent', async () => {
+    const { server } = await openCommunity();
+    const sendResponse = deferRoute(server, 'POST /posts/:id/comments');
+    await sendComment('How early?');
+    await typeText('Comment', 'How early? And where');
+
+    sendResponse();
+
+    await waitFor(() => expect(screen.getByLabelText('Comment')).toHaveDisplayValue('And where'));
   });
 
   it('shows earlier comments above the loaded ones', async () => {
@@ -204,7 +205,10 @@ describe('a post', () => {
 
 describe('the composer', () => {
   it('posts once the terms are accepted', async () => {
-    const { server } = await writeTip('Bring a hat', createServer({ hasAcceptedTerms: false }));
+    const { server } = await writeTip(
+      'Bring a hat',
+      createServerWithPosts({ hasAcceptedTerms: false }),
+    );
     await pressLabel('Post');
 
     await pressLabel('Agree and post');
@@ -233,7 +237,7 @@ describe('the composer', () => {
 
   it('restores the draft after a restart', async () => {
     const { server, adapters } = await writeTip('Bring a hat');
-    screen.unmount();
+    await screen.unmountAsync();
 
     await openCommunity({ server, adapters });
     await pressLabel('New post');
@@ -242,8 +246,7 @@ describe('the composer', () => {
   });
 
   it("leaves the user's own pin out of the preview of a plan", async () => {
-    await renderApp({ server: createServer() });
-    await pressLabel('Plans');
+    await renderApp({ server: createServerWithPosts(), routes: [createTabRoute('Plans')] });
     await pressLabel('Options for City break');
 
     await pressText('Post to Community');

@@ -1,17 +1,15 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { ApiError, MAX_SEARCH_QUERY_LENGTH } from '@wayfinch/common';
-import {
-  createInMemoryServer,
-  type InMemoryServer,
-} from '../inMemoryServer/createInMemoryServer.ts';
+import { MAX_SEARCH_QUERY_LENGTH } from '@wayfinch/common';
+import type { InMemoryServer } from '../inMemoryServer/createInMemoryServer.ts';
 import {
   BELEM_TOWER,
   CARMO_MUSEUM,
   LISBON_CATHEDRAL,
   SAO_JORGE_CASTLE,
 } from '../inMemoryServer/placeFixtures.ts';
-import { getRowLabel, pressLabel, pressText } from './support/exploreSteps';
+import { createServer, failRouteOnce } from './support/serverSetup';
+import { getRowLabel, pressLabel, pressText } from './support/userActions';
 import { createFakeLocationSource } from './support/fakeLocationSource';
 import { renderApp } from './support/renderApp';
 
@@ -56,16 +54,25 @@ describe('map and drawer', () => {
   });
 
   it('loads the places on Retry', async () => {
-    const server = createInMemoryServer({ displayName: 'Ana' });
-    jest.spyOn(server.routes, 'GET /places/viewport').mockImplementationOnce(() => {
-      throw new ApiError('INTERNAL_ERROR', 'Simulated failure');
-    });
+    const server = createServer();
+    failRouteOnce(server, 'GET /places/viewport');
     await renderApp({ server });
 
     await pressLabel('Retry');
 
     expect(await screen.findByText('Nearby in Lisbon')).toBeOnTheScreen();
   });
+});
+
+it.each([
+  { label: 'Ask assistant', expectedText: 'Where to next?' },
+  { label: 'Import video', expectedText: 'Find places' },
+])('opens the screen of "$label"', async ({ label, expectedText }) => {
+  await renderApp();
+
+  await pressLabel(label);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 describe('search', () => {
@@ -84,7 +91,7 @@ describe('search', () => {
     await typeQuery(' belem ');
     await pressLabel(getRowLabel(BELEM_TOWER));
     await screen.findByLabelText('Listen');
-    screen.unmount();
+    await screen.unmountAsync();
 
     await renderApp({ server, adapters });
     await typeQuery('');

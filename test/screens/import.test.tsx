@@ -1,27 +1,23 @@
 import { randomUUID } from 'node:crypto';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { ApiError, type ImportJob } from '@wayfinch/common';
-import {
-  createInMemoryServer,
-  type InMemoryServer,
-} from '../inMemoryServer/createInMemoryServer.ts';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import type { ImportJob } from '@wayfinch/common';
+import type { InMemoryServer } from '../inMemoryServer/createInMemoryServer.ts';
 import { createCandidate } from '../inMemoryServer/import.routes.ts';
 import {
   BELEM_TOWER,
   LISBON_CATHEDRAL,
   SAO_JORGE_CASTLE,
 } from '../inMemoryServer/placeFixtures.ts';
-import { getRowLabel, pressLabel, pressSave, pressText } from './support/exploreSteps';
-import { renderApp } from './support/renderApp';
+import { createServer, failRoute } from './support/serverSetup';
+import { getRowLabel, pressLabel, pressText, typeText } from './support/userActions';
+import { createTabRoute, renderApp, type RenderedApp } from './support/renderApp';
 
 const VIDEO_URL = 'https://youtu.be/Zx9_Qw-41pL';
 
-type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
-
 async function submitLink(server?: InMemoryServer): Promise<RenderedApp> {
-  const app = await renderApp({ server });
+  const app = await renderApp({ server, routes: [createTabRoute('Plans')] });
   await pressLabel('Import video');
-  fireEvent.changeText(await screen.findByLabelText('Link to a video or post'), VIDEO_URL);
+  await typeText('Link to a video or post', VIDEO_URL);
   await pressLabel('Find places');
   return app;
 }
@@ -59,7 +55,7 @@ function listPlans({ plans }: InMemoryServer) {
 
 describe('starting an import', () => {
   it('asks for AI consent first', async () => {
-    const { server } = await submitLink(createInMemoryServer({ displayName: 'Ana' }));
+    const { server } = await submitLink(createServer({ hasAiConsent: false }));
 
     await screen.findByText('Allow AI features');
 
@@ -67,14 +63,13 @@ describe('starting an import', () => {
   });
 
   it('keeps the link when the daily limit is reached', async () => {
-    const server = createInMemoryServer({ displayName: 'Ana', hasAiConsent: true });
-    server.routes['POST /imports'] = () =>
-      Promise.reject(new ApiError('IMPORT_QUOTA_EXCEEDED', ''));
+    const server = createServer();
+    failRoute(server, 'POST /imports', 'IMPORT_QUOTA_EXCEEDED');
 
     await submitLink(server);
 
     await screen.findByText(/You've used today's 20 imports/);
-    expect(screen.getByDisplayValue(VIDEO_URL)).toBeTruthy();
+    expect(screen.getByDisplayValue(VIDEO_URL)).toBeOnTheScreen();
   });
 
   it('starts at once for a link that was shared before launch', async () => {
@@ -93,7 +88,7 @@ describe('a running import', () => {
 
     await updateJob(app, { status: 'analyzing', stage: 'resolving' });
 
-    expect(await screen.findByText('Finding them on the map')).toBeTruthy();
+    expect(await screen.findByText('Finding them on the map')).toBeOnTheScreen();
   });
 
   it('polls for the outcome when no event arrives', async () => {
@@ -101,7 +96,7 @@ describe('a running import', () => {
 
     for (const job of server.importJobs) job.status = 'empty';
 
-    expect(await screen.findByText('Search manually')).toBeTruthy();
+    expect(await screen.findByText('Search manually')).toBeOnTheScreen();
   });
 
   it('opens its results from the pill after the user has left', async () => {
@@ -111,7 +106,7 @@ describe('a running import', () => {
 
     await pressText('1 place found');
 
-    expect(await screen.findByLabelText('Add to plan (1)')).toBeTruthy();
+    expect(await screen.findByLabelText('Add to plan (1)')).toBeOnTheScreen();
   });
 
   it('is deleted by Cancel', async () => {
@@ -140,14 +135,14 @@ describe('results', () => {
   });
 
   it('keeps the existing stop of a place that the target plan already has', async () => {
-    const server = createInMemoryServer({ displayName: 'Ana', hasAiConsent: true });
+    const server = createServer();
     const stop = { id: randomUUID(), placeId: SAO_JORGE_CASTLE.id, note: 'Book ahead' };
     server.plans.createPlan(randomUUID(), { title: 'Spring trip', stops: [stop] });
     await openResults(server);
 
     await pressLabel('Save to: New plan');
     await pressText('Spring trip');
-    await pressSave('Add to plan (2)');
+    await pressLabel('Add to plan (2)');
 
     const stops = [stop, { placeId: BELEM_TOWER.id }];
     await waitFor(() => expect(listPlans(server)).toMatchObject([{ stops }]));
@@ -155,7 +150,7 @@ describe('results', () => {
 
   it('deletes the new plan on Undo', async () => {
     const { server } = await openResults();
-    await pressSave('Add to plan (2)');
+    await pressLabel('Add to plan (2)');
     await waitFor(() => expect(listPlans(server)).toHaveLength(1));
 
     await pressText('Undo');
@@ -168,7 +163,7 @@ describe('results', () => {
     await pressLabel('Options for Lisbon Cathedral');
     await pressText('Edit name');
 
-    fireEvent.changeText(await screen.findByLabelText('Place name'), 'Time Out Market');
+    await typeText('Place name', 'Time Out Market');
     await pressLabel('Save');
 
     expect(await screen.findByLabelText('Select Time Out Market')).toBeChecked();
@@ -182,7 +177,7 @@ describe('results', () => {
 
     await pressText('Undo');
 
-    expect(await screen.findByText('3 places found')).toBeTruthy();
+    expect(await screen.findByText('3 places found')).toBeOnTheScreen();
   });
 });
 
@@ -191,7 +186,7 @@ describe('an import with no results', () => {
     await updateJob(await startImport(), { status: 'empty' });
     await pressLabel('Search manually');
 
-    fireEvent.changeText(await screen.findByLabelText('Search places or cities'), 'Belém');
+    await typeText('Search places or cities', 'Belém');
     await pressLabel(getRowLabel(BELEM_TOWER));
 
     expect(await screen.findByLabelText('Select Belém Tower')).toBeChecked();

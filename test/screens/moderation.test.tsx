@@ -1,15 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { ApiError, MAX_HOST_BIO_LENGTH } from '@wayfinch/common';
+import { MAX_HOST_BIO_LENGTH } from '@wayfinch/common';
 import { AD, APPLICATION, KAI, SPAM_CASE } from '../inMemoryServer/moderationFixtures.ts';
-import { createServer, openReply } from './support/assistantSteps';
-import { pressLabel, pressText } from './support/exploreSteps';
+import { openReply } from './support/assistantSteps';
+import { openSettings } from './support/renderApp';
+import { createServer, failRoute, serveTwoPages } from './support/serverSetup';
+import { pressLabel, pressText } from './support/userActions';
 import {
   createModeratorServer,
   openAdMenu,
   openHostForm,
   openSettingsRow,
-  openSettings,
 } from './support/moderationSteps';
 
 describe('host application', () => {
@@ -82,9 +83,7 @@ describe('moderator screen', () => {
 
   it('says when another moderator has already decided', async () => {
     const { server } = await openSettingsRow('Moderation', createModeratorServer());
-    server.routes['POST /moderation/:id/:id/decision'] = () => {
-      throw new ApiError('NOT_FOUND', 'Case is not open');
-    };
+    failRoute(server, 'POST /moderation/:id/:id/decision', 'NOT_FOUND');
 
     await pressLabel('Keep');
 
@@ -94,11 +93,10 @@ describe('moderator screen', () => {
   it('loads the next page at the end of the list', async () => {
     const server = createModeratorServer();
     const content = { ...SPAM_CASE.content, paragraphs: ['A later report'] };
-    const pages = [
-      { items: [SPAM_CASE], nextCursor: 'second' },
-      { items: [{ ...SPAM_CASE, id: randomUUID(), content }], nextCursor: null },
-    ];
-    server.routes['GET /moderation/cases'] = () => pages.shift();
+    serveTwoPages(server, 'GET /moderation/cases', [
+      SPAM_CASE,
+      { ...SPAM_CASE, id: randomUUID(), content },
+    ]);
     await openSettingsRow('Moderation', server);
 
     fireEvent(await screen.findByText('Post by Kai'), 'endReached');

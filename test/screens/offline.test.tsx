@@ -1,40 +1,28 @@
-import { randomUUID } from 'node:crypto';
-import { act, screen, userEvent } from '@testing-library/react-native';
-import { createInMemoryServer } from '../inMemoryServer/createInMemoryServer.ts';
-import { LISBON_CATHEDRAL, SAO_JORGE_CASTLE } from '../inMemoryServer/placeFixtures.ts';
+import { act, screen } from '@testing-library/react-native';
+import { SAO_JORGE_CASTLE } from '../inMemoryServer/placeFixtures.ts';
 import { createMemoryFileStorage } from '../support/memoryFileStorage.ts';
-import { pressLabel, pressText } from './support/exploreSteps';
-import { renderApp } from './support/renderApp';
+import { pressLabel, pressText } from './support/userActions';
+import { createServerWithPlan, PLAN_ID, PLAN_ROUTE } from './support/planFixtures';
+import { renderApp, type RenderAppOptions } from './support/renderApp';
 
-const PLAN_ID = randomUUID();
 const SWITCH_LABEL = 'Download for offline';
 
-async function renderPlanList() {
-  const server = createInMemoryServer({ displayName: 'Ana' });
-  const places = [SAO_JORGE_CASTLE, LISBON_CATHEDRAL];
-  const stops = places.map((place) => ({ id: randomUUID(), placeId: place.id }));
-  server.plans.createPlan(PLAN_ID, { title: 'City break', stops });
+async function renderWithPlan(routes: RenderAppOptions['routes'] = [PLAN_ROUTE]) {
+  const server = createServerWithPlan();
   const fileStorage = createMemoryFileStorage();
-  const app = await renderApp({ server, adapters: { fileStorage } });
-  await pressLabel('Plans');
+  const app = await renderApp({ server, adapters: { fileStorage }, routes });
   return { ...app, fileStorage };
 }
 
-async function pressDownloadSwitch(): Promise<void> {
-  await userEvent.press(await screen.findByLabelText(SWITCH_LABEL));
-}
-
 async function renderDownloadedPlan() {
-  const app = await renderPlanList();
-  await pressText('City break');
-  await pressDownloadSwitch();
+  const app = await renderWithPlan();
+  await pressLabel(SWITCH_LABEL);
   await screen.findByText(/^Ready offline/);
   return app;
 }
 
 it('says why a plan cannot be downloaded offline', async () => {
-  const { setIsOnline } = await renderPlanList();
-  await pressText('City break');
+  const { setIsOnline } = await renderWithPlan();
   await screen.findByText('Stops, guides and routes · about 0.1 MB');
 
   setIsOnline(false);
@@ -44,11 +32,10 @@ it('says why a plan cannot be downloaded offline', async () => {
 });
 
 it('refuses a download on a full disk', async () => {
-  const { fileStorage } = await renderPlanList();
+  const { fileStorage } = await renderWithPlan();
   fileStorage.disk.capacityBytes = 0;
-  await pressText('City break');
 
-  await pressDownloadSwitch();
+  await pressLabel(SWITCH_LABEL);
 
   expect(await screen.findByText('Not enough space on your phone')).toBeOnTheScreen();
   expect(screen.getByLabelText(SWITCH_LABEL)).not.toBeChecked();
@@ -63,11 +50,10 @@ it('explains the plain background when there is no tile server', async () => {
 });
 
 it('continues an interrupted download after reconnecting', async () => {
-  const { server, setIsOnline } = await renderPlanList();
-  await pressText('City break');
+  const { server, setIsOnline } = await renderWithPlan();
   await screen.findByLabelText(SWITCH_LABEL);
   server.network.isReachable = false;
-  await pressDownloadSwitch();
+  await pressLabel(SWITCH_LABEL);
   await screen.findByText(/^Interrupted/);
 
   setIsOnline(false);
@@ -95,19 +81,17 @@ it('deletes the downloads on sign-out', async () => {
 
 describe('Settings', () => {
   async function renderSettingsWithDownload() {
-    const app = await renderPlanList();
+    const app = await renderWithPlan([{ name: 'Settings' }]);
     await act(async () =>
       app.runtime.offlineStore.getState().downloadManager?.startDownload(PLAN_ID),
     );
-    await pressLabel('Passport');
-    await pressLabel('Settings');
     await screen.findByText('0.1 MB of 500 MB');
     return app;
   }
 
   async function clearCache(): Promise<void> {
     await pressText('Clear cache');
-    await userEvent.press(await screen.findByText('Clear'));
+    await pressText('Clear');
     await screen.findByText('Cache cleared');
   }
 

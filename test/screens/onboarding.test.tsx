@@ -1,30 +1,28 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { ApiError, MAX_DISPLAY_NAME_LENGTH, SIGN_IN_RESEND_INTERVAL_S } from '@wayfinch/common';
+import { MAX_DISPLAY_NAME_LENGTH, SIGN_IN_RESEND_INTERVAL_S } from '@wayfinch/common';
 import type { PermissionState } from '@wayfinch/mobile/src/adapters/locationSource';
 import { createInMemoryServer } from '../inMemoryServer/createInMemoryServer.ts';
 import { IN_MEMORY_SIGN_IN_CODE } from '../inMemoryServer/user.routes.ts';
 import { createFakeClock } from '../support/fakeClock.ts';
 import { createFakeLocationSource } from './support/fakeLocationSource';
 import { renderApp } from './support/renderApp';
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
+import { failRoute } from './support/serverSetup';
+import { pressLabel, typeText } from './support/userActions';
 
 function findExploreTab() {
-  return screen.findByRole('tab', { name: 'Explore' });
+  return screen.findByLabelText('Explore');
 }
 
 async function openEmailScreen() {
   const clock = createFakeClock();
   const app = await renderApp({ isSignedIn: false, adapters: { clock } });
-  await pressButton('Skip');
+  await pressLabel('Skip');
   return { ...app, clock };
 }
 
 async function submitEmail(email = 'ana@example.com') {
-  fireEvent.changeText(await screen.findByLabelText('Email'), email);
-  await pressButton('Send code');
+  await typeText('Email', email);
+  await pressLabel('Send code');
 }
 
 async function openCodeScreen() {
@@ -52,16 +50,14 @@ describe('email', () => {
     await screen.findByText(/We can't reach Wayfinch/);
     setIsOnline(true);
 
-    await pressButton('Retry');
+    await pressLabel('Retry');
 
     expect(await screen.findByText('ana@example.com')).toBeOnTheScreen();
   });
 
   it('opens the code screen when a code was just sent', async () => {
     const { server } = await openEmailScreen();
-    server.routes['POST /auth/codes'] = () => {
-      throw new ApiError('SIGN_IN_CODE_ALREADY_SENT', 'The resend interval has not elapsed');
-    };
+    failRoute(server, 'POST /auth/codes', 'SIGN_IN_CODE_ALREADY_SENT');
 
     await submitEmail();
 
@@ -93,7 +89,7 @@ describe('code', () => {
     await screen.findByText(/We can't reach Wayfinch/);
     setIsOnline(true);
 
-    await pressButton('Retry');
+    await pressLabel('Retry');
 
     expect(await findExploreTab()).toBeOnTheScreen();
   });
@@ -110,7 +106,7 @@ describe('code', () => {
     const { clock } = await openCodeScreen();
     clock.advanceTime(SIGN_IN_RESEND_INTERVAL_S * 1000);
 
-    await pressButton('Send a new code');
+    await pressLabel('Send a new code');
 
     expect(await screen.findByText('We sent you a new code')).toBeOnTheScreen();
   });
@@ -119,8 +115,8 @@ describe('code', () => {
 describe('display name', () => {
   async function submitName(name: string) {
     const { server } = await renderApp({ server: createInMemoryServer() });
-    fireEvent.changeText(await screen.findByLabelText('Your name'), name);
-    await pressButton('Continue');
+    await typeText('Your name', name);
+    await pressLabel('Continue');
     return server;
   }
 
@@ -151,7 +147,7 @@ describe('location prompts', () => {
   it('shows the disclosure before requesting background location', async () => {
     const { adapters } = await openLocationPrompt();
 
-    await pressButton('Use my location');
+    await pressLabel('Use my location');
     await screen.findByText(/even when the app is closed/);
 
     expect(await adapters.locationSource.getPermissions()).toMatchObject({
@@ -162,9 +158,9 @@ describe('location prompts', () => {
 
   it('requests background location on a second tap', async () => {
     const { adapters } = await openLocationPrompt();
-    await pressButton('Use my location');
+    await pressLabel('Use my location');
 
-    await pressButton('Turn on arrival guides');
+    await pressLabel('Turn on arrival guides');
     await findExploreTab();
 
     expect(await adapters.locationSource.getPermissions()).toMatchObject({ background: 'granted' });
@@ -173,7 +169,7 @@ describe('location prompts', () => {
   it('skips the background prompt after a denial', async () => {
     await openLocationPrompt('denied');
 
-    await pressButton('Use my location');
+    await pressLabel('Use my location');
 
     expect(await findExploreTab()).toBeOnTheScreen();
   });
@@ -191,13 +187,13 @@ describe('session', () => {
 
   it('reads an unreadable token again on Retry', async () => {
     const { server, adapters } = await renderApp();
-    screen.unmount();
+    await screen.unmountAsync();
     jest
       .spyOn(adapters.tokenStorage, 'readToken')
       .mockRejectedValueOnce(new Error('Keychain is locked'));
     await renderApp({ server, adapters, isSignedIn: false });
 
-    await pressButton('Retry');
+    await pressLabel('Retry');
 
     expect(await findExploreTab()).toBeOnTheScreen();
   });

@@ -1,27 +1,24 @@
 import { randomUUID } from 'node:crypto';
 import { act, screen } from '@testing-library/react-native';
-import { ApiError, type Place } from '@wayfinch/common';
+import type { Place } from '@wayfinch/common';
 import ConfettiCannon from 'react-native-confetti-cannon';
 import { useReducedMotion } from 'react-native-reanimated';
-import {
-  createInMemoryServer,
-  type InMemoryServer,
-} from '../inMemoryServer/createInMemoryServer.ts';
+import type { InMemoryServer } from '../inMemoryServer/createInMemoryServer.ts';
 import {
   BELEM_TOWER,
   CARMO_MUSEUM,
   createPlace,
   JERONIMOS_MONASTERY,
 } from '../inMemoryServer/placeFixtures.ts';
-import { pressLabel, pressText } from './support/exploreSteps';
+import { createServer, failRouteOnce, SERVER_ERROR_TEXT } from './support/serverSetup';
+import { pressLabel, pressText } from './support/userActions';
 import { createFakeLocationSource } from './support/fakeLocationSource';
-import { renderApp } from './support/renderApp';
-
-jest.mock('react-native-reanimated', () => ({
-  __esModule: true,
-  ...jest.requireActual<object>('react-native-reanimated'),
-  useReducedMotion: jest.fn(),
-}));
+import {
+  createTabRoute,
+  renderApp,
+  type RenderAppOptions,
+  type RenderedApp,
+} from './support/renderApp';
 
 /** 9 May in Lisbon, 10 May in Tokyo. */
 const VISIT_TIME = '2027-05-09T20:00:00.000Z';
@@ -32,27 +29,16 @@ const SENSO_JI = createPlace({
   timeZone: 'Asia/Tokyo',
 });
 
-type RenderOptions = Parameters<typeof renderApp>[0];
-type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
-
 beforeEach(() => jest.mocked(useReducedMotion).mockReturnValue(true));
 
-function createServer(visitedPlaces: Place[] = []): InMemoryServer {
-  const server = createInMemoryServer({ displayName: 'Ana' });
+function createServerWithVisits(visitedPlaces: Place[] = []): InMemoryServer {
+  const server = createServer();
   for (const place of visitedPlaces) server.passport.addVisit(randomUUID(), place, VISIT_TIME);
   return server;
 }
 
-/** Makes the next request to `route` fail. */
-function failOnce({ routes }: InMemoryServer, route: string): void {
-  routes[route] = jest.fn(routes[route]).mockImplementationOnce(() => {
-    throw new ApiError('INTERNAL_ERROR', 'Simulated failure');
-  });
-}
-
-async function openPassport(options: RenderOptions): Promise<RenderedApp> {
-  const app = await renderApp(options);
-  await pressLabel('Passport');
+async function openPassport(options: RenderAppOptions): Promise<RenderedApp> {
+  const app = await renderApp({ ...options, routes: [createTabRoute('Passport')] });
   return app;
 }
 
@@ -64,32 +50,37 @@ describe('the passport', () => {
   const VISITED_PLACES = [BELEM_TOWER, JERONIMOS_MONASTERY, SENSO_JI];
 
   it('invites a new traveler to earn a stamp', async () => {
-    await openPassport({ server: createServer() });
+    await openPassport({ server: createServerWithVisits() });
 
     await expectTexts('Your first stamp is waiting', 'Find places nearby', 'Level 1');
   });
 
-  it('shows the progress of a traveler with stamps', async () => {
-    await openPassport({ server: createServer(VISITED_PLACES) });
+  it('shows the level of a traveler with stamps', async () => {
+    await openPassport({ server: createServerWithVisits(VISITED_PLACES) });
 
     await expectTexts('Level 3', '550 XP', '350 XP to level 4', '3 places · 2 countries');
+  });
+
+  it('shows the progress of the milestone badges', async () => {
+    await openPassport({ server: createServerWithVisits(VISITED_PLACES) });
+
     await expectTexts('Earned', '3 of 10 places', '2 of 5 countries');
   });
 
   it('groups the stamps by country', async () => {
-    await openPassport({ server: createServer(VISITED_PLACES) });
+    await openPassport({ server: createServerWithVisits(VISITED_PLACES) });
 
     await expectTexts('Japan', '1 stamp', 'Portugal', '2 stamps');
   });
 
   it('dates a stamp in the time zone of its place', async () => {
-    await openPassport({ server: createServer([SENSO_JI]) });
+    await openPassport({ server: createServerWithVisits([SENSO_JI]) });
 
     expect(await screen.findByLabelText('Senso-ji, visited 10 May')).toBeOnTheScreen();
   });
 
   it('opens the place of a stamp', async () => {
-    await openPassport({ server: createServer([BELEM_TOWER]) });
+    await openPassport({ server: createServerWithVisits([BELEM_TOWER]) });
 
     await pressLabel(`${BELEM_TOWER.name}, visited 9 May`);
 
@@ -97,7 +88,7 @@ describe('the passport', () => {
   });
 
   it('lists a badge for each visited city', async () => {
-    await openPassport({ server: createServer(VISITED_PLACES) });
+    await openPassport({ server: createServerWithVisits(VISITED_PLACES) });
 
     await pressText('See all');
 
@@ -105,8 +96,8 @@ describe('the passport', () => {
   });
 
   it('loads on Retry after a failure', async () => {
-    const server = createServer([SENSO_JI]);
-    failOnce(server, 'GET /passport');
+    const server = createServerWithVisits([SENSO_JI]);
+    failRouteOnce(server, 'GET /passport');
     await openPassport({ server });
 
     await pressText('Retry');
@@ -115,9 +106,9 @@ describe('the passport', () => {
   });
 
   it('shows the stored stamps after an offline restart', async () => {
-    const { server, adapters } = await openPassport({ server: createServer([SENSO_JI]) });
+    const { server, adapters } = await openPassport({ server: createServerWithVisits([SENSO_JI]) });
     await screen.findByText('Senso-ji');
-    screen.unmount();
+    await screen.unmountAsync();
     server.network.isReachable = false;
 
     await openPassport({ server, adapters });
@@ -138,7 +129,9 @@ describe('the passport', () => {
 
 describe('an accepted visit', () => {
   async function acceptVisits(earlierPlaces: Place[], places: Place[]): Promise<void> {
-    const { server, runtime } = await openPassport({ server: createServer(earlierPlaces) });
+    const { server, runtime } = await openPassport({
+      server: createServerWithVisits(earlierPlaces),
+    });
     await screen.findByText('Badges');
     for (const place of places) {
       const lastVisit = server.passport.addVisit(randomUUID(), place, VISIT_TIME);
@@ -184,7 +177,7 @@ describe('the leaderboard', () => {
 
   /** Ana has 250 XP. */
   function createRankedServer(): InMemoryServer {
-    const server = createServer([BELEM_TOWER]);
+    const server = createServerWithVisits([BELEM_TOWER]);
     server.leaderboard.travelers.push(
       createTraveler('Tomás', 1900),
       createTraveler('Mina', 1450),
@@ -230,12 +223,12 @@ describe('the leaderboard', () => {
 
   it('reverts a follow that fails', async () => {
     const server = createRankedServer();
-    failOnce(server, 'PUT /follows/:id');
+    failRouteOnce(server, 'PUT /follows/:id');
     await openLeaderboard(server);
 
     await pressLabel('Follow Noor');
 
-    await expectTexts(/^Something went wrong on our side/);
+    await expectTexts(SERVER_ERROR_TEXT);
     await expectLabel('Follow Noor');
   });
 
@@ -257,14 +250,14 @@ describe('the leaderboard', () => {
   });
 
   it('invites a visit when nobody has XP', async () => {
-    await openLeaderboard(createServer());
+    await openLeaderboard(createServerWithVisits());
 
     await expectTexts('First place is open', 'Visit a new place to get ranked');
   });
 
   it('loads on Retry after a failure', async () => {
     const server = createRankedServer();
-    failOnce(server, 'GET /leaderboard');
+    failRouteOnce(server, 'GET /leaderboard');
     await openLeaderboard(server);
 
     await pressText('Retry');

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { PlaceDetail, User } from '@wayfinch/common';
-import { createInMemoryServer } from '../inMemoryServer/createInMemoryServer.ts';
 import { createPlaceDetail } from '../inMemoryServer/place.routes.ts';
 import { SAO_JORGE_CASTLE } from '../inMemoryServer/placeFixtures.ts';
-import { getRowLabel, pressLabel, pressText } from './support/exploreSteps';
+import { createServerWithPlan, PLAN_ID, PLAN_ROUTE } from './support/planFixtures';
+import { createServer } from './support/serverSetup';
+import { getRowLabel, pressLabel, pressText } from './support/userActions';
 import { createFakeLocationSource } from './support/fakeLocationSource';
 import { createFakeSpeechSynthesizer } from './support/fakeSpeechSynthesizer';
 import { renderApp } from './support/renderApp';
@@ -12,22 +13,28 @@ import { renderApp } from './support/renderApp';
 const NO_DESCRIPTION = { description: null, descriptionLang: null };
 
 /** Creates a server whose only place is the castle. */
-function createServer(placeFields: Partial<PlaceDetail> = {}, userFields: Partial<User> = {}) {
-  const server = createInMemoryServer({ displayName: 'Ana', hasAiConsent: true, ...userFields });
+function createServerWithCastle(
+  placeFields: Partial<PlaceDetail> = {},
+  userFields: Partial<User> = {},
+) {
+  const server = createServer(userFields);
   server.places.splice(0, Infinity, createPlaceDetail(SAO_JORGE_CASTLE, placeFields));
   return server;
 }
 
-async function openCastle(server = createServer()) {
+async function openCastle(server = createServerWithCastle()) {
   const speechSynthesizer = createFakeSpeechSynthesizer();
-  const { adapters } = await renderApp({ server, adapters: { speechSynthesizer } });
-  await pressLabel(getRowLabel(SAO_JORGE_CASTLE));
+  const routes = server.places.map((place) => ({
+    name: 'PlaceDetail',
+    params: { placeId: place.id, place },
+  }));
+  const { adapters } = await renderApp({ server, adapters: { speechSynthesizer }, routes });
   return { adapters, speechSynthesizer };
 }
 
 describe('Place detail', () => {
   it('shows the hours in the time zone of the place', async () => {
-    await openCastle(createServer({ timeZone: 'Asia/Seoul' }));
+    await openCastle(createServerWithCastle({ timeZone: 'Asia/Seoul' }));
 
     await pressText('Closed · opens tomorrow 09:00');
 
@@ -56,7 +63,7 @@ describe('Place detail', () => {
 
   it('speaks an untranslated description in its own language', async () => {
     const { speechSynthesizer } = await openCastle(
-      createServer({ descriptionLang: 'pt' }, { hasAiConsent: false }),
+      createServerWithCastle({ descriptionLang: 'pt' }, { hasAiConsent: false }),
     );
 
     await pressLabel('Listen');
@@ -65,13 +72,13 @@ describe('Place detail', () => {
   });
 
   it('generates a missing description', async () => {
-    await openCastle(createServer(NO_DESCRIPTION));
+    await openCastle(createServerWithCastle(NO_DESCRIPTION));
 
     expect(await screen.findByText('A generated description.')).toBeOnTheScreen();
   });
 
   it('requests a description once, after consent', async () => {
-    const server = createServer(NO_DESCRIPTION, { hasAiConsent: false });
+    const server = createServerWithCastle(NO_DESCRIPTION, { hasAiConsent: false });
     const generateDescription = jest.spyOn(server.routes, 'POST /places/:id/descriptions');
     await openCastle(server);
 
@@ -84,7 +91,7 @@ describe('Place detail', () => {
 
   it('removes the credit of a photo that fails to load', async () => {
     const photo = { imageId: randomUUID(), url: '/images/1', width: 4, height: 3, credit: 'Rui' };
-    await openCastle(createServer({ photos: [photo] }));
+    await openCastle(createServerWithCastle({ photos: [photo] }));
     await screen.findByText('Photo: Rui');
 
     fireEvent(screen.getByLabelText(/photo 1 of 1/), 'error', { nativeEvent: { error: '404' } });
@@ -93,7 +100,7 @@ describe('Place detail', () => {
   });
 
   it('adds the place to the selected day of a plan', async () => {
-    const server = createServer();
+    const server = createServerWithCastle();
     const planId = randomUUID();
     server.plans.createPlan(planId, { title: 'Long weekend', dayCount: 2 });
     await openCastle(server);
@@ -126,7 +133,7 @@ describe('Place detail', () => {
   });
 
   it('shows a private place with no request', async () => {
-    const server = createServer({ origin: 'approximate' });
+    const server = createServerWithCastle({ origin: 'approximate' });
     const readDetail = jest.spyOn(server.routes, 'GET /places/:id');
 
     await openCastle(server);
@@ -171,21 +178,14 @@ describe('destination page', () => {
 
 describe('drop a pin', () => {
   async function dropPin(name: string) {
-    const server = createServer();
-    const planId = randomUUID();
-    server.plans.createPlan(planId, {
-      title: 'Long weekend',
-      stops: [{ id: randomUUID(), placeId: SAO_JORGE_CASTLE.id }],
-    });
-    await renderApp({ server });
-    await pressLabel('Plans');
-    await pressText('Long weekend');
+    const server = createServerWithPlan();
+    await renderApp({ server, routes: [PLAN_ROUTE] });
     await pressLabel('Add a stop');
     await pressText('Drop a pin');
     fireEvent(await screen.findByLabelText('Map for the pin'), 'press', { lat: 38.72, lng: -9.15 });
     fireEvent.changeText(screen.getByLabelText('Name'), name);
     await pressLabel('Use this spot');
-    return () => server.plans.getPlan(planId).stops[1]?.place;
+    return () => server.plans.getPlan(PLAN_ID).stops.at(-1)?.place;
   }
 
   it('creates a custom place at the pressed point', async () => {

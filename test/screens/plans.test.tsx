@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import BottomSheet from '@gorhom/bottom-sheet';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { ApiError, type NewPlan, type NewStop, type Place, type Plan } from '@wayfinch/common';
+import type { NewPlan, NewStop, Place, Plan } from '@wayfinch/common';
 import type { MapViewProps } from '@wayfinch/mobile/src/adapters/mapView';
-import { createInMemoryServer } from '../inMemoryServer/createInMemoryServer.ts';
+import { RefreshControl } from 'react-native';
 import {
   BELEM_TOWER,
   CARMO_MUSEUM,
@@ -13,11 +14,12 @@ import {
   SAO_JORGE_CASTLE,
   TIME_OUT_MARKET,
 } from '../inMemoryServer/placeFixtures.ts';
-import { pressLabel, pressText } from './support/exploreSteps';
+import { failRoute, SERVER_ERROR_TEXT } from './support/serverSetup';
+import { pressLabel, pressText, typeText } from './support/userActions';
 import { FakeMapView } from './support/FakeMapView';
-import { renderApp } from './support/renderApp';
+import { createServerWithPlan, PLAN_ID, PLAN_ROUTE } from './support/planFixtures';
+import { createTabRoute, renderApp } from './support/renderApp';
 
-const PLAN_ID = randomUUID();
 const THREE_PLACES = [SAO_JORGE_CASTLE, LISBON_CATHEDRAL, TIME_OUT_MARKET];
 const ZIGZAG_PLACES = [SANTA_LUZIA_VIEWPOINT, CARMO_MUSEUM, LISBON_CATHEDRAL, TIME_OUT_MARKET];
 
@@ -31,32 +33,26 @@ function getNames(places: Place[]): string[] {
 
 async function pickValue(fieldName: string, value: string) {
   await pressLabel(new RegExp(`^${fieldName}: `));
-  fireEvent.changeText(await screen.findByLabelText(`${fieldName} picker`), value);
+  await typeText(`${fieldName} picker`, value);
 }
 
-async function openPlanList(fields: Partial<NewPlan> = {}, privatePlaces: Place[] = []) {
-  const server = createInMemoryServer({ displayName: 'Ana' });
-  server.plans.privatePlaces.push(...privatePlaces);
-  server.plans.createPlan(PLAN_ID, {
-    title: 'City break',
-    stops: createStops(THREE_PLACES),
-    ...fields,
-  });
+function openPlanList(fields: Partial<NewPlan> = {}) {
+  return renderApp({ server: createServerWithPlan(fields), routes: [createTabRoute('Plans')] });
+}
+
+async function openPlan(fields: Partial<NewPlan> = {}, privatePlaces: Place[] = []) {
+  const server = createServerWithPlan(
+    { stops: createStops(THREE_PLACES), ...fields },
+    privatePlaces,
+  );
   const MapView = jest.fn((props: MapViewProps) => <FakeMapView {...props} />);
-  const app = await renderApp({ server, adapters: { MapView } });
-  await pressLabel('Plans');
+  const app = await renderApp({ server, adapters: { MapView }, routes: [PLAN_ROUTE] });
+  await screen.findByText('Optimize route');
 
   const getLocalPlan = (): Plan | null | undefined =>
     app.runtime.planStore.getState().plans[PLAN_ID];
   const getStopNames = () => getLocalPlan()?.stops.map((stop) => stop.place.name);
   return { ...app, MapView, getLocalPlan, getStopNames };
-}
-
-async function openPlan(...planArguments: Parameters<typeof openPlanList>) {
-  const app = await openPlanList(...planArguments);
-  await pressText('City break');
-  await screen.findByText('Optimize route');
-  return app;
 }
 
 describe('the plan list', () => {
@@ -66,11 +62,21 @@ describe('the plan list', () => {
     expect(await screen.findByText('In 12 days')).toBeOnTheScreen();
   });
 
+  it('reports a failed pull to refresh', async () => {
+    const { server } = await openPlanList();
+    await screen.findByText('City break');
+    failRoute(server, 'GET /plans');
+
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+    expect(await screen.findByText(SERVER_ERROR_TEXT)).toBeOnTheScreen();
+  });
+
   it('creates a plan with dates', async () => {
     await openPlanList();
     await pressLabel('New plan');
 
-    fireEvent.changeText(await screen.findByLabelText('Plan name'), ' Porto ');
+    await typeText('Plan name', ' Porto ');
     await pickValue('Start date', '2027-12-03');
     await pickValue('End date', '2027-12-05');
     await pressLabel('Create plan');
@@ -86,7 +92,7 @@ describe('the plan list', () => {
     await pressLabel('Options for City break');
     await pressText('Rename');
 
-    fireEvent.changeText(await screen.findByLabelText('Plan name'), title);
+    await typeText('Plan name', title);
     await pressLabel('Save');
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
@@ -123,6 +129,17 @@ describe('dates', () => {
     await openPlan({ stops: createStops([JERONIMOS_MONASTERY]) });
 
     expect(screen.getByText('Closed Mondays')).toBeOnTheScreen();
+  });
+
+  it('disables the closing swipe once a date is changed', async () => {
+    await openPlan({ startDate: '2027-05-21' });
+    await pressLabel(/Edit name and dates/);
+
+    await pickValue('End date', '2027-05-23');
+
+    expect(screen.UNSAFE_getByType(BottomSheet).props).toMatchObject({
+      enablePanDownToClose: false,
+    });
   });
 
   it('refuses an end before the start', async () => {
@@ -270,7 +287,7 @@ describe('a stop', () => {
     await pressText(BELEM_TOWER.name);
     await pressText('Edit note');
 
-    fireEvent.changeText(await screen.findByLabelText('Note'), 'x'.repeat(501));
+    await typeText('Note', 'x'.repeat(501));
     await pressLabel('Save');
 
     expect(screen.getByText('Keep the note to 500 characters or fewer.')).toBeOnTheScreen();
@@ -282,7 +299,7 @@ describe('a stop', () => {
     const { server, runtime } = await openPlan({ stops });
     await pressText(BELEM_TOWER.name);
     await pressText('Edit note');
-    fireEvent.changeText(await screen.findByLabelText('Note'), 'Gate B');
+    await typeText('Note', 'Gate B');
 
     const stopIds = stops.map((stop) => stop.id);
     server.plans.editPlan(PLAN_ID, {
@@ -389,9 +406,7 @@ describe('optimization', () => {
 
   it('works when the matrix request fails', async () => {
     const { server } = await openPlan({ stops: createStops(ZIGZAG_PLACES) });
-    server.routes['POST /travel-matrix'] = () => {
-      throw new ApiError('INTERNAL_ERROR', 'Simulated failure');
-    };
+    failRoute(server, 'POST /travel-matrix');
 
     await pressLabel('Optimize route');
 

@@ -1,9 +1,9 @@
-import { act, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createUserStorage } from '@wayfinch/mobile/src/services/scopedStorage';
-import { renderApp } from './support/renderApp';
+import { createTabRoute, renderApp } from './support/renderApp';
 
 async function renderAppWithStoredRow() {
-  const app = await renderApp();
+  const app = await renderApp({ routes: [createTabRoute('Plans')] });
   const userStorage = createUserStorage(app.adapters.storage, app.server.account.user.id);
   await userStorage.write('draft', 'Tickets at noon');
   return { ...app, userStorage };
@@ -17,6 +17,16 @@ it('clears the user storage at sign-out', async () => {
   expect(await userStorage.listKeys()).toEqual([]);
 });
 
+it('dismisses the toast at sign-out', async () => {
+  const { runtime } = await renderApp({ routes: [createTabRoute('Plans')] });
+  act(() => runtime.toastStore.getState().showToast({ message: 'Stop removed' }));
+  await screen.findByText('Stop removed');
+
+  await act(() => runtime.sessionStore.getState().signOut());
+
+  expect(screen.queryByText('Stop removed')).toBeNull();
+});
+
 it('keeps the user storage when the session expires', async () => {
   const { runtime, server, userStorage } = await renderAppWithStoredRow();
   server.account.token = null;
@@ -28,7 +38,7 @@ it('keeps the user storage when the session expires', async () => {
 });
 
 it('sends a setting that was changed offline after reconnecting', async () => {
-  const { runtime, server, setIsOnline } = await renderApp();
+  const { runtime, server, setIsOnline } = await renderApp({ routes: [createTabRoute('Plans')] });
   const { changeSettings, syncUser } = runtime.sessionStore.getState();
   setIsOnline(false);
   act(() => changeSettings({ units: 'imperial' }));

@@ -1,21 +1,13 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { ApiError, type User } from '@wayfinch/common';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import type { User } from '@wayfinch/common';
 import { createUserStorage } from '@wayfinch/mobile/src/services/scopedStorage';
-import { createInMemoryServer } from '../inMemoryServer/createInMemoryServer.ts';
-import { pressLabel, pressText } from './support/exploreSteps';
-import { renderApp } from './support/renderApp';
-
-const SERVER_ERROR_TEXT = 'Something went wrong on our side. Please try again.';
-
-function throwServerError(): never {
-  throw new ApiError('INTERNAL_ERROR', 'Simulated failure');
-}
+import { createServer, failRoute, SERVER_ERROR_TEXT } from './support/serverSetup';
+import { pressLabel, pressText, typeText } from './support/userActions';
+import { openSettings } from './support/renderApp';
 
 async function renderSettings(userFields: Partial<User> = {}) {
-  const server = createInMemoryServer({ displayName: 'Ana', ...userFields });
-  const app = await renderApp({ server });
-  await pressLabel('Passport');
-  await pressLabel('Settings');
+  const server = createServer(userFields);
+  const app = await openSettings(server);
   return { ...app, user: server.account.user };
 }
 
@@ -54,7 +46,7 @@ describe('Settings', () => {
   });
 
   it('turns AI features on through the consent sheet', async () => {
-    const { user } = await renderSettings();
+    const { user } = await renderSettings({ hasAiConsent: false });
     await pressLabel('AI features');
 
     await pressLabel('Allow AI features');
@@ -95,7 +87,7 @@ describe('Export my data', () => {
 
   it('shows a failure', async () => {
     const { server } = await renderSettings();
-    server.routes['GET /me/export'] = throwServerError;
+    failRoute(server, 'GET /me/export');
 
     await pressText('Export my data');
 
@@ -108,10 +100,6 @@ describe('Edit profile', () => {
     const app = await renderSettings(userFields);
     await pressLabel('Edit profile');
     return app;
-  }
-
-  async function typeText(label: string, text: string): Promise<void> {
-    fireEvent.changeText(await screen.findByLabelText(label), text);
   }
 
   it('returns to Settings with the new name', async () => {
@@ -147,7 +135,7 @@ describe('Edit profile', () => {
 
   it('keeps the typed text after a failed save', async () => {
     const { server } = await renderProfileForm();
-    server.routes['PATCH /me'] = throwServerError;
+    failRoute(server, 'PATCH /me');
     await typeText('Home city', 'Porto');
 
     await pressLabel('Save');
@@ -209,7 +197,7 @@ describe('Delete account', () => {
 
   it('keeps the data on the phone when the request fails', async () => {
     const { server, userStorage } = await renderSettingsWithStoredRow();
-    server.routes['DELETE /me'] = throwServerError;
+    failRoute(server, 'DELETE /me');
 
     await confirmDeletion();
 
@@ -219,9 +207,7 @@ describe('Delete account', () => {
 
   it('clears a phone whose account was deleted elsewhere', async () => {
     const { server, runtime, userStorage } = await renderSettingsWithStoredRow();
-    server.routes['GET /me'] = () => {
-      throw new ApiError('ACCOUNT_DELETED', 'Bearer token belongs to a deleted account');
-    };
+    failRoute(server, 'GET /me', 'ACCOUNT_DELETED');
 
     await act(runtime.sessionStore.getState().syncUser);
 

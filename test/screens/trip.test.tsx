@@ -1,4 +1,11 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  fireEventAsync,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 import type { Coordinates, NewPlan } from '@wayfinch/common';
 import type { AppAdapters } from '@wayfinch/mobile/src/adapters/appAdapters';
 import { createPlaceDetail } from '../inMemoryServer/place.routes.ts';
@@ -8,17 +15,17 @@ import {
   SAO_JORGE_CASTLE,
 } from '../inMemoryServer/placeFixtures.ts';
 import { createFakeClock } from '../support/fakeClock.ts';
-import { pressLabel, pressText } from './support/exploreSteps';
+import { pressLabel, pressText } from './support/userActions';
 import { createFakeGuideNotifier } from './support/fakeBackgroundAdapters';
 import { createFakeLocationSource } from './support/fakeLocationSource';
 import { createFakeSpeechSynthesizer } from './support/fakeSpeechSynthesizer';
-import { renderApp } from './support/renderApp';
+import { createTabRoute, renderApp } from './support/renderApp';
 import {
   createServerWithPlan,
   createStop,
   listVisitedNames,
   PLAN_ID,
-} from './support/tripFixtures';
+} from './support/planFixtures';
 
 const CASTLE_CARD_LABEL = 'You are at São Jorge Castle';
 
@@ -29,6 +36,7 @@ async function startTrip(server = createServerWithPlan(), overrides: Partial<App
   const app = await renderApp({
     server,
     adapters: { clock, locationSource, speechSynthesizer, ...overrides },
+    routes: [createTabRoute('Plans')],
   });
   act(() => app.runtime.tripStore.getState().startTrip(PLAN_ID, 1));
   await pressLabel('Resume trip');
@@ -55,8 +63,11 @@ describe('Start trip', () => {
   async function pressStartTrip(fields: Partial<NewPlan>): Promise<void> {
     const clock = createFakeClock();
     clock.setTime('2027-05-10T12:00:00');
-    await renderApp({ server: createServerWithPlan(fields), adapters: { clock } });
-    await pressLabel('Plans');
+    await renderApp({
+      server: createServerWithPlan(fields),
+      adapters: { clock },
+      routes: [createTabRoute('Plans')],
+    });
     await pressText('City break');
     await pressLabel('Start trip');
   }
@@ -119,24 +130,31 @@ describe("today's view", () => {
     const { server, adapters } = await startTrip();
     await pressLabel('Skip');
     await findNextStopText('Lisbon Cathedral');
-    screen.unmount();
+    await screen.unmountAsync();
     server.network.isReachable = false;
 
-    await renderApp({ server, adapters });
+    await renderApp({ server, adapters, routes: [createTabRoute('Plans')] });
     await pressLabel('Resume trip');
 
     expect(await findNextStopText('Lisbon Cathedral')).toBeOnTheScreen();
   });
 
-  it('ends from a summary of the trip', async () => {
+  it('summarizes the trip before it ends', async () => {
     const { simulateDwell } = await startTrip();
     await simulateDwell(SAO_JORGE_CASTLE);
     await pressLabel('End trip');
     const summary = within(await screen.findByLabelText('End this trip?'));
-    await summary.findByText('1/2');
-    await summary.findByText('250');
 
-    fireEvent.press(summary.getByLabelText('End trip'));
+    expect(await summary.findByText('1/2')).toBeOnTheScreen();
+    expect(await summary.findByText('250')).toBeOnTheScreen();
+  });
+
+  it('ends the trip after a confirmation', async () => {
+    await startTrip();
+    await pressLabel('End trip');
+
+    const summary = within(await screen.findByLabelText('End this trip?'));
+    await fireEventAsync.press(summary.getByLabelText('End trip'));
 
     await screen.findByLabelText('Plans');
     expect(screen.queryByLabelText('Resume trip')).toBeNull();
@@ -212,9 +230,7 @@ it('opens the place of the notification that started the app', async () => {
 });
 
 it('saves a new alert radius from Settings', async () => {
-  const { server } = await renderApp();
-  await pressLabel('Passport');
-  await pressLabel('Settings');
+  const { server } = await renderApp({ routes: [{ name: 'Settings' }] });
 
   await pressLabel('Increase Alert radius');
 

@@ -1,4 +1,5 @@
 import { createEmptyPlan } from '@wayfinch/common';
+import { expect, it } from 'vitest';
 import { computeTripDay, type ActiveTrip } from './activeTrip';
 
 const PLAN = {

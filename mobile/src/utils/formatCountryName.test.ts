@@ -1,3 +1,4 @@
+import { expect, it } from 'vitest';
 import { formatCountryName } from './formatCountryName';
 
 it.each([

@@ -1,3 +1,4 @@
+import { describe, expect, it } from 'vitest';
 import { createI18n } from '../config/i18n';
 import { formatDate, formatDateRange, formatRelativeTime } from './formatDates';
 

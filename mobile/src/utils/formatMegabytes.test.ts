@@ -1,3 +1,4 @@
+import { expect, it } from 'vitest';
 import { formatMegabytes } from './formatMegabytes';
 
 it.each([

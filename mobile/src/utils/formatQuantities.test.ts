@@ -1,3 +1,4 @@
+import { describe, expect, it } from 'vitest';
 import { formatDistance, formatMinutes } from './formatQuantities';
 
 describe('formatDistance', () => {

@@ -1,4 +1,5 @@
 import type { Coordinates } from '@wayfinch/common';
+import { describe, expect, it } from 'vitest';
 import { computeMapLayout, computeViewport, resolveCamera } from './mapCamera';
 
 const SIZE = { width: 400, height: 800 };

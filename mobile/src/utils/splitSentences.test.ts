@@ -1,3 +1,4 @@
+import { expect, it } from 'vitest';
 import { splitSentences } from './splitSentences';
 
 it.each([

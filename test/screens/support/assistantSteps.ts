@@ -1,25 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { fireEvent, screen } from '@testing-library/react-native';
-import type { ReplyContent, User } from '@wayfinch/common';
+import type { ReplyContent } from '@wayfinch/common';
 import type { AppAdapters } from '@wayfinch/mobile/src/adapters/appAdapters';
-import {
-  createInMemoryServer,
-  type InMemoryServer,
-} from '../../inMemoryServer/createInMemoryServer.ts';
+import type { InMemoryServer } from '../../inMemoryServer/createInMemoryServer.ts';
 import { createItineraryContent, createReply } from '../../inMemoryServer/replyFixtures.ts';
 import { TEST_START_TIME } from '../../support/fakeClock.ts';
-import { pressLabel } from './exploreSteps';
+import { createServer } from './serverSetup';
+import { pressLabel } from './userActions';
 import { renderApp } from './renderApp';
 
 export const REQUEST_TEXT = 'Lisbon for two days';
 
-export function createServer(userFields: Partial<User> = {}): InMemoryServer {
-  return createInMemoryServer({ displayName: 'Ana', hasAiConsent: true, ...userFields });
-}
-
 export async function openAssistant(server = createServer(), adapters?: Partial<AppAdapters>) {
-  const app = await renderApp({ server, adapters });
-  await pressLabel('Ask assistant');
+  const app = await renderApp({ server, adapters, routes: [{ name: 'Assistant' }] });
   await screen.findByText(/requests left today/);
   return app;
 }

@@ -1,8 +1,16 @@
-import { configure } from '@testing-library/react-native';
-
 jest.mock('react-native-worklets', () =>
   jest.requireActual<object>('react-native-worklets/src/mock'),
 );
+// The shipped mock lacks these two hooks.
+jest.mock('react-native-reanimated', () => ({
+  ...jest.requireActual<object>('react-native-reanimated/mock'),
+  useComposedEventHandler: jest.fn(),
+  useReducedMotion: jest.fn(() => true),
+}));
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual<object>('@gorhom/bottom-sheet/mock'),
+}));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual<object>('react-native-keyboard-controller/jest'),
 );
@@ -13,6 +21,16 @@ jest.mock(
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual<object>('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+// Otherwise each icon loads its font after mounting, and renders again outside `act`.
+jest.mock('expo-font', () => ({
+  ...jest.requireActual<object>('expo-font'),
+  isLoaded: () => true,
+}));
+// The mock of the preset loads the 2 MB native renderer, which has no views under Jest.
+jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
+  dispatchCommand: jest.fn(),
+  findNodeHandle: () => null,
+}));
 // Jest has no layout. These sizes make a list render 40 rows.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual<object>('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
@@ -20,12 +38,3 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 4000 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
 }));
-
-configure({ asyncUtilTimeout: 20_000 });
-
-/** Warnings that libraries print in every test, because Jest has no native views. */
-const LIBRARY_WARNING_PATTERN = /scrollable node handle|InteractionManager has been deprecated/;
-const printWarning = console.warn;
-console.warn = (...values: unknown[]) => {
-  if (!LIBRARY_WARNING_PATTERN.test(String(values[0]))) printWarning(...values);
-};

@@ -1,24 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { fireEvent, screen } from '@testing-library/react-native';
 import { ROWS_PER_AD } from '@wayfinch/common';
 import type { InMemoryServer } from '../../inMemoryServer/createInMemoryServer.ts';
 import { AD, APPLICATION, SPAM_CASE } from '../../inMemoryServer/moderationFixtures.ts';
-import { createServer } from './assistantSteps';
-import { pressLabel, pressText } from './exploreSteps';
-import { renderApp } from './renderApp';
+import { createServer } from './serverSetup';
+import { pressLabel, pressText, typeText } from './userActions';
+import { createTabRoute, openSettings, renderApp } from './renderApp';
 
 export function createModeratorServer(): InMemoryServer {
   const server = createServer({ isModerator: true });
   server.moderation.cases = [SPAM_CASE];
   server.moderation.applications = [APPLICATION];
   return server;
-}
-
-export async function openSettings(server: InMemoryServer) {
-  const app = await renderApp({ server });
-  await pressLabel('Passport');
-  await pressLabel('Settings');
-  return app;
 }
 
 export async function openSettingsRow(title: string, server = createServer()) {
@@ -30,7 +22,7 @@ export async function openSettingsRow(title: string, server = createServer()) {
 export async function openHostForm(bio: string) {
   const app = await openSettingsRow('Become a local host', createServer({ homeCity: 'Lisbon' }));
   await pressLabel('Apply as host');
-  fireEvent.changeText(await screen.findByLabelText('About you'), bio);
+  await typeText('About you', bio);
   return app;
 }
 
@@ -41,8 +33,7 @@ export async function openAdMenu() {
   for (let index = 0; index <= ROWS_PER_AD; index++) {
     server.plans.createPlan(randomUUID(), { title: `Plan ${index}`, stops: [] });
   }
-  const app = await renderApp({ server });
-  await pressLabel('Plans');
+  const app = await renderApp({ server, routes: [createTabRoute('Plans')] });
   await pressLabel('Ad options');
   return app;
 }

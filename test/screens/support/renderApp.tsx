@@ -1,19 +1,21 @@
-import { act, render } from '@testing-library/react-native';
+import type { InitialState } from '@react-navigation/native';
+import { act, renderAsync } from '@testing-library/react-native';
 import type { AppAdapters } from '@wayfinch/mobile/src/adapters/appAdapters';
 import { App } from '@wayfinch/mobile/src/App';
+import type { TabParamList } from '@wayfinch/mobile/src/navigation/routes';
 import { createAppRuntime, type AppRuntime } from '@wayfinch/mobile/src/runtime/createAppRuntime';
-import {
-  createInMemoryServer,
-  type InMemoryServer,
-} from '../../inMemoryServer/createInMemoryServer.ts';
+import type { InMemoryServer } from '../../inMemoryServer/createInMemoryServer.ts';
 import { IN_MEMORY_SIGN_IN_CODE } from '../../inMemoryServer/user.routes.ts';
 import { createTestAdapters } from './createTestAdapters';
+import { createServer } from './serverSetup';
 
-interface RenderAppOptions {
+export interface RenderAppOptions {
   server?: InMemoryServer;
   /** Pass the `adapters` of an earlier render to simulate a restart. */
   adapters?: Partial<AppAdapters>;
   isSignedIn?: boolean;
+  /** The initial stack, bottom first. Every mounted screen adds to the duration of a test. */
+  routes?: InitialState['routes'];
 }
 
 const runtimes: AppRuntime[] = [];
@@ -23,11 +25,16 @@ afterEach(() => {
   for (const runtime of runtimes.splice(0)) runtime.sessionStore.setState({ session: null });
 });
 
+export function createTabRoute(tabName: keyof TabParamList) {
+  return { name: 'Tabs', state: { routes: [{ name: tabName }] } };
+}
+
 /** Renders the whole app against the in-memory server. */
 export async function renderApp({
-  server = createInMemoryServer({ displayName: 'Ana', hasAiConsent: true }),
+  server = createServer(),
   adapters: adapterOverrides,
   isSignedIn = true,
+  routes,
 }: RenderAppOptions = {}) {
   const adapters = { ...createTestAdapters(server), ...adapterOverrides };
   const runtime = createAppRuntime(adapters);
@@ -37,7 +44,7 @@ export async function renderApp({
   const { session, signIn } = runtime.sessionStore.getState();
   if (isSignedIn && !session)
     await signIn({ email: server.account.user.email, code: IN_MEMORY_SIGN_IN_CODE });
-  render(<App runtime={runtime} />);
+  await renderAsync(<App runtime={runtime} initialNavigationState={routes && { routes }} />);
 
   function setIsOnline(isOnline: boolean): void {
     server.network.isReachable = isOnline;
@@ -45,4 +52,10 @@ export async function renderApp({
   }
 
   return { server, adapters, runtime, setIsOnline };
+}
+
+export type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
+
+export function openSettings(server: InMemoryServer): Promise<RenderedApp> {
+  return renderApp({ server, routes: [{ name: 'Settings' }] });
 }

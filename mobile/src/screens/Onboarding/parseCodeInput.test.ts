@@ -1,3 +1,4 @@
+import { expect, it } from 'vitest';
 import { parseCodeInput } from './parseCodeInput';
 
 it.each([

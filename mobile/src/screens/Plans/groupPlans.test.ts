@@ -1,4 +1,5 @@
 import { createEmptyPlan, summarizePlan, type PlanSummary } from '@wayfinch/common';
+import { describe, expect, it } from 'vitest';
 import { groupPlans } from './groupPlans';
 
 const TODAY = '2027-05-10';

@@ -14,6 +14,7 @@ import {
   createReply,
 } from '@wayfinch/test/inMemoryServer/replyFixtures.ts';
 import { TEST_START_TIME } from '@wayfinch/test/support/fakeClock.ts';
+import { describe, expect, it } from 'vitest';
 import { createNewStop, type StopDraft } from '../../../utils/createSaveEdit';
 import type { ItineraryReply } from '../itinerary/scheduleItinerary';
 import { createPlanUpdate } from './createPlanUpdate';

@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { NewPlan, NewStop, Place } from '@wayfinch/common';
-import {
-  createInMemoryServer,
-  type InMemoryServer,
-} from '../../inMemoryServer/createInMemoryServer.ts';
+import type { InMemoryServer } from '../../inMemoryServer/createInMemoryServer.ts';
 import { LISBON_CATHEDRAL, SAO_JORGE_CASTLE } from '../../inMemoryServer/placeFixtures.ts';
+import { createServer } from './serverSetup';
 
 export const PLAN_ID = randomUUID();
+export const PLAN_ROUTE = { name: 'PlanDetail', params: { planId: PLAN_ID } };
 
 export function createStop(place: Place, dayNumber = 1): NewStop {
   return { id: randomUUID(), placeId: place.id, dayNumber };
@@ -17,7 +16,7 @@ export function createServerWithPlan(
   fields: Partial<NewPlan> = {},
   privatePlaces: Place[] = [],
 ): InMemoryServer {
-  const server = createInMemoryServer({ displayName: 'Ana' });
+  const server = createServer();
   const stops = [createStop(SAO_JORGE_CASTLE), createStop(LISBON_CATHEDRAL)];
   server.plans.privatePlaces.push(...privatePlaces);
   server.plans.createPlan(PLAN_ID, { title: 'City break', stops, ...fields });
