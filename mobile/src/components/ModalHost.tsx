@@ -6,17 +6,25 @@ import {
   useState,
   type Dispatch,
   type PropsWithChildren,
+  type ReactNode,
   type SetStateAction,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 const SetModalCountContext = createContext<Dispatch<SetStateAction<number>>>(() => undefined);
 
+export const IsModalOpenContext = createContext(false);
+
+interface ModalHostProps extends PropsWithChildren {
+  /** Drawn above the modals. */
+  overlay?: ReactNode;
+}
+
 /**
  * Draws every `ModalPortal` above `children`, which it hides from screen readers meanwhile.
  * React Native ignores `aria-modal` on a `View`.
  */
-export function ModalHost({ children }: PropsWithChildren) {
+export function ModalHost({ overlay, children }: ModalHostProps) {
   const [modalCount, setModalCount] = useState(0);
   const isCovered = modalCount > 0;
 
@@ -33,6 +41,7 @@ export function ModalHost({ children }: PropsWithChildren) {
           {children}
         </View>
       </PortalProvider>
+      <IsModalOpenContext value={isCovered}>{overlay}</IsModalOpenContext>
     </SetModalCountContext>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { use, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { motion, radii, shadows, spacing } from '../config/theme';
 import { useRuntime } from '../runtime/RuntimeContext';
+import { IsModalOpenContext } from './ModalHost';
 import { Toast } from './Toast';
 
 const TOAST_TIMEOUT_MS = 4000;
@@ -16,6 +17,8 @@ const BOTTOM_OFFSET = 72;
 export function ToastHost() {
   const { toast, bottomOffset, dismissToast } = useStore(useRuntime().toastStore);
   const insets = useSafeAreaInsets();
+  // At the bottom edge, a toast would cover the buttons of a sheet.
+  const isAtTop = use(IsModalOpenContext);
 
   useEffect(() => {
     if (!toast) return;
@@ -41,7 +44,10 @@ export function ToastHost() {
   }));
 
   return (
-    <KeyboardStickyView style={[styles.host, { bottom }]}>
+    <KeyboardStickyView
+      enabled={!isAtTop}
+      style={[styles.host, isAtTop ? { top: insets.top + spacing.xs } : { bottom }]}
+    >
       <Animated.View
         key={toast.id}
         entering={FadeInDown.duration(motion.fadeDurationMs)}

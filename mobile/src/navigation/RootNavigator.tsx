@@ -21,7 +21,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
         theme={navigationTheme}
         documentTitle={{ enabled: false }}
       >
-        <ModalHost>
+        <ModalHost overlay={<ToastHost />}>
           {user ? (
             <AccountSetupGate>
               <SignedInNavigator />
@@ -31,7 +31,6 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
           )}
         </ModalHost>
         {user && <CelebrationHost />}
-        <ToastHost />
       </NavigationContainer>
     </CurrentUserContext>
   );
