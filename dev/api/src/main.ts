@@ -30,7 +30,7 @@ function printInstructions({ port, dependencies }: RunningServer): void {
   console.log(`Preview (with npm run dev): ${PREVIEW_URL}${previewQuery}`);
   console.log('Sign in with any email address; its code is printed here. Test logins:');
   for (const { email, description } of Object.values(TEST_LOGINS)) {
-    console.log(`  ${email.padEnd(20)} ${description}`);
+    console.log(`  ${email.padEnd(22)} ${description}`);
   }
   console.log('Sample links for Import. The dev server contacts no platform, so others fail:');
   for (const { url, description } of Object.values(SAMPLE_POSTS)) {
