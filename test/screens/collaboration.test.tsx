@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import type { PushMessage, PushReceiver, StopChanges } from '@wayfinch/common';
 import { Linking } from 'react-native';
 import type { InMemoryServer } from '../inMemoryServer/createInMemoryServer.ts';
@@ -83,7 +83,7 @@ describe('folders', () => {
     await pressLabel('Options for City break');
     await pressText('Move to folder');
 
-    fireEvent.press(await screen.findByRole('radio', { name: /Iberia/ }));
+    await fireEventAsync.press(await screen.findByRole('radio', { name: /Iberia/ }));
 
     expect(await screen.findByText('1 plan · 2 people')).toBeOnTheScreen();
   });

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import {
   createPrivatePlace,
   createSharedRoute,
@@ -84,7 +84,7 @@ describe('the feed', () => {
     serveTwoPages(server, 'GET /posts', server.community.posts);
     await openCommunity({ server });
 
-    fireEvent(screen.getByText(TIP_TEXT), 'endReached');
+    await fireEventAsync(screen.getByText(TIP_TEXT), 'endReached');
 
     expect(await screen.findByText(ROUTE_TITLE)).toBeOnTheScreen();
   });
@@ -93,7 +93,7 @@ describe('the feed', () => {
     const { server } = await openCommunity();
     server.community.posts.unshift(createPost(INES, { text: 'Just opened' }));
 
-    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+    await fireEventAsync(screen.UNSAFE_getByType(RefreshControl), 'refresh');
 
     expect(await screen.findByText('Just opened')).toBeOnTheScreen();
   });

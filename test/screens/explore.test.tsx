@@ -1,5 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { MAX_SEARCH_QUERY_LENGTH } from '@wayfinch/common';
 import type { InMemoryServer } from '../inMemoryServer/createInMemoryServer.ts';
 import {
@@ -15,8 +15,8 @@ import { renderApp } from './support/renderApp';
 
 async function typeQuery(query: string) {
   const field = await screen.findByLabelText('Search places or cities');
-  fireEvent(field, 'focus');
-  fireEvent.changeText(field, query);
+  await fireEventAsync(field, 'focus');
+  await fireEventAsync.changeText(field, query);
 }
 
 function listStopNames({ plans }: InMemoryServer): string[][] {

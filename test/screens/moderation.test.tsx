@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { MAX_HOST_BIO_LENGTH } from '@wayfinch/common';
 import { AD, APPLICATION, KAI, SPAM_CASE } from '../inMemoryServer/moderationFixtures.ts';
 import { openReply } from './support/assistantSteps';
@@ -99,7 +99,7 @@ describe('moderator screen', () => {
     ]);
     await openSettingsRow('Moderation', server);
 
-    fireEvent(await screen.findByText('Post by Kai'), 'endReached');
+    await fireEventAsync(await screen.findByText('Post by Kai'), 'endReached');
 
     expect(await screen.findByText('A later report')).toBeOnTheScreen();
   });

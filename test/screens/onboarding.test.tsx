@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { MAX_DISPLAY_NAME_LENGTH, SIGN_IN_RESEND_INTERVAL_S } from '@wayfinch/common';
 import type { PermissionState } from '@wayfinch/mobile/src/adapters/locationSource';
 import { createInMemoryServer } from '../inMemoryServer/createInMemoryServer.ts';
@@ -69,7 +69,7 @@ describe('code', () => {
   it('signs in as soon as the code is complete', async () => {
     const { codeInput } = await openCodeScreen();
 
-    fireEvent.changeText(codeInput, IN_MEMORY_SIGN_IN_CODE);
+    await fireEventAsync.changeText(codeInput, IN_MEMORY_SIGN_IN_CODE);
 
     expect(await findExploreTab()).toBeOnTheScreen();
   });
@@ -77,7 +77,7 @@ describe('code', () => {
   it('shows "Wrong or expired code" for a refused code', async () => {
     const { codeInput } = await openCodeScreen();
 
-    fireEvent.changeText(codeInput, '000000');
+    await fireEventAsync.changeText(codeInput, '000000');
 
     expect(await screen.findByText('Wrong or expired code')).toBeOnTheScreen();
   });
@@ -85,7 +85,7 @@ describe('code', () => {
   it('keeps the code for Retry while the API is unreachable', async () => {
     const { codeInput, setIsOnline } = await openCodeScreen();
     setIsOnline(false);
-    fireEvent.changeText(codeInput, IN_MEMORY_SIGN_IN_CODE);
+    await fireEventAsync.changeText(codeInput, IN_MEMORY_SIGN_IN_CODE);
     await screen.findByText(/We can't reach Wayfinch/);
     setIsOnline(true);
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import type { PlaceDetail, User } from '@wayfinch/common';
 import { createPlaceDetail } from '../inMemoryServer/place.routes.ts';
 import { SAO_JORGE_CASTLE } from '../inMemoryServer/placeFixtures.ts';
@@ -94,7 +94,9 @@ describe('Place detail', () => {
     await openCastle(createServerWithCastle({ photos: [photo] }));
     await screen.findByText('Photo: Rui');
 
-    fireEvent(screen.getByLabelText(/photo 1 of 1/), 'error', { nativeEvent: { error: '404' } });
+    await fireEventAsync(screen.getByLabelText(/photo 1 of 1/), 'error', {
+      nativeEvent: { error: '404' },
+    });
 
     expect(screen.queryByText('Photo: Rui')).toBeNull();
   });
@@ -182,8 +184,11 @@ describe('drop a pin', () => {
     await renderApp({ server, routes: [PLAN_ROUTE] });
     await pressLabel('Add a stop');
     await pressText('Drop a pin');
-    fireEvent(await screen.findByLabelText('Map for the pin'), 'press', { lat: 38.72, lng: -9.15 });
-    fireEvent.changeText(screen.getByLabelText('Name'), name);
+    await fireEventAsync(await screen.findByLabelText('Map for the pin'), 'press', {
+      lat: 38.72,
+      lng: -9.15,
+    });
+    await fireEventAsync.changeText(screen.getByLabelText('Name'), name);
     await pressLabel('Use this spot');
     return () => server.plans.getPlan(PLAN_ID).stops.at(-1)?.place;
   }

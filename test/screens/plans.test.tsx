@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import BottomSheet from '@gorhom/bottom-sheet';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import type { NewPlan, NewStop, Place, Plan } from '@wayfinch/common';
 import type { MapViewProps } from '@wayfinch/mobile/src/adapters/mapView';
 import { RefreshControl } from 'react-native';
@@ -67,7 +67,7 @@ describe('the plan list', () => {
     await screen.findByText('City break');
     failRoute(server, 'GET /plans');
 
-    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+    await fireEventAsync(screen.UNSAFE_getByType(RefreshControl), 'refresh');
 
     expect(await screen.findByText(SERVER_ERROR_TEXT)).toBeOnTheScreen();
   });
@@ -183,7 +183,7 @@ describe('times', () => {
     await openPlan();
 
     await pressLabel('Start 09:30');
-    fireEvent.changeText(screen.getByLabelText('Start time picker'), '11:00');
+    await fireEventAsync.changeText(screen.getByLabelText('Start time picker'), '11:00');
 
     expect(screen.getByText('11:00 · 1 h 30')).toBeOnTheScreen();
   });
@@ -262,9 +262,13 @@ describe('a stop', () => {
   it('moves by an accessibility action', async () => {
     const { getStopNames } = await openPlan();
 
-    fireEvent(screen.getByLabelText(`Reorder ${LISBON_CATHEDRAL.name}`), 'accessibilityAction', {
-      nativeEvent: { actionName: 'moveUp' },
-    });
+    await fireEventAsync(
+      screen.getByLabelText(`Reorder ${LISBON_CATHEDRAL.name}`),
+      'accessibilityAction',
+      {
+        nativeEvent: { actionName: 'moveUp' },
+      },
+    );
 
     expect(getStopNames()).toEqual(getNames([LISBON_CATHEDRAL, SAO_JORGE_CASTLE, TIME_OUT_MARKET]));
   });

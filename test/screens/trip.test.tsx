@@ -1,11 +1,4 @@
-import {
-  act,
-  fireEvent,
-  fireEventAsync,
-  screen,
-  waitFor,
-  within,
-} from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 import type { Coordinates, NewPlan } from '@wayfinch/common';
 import type { AppAdapters } from '@wayfinch/mobile/src/adapters/appAdapters';
 import { createPlaceDetail } from '../inMemoryServer/place.routes.ts';
@@ -81,7 +74,7 @@ describe('Start trip', () => {
     await pressStartTrip({ stops });
 
     const sheet = await screen.findByLabelText('Which day are you starting?');
-    fireEvent.press(within(sheet).getByText('Day 2'));
+    await fireEventAsync.press(within(sheet).getByText('Day 2'));
 
     expect(await findNextStopText('Lisbon Cathedral')).toBeOnTheScreen();
   });

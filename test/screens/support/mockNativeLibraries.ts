@@ -1,9 +1,10 @@
 jest.mock('react-native-worklets', () =>
   jest.requireActual<object>('react-native-worklets/src/mock'),
 );
-// The shipped mock lacks these two hooks.
+// The shipped mock lacks two of these hooks, and its animated ref is not callable.
 jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual<object>('react-native-reanimated/mock'),
+  useAnimatedRef: () => () => undefined,
   useComposedEventHandler: jest.fn(),
   useReducedMotion: jest.fn(() => true),
 }));

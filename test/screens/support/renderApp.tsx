@@ -3,7 +3,7 @@ import { act, renderAsync } from '@testing-library/react-native';
 import type { AppAdapters } from '@wayfinch/mobile/src/adapters/appAdapters';
 import { App } from '@wayfinch/mobile/src/App';
 import type { TabParamList } from '@wayfinch/mobile/src/navigation/routes';
-import { createAppRuntime, type AppRuntime } from '@wayfinch/mobile/src/runtime/createAppRuntime';
+import { createAppRuntime } from '@wayfinch/mobile/src/runtime/createAppRuntime';
 import type { InMemoryServer } from '../../inMemoryServer/createInMemoryServer.ts';
 import { IN_MEMORY_SIGN_IN_CODE } from '../../inMemoryServer/user.routes.ts';
 import { createTestAdapters } from './createTestAdapters';
@@ -18,13 +18,6 @@ export interface RenderAppOptions {
   routes?: InitialState['routes'];
 }
 
-const runtimes: AppRuntime[] = [];
-
-// Ending the session stops the timers and subscriptions of every store.
-afterEach(() => {
-  for (const runtime of runtimes.splice(0)) runtime.sessionStore.setState({ session: null });
-});
-
 export function createTabRoute(tabName: keyof TabParamList) {
   return { name: 'Tabs', state: { routes: [{ name: tabName }] } };
 }
@@ -38,7 +31,6 @@ export async function renderApp({
 }: RenderAppOptions = {}) {
   const adapters = { ...createTestAdapters(server), ...adapterOverrides };
   const runtime = createAppRuntime(adapters);
-  runtimes.push(runtime);
   await runtime.sessionRestored;
 
   const { session, signIn } = runtime.sessionStore.getState();
