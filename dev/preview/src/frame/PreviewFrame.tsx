@@ -18,6 +18,12 @@ const phoneCss = `
   #phone, #phone [role='dialog'] > div { overflow: clip !important; }
   /* A phone detaches an inactive tab. A browser would still paint it and focus its controls. */
   #phone [style*='z-index: -1'] > [aria-hidden='true'] { visibility: hidden; }
+  /* A covered screen keeps its size, as on a phone. A height of 0 would collapse a drawer. */
+  #phone [style*='display: none']:has(> [aria-hidden='true']) {
+    display: flex !important;
+    visibility: hidden;
+    content-visibility: hidden;
+  }
   #phone * { scrollbar-width: none; }
   [data-testid='drag-handle'] { touch-action: none; cursor: grab; }
 `;
