@@ -4,6 +4,7 @@ import { saveScreenshot } from './saveScreenshot.ts';
 
 const FONT_SCALE = 1.3;
 const MAX_SIZE_PX = 48;
+const INPUT_RULE = `input, textarea { font-size: ${FONT_SCALE}rem !important; }`;
 /** Icons and the numbers on map pins keep their size on a phone. */
 const UNSCALED_SELECTOR = '[aria-hidden], .pigeon-overlays *';
 
@@ -20,11 +21,14 @@ function createScaleRules(property: string): string[] {
 
 test('main screens with 130% text', async ({ page, server }) => {
   test.slow();
-  await page.addInitScript((css) => {
-    const styleSheet = new CSSStyleSheet();
-    styleSheet.replaceSync(css);
-    document.adoptedStyleSheets.push(styleSheet);
-  }, ['font-size', 'line-height'].flatMap(createScaleRules).join('\n'));
+  await page.addInitScript(
+    (css) => {
+      const styleSheet = new CSSStyleSheet();
+      styleSheet.replaceSync(css);
+      document.adoptedStyleSheets.push(styleSheet);
+    },
+    [INPUT_RULE, ...createScaleRules('font-size'), ...createScaleRules('line-height')].join('\n'),
+  );
 
   await visitMainScreens(page, server, (screenName) =>
     saveScreenshot(page, `large-text-${screenName}`),

@@ -8,6 +8,8 @@ interface AppTextProps extends TextProps {
 }
 
 export const MAX_FONT_SCALE = 1.6;
+/** For the label of a narrow tile, where larger text would break inside a word. */
+export const MAX_TILE_FONT_SCALE = 1.2;
 
 export function AppText({
   variant = 'body',

@@ -53,5 +53,5 @@ export function Stepper({
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center' },
-  value: { minWidth: 64, fontVariant: ['tabular-nums'] },
+  value: { minWidth: 64, paddingHorizontal: 2, fontVariant: ['tabular-nums'] },
 });

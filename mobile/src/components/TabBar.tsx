@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../config/theme';
-import { AppText } from './AppText';
+import { AppText, MAX_TILE_FONT_SCALE } from './AppText';
 import { Icon } from './Icon';
 import { ScalePressable } from './ScalePressable';
 
@@ -12,8 +12,6 @@ const tabs = [
   { name: 'Community', icon: 'people' },
   { name: 'Passport', icon: 'ribbon' },
 ] as const;
-
-const MAX_LABEL_FONT_SCALE = 1.2;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation('common');
@@ -49,7 +47,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               variant="tag"
               color={color}
               numberOfLines={1}
-              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
             >
               {t(`tabs.${name}`)}
             </AppText>

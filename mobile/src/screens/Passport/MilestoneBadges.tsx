@@ -1,7 +1,7 @@
 import type { Badge } from '@wayfinch/common';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { AppText, MAX_TILE_FONT_SCALE } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { SectionHeader } from '../../components/SectionHeader';
 import { TextLink } from '../../components/TextLink';
@@ -27,7 +27,12 @@ export function MilestoneBadges({ badges }: { badges: Badge[] }) {
         {selectSectionBadges(badges, 'milestones').map((badge) => (
           <Card key={badge.code} isPadded={false} onPress={openBadges} style={styles.tile}>
             <BadgeIllustration badge={badge} size={42} />
-            <AppText variant="captionStrong" align="center" style={styles.name}>
+            <AppText
+              variant="captionStrong"
+              align="center"
+              maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
+              style={styles.name}
+            >
               {formatBadgeName(badge)}
             </AppText>
             <AppText

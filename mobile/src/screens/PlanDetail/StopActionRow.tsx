@@ -1,7 +1,7 @@
 import type { Plan, PlanDay, Stop } from '@wayfinch/common';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { AppText, MAX_TILE_FONT_SCALE } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
 import { ScalePressable, type ScalePressableProps } from '../../components/ScalePressable';
 import { colors, radii, spacing } from '../../config/theme';
@@ -54,7 +54,7 @@ function ActionTile({
   return (
     <ScalePressable aria-label={label} style={styles.tile} {...pressableProps}>
       <Icon name={icon} color={colors.link} />
-      <AppText variant="overline" align="center" numberOfLines={2}>
+      <AppText variant="overline" align="center" maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}>
         {label}
       </AppText>
     </ScalePressable>
@@ -62,11 +62,12 @@ function ActionTile({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 6 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   tile: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     gap: spacing.xs,
+    paddingHorizontal: 2,
     paddingVertical: 10,
     borderRadius: radii.tile,
     backgroundColor: colors.raised,

@@ -81,7 +81,7 @@ export function NextStopCard({ tripDay, stop }: NextStopCardProps) {
 function StopActions({ tripDay, stop }: NextStopCardProps) {
   const { t } = useTranslation(['trip', 'common']);
   const { markDone, skipStop, moveToTomorrow } = useStopActions(tripDay, stop);
-  const appearance = { variant: 'cardGhost', size: 'medium' } as const;
+  const appearance = { variant: 'cardGhost', size: 'small' } as const;
 
   return (
     <View style={styles.actions}>
@@ -113,6 +113,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-around',
-    marginHorizontal: -spacing.md,
+    marginHorizontal: -spacing.lg,
   },
 });

@@ -97,6 +97,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: colors.controlOutline,
