@@ -16,35 +16,37 @@ function getStatementName(text: string): string | undefined {
   return statementNameByText.get(text);
 }
 
-function createPreparingClient(client: pg.PoolClient): PostgresPoolClient {
-  let hasStaleStatement = false;
+class PreparingClient implements PostgresPoolClient {
+  readonly #client: pg.PoolClient;
+  #hasStaleStatement = false;
 
-  async function runStatement(text: string, values: unknown[]): Promise<pg.QueryResult> {
+  constructor(client: pg.PoolClient) {
+    this.#client = client;
+  }
+
+  query<Row>(text: string, values: readonly unknown[]): Promise<PostgresQueryResult<Row>>;
+  query<Row>(cursor: PostgresCursor<Row>): PostgresCursor<Row>;
+  query(text: unknown, values: readonly unknown[] = []): unknown {
+    if (typeof text !== 'string') throw new TypeError('text must be a string, received a cursor');
+
     // A text without parameters may hold several statements, which cannot be prepared.
     const name = values.length > 0 ? getStatementName(text) : undefined;
-    try {
-      return await client.query({ name, text, values });
-    } catch (error) {
-      hasStaleStatement ||=
+    return this.#client.query({ name, text }, [...values]).catch((error: unknown) => {
+      this.#hasStaleStatement ||=
         error instanceof pg.DatabaseError && error.code === SQLSTATE_FEATURE_NOT_SUPPORTED;
       throw error;
-    }
+    });
   }
 
-  function query<Row>(text: string, values: readonly unknown[]): Promise<PostgresQueryResult<Row>>;
-  function query<Row>(cursor: PostgresCursor<Row>): PostgresCursor<Row>;
-  function query(text: unknown, values: readonly unknown[] = []): unknown {
-    if (typeof text !== 'string') throw new TypeError('text must be a string, received a cursor');
-    return runStatement(text, [...values]);
+  release(isBroken?: boolean): void {
+    this.#client.release(this.#hasStaleStatement || isBroken);
   }
-
-  return { query, release: (isBroken) => client.release(hasStaleStatement || isBroken) };
 }
 
 /** Adapts `pool` for Kysely, so that a connection parses a statement once and can reuse its plan. */
 export function createPreparingPool(pool: pg.Pool): PostgresPool {
   return {
-    connect: async () => createPreparingClient(await pool.connect()),
+    connect: async () => new PreparingClient(await pool.connect()),
     end: () => pool.end(),
   };
 }

@@ -13,6 +13,7 @@ const MAX_TOWN_RADIUS_M = 4000;
 /** A lighter name is found only when it is typed in full. */
 const MIN_PREFIX_MATCH_WEIGHT = 15_000;
 const MAX_PREFIX_MATCH_COUNT = 40;
+const LAST_CODE_POINT = '\u{10ffff}';
 
 export type CityRow = Tables['cities'];
 export type CityNameRow = Tables['cityNames'];
@@ -73,14 +74,16 @@ export function listCitiesByNames(database: Database, names: string[]): Promise<
     .execute();
 }
 
+/** Unlike LIKE and parameters, a range and literals let PostgreSQL reuse the query plan. */
 export function listCitiesByPrefix(database: Database, prefix: string): Promise<WeightedCity[]> {
   const heaviestNames = database
     .selectFrom('cityNames')
     .select(['cityId', 'weight'])
-    .where('name', 'like', `${prefix}%`)
-    .where('weight', '>=', MIN_PREFIX_MATCH_WEIGHT)
+    .where('name', '>=', prefix)
+    .where('name', '<', prefix + LAST_CODE_POINT)
+    .where('weight', '>=', sql.lit(MIN_PREFIX_MATCH_WEIGHT))
     .orderBy('weight', 'desc')
-    .limit(MAX_PREFIX_MATCH_COUNT);
+    .limit(sql.lit(MAX_PREFIX_MATCH_COUNT));
   return database
     .selectFrom(heaviestNames.as('names'))
     .innerJoin('cities', 'cities.id', 'names.cityId')
@@ -94,11 +97,12 @@ export async function findCitiesAt(
   database: Database,
   positions: Coordinates[],
 ): Promise<(CityRow | undefined)[]> {
+  const positionsJson = JSON.stringify(positions, ['lat', 'lng']);
   const isCityWithin = (radiusM: number) => sql`
     project_mercator(cities.lat, cities.lng) <@ circle(origin, ${sql.lit(radiusM)} / scale_m)`;
   const { rows } = await sql<CityRow & { positionNumber: number }>`
     SELECT position_number, city.*
-    FROM unnest(${positions.map(({ lat }) => lat)}::float8[], ${positions.map(({ lng }) => lng)}::float8[])
+    FROM ROWS FROM (json_to_recordset(${positionsJson}) AS (lat float8, lng float8))
       WITH ORDINALITY AS positions(lat, lng, position_number),
     LATERAL (
       SELECT project_mercator(lat, lng) AS origin,

@@ -34,9 +34,10 @@ export async function listVisiblePhotos(
   placeIds: string[],
   viewerId: string,
 ): Promise<(PlacePhoto & { placeId: string })[]> {
+  // The subquery hides the length of placeIds from the planner, which can then reuse its plan.
   const { rows } = await sql<Omit<PlacePhoto, 'url'> & { placeId: string }>`
     SELECT photos.*
-    FROM unnest(${placeIds}::uuid[]) AS requested(id),
+    FROM unnest((SELECT ${placeIds}::uuid[])) AS requested(id),
     LATERAL (
       SELECT place_id, image_id, width, height, coalesce(credit, display_name, '') AS credit
       FROM place_photos

@@ -83,9 +83,9 @@ export function listProminentMatches(database: Database, tsQuery: string): Promi
     .selectFrom('places')
     .select(SEARCH_ROW_COLUMNS)
     .where(matchesTsQuery(tsQuery))
-    .where('prominence', '>=', MIN_PROMINENT_VALUE)
+    .where('prominence', '>=', sql.lit(MIN_PROMINENT_VALUE))
     .orderBy('prominence', 'desc')
-    .limit(SHORTLIST_SIZE)
+    .limit(sql.lit(SHORTLIST_SIZE))
     .execute();
 }
 
@@ -98,14 +98,14 @@ export function listNearestMatches(
   const nearestPlaces = database
     .selectFrom('places')
     .select([...SEARCH_ROW_COLUMNS, 'searchVector'])
-    .where('isListed', '=', true)
+    .where('isListed', '=', sql.lit(true))
     .orderBy(measureLocationDistance(position))
-    .limit(NEAREST_SCAN_COUNT);
+    .limit(sql.lit(NEAREST_SCAN_COUNT));
   return database
     .selectFrom(nearestPlaces.as('nearestPlaces'))
     .select(SEARCH_ROW_COLUMNS)
     .where(matchesTsQuery(tsQuery))
-    .limit(SHORTLIST_SIZE)
+    .limit(sql.lit(SHORTLIST_SIZE))
     .execute();
 }
 
@@ -114,7 +114,6 @@ export async function listIndexedWords(database: Database, words: string[]): Pro
   const rows = await database
     .selectFrom('searchWords')
     .select('word')
-
     .where('word', '=', createAnyOperand(words))
     .execute();
   return rows.map((row) => row.word);

@@ -73,17 +73,19 @@ export async function findPlan(
   return row && { ...row, ...formatTimestamps(row) };
 }
 
-export async function findStopPlanId(
-  database: Database,
+/** Locks the plan of `stopId` as `lockPlanRow` does, and returns its id. */
+export async function lockStopPlanRow(
+  transaction: Database,
   userId: string,
   stopId: string,
 ): Promise<string | undefined> {
-  const row = await database
+  const row = await transaction
     .selectFrom('stops')
     .innerJoin('plans', 'plans.id', 'stops.planId')
     .select('planId')
     .where('stops.id', '=', stopId)
     .where(canOpenPlan(userId))
+    .forNoKeyUpdate('plans')
     .executeTakeFirst();
   return row?.planId;
 }

@@ -22,10 +22,10 @@ import type { Dependencies } from '../../dependencies.ts';
 import {
   deletePlanRow,
   findPlan,
-  findStopPlanId,
   insertPlanRow,
   listPlanSummaries,
   lockPlanRow,
+  lockStopPlanRow,
   updatePlanRow,
 } from '../../models/plan.model.ts';
 import { getMemberFolder, hasMember, lockMemberFolder } from '../folders/folderAccess.ts';
@@ -55,6 +55,12 @@ export async function listPlans(
 
 async function lockPlan(transaction: Database, userId: string, planId: string): Promise<Plan> {
   await lockPlanRow(transaction, planId);
+  return getPlan({ database: transaction }, userId, planId);
+}
+
+async function lockStopPlan(transaction: Database, userId: string, stopId: string): Promise<Plan> {
+  const planId = await lockStopPlanRow(transaction, userId, stopId);
+  if (!planId) throw new ApiError('NOT_FOUND', `Stop ${stopId} does not exist`);
   return getPlan({ database: transaction }, userId, planId);
 }
 
@@ -102,15 +108,15 @@ export function createPlan(
   });
 }
 
-export function editPlan(
+function commitEdit(
   dependencies: Dependencies,
   requester: Requester,
-  planId: string,
   request: EditRequest,
+  lockEditedPlan: (transaction: Database) => Promise<Plan>,
 ): Promise<PlanDelta> {
   const { userId } = requester;
   return runIdempotently(dependencies, requester, planDeltaSchema, async (transaction) => {
-    const previousPlan = await lockPlan(transaction, userId, planId);
+    const previousPlan = await lockEditedPlan(transaction);
     assertEditApplies(previousPlan, request);
     const input = { ...request, userId, createdAt: dependencies.clock.now().toISOString() };
     const plan = await buildNextVersion(transaction, previousPlan, input);
@@ -127,15 +133,26 @@ export function editPlan(
   });
 }
 
-export async function editStop(
+export function editPlan(
+  dependencies: Dependencies,
+  requester: Requester,
+  planId: string,
+  request: EditRequest,
+): Promise<PlanDelta> {
+  return commitEdit(dependencies, requester, request, (transaction) =>
+    lockPlan(transaction, requester.userId, planId),
+  );
+}
+
+export function editStop(
   dependencies: Dependencies,
   requester: Requester,
   stopId: string,
   request: UpdateStopRequest,
 ): Promise<PlanDelta> {
-  const planId = await findStopPlanId(dependencies.database, requester.userId, stopId);
-  if (!planId) throw new ApiError('NOT_FOUND', `Stop ${stopId} does not exist`);
-  return editPlan(dependencies, requester, planId, toStopEditRequest(stopId, request));
+  return commitEdit(dependencies, requester, toStopEditRequest(stopId, request), (transaction) =>
+    lockStopPlan(transaction, requester.userId, stopId),
+  );
 }
 
 export async function deletePlan(
