@@ -5,9 +5,9 @@ import { StyleSheet } from 'react-native';
 import { BottomActionBar } from '../../components/BottomActionBar';
 import { Button } from '../../components/Button';
 import { FieldError } from '../../components/FieldError';
+import { FormScreen } from '../../components/FormScreen';
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { OfflineBanner } from '../../components/OfflineBanner';
-import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TextField } from '../../components/TextField';
 import { spacing } from '../../config/theme';
@@ -59,10 +59,10 @@ export function PostComposerScreen() {
   );
 
   return (
-    <Screen header={<ComposerHeader />} footer={footer} isScrollable contentStyle={styles.form}>
+    <FormScreen header={<ComposerHeader />} footer={footer} contentStyle={styles.form}>
       <PostFields {...form} errors={showsErrors ? errors : {}} />
       <TermsSheet {...consentSheetProps} />
-    </Screen>
+    </FormScreen>
   );
 }
 

@@ -7,8 +7,8 @@ import { BottomActionBar } from '../../components/BottomActionBar';
 import { Button } from '../../components/Button';
 import { DiscardChangesGuard } from '../../components/DiscardChangesGuard';
 import { FieldError } from '../../components/FieldError';
+import { FormScreen } from '../../components/FormScreen';
 import { OfflineBanner } from '../../components/OfflineBanner';
-import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { TextField } from '../../components/TextField';
 import { spacing } from '../../config/theme';
@@ -51,8 +51,7 @@ export function HostFormScreen({ navigation, route }: RootScreenProps<'HostForm'
   }
 
   return (
-    <Screen
-      isScrollable
+    <FormScreen
       header={
         <>
           <ScreenHeader title={isHost ? t('host.form.profileTitle') : t('host.form.title')} />
@@ -98,7 +97,7 @@ export function HostFormScreen({ navigation, route }: RootScreenProps<'HostForm'
         onChange={(languages) => form.changeValues({ languages })}
       />
       <DiscardChangesGuard hasChanges={form.isEdited && !submission.isSuccess} />
-    </Screen>
+    </FormScreen>
   );
 }
 

@@ -6,10 +6,10 @@ import { BottomActionBar } from '../../components/BottomActionBar';
 import { Button } from '../../components/Button';
 import { DiscardChangesGuard } from '../../components/DiscardChangesGuard';
 import { FieldError } from '../../components/FieldError';
+import { FormScreen } from '../../components/FormScreen';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { OfflineBanner } from '../../components/OfflineBanner';
-import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { TextField } from '../../components/TextField';
 import { spacing } from '../../config/theme';
@@ -49,7 +49,7 @@ export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>
   );
 
   return (
-    <Screen isScrollable header={header} footer={footer} contentStyle={styles.content}>
+    <FormScreen header={header} footer={footer} contentStyle={styles.content}>
       <AvatarEditor />
       <TextField
         label={t('onboarding:name.label')}
@@ -74,7 +74,7 @@ export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>
         <ListRow title={t('profile.email')} subtitle={email} icon="mail" />
       </ListGroup>
       <DiscardChangesGuard hasChanges={form.hasUnsavedChanges} />
-    </Screen>
+    </FormScreen>
   );
 }
 
