@@ -2,14 +2,17 @@ import notifee, { AuthorizationStatus, EventType } from '@notifee/react-native';
 import { createNativeGuideNotifier } from '@wayfinch/mobile/src/native/createNativeGuideNotifier';
 import { nativeBackgroundLocation } from '@wayfinch/mobile/src/native/nativeBackgroundLocation';
 import { nativeLocationSource } from '@wayfinch/mobile/src/native/nativeLocationSource';
+import { nativeSpeechSynthesizer } from '@wayfinch/mobile/src/native/nativeSpeechSynthesizer';
 import { APPROACH_TASK_NAME, GEOFENCE_TASK_NAME } from '@wayfinch/mobile/src/tasks/taskNames';
 import * as Location from 'expo-location';
+import { speak } from 'expo-speech';
 import { isTaskRegisteredAsync, unregisterTaskAsync } from 'expo-task-manager';
 import { Platform } from 'react-native';
 
 jest.mock('@notifee/react-native', () =>
   jest.requireActual<object>('@notifee/react-native/jest-mock'),
 );
+jest.mock('expo-speech', () => ({ speak: jest.fn() }));
 jest.mock('expo-task-manager', () => ({
   isTaskRegisteredAsync: jest.fn(),
   unregisterTaskAsync: jest.fn(),
@@ -163,4 +166,27 @@ describe('createNativeGuideNotifier', () => {
       expect(listener.mock.calls).toEqual([['castle']]);
     },
   );
+});
+
+describe('nativeSpeechSynthesizer', () => {
+  const UTTERANCE = { text: 'Look up.', language: 'en', onWordStart: jest.fn() } as const;
+
+  it('rejects an utterance that has not started after 10 s', async () => {
+    const result = nativeSpeechSynthesizer.speakUtterance(UTTERANCE);
+
+    jest.advanceTimersByTime(10_000);
+
+    await expect(result).rejects.toThrow('Speech did not start');
+  });
+
+  it('lets a started utterance run for longer than 10 s', async () => {
+    const result = nativeSpeechSynthesizer.speakUtterance(UTTERANCE);
+    const options = jest.mocked(speak).mock.lastCall?.[1];
+
+    options?.onStart?.();
+    jest.advanceTimersByTime(20_000);
+    options?.onDone?.();
+
+    await expect(result).resolves.toBe('finished');
+  });
 });
