@@ -197,6 +197,10 @@ describe('a follow-up', () => {
 });
 
 describe('a conversation', () => {
+  it('reads the chip of a small town', async () => {
+    expect((await getLastReply(['5 days in Bali', 'Ubud, Indonesia'])).text).toContain('for Ubud');
+  });
+
   it.each([
     [['2 days in Lisbon, museums'], '2 days in Lisbon'],
     [['Kyoto temples at a slow pace'], '2 days in Kyoto'],

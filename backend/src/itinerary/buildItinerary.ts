@@ -1,4 +1,4 @@
-import { groupBy, sortBy, sumBy } from 'es-toolkit';
+import { groupBy, partition, sortBy, sumBy } from 'es-toolkit';
 import { isMainSight } from './candidateRules.ts';
 import { createItineraryDay } from './day/createItineraryDay.ts';
 import { createDayContexts, type DayContext } from './day/dayContext.ts';
@@ -48,14 +48,15 @@ function isUnderfilled({ route, context }: DayDraft): boolean {
   return getSightMinutes(route) < Math.min(MIN_DAY_SIGHT_MINUTES, windowMinutes * MIN_WINDOW_SHARE);
 }
 
-/** Removes the empty days at once, or else one day, whose sights may then fill the others. */
+/** Removes the empty days, and half of the sparse ones, whose sights may then fill the others. */
 function getReducedDayCount({ dayCount }: Stay, stayDrafts: DayDraft[]): number {
-  const underfilledDrafts = stayDrafts.filter(isUnderfilled);
-  const emptyDayCount = underfilledDrafts.filter(
+  const [emptyDrafts, sparseDrafts] = partition(
+    stayDrafts.filter(isUnderfilled),
     ({ route }) => getSightMinutes(route) === 0,
-  ).length;
-  if (emptyDayCount > 0) return dayCount - emptyDayCount;
-  return Math.max(Math.min(1, dayCount), dayCount - Math.ceil(underfilledDrafts.length / 2));
+  );
+  const nonEmptyDayCount = dayCount - emptyDrafts.length;
+  if (nonEmptyDayCount === 0) return 0;
+  return Math.max(1, nonEmptyDayCount - Math.ceil(sparseDrafts.length / 2));
 }
 
 /** Plans the trip, and plans it again with shorter stays for as long as a day is underfilled. */

@@ -92,6 +92,15 @@ it('keeps the museums of a museum trip for more food', () => {
   expect(countCategory(revised, 'museum')).toBe(countCategory(original, 'museum'));
 });
 
+it('adds no sight for a later start', () => {
+  const reduced = applyOperation({ type: 'removePlace', placeId: MONASTERY_ID });
+  const conditions = { dayStartTime: '10:30' };
+
+  const revised = applyOperation({ type: 'setConditions', conditions, dayNumber: 2 }, reduced);
+
+  expect(countSights(revised)).toEqual(countSights(reduced));
+});
+
 it('swaps two days', () => {
   const undated = buildTrip('lisbon', 2);
 

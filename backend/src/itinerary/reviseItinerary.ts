@@ -1,5 +1,4 @@
 import type { Itinerary, ReviseItineraryInput, RevisionOperation } from './itinerary.types.ts';
-import { createRegionLookup } from './region.ts';
 import { addDay, removeDay, setStartDate, swapDays } from './revision/calendarOperations.ts';
 import {
   decreaseInterest,
@@ -8,10 +7,13 @@ import {
 } from './revision/interestOperations.ts';
 import { fillDay, lightenDay, setPace } from './revision/paceOperations.ts';
 import { removePlace, schedulePlace, swapPlace } from './revision/placeOperations.ts';
-import { addNotices, type RevisionResult, type RevisionState } from './revision/revisionState.ts';
+import {
+  addNotices,
+  createRevisionState,
+  type RevisionResult,
+  type RevisionState,
+} from './revision/revisionState.ts';
 import { setConditions } from './revision/setConditions.ts';
-
-type RevisionSubject = Omit<ReviseItineraryInput, 'operations'>;
 
 function runOperation(state: RevisionState, operation: RevisionOperation): RevisionResult {
   const dayNumber = 'dayNumber' in operation ? operation.dayNumber : null;
@@ -56,24 +58,9 @@ function applyOperation(state: RevisionState, operation: RevisionOperation): Rev
   return addNotices(state, [{ type: 'revisionNotApplied', operation, cause: result }]);
 }
 
-function createState({ itinerary, destinations }: RevisionSubject): RevisionState {
-  return { ...itinerary, notices: [], destinations, getRegion: createRegionLookup(destinations) };
-}
-
 /** Applies `operations` in order. The notices of the result concern this revision only. */
 export function reviseItinerary(input: ReviseItineraryInput): Itinerary {
-  const { preferences, days, notices } = input.operations.reduce(
-    applyOperation,
-    createState(input),
-  );
+  const initialState = createRevisionState(input);
+  const { preferences, days, notices } = input.operations.reduce(applyOperation, initialState);
   return { preferences, days, notices };
-}
-
-/** Tries each of `operations` alone, and returns the first that would succeed. */
-export function findApplicableOperation<Operation extends RevisionOperation>(
-  subject: RevisionSubject,
-  operations: Operation[],
-): Operation | undefined {
-  const state = createState(subject);
-  return operations.find((operation) => typeof runOperation(state, operation) !== 'string');
 }

@@ -117,3 +117,7 @@ export function addDay(state: RevisionState, requestedId: string | null): Revisi
   const dayNotices = itinerary.notices.filter((notice) => 'dayNumber' in notice);
   return redateDays(addNotices({ ...state, days: itinerary.days }, dayNotices), dayIndex + 1);
 }
+
+export function canAddDay(state: RevisionState): boolean {
+  return typeof addDay(state, null) !== 'string';
+}

@@ -11,8 +11,8 @@ import { addNotices, listContexts, updateDays, type RevisionState } from './revi
 export type RouteEdit = (route: Route, context: DayContext, unused: Candidate[]) => Route;
 
 function listUnusedCandidates({ days }: RevisionState, { region }: DayContext): Candidate[] {
-  const usedIds = listPlaceIds(days);
-  return region.candidates.filter(({ id }) => !usedIds.includes(id));
+  const usedIds = new Set(listPlaceIds(days));
+  return region.candidates.filter(({ id }) => !usedIds.has(id));
 }
 
 function hasValidTimes(state: RevisionState, day: ItineraryDay, context: DayContext): boolean {
@@ -53,13 +53,32 @@ function editDay(
   );
 }
 
+function listDaysWithContexts(state: RevisionState, dayNumber: number | null) {
+  return zip(state.days, listContexts(state)).filter(
+    ([day]) => dayNumber === null || day.dayNumber === dayNumber,
+  );
+}
+
 /** Applies `editRoute` to one day, or to every day in turn when `dayNumber` is null. */
 export function editDays(
   state: RevisionState,
   dayNumber: number | null,
   editRoute: RouteEdit,
 ): RevisionState {
-  return zip(state.days, listContexts(state))
-    .filter(([day]) => dayNumber === null || day.dayNumber === dayNumber)
-    .reduce((current, [day, context]) => editDay(current, day, context, editRoute), state);
+  return listDaysWithContexts(state, dayNumber).reduce(
+    (current, [day, context]) => editDay(current, day, context, editRoute),
+    state,
+  );
+}
+
+/** True when `editDays` would change a route. Much faster, since it orders and times no day. */
+export function canEditDays(
+  state: RevisionState,
+  dayNumber: number | null,
+  editRoute: RouteEdit,
+): boolean {
+  return listDaysWithContexts(state, dayNumber).some(([day, context]) => {
+    const route = restoreRoute(state, day, context);
+    return editRoute(route, context, listUnusedCandidates(state, context)) !== route;
+  });
 }

@@ -5,7 +5,7 @@ import { addBestSight } from '../day/addSights.ts';
 import type { DayContext } from '../day/dayContext.ts';
 import type { Route } from '../day/visits.ts';
 import type { Candidate } from '../itinerary.types.ts';
-import { editDays } from './editDays.ts';
+import { canEditDays, editDays } from './editDays.ts';
 import { raisePace } from './paceOperations.ts';
 import { removeVisits } from './restoreRoute.ts';
 import {
@@ -57,6 +57,12 @@ function addMatchToDay(state: RevisionState, interest: Interest, dayNumber: numb
     if (!hasSameDays(baseState, revisedState)) return revisedState;
   }
   return state;
+}
+
+export function canIncreaseInterest(state: RevisionState, interest: Interest): boolean {
+  return canEditDays(raisePace(state, null), null, (route, context, unused) =>
+    addMatchingSight(route, interest, unused, context),
+  );
 }
 
 export function increaseInterest(

@@ -4,7 +4,7 @@ import type { DayContext } from '../day/dayContext.ts';
 import { isWithinLimits } from '../day/insertVisit.ts';
 import { listSights, type Route } from '../day/visits.ts';
 import { FASTER_PACE, PACE_LIMITS, SLOWER_PACE } from '../paceLimits.ts';
-import { editDays } from './editDays.ts';
+import { canEditDays, editDays } from './editDays.ts';
 import { removeVisits } from './restoreRoute.ts';
 import {
   hasSameDays,
@@ -27,6 +27,10 @@ function trimToLimits(route: Route, context: DayContext): Route {
   return shorterRoute === route ? route : trimToLimits(shorterRoute, context);
 }
 
+export function canLightenDay(state: RevisionState, dayNumber: number): boolean {
+  return canEditDays(state, dayNumber, removeLeastValuableSight);
+}
+
 export function lightenDay(state: RevisionState, dayNumber: number): RevisionResult {
   const slowerState = updateDays(state, dayNumber, ({ pace }) => ({ pace: SLOWER_PACE[pace] }));
   const revisedState = editDays(slowerState, dayNumber, (route, context) =>
@@ -35,7 +39,7 @@ export function lightenDay(state: RevisionState, dayNumber: number): RevisionRes
   return hasSameDays(slowerState, revisedState) ? 'nothingToChange' : revisedState;
 }
 
-export function raisePace(state: RevisionState, dayNumber: number): RevisionState {
+export function raisePace(state: RevisionState, dayNumber: number | null): RevisionState {
   return updateDays(state, dayNumber, ({ pace }) => ({ pace: FASTER_PACE[pace] }));
 }
 

@@ -6,9 +6,10 @@ import type {
   ItineraryDestination,
   ItineraryNotice,
   ItineraryPreferences,
+  ReviseItineraryInput,
   RevisionFailureCause,
 } from '../itinerary.types.ts';
-import type { RegionLookup } from '../region.ts';
+import { createRegionLookup, type RegionLookup } from '../region.ts';
 
 export interface RevisionState extends Itinerary {
   destinations: ItineraryDestination[];
@@ -17,6 +18,13 @@ export interface RevisionState extends Itinerary {
 
 /** A cause means that the operation changed nothing. */
 export type RevisionResult = RevisionState | RevisionFailureCause;
+
+export function createRevisionState({
+  itinerary,
+  destinations,
+}: Omit<ReviseItineraryInput, 'operations'>): RevisionState {
+  return { ...itinerary, notices: [], destinations, getRegion: createRegionLookup(destinations) };
+}
 
 export function listContexts({ days, preferences, getRegion }: RevisionState): DayContext[] {
   return createDayContexts(days, preferences, getRegion);

@@ -1,4 +1,4 @@
-import { omitBy, zip } from 'es-toolkit';
+import { omitBy } from 'es-toolkit';
 import { EXPENSIVE_PRICE_LEVEL, isEligible, isRequired, matchesKind } from '../candidateRules.ts';
 import { addSights } from '../day/addSights.ts';
 import type { Candidate, TripConditions } from '../itinerary.types.ts';
@@ -34,15 +34,10 @@ function storeConditions(state: RevisionState, { conditions, dayNumber }: Condit
   }));
 }
 
-/** Replaces the stops that the new conditions rule out, and refills a day whose hours changed. */
+/** Replaces the stops that the new conditions rule out, and refills a day that gained hours. */
 export function setConditions(state: RevisionState, change: ConditionsChange): RevisionState {
   const updatedState = storeConditions(state, change);
-  const retimedDayNumbers = zip(listContexts(state), listContexts(updatedState))
-    .filter(
-      ([old, updated]) =>
-        old.startMinute !== updated.startMinute || old.endMinute !== updated.endMinute,
-    )
-    .map(([{ dayNumber }]) => dayNumber);
+  const previousContexts = listContexts(state);
 
   return editDays(updatedState, change.dayNumber, (route, context, unused) => {
     const removedVisits = route.filter(
@@ -52,8 +47,16 @@ export function setConditions(state: RevisionState, change: ConditionsChange): R
     );
     const replacements = unused.filter((candidate) => !isUnsuitable(candidate, change.conditions));
     const suitableRoute = replaceVisits(route, removedVisits, replacements, context);
-    if (!retimedDayNumbers.includes(context.dayNumber)) return suitableRoute;
+    const previous = previousContexts[context.dayNumber - 1] ?? context;
+    const { startMinute, endMinute } = context;
+    if (startMinute === previous.startMinute && endMinute === previous.endMinute)
+      return suitableRoute;
+
+    const isExtended = startMinute < previous.startMinute || endMinute > previous.endMinute;
+    const filledRoute = isExtended
+      ? addSights(suitableRoute, replacements, context)
+      : suitableRoute;
     // A copy, so that the day gets new times even when it keeps its stops.
-    return [...addMissingMeals(addSights(suitableRoute, replacements, context), unused, context)];
+    return [...addMissingMeals(filledRoute, unused, context)];
   });
 }

@@ -130,8 +130,11 @@ function reselectMeal({ route, context }: DayDraft, unused: Candidate[]): Route 
  */
 export function planDays(candidates: Candidate[], contexts: DayContext[]): DayDraft[] {
   const drafts = createDrafts(candidates, contexts);
+  // A day for which no sights are left stays empty, but a travel day still gets its meals.
+  const activeDrafts = drafts.filter(({ area, context }) => area.length > 0 || context.isTravelDay);
   const runPhase = (reviseRoute: (draft: DayDraft, unused: Candidate[]) => Route) => {
-    for (const draft of drafts) draft.route = reviseRoute(draft, listUnused(candidates, drafts));
+    for (const draft of activeDrafts)
+      draft.route = reviseRoute(draft, listUnused(candidates, drafts));
   };
 
   addMainSights(candidates, drafts, CORE_SIGHT_COUNT);

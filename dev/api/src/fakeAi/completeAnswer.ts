@@ -80,7 +80,9 @@ export function completeAnswer(
   if (question === sentences.whichDestination && !/\d/.test(answer)) {
     return `${sentences.tripTo(answer)}. ${previousMessage}`;
   }
-  if (option || !pendingTrip) return answer;
+  if (!pendingTrip) return answer;
+  // With no cue before it, a small town as in "Ubud, Indonesia" is not read as a name.
+  if (option) return answer.includes(',') ? sentences.tripTo(answer) : answer;
   if (/^\d+$/.test(answer)) return sentences.tripLength(answer);
   return isName ? sentences.tripTo(answer) : answer;
 }

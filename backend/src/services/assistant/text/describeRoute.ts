@@ -14,8 +14,9 @@ import {
 
 const MAX_PHRASE_COUNT = 4;
 
-function sumMinutes(places: CandidatePlace[], isCounted: (place: CandidatePlace) => boolean) {
-  return sumBy(places.filter(isCounted), ({ durationMinutes }) => durationMinutes);
+function sumInterestMinutes(sights: CandidatePlace[], interest: Interest): number {
+  const matches = sights.filter((sight) => getInterests(sight).includes(interest));
+  return sumBy(matches, ({ durationMinutes }) => durationMinutes);
 }
 
 /** Returns the one of `interests` on which `sights` spend the most time. */
@@ -23,7 +24,7 @@ function findMainInterest(sights: CandidatePlace[], interests: Interest[]): Inte
   const coveredInterests = sights.flatMap(getInterests);
   return maxBy(
     interests.filter((interest) => coveredInterests.includes(interest)),
-    (interest) => sumMinutes(sights, (sight) => getInterests(sight).includes(interest)),
+    (interest) => sumInterestMinutes(sights, interest),
   );
 }
 
@@ -31,9 +32,7 @@ function findMainInterest(sights: CandidatePlace[], interests: Interest[]): Inte
 function findDayTheme(trip: ScheduledTrip, day: ItineraryDay, usedValues: Set<string | undefined>) {
   const isNew = (value: string) => !usedValues.has(value);
   const sights = listSights(day.stops).map(({ placeId }) => getTripPlace(trip, placeId));
-  const district = maxBy(day.districts.filter(isNew), (name) =>
-    sumMinutes(sights, (sight) => sight.district === name),
-  );
+  const district = day.districts.find(isNew);
   const districtSights = sights.filter((sight) => sight.district === district);
   const primaryInterests = uniq(districtSights.flatMap((sight) => getInterests(sight).slice(0, 1)));
   const interest =

@@ -1,8 +1,9 @@
-import { normalizeText } from '@wayfinch/common';
+import { computeDistanceM, normalizeText } from '@wayfinch/common';
 import type { CandidatePlace } from '../../../models/place.model.ts';
 import type { TripDestination } from './tripDestinations.ts';
 
 const MAIN_DISTRICT_SIGHT_COUNT = 2;
+const MAX_NEARBY_DISTANCE_M = 1200;
 
 /** Returns the places of the district `name`, the most prominent sights first. */
 export function listDistrictPlaces(
@@ -29,4 +30,17 @@ export function listMainDistrictSights(
   name: string,
 ): CandidatePlace[] {
   return listDistrictPlaces(destinations, name).slice(0, MAIN_DISTRICT_SIGHT_COUNT);
+}
+
+/** Returns the sights that are more than a short walk from every one of `places`. */
+export function listDistantSights(
+  destinations: TripDestination[],
+  places: CandidatePlace[],
+): CandidatePlace[] {
+  return destinations
+    .flatMap(({ candidates }) => candidates)
+    .filter(({ mealTypes }) => mealTypes.length === 0)
+    .filter((sight) =>
+      places.every((place) => computeDistanceM(place, sight) > MAX_NEARBY_DISTANCE_M),
+    );
 }

@@ -74,31 +74,23 @@ function getPreferences(
   };
 }
 
-/** Returns the position that the first day stays near, for a trip that does not start at the user. */
-function findOrigin(
-  [firstStay]: DestinationStay[],
-  districtPosition: Coordinates | null,
-): Coordinates | null {
-  if (firstStay?.dayCount === 1 && districtPosition) return districtPosition;
-  // The circle of a borough such as Brooklyn also holds the top sights of the city around it.
-  const destination = firstStay?.destination;
-  const isBorough =
-    destination?.guide === null && destination.candidates.some(({ isTopSight }) => isTopSight);
-  return isBorough ? destination.area : null;
+/** The circle of a borough such as Brooklyn also holds the top sights of the city around it. */
+function findBoroughCenter({ guide, candidates, area }: TripDestination): Coordinates | null {
+  return guide === null && candidates.some(({ isTopSight }) => isTopSight) ? area : null;
 }
 
 async function scheduleTrip(context: ReplyContext, input: SchedulingInput): Promise<ScheduledTrip> {
   const { request, stays, suggestions } = input;
   const namedPlaces = await resolveNamedPlaces(context.database, input.destinations, request);
   const destinations = addCandidates(input.destinations, namedPlaces.requiredPlaces);
+  const [firstStay] = stays;
+  const boroughCenter = firstStay ? findBoroughCenter(firstStay.destination) : null;
   const itinerary = buildItinerary({
     stays: stays.map(({ destination, dayCount }) => ({ destinationId: destination.id, dayCount })),
     destinations,
     preferences: {
-      ...getPreferences(context, request, stays[0]?.destination.timeZone ?? 'UTC'),
-      origin: request.isNearUser
-        ? context.location
-        : findOrigin(stays, namedPlaces.districtPosition),
+      ...getPreferences(context, request, firstStay?.destination.timeZone ?? 'UTC'),
+      origin: request.isNearUser ? context.location : boroughCenter,
       rankedPlaceIds: suggestions.rankedPlaces.map(({ placeId }) => placeId),
       requiredPlaceIds: namedPlaces.requiredPlaces.map(({ id }) => id),
       excludedPlaceIds: namedPlaces.excludedPlaces.map(({ id }) => id),

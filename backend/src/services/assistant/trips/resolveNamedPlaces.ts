@@ -1,9 +1,14 @@
-import type { Coordinates } from '@wayfinch/common';
 import { compact, partition } from 'es-toolkit';
 import type { TripRequest } from '../../../clients/aiRequest.schema.ts';
 import type { Database } from '../../../database/database.ts';
 import type { CandidatePlace } from '../../../models/place.model.ts';
-import { isDistrictName, listDistrictPlaces, listMainDistrictSights } from './districtPlaces.ts';
+import { isOuting } from './allocateDays.ts';
+import {
+  isDistrictName,
+  listDistantSights,
+  listDistrictPlaces,
+  listMainDistrictSights,
+} from './districtPlaces.ts';
 import { matchPlaceNames } from './matchPlaceNames.ts';
 import { sanitizeName, type UnresolvedName } from './resolveSuggestions.ts';
 import type { TripDestination } from './tripDestinations.ts';
@@ -13,8 +18,6 @@ const MAX_NAMED_PLACE_COUNT = 20;
 interface NamedPlaces {
   requiredPlaces: CandidatePlace[];
   excludedPlaces: CandidatePlace[];
-  /** Where the first required district lies. */
-  districtPosition: Coordinates | null;
   unresolvedNames: UnresolvedName[];
 }
 
@@ -40,13 +43,15 @@ export async function resolveNamedPlaces(
   const districtSights = districtNames.flatMap((name) =>
     listMainDistrictSights(destinations, name),
   );
+  const requiredPlaces = [...compact(requiredMatches), ...districtSights];
+  const isDayInDistrict = districtNames.length > 0 && (trip.dayCount === 1 || isOuting(trip));
   return {
-    requiredPlaces: [...compact(requiredMatches), ...districtSights],
+    requiredPlaces,
     excludedPlaces: [
       ...compact(excludedMatches),
       ...excludedNames.flatMap((name) => listDistrictPlaces(destinations, name)),
+      ...(isDayInDistrict ? listDistantSights(destinations, requiredPlaces) : []),
     ],
-    districtPosition: districtSights[0] ?? null,
     unresolvedNames: requiredNames
       .filter((_name, index) => requiredMatches[index] === undefined)
       .map((name) => ({ name, reason: '', destinationId: null })),

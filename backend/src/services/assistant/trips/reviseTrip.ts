@@ -164,6 +164,8 @@ export async function reviseTrip(
     return { kind: 'answer', text: [...notices, conclusion].join(' '), chips };
   }
 
-  const text = describeRevision(translate, currentTrip, trip);
+  const text = isUndo
+    ? translate('assistant.revision.undone')
+    : describeRevision(translate, currentTrip, trip);
   return createItineraryReply(context, trip, { text, notices, previousTrip: currentTrip });
 }

@@ -53,7 +53,7 @@ export const PLACE_TOPIC_PHRASES: PhraseTable<PlaceTopic> = [
 
 export const SIGHTS_PHRASES = definePhrases(`
   (?:to|i|we|you|must|should|could|can) (?:do|see), things, places?, spots, sights, sites, attractions?, landmarks?, highlights,
-  activities, sightseeing, recommend(?:ations?)?, suggestions?, not (?:to )?miss, where(?: [a-z]+)* (?:go|visit), cities, tips, whats (?:near|around|nearby)`);
+  activities, sightseeing, recommend(?:ations?)?, suggestions?, not (?:to )?miss, where(?: [a-z]+)* (?:go|visit), cities, tips, whats (?:in|near|around|nearby)`);
 
 export const OVERVIEW_PHRASES = definePhrases(`
   why, worth, appeal, tell me about, what makes, (?:known|famous) for, describe, convince, better, like$, overview,
