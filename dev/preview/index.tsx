@@ -7,7 +7,7 @@ import { createPreviewAdapters } from './src/createPreviewAdapters';
 import { PreviewFrame } from './src/frame/PreviewFrame';
 import { preloadIllustrations } from './src/preloadIllustrations';
 
-preloadIllustrations();
+addEventListener('load', () => preloadIllustrations());
 
 const runtime = createAppRuntime(createPreviewAdapters());
 
