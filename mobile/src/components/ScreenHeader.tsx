@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   centeredTitle: { flexShrink: 1 },
-  side: { flexGrow: 1, minWidth: sizes.touchTarget, flexDirection: 'row', gap: spacing.sm },
+  side: { flexGrow: 1, flexBasis: sizes.touchTarget, flexDirection: 'row', gap: spacing.sm },
   trailingSide: { justifyContent: 'flex-end' },
   floatingHeader: { position: 'absolute', left: 0, right: 0, zIndex: 1, pointerEvents: 'box-none' },
   floatingContent: { flex: 1, alignItems: 'flex-start', pointerEvents: 'box-none' },
