@@ -15,8 +15,7 @@ import { createTabRoute, renderApp, type RenderedApp } from './support/renderApp
 const VIDEO_URL = 'https://youtu.be/Zx9_Qw-41pL';
 
 async function submitLink(server?: InMemoryServer): Promise<RenderedApp> {
-  const app = await renderApp({ server, routes: [createTabRoute('Plans')] });
-  await pressLabel('Import video');
+  const app = await renderApp({ server, routes: [createTabRoute('Plans'), { name: 'Import' }] });
   await typeText('Link to a video or post', VIDEO_URL);
   await pressLabel('Find places');
   return app;

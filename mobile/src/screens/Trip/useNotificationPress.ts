@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useRootNavigation } from '../../navigation/routes';
 import { useRuntime } from '../../runtime/RuntimeContext';
@@ -7,7 +7,9 @@ import { useRuntime } from '../../runtime/RuntimeContext';
 export function useNotificationPress(): void {
   const navigation = useRootNavigation();
   const { notificationStore, proximityStore } = useRuntime();
-  const placeId = useStore(notificationStore, (state) => state.pressedPlaceId);
+  const pressedPlaceId = useStore(notificationStore, (state) => state.pressedPlaceId);
+  // Null in the first commit, in which the navigator is not ready and would drop the navigation.
+  const placeId = useDeferredValue(pressedPlaceId, null);
   const areCardsRestored = useStore(proximityStore, (state) => state.areCardsRestored);
 
   useEffect(() => {
