@@ -19,6 +19,7 @@ import {
   postPlan,
 } from '../support/planRequests.ts';
 import { setUpTestServer } from '../support/setUpTestServer.ts';
+import { waitForPeerDiscovery } from '../support/waitForPeerDiscovery.ts';
 
 const sendPush = vi.fn<PushSender['send']>(() => Promise.resolve());
 const server = await setUpTestServer({ pushService: { send: sendPush } });
@@ -111,12 +112,10 @@ it('removes a disconnected member from presence', async () => {
 describe('with two API instances', () => {
   /** Connects the editor to a second instance that the first one has discovered. */
   async function setUpRemoteEditor() {
-    const { config, socketServer } = server.dependencies;
+    const { config } = server.dependencies;
     const instance = await createTestServer({ environment: { DATABASE_URL: config.databaseUrl } });
     onTestFinished(instance.stop);
-    for (const { sockets } of [socketServer, instance.dependencies.socketServer]) {
-      await vi.waitUntil(async () => (await sockets.adapter.serverCount()) === 2, 30_000);
-    }
+    await waitForPeerDiscovery([server, instance]);
     const sharedPlan = await createSharedPlan(server);
     const editorSocket = await joinFolderRoom(instance, sharedPlan.editor, sharedPlan.folder);
     return { ...sharedPlan, editorSocket };

@@ -9,12 +9,12 @@ import { consumeQuota } from '@wayfinch/backend/src/services/quota.service.ts';
 import { getCurrentUser } from '@wayfinch/backend/src/services/user.service.ts';
 import { AI_TIMEOUT_MS, ApiError, createPageSchema, threadSchema } from '@wayfinch/common';
 import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
-import { CANNED_TRIP } from '../support/cannedAiClient.ts';
 import { connectSocket } from '../support/connectSocket.ts';
 import { createChat, messagePageSchema, type TestChat } from '../support/createChat.ts';
 import { createTestServer } from '../support/createTestServer.ts';
 import { createUser } from '../support/createUser.ts';
 import { getErrorCode } from '../support/getErrorCode.ts';
+import { startPendingReply } from '../support/pendingAiCalls.ts';
 import { setUpTestServer } from '../support/setUpTestServer.ts';
 
 const server = await setUpTestServer();
@@ -27,24 +27,6 @@ beforeEach(async () => {
   chat = await createChat(await createUser(server));
   id = randomUUID();
 });
-
-/** Sends message `id`, and returns once the model has been called. The call ends on `finishCall`. */
-async function startPendingReply() {
-  const modelCall = new Promise<{ signal: AbortSignal; finishCall: () => void }>((resolveCall) => {
-    vi.spyOn(aiClient, 'parseTripRequest').mockImplementationOnce(
-      (_input, { signal }) =>
-        new Promise((resolve) =>
-          resolveCall({
-            signal,
-            finishCall: () => resolve({ kind: 'itinerary', trip: CANNED_TRIP }),
-          }),
-        ),
-    );
-  });
-  const request = chat.user.api.post(`${chat.path}/messages`).send({ id, text: 'A trip' });
-  const response = Promise.resolve(request);
-  return { request, response, ...(await modelCall) };
-}
 
 function failNextModelCall(error = new ApiError('AI_UNAVAILABLE', 'status 500')): void {
   vi.spyOn(aiClient, 'parseTripRequest').mockRejectedValueOnce(error);
@@ -127,7 +109,7 @@ describe('a thread', () => {
   });
 
   it('ends its pending reply when it is deleted', async () => {
-    const { response } = await startPendingReply();
+    const { response } = await startPendingReply(server, chat, id);
     await chat.user.api.delete(chat.path);
 
     expect((await response).status).toBe(404);
@@ -222,7 +204,7 @@ describe('a message', () => {
 
 describe('a pending reply', () => {
   it('is listed with its stage', async () => {
-    const { finishCall } = await startPendingReply();
+    const { finishCall } = await startPendingReply(server, chat, id);
     onTestFinished(finishCall);
 
     expect(await chat.listMessages()).toMatchObject([
@@ -234,7 +216,7 @@ describe('a pending reply', () => {
   it('finishes after the connection has dropped', async () => {
     const socket = await connectSocket(server, chat.user.token);
     const finishedEvent = new Promise((resolve) => socket.once('reply:finished', resolve));
-    const { request, response, finishCall } = await startPendingReply();
+    const { request, response, finishCall } = await startPendingReply(server, chat, id);
     await Promise.allSettled([request.abort(), response]);
 
     finishCall();
@@ -244,7 +226,7 @@ describe('a pending reply', () => {
   });
 
   it('fails after 90 seconds', async () => {
-    const { response } = await startPendingReply();
+    const { response } = await startPendingReply(server, chat, id);
 
     server.clock.advanceTime(AI_TIMEOUT_MS);
 
@@ -252,7 +234,7 @@ describe('a pending reply', () => {
   });
 
   it('stays cancelled when the model answers afterwards', async () => {
-    const { response, finishCall } = await startPendingReply();
+    const { response, finishCall } = await startPendingReply(server, chat, id);
 
     await cancelReply();
     finishCall();
@@ -266,7 +248,7 @@ describe('a pending reply', () => {
     });
     onTestFinished(otherServer.stop);
     const sameUser = await createUser(otherServer, { email: chat.user.email });
-    const { signal } = await startPendingReply();
+    const { signal } = await startPendingReply(server, chat, id);
 
     await Promise.all([once(signal, 'abort'), cancelReply(sameUser)]);
 
@@ -315,7 +297,7 @@ describe('the daily quota', () => {
 
   it('is refunded once when several requests notice the deadline', async () => {
     await consumeRequests(5);
-    const { response } = await startPendingReply();
+    const { response } = await startPendingReply(server, chat, id);
 
     server.clock.advanceTime(AI_TIMEOUT_MS);
     await Promise.all([response, chat.listMessages(), chat.getRemainingQuota()]);
@@ -345,7 +327,7 @@ describe('the daily quota', () => {
   });
 
   it('is not refunded after a cancellation', async () => {
-    const { response } = await startPendingReply();
+    const { response } = await startPendingReply(server, chat, id);
     await Promise.all([cancelReply(), response]);
 
     expect(await chat.getRemainingQuota()).toBe(29);

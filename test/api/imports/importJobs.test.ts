@@ -19,7 +19,7 @@ import {
 import sharp from 'sharp';
 import { afterEach, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { connectSocket } from '../../support/connectSocket.ts';
-import { createTestServer, type TestApi } from '../../support/createTestServer.ts';
+import { createTestServer } from '../../support/createTestServer.ts';
 import { createUser, type TestUser } from '../../support/createUser.ts';
 import { getErrorCode } from '../../support/getErrorCode.ts';
 import {
@@ -29,6 +29,7 @@ import {
   putScreenshot,
   waitUntilImportEnds,
 } from '../../support/importRequests.ts';
+import { startPendingImport } from '../../support/pendingAiCalls.ts';
 import { setUpTestServer } from '../../support/setUpTestServer.ts';
 import { createTestDatabase } from '../../support/testDatabase.ts';
 
@@ -45,22 +46,6 @@ beforeEach(async () => {
   user = await createUser(server);
 });
 afterEach(() => vi.restoreAllMocks());
-
-/** Starts an import, and resolves once it is in an AI call that lasts until `aiSignal` aborts. */
-async function startPendingImport({ dependencies }: TestApi, owner: TestUser) {
-  const id = randomUUID();
-  const aiCall = new Promise<AbortSignal>((resolve) => {
-    vi.spyOn(dependencies.aiClient, 'extractPlaces').mockImplementation(
-      async (_input, { signal }) => {
-        resolve(signal);
-        await once(signal, 'abort');
-        throw new ApiError('AI_TIMEOUT', 'extractPlaces was aborted');
-      },
-    );
-  });
-  await postLink(owner, VIDEO_URL, id);
-  return { id, aiSignal: await aiCall };
-}
 
 async function setUsedImportCount(usedCount: number): Promise<void> {
   const windowStart = new Date('2027-05-10T00:00:00Z');
