@@ -2,8 +2,8 @@ import type pg from 'pg';
 import type { Logger } from '../config/logger.ts';
 import { createPool } from '../database/database.ts';
 
-/** One connection listens, and the others publish. */
-const MAX_CONNECTION_COUNT = 4;
+/** One connection listens and one publishes. A second publisher would reorder events. */
+const MAX_CONNECTION_COUNT = 2;
 
 /** Creates the pool of the Socket.IO adapter, so that events never queue behind requests. */
 export function createSocketPool(databaseUrl: string, logger: Logger): pg.Pool {

@@ -32,7 +32,10 @@ export async function setUpDevDatabase(databaseUrl: string): Promise<void> {
   const databaseName = getDatabaseName(databaseUrl);
   console.log(`Preparing the database "${databaseName}"...`);
   const pool = createPool(databaseUrl, createLogger('warn'));
-  await claimDevDatabase(pool, databaseName);
-  await prepareDatabase(pool);
-  await pool.end();
+  try {
+    await claimDevDatabase(pool, databaseName);
+    await prepareDatabase(pool);
+  } finally {
+    await pool.end();
+  }
 }
