@@ -34,3 +34,14 @@ test('a city in the search results moves the map there', async ({ page, server }
 
   await expect(page.getByText('Places in Kyoto')).toBeVisible();
 });
+
+test('the drawer keeps its height while another screen covers it', async ({ page, server }) => {
+  await openApp(page, server, { user: await createUser(server) });
+  const firstRowAction = page.getByRole('button', { name: /^Add .* to a plan$/ }).first();
+  await firstRowAction.waitFor();
+
+  await page.getByRole('button', { name: 'Import video' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(firstRowAction).toBeInViewport({ ratio: 1 });
+});

@@ -1,6 +1,6 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import { useMemo, useState, type ReactNode, type RefObject } from 'react';
+import { useMemo, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -8,6 +8,7 @@ import { AppText } from '../../components/AppText';
 import { SheetBackground, SheetHandle } from '../../components/SheetParts';
 import { colors, motion, sizes, spacing } from '../../config/theme';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { useDrawerIndex } from './useDrawerIndex';
 import { DRAWER_COLLAPSED_HEIGHT, useExploreLayout } from './useExploreLayout';
 
 export const DRAWER_INDEX = { collapsed: 0, default: 1, expanded: 2 };
@@ -25,7 +26,10 @@ export function ExploreDrawer({ sheetRef, title, detail, controls, children }: E
   const { t } = useTranslation('explore');
   const { topBarBottom, drawerHeight } = useExploreLayout();
   const isScreenFocused = useIsFocused();
-  const [index, setIndex] = useState(DRAWER_INDEX.default);
+  const { index, animatedPosition, handleIndexChange } = useDrawerIndex(
+    sheetRef,
+    DRAWER_INDEX.default,
+  );
   const animatedIndex = useSharedValue(DRAWER_INDEX.default);
   const snapPoints = useMemo(() => [DRAWER_COLLAPSED_HEIGHT, drawerHeight, '100%'], [drawerHeight]);
   const isExpanded = index === DRAWER_INDEX.expanded;
@@ -58,10 +62,11 @@ export function ExploreDrawer({ sheetRef, title, detail, controls, children }: E
         animateOnMount={false}
         enableDynamicSizing={false}
         animatedIndex={animatedIndex}
+        animatedPosition={animatedPosition}
         animationConfigs={motion.sheetSpring}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
-        onChange={setIndex}
+        onChange={handleIndexChange}
       >
         <Pressable
           role="button"
