@@ -15,6 +15,7 @@ import { createUser, type TestUser } from '../../support/createUser.ts';
 import { getErrorCode } from '../../support/getErrorCode.ts';
 import {
   createCatalogStops,
+  createCustomPlace,
   createNewStop,
   fetchPlan,
   postPlan,
@@ -32,16 +33,11 @@ import { setUpTestServer } from '../../support/setUpTestServer.ts';
 
 const server = await setUpTestServer();
 
-function createPin(name: string, lat: number) {
-  const appearance = { category: 'monument', type: 'pin' } as const;
-  return { id: randomUUID(), name, lat, lng: -9.14, durationMinutes: 30, ...appearance };
-}
-
 /** Shares a plan of two days and one idea, which has every kind of private content. */
 async function shareRoute() {
   const author = await createUser(server, { displayName: 'Ines' });
-  const pin = createPin('Flat of Rita', 38.777123);
-  const hotel = createPin('Hotel Aurora', 38.788456);
+  const pin = createCustomPlace({ name: 'Flat of Rita', lat: 38.777123 });
+  const hotel = createCustomPlace({ name: 'Hotel Aurora', lat: 38.788456 });
   const stops = [
     ...createCatalogStops('lisbon', ['maat', 'belem-tower'], { note: 'Door code 4711' }),
     createNewStop({ placeId: pin.id }),
@@ -103,6 +99,18 @@ describe('a shared route', () => {
     await author.api.delete(`/plans/${plan.id}`).expect(204);
 
     expect((await fetchPost(reader, post.id)).planSnapshot).toHaveLength(4);
+  });
+
+  it('is returned for a repeated id after its plan was deleted', async () => {
+    const { author, plan, post } = await shareRoute();
+    const { id, type, city, text } = post;
+    await author.api.delete(`/plans/${plan.id}`).expect(204);
+
+    const response = await author.api
+      .post('/posts')
+      .send({ id, type, city, text, planId: plan.id });
+
+    expect(response).toMatchObject({ status: 200, body: post });
   });
 
   it('requires a stop at a catalog place', async () => {

@@ -51,12 +51,7 @@ async function attachPhotos(
   }
 }
 
-/** A repeated `post.id` returns the existing post. */
-export async function createPost(
-  dependencies: Dependencies,
-  userId: string,
-  post: NewPost,
-): Promise<Post> {
+async function storePost(dependencies: Dependencies, userId: string, post: NewPost): Promise<void> {
   const { database, clock } = dependencies;
   const { id, type, city, text } = post;
   const { hostStatus } = await getPostingUser(dependencies, userId);
@@ -69,13 +64,24 @@ export async function createPost(
 
   await database.transaction().execute(async (transaction) => {
     if (!(await insertPostRow(transaction, row))) {
+      // A concurrent request with the same id committed first.
       if ((await findPostAuthorId(transaction, id)) === userId) return;
       throw new ApiError('NOT_FOUND', `Post ${id} not found`);
     }
     await consumeQuota(transaction, POST_QUOTA, { subject: userId, usedAt: row.createdAt });
     if (post.type === 'recommendation') await attachPhotos(transaction, userId, post);
   });
-  return getPost(dependencies, userId, id);
+}
+
+/** A repeated `post.id` returns the existing post, also after its plan was deleted. */
+export async function createPost(
+  dependencies: Dependencies,
+  userId: string,
+  post: NewPost,
+): Promise<Post> {
+  const isReplay = (await findPostAuthorId(dependencies.database, post.id)) === userId;
+  if (!isReplay) await storePost(dependencies, userId, post);
+  return getPost(dependencies, userId, post.id);
 }
 
 /** A repeated `imageId` keeps the stored image. */
