@@ -19,7 +19,7 @@ import type { InMemoryRoutes } from './inMemoryRouter.ts';
 import { createItineraryContent, createReply } from './replyFixtures.ts';
 import type { InMemoryAccount } from './user.routes.ts';
 
-export interface InMemoryAssistant {
+interface InMemoryAssistant {
   threads: Thread[];
   /** Of every thread, oldest first. */
   messages: ChatMessage[];
@@ -69,6 +69,10 @@ export function createThreadRoutes(
 
   function listReplies(thread: Thread): Reply[] {
     return listMessages(thread).filter((message) => message.role === 'assistant');
+  }
+
+  function findReply(thread: Thread, userMessageId: string): Reply | undefined {
+    return listReplies(thread).find((reply) => reply.userMessageId === userMessageId);
   }
 
   function insertTurn(thread: Thread, userMessageId: string, text: string): Reply {
@@ -127,7 +131,7 @@ export function createThreadRoutes(
     'POST /threads/:id/messages': ({ id, body }) => {
       const message = parseRequest(newMessageSchema, body);
       const thread = getThread(id);
-      const storedReply = listReplies(thread).find((reply) => reply.userMessageId === message.id);
+      const storedReply = findReply(thread, message.id);
       if (storedReply && storedReply.status !== 'failed') return storedReply;
       if (!account.user.hasAiConsent)
         throw new ApiError('AI_CONSENT_REQUIRED', 'hasAiConsent is false');
@@ -143,8 +147,11 @@ export function createThreadRoutes(
     },
     'POST /threads/:id/interests-messages': ({ id, body }) => {
       const { id: userMessageId, ...preferences } = parseRequest(interestsMessageSchema, body);
+      const thread = getThread(id);
+      const storedReply = findReply(thread, userMessageId);
+      if (storedReply) return storedReply;
       assistant.preferences = preferences;
-      const reply = insertTurn(getThread(id), userMessageId, `Plan ${preferences.destinationId}`);
+      const reply = insertTurn(thread, userMessageId, `Plan ${preferences.destinationId}`);
       return Object.assign(reply, createItineraryContent(), { isAiGenerated: false });
     },
     'GET /assistant/preferences': () => assistant.preferences,
