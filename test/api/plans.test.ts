@@ -16,6 +16,7 @@ import { getErrorCode } from '../support/getErrorCode.ts';
 import {
   createCustomPlace,
   createNewStop,
+  createSharedPlan,
   fetchPlan,
   postEdit,
   postPlan,
@@ -183,6 +184,20 @@ describe('editing stops', () => {
 
     expect((await fetchPlan(user, plan.id)).stops).toMatchObject(stops);
   });
+
+  it.each(['owner', 'editor'] as const)(
+    'resets visited for the %s when the id of a removed stop is added again',
+    async (role) => {
+      const { plan, stop, ...members } = await createSharedPlan(server);
+      const changes = { visited: true };
+      await postEdit(members[role], plan.id, { type: 'updateStop', stopId: stop.id, changes });
+      await postEdit(members.owner, plan.id, { type: 'removeStops', stopIds: [stop.id] });
+
+      await postEdit(members.owner, plan.id, { type: 'addStops', stops: [stop] });
+
+      expect((await fetchPlan(members[role], plan.id)).stops).toMatchObject([{ visited: false }]);
+    },
+  );
 
   it('stores an accepted route', async () => {
     const plan = await postPlan(user, { stops: [createNewStop(), createNewStop()] });

@@ -4,7 +4,7 @@ import type { Database } from '../database/database.ts';
 import { toSnakeCase } from '../database/snakeCase.ts';
 import { PLACE_COLUMNS } from './place.model.ts';
 
-export interface PositionedStop extends Stop {
+interface PositionedStop extends Stop {
   indexInDay: number;
 }
 
@@ -131,6 +131,12 @@ export async function updateVisitedStops(
 
   const rows = stops.filter((stop) => stop.visited).map((stop) => ({ userId, stopId: stop.id }));
   if (rows.length > 0) await database.insertInto('visitedStops').values(rows).execute();
+}
+
+/** Sets `visited` to false for every user. */
+export async function deleteVisitedStops(database: Database, stopIds: string[]): Promise<void> {
+  if (stopIds.length === 0) return;
+  await database.deleteFrom('visitedStops').where('stopId', 'in', stopIds).execute();
 }
 
 export async function deleteStopsRemovedBefore(database: Database, time: Date): Promise<void> {

@@ -31,7 +31,7 @@ import {
 import { getMemberFolder, hasMember, lockMemberFolder } from '../folders/folderAccess.ts';
 import { pushAddedStops } from '../folders/push.service.ts';
 import { broadcastPlanAdded, broadcastPlanChange, broadcastPlanRemoved } from './planBroadcast.ts';
-import { buildNextVersion, saveStopChanges } from './planVersion.ts';
+import { buildNextVersion, resetVisitedOfAddedStops, saveStopChanges } from './planVersion.ts';
 import { runIdempotently, type Requester } from './runIdempotently.ts';
 
 export async function getPlan(
@@ -125,6 +125,7 @@ function commitEdit(
       await assertFolderAccepts(transaction, userId, plan);
     }
     await updatePlanRow(transaction, plan);
+    await resetVisitedOfAddedStops(transaction, request.edit, previousPlan, plan);
     await saveStopChanges(transaction, userId, previousPlan, plan);
 
     const delta = computePlanDelta(previousPlan, plan);

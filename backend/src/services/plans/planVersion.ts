@@ -19,6 +19,7 @@ import type { Database } from '../../database/database.ts';
 import { insertPrivatePlaces, listPlacesByIds } from '../../models/place.model.ts';
 import { listAccessiblePlaces } from '../../models/placeAccess.model.ts';
 import {
+  deleteVisitedStops,
   listRemovedStops,
   markStopsRemoved,
   updateVisitedStops,
@@ -80,6 +81,18 @@ export async function buildNextVersion(
     places: await resolveEditPlaces(transaction, input),
     removedStops: await listRemovedStops(transaction, { planId: plan.id, userId, stopIds }),
   });
+}
+
+/** A removed stop keeps its `visited` rows for `restoreStops`, and `addStops` can reuse its id. */
+export async function resetVisitedOfAddedStops(
+  transaction: Database,
+  edit: PlanEdit,
+  previousPlan: Plan,
+  plan: Plan,
+): Promise<void> {
+  const existingIds = new Set([...getStopIds(previousPlan.stops), ...listRestoredStopIds(edit)]);
+  const addedStopIds = getStopIds(plan.stops).filter((id) => !existingIds.has(id));
+  await deleteVisitedStops(transaction, addedStopIds);
 }
 
 function computeIndexesInDay(stops: Stop[]): Map<Stop, number> {
