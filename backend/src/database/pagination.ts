@@ -1,11 +1,12 @@
 import { idSchema, type Page } from '@wayfinch/common';
+import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 
 const DEFAULT_PAGE_SIZE = 30;
 const MAX_PAGE_SIZE = 100;
 
 /** The sort key of the last row of the previous page, for lists ordered by a timestamp and an id. */
-export interface Cursor {
+interface Cursor {
   timestamp: Date;
   id: string;
 }
@@ -24,6 +25,28 @@ export type PageQuery = z.output<typeof pageQuerySchema>;
 
 export function getCreationCursor({ id, createdAt }: { id: string; createdAt: string }): Cursor {
   return { id, timestamp: new Date(createdAt) };
+}
+
+type SortColumns = [timestampColumn: string, idColumn: string];
+
+function compareWithCursor(
+  [timestampColumn, idColumn]: SortColumns,
+  operator: '<' | '>',
+  cursor?: Cursor,
+): RawBuilder<boolean> {
+  if (!cursor) return sql.lit(true);
+  const sortKey = sql`(${sql.ref(timestampColumn)}, ${sql.ref(idColumn)})`;
+  return sql`${sortKey} ${sql.raw(operator)} (${cursor.timestamp}, ${cursor.id})`;
+}
+
+/** The page condition of a newest-first list. Without `cursor`, every row matches. */
+export function isOlderThanCursor(columns: SortColumns, cursor?: Cursor): RawBuilder<boolean> {
+  return compareWithCursor(columns, '<', cursor);
+}
+
+/** The page condition of an oldest-first list. Without `cursor`, every row matches. */
+export function isNewerThanCursor(columns: SortColumns, cursor?: Cursor): RawBuilder<boolean> {
+  return compareWithCursor(columns, '>', cursor);
 }
 
 /** `rows` is selected with `limit + 1`: the extra row shows that another page exists. */

@@ -1,6 +1,5 @@
-import { sql } from 'kysely';
 import type { Database } from '../database/database.ts';
-import type { PageQuery } from '../database/pagination.ts';
+import { isOlderThanCursor, type PageQuery } from '../database/pagination.ts';
 import type { Tables } from '../database/tables.ts';
 
 export async function insertBlock(database: Database, row: Tables['blocks']): Promise<void> {
@@ -34,9 +33,7 @@ export function listBlockedUserRows(
     .innerJoin('users', 'users.id', 'blockedId')
     .select(['id', 'displayName', 'avatarImageId', 'blocks.createdAt'])
     .where('blockerId', '=', blockerId)
-    .$if(cursor !== undefined, (query) =>
-      query.where(sql<boolean>`(blocks.created_at, id) < (${cursor?.timestamp}, ${cursor?.id})`),
-    )
+    .where(isOlderThanCursor(['blocks.createdAt', 'id'], cursor))
     .orderBy('blocks.createdAt', 'desc')
     .orderBy('id', 'desc')
     .limit(limit + 1)

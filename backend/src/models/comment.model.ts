@@ -1,7 +1,7 @@
 import type { PostComment } from '@wayfinch/common';
-import { sql, type Insertable } from 'kysely';
+import type { Insertable } from 'kysely';
 import type { Database } from '../database/database.ts';
-import type { PageQuery } from '../database/pagination.ts';
+import { isOlderThanCursor, type PageQuery } from '../database/pagination.ts';
 import type { Tables } from '../database/tables.ts';
 import { toAuthor } from './profile.model.ts';
 import { isContentVisible } from './visibility.ts';
@@ -19,15 +19,11 @@ export async function listVisibleComments(
     .select(['displayName', 'avatarImageId', 'hostStatus'])
     .where('postId', '=', postId)
     .where(isContentVisible('comments', viewerId))
+    .where(isOlderThanCursor(['comments.createdAt', 'comments.id'], cursor))
     .orderBy('comments.createdAt', 'desc')
     .orderBy('comments.id', 'desc')
     .limit(limit + 1);
   if (commentId) query = query.where('comments.id', '=', commentId);
-  if (cursor) {
-    query = query.where(
-      sql<boolean>`(comments.created_at, comments.id) < (${cursor.timestamp}, ${cursor.id})`,
-    );
-  }
   const rows = await query.execute();
   return rows.map((row) => ({
     id: row.id,

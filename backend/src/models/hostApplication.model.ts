@@ -1,7 +1,7 @@
 import type { HostApplication, Page, RejectionReason } from '@wayfinch/common';
 import { sql, type InferResult } from 'kysely';
 import type { Database } from '../database/database.ts';
-import { createPage, type PageQuery } from '../database/pagination.ts';
+import { createPage, isNewerThanCursor, type PageQuery } from '../database/pagination.ts';
 import type { Tables } from '../database/tables.ts';
 import { toPublicUser } from './user.model.ts';
 
@@ -44,9 +44,7 @@ export async function listPendingApplicationPage(
 ): Promise<Page<HostApplication>> {
   const rows = await selectApplications(database)
     .where('hostStatus', '=', 'pending')
-    .$if(cursor !== undefined, (query) =>
-      query.where(sql<boolean>`(submitted_at, id) > (${cursor?.timestamp}, ${cursor?.id})`),
-    )
+    .where(isNewerThanCursor(['submittedAt', 'id'], cursor))
     .orderBy('submittedAt')
     .orderBy('id')
     .limit(limit + 1)

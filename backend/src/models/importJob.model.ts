@@ -1,7 +1,7 @@
 import { ACTIVE_IMPORT_STATUSES } from '@wayfinch/common';
 import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
 import type { Database } from '../database/database.ts';
-import type { PageQuery } from '../database/pagination.ts';
+import { isOlderThanCursor, type PageQuery } from '../database/pagination.ts';
 import type { Tables } from '../database/tables.ts';
 
 export type ImportJobRow = Selectable<Tables['importJobs']>;
@@ -54,7 +54,7 @@ export function listImportSummaryRows(
   userId: string,
   { cursor, limit }: PageQuery,
 ) {
-  const query = database
+  return database
     .selectFrom('importJobs')
     .select(IMPORT_SUMMARY_COLUMNS)
     .select(
@@ -63,12 +63,10 @@ export function listImportSummaryRows(
       )`.as('resultCount'),
     )
     .where('userId', '=', userId)
+    .where(isOlderThanCursor(['createdAt', 'id'], cursor))
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')
-    .limit(limit + 1);
-  if (!cursor) return query.execute();
-  return query
-    .where(sql<boolean>`(created_at, id) < (${cursor.timestamp}, ${cursor.id})`)
+    .limit(limit + 1)
     .execute();
 }
 

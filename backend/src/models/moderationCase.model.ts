@@ -1,7 +1,7 @@
 import type { ModerationCase, ReportTarget } from '@wayfinch/common';
 import { sql } from 'kysely';
 import type { Database } from '../database/database.ts';
-import type { PageQuery } from '../database/pagination.ts';
+import { isNewerThanCursor, type PageQuery } from '../database/pagination.ts';
 import type { CaseStatus } from '../database/tables/moderation.tables.ts';
 import { MODEL_BY_TARGET_TYPE } from './reportTargets/index.ts';
 
@@ -89,9 +89,7 @@ export function listOpenCaseRows(database: Database, { cursor, limit }: PageQuer
     .selectFrom('moderationCases')
     .select(['id', 'targetType', targetIdColumn, reasonCountsColumn, 'openedAt'])
     .where('status', '=', 'open')
-    .$if(cursor !== undefined, (query) =>
-      query.where(sql<boolean>`(opened_at, id) > (${cursor?.timestamp}, ${cursor?.id})`),
-    )
+    .where(isNewerThanCursor(['openedAt', 'id'], cursor))
     .orderBy('openedAt')
     .orderBy('id')
     .limit(limit + 1)

@@ -1,7 +1,7 @@
 import { summarizeStops, type Place, type Plan, type PlanSummary } from '@wayfinch/common';
 import { sql, type Insertable } from 'kysely';
 import type { Database } from '../database/database.ts';
-import type { PageQuery } from '../database/pagination.ts';
+import { isOlderThanCursor, type PageQuery } from '../database/pagination.ts';
 import type { Tables } from '../database/tables.ts';
 import { PLACE_JSON, selectStopsJson } from './stop.model.ts';
 import { isUserVisible } from './visibility.ts';
@@ -106,17 +106,15 @@ export async function listPlanSummaries(
   userId: string,
   { cursor, limit }: PageQuery,
 ): Promise<PlanSummary[]> {
-  let query = database
+  const rows = await database
     .selectFrom('plans')
     .select([...HEADER_COLUMNS, 'stopsOverview'])
     .where(canOpenPlan(userId))
+    .where(isOlderThanCursor(['createdAt', 'id'], cursor))
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')
-    .limit(limit + 1);
-  if (cursor) {
-    query = query.where(sql<boolean>`(created_at, id) < (${cursor.timestamp}, ${cursor.id})`);
-  }
-  const rows = await query.execute();
+    .limit(limit + 1)
+    .execute();
   return rows.map(({ stopsOverview, ...row }) => ({
     ...row,
     ...stopsOverview,

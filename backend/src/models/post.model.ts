@@ -1,7 +1,7 @@
 import { normalizeText, type PostFilter, type PostSummary } from '@wayfinch/common';
 import { sql, type Insertable, type RawBuilder } from 'kysely';
 import type { Database } from '../database/database.ts';
-import type { PageQuery } from '../database/pagination.ts';
+import { isOlderThanCursor, type PageQuery } from '../database/pagination.ts';
 import type { Tables } from '../database/tables.ts';
 import type { SnapshotStop } from '../database/tables/community.tables.ts';
 import { getImagePath } from './image.model.ts';
@@ -29,7 +29,10 @@ function toPostSummary(row: PostRow): PostSummary {
 
 function matchesQuery(viewerId: string, query: PostQuery): RawBuilder<unknown> {
   const { postId, city, type, authorId, hostsOnly, savedOnly, cursor } = query;
-  const conditions = [isContentVisible('posts', viewerId)];
+  const conditions = [
+    isContentVisible('posts', viewerId),
+    isOlderThanCursor(['posts.createdAt', 'posts.id'], cursor),
+  ];
   if (postId) conditions.push(sql`posts.id = ${postId}`);
   if (city) conditions.push(sql`posts.city_key = ${normalizeText(city)}`);
   if (type) conditions.push(sql`posts.type = ${type}`);
@@ -37,9 +40,6 @@ function matchesQuery(viewerId: string, query: PostQuery): RawBuilder<unknown> {
   if (hostsOnly) conditions.push(sql`posts.is_by_host`);
   if (savedOnly) {
     conditions.push(sql`posts.id IN (SELECT post_id FROM post_saves WHERE user_id = ${viewerId})`);
-  }
-  if (cursor) {
-    conditions.push(sql`(posts.created_at, posts.id) < (${cursor.timestamp}, ${cursor.id})`);
   }
   return sql.join(conditions, sql` AND `);
 }

@@ -1,7 +1,7 @@
 import type { Page, Thread } from '@wayfinch/common';
-import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
+import type { Insertable, Selectable, Updateable } from 'kysely';
 import type { Database } from '../database/database.ts';
-import { createPage, type PageQuery } from '../database/pagination.ts';
+import { createPage, isOlderThanCursor, type PageQuery } from '../database/pagination.ts';
 import type { Tables } from '../database/tables.ts';
 
 export interface ThreadKey {
@@ -70,9 +70,7 @@ export async function listThreadPage(
     .selectAll()
     .where('userId', '=', userId)
     .where('generatedTitle', 'is not', null)
-    .$if(cursor !== undefined, (query) =>
-      query.where(sql<boolean>`(updated_at, id) < (${cursor?.timestamp}, ${cursor?.id})`),
-    )
+    .where(isOlderThanCursor(['updatedAt', 'id'], cursor))
     .orderBy('updatedAt', 'desc')
     .orderBy('id', 'desc')
     .limit(limit + 1)

@@ -1,7 +1,7 @@
 import type { Coordinates, Page, Stamp, Visit } from '@wayfinch/common';
 import { sql, type Selectable } from 'kysely';
 import type { Database } from '../database/database.ts';
-import { createPage, type PageQuery } from '../database/pagination.ts';
+import { createPage, isOlderThanCursor, type PageQuery } from '../database/pagination.ts';
 import type { Tables } from '../database/tables.ts';
 
 export type VisitRow = Selectable<Tables['visits']>;
@@ -45,11 +45,11 @@ export async function listVisitPage(
   userId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Visit>> {
-  let query = database.selectFrom('visits').selectAll().where('userId', '=', userId);
-  if (cursor) {
-    query = query.where(sql<boolean>`(visited_at, id) < (${cursor.timestamp}, ${cursor.id})`);
-  }
-  const rows = await query
+  const rows = await database
+    .selectFrom('visits')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where(isOlderThanCursor(['visitedAt', 'id'], cursor))
     .orderBy('visitedAt', 'desc')
     .orderBy('id', 'desc')
     .limit(limit + 1)
