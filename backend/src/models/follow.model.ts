@@ -48,8 +48,16 @@ export async function deleteFollow(
 export async function listFollowees(database: Database, followerId: string): Promise<PublicUser[]> {
   const rows = await database
     .selectFrom('follows')
-    .innerJoin('users', 'users.id', 'follows.followeeId')
-    .select(['users.id', 'displayName', 'avatarImageId'])
+    // The limit keeps this one index lookup per follow. A plain join may scan all users.
+    .crossJoinLateral((builder) =>
+      builder
+        .selectFrom('users')
+        .select(['id', 'displayName', 'avatarImageId'])
+        .whereRef('id', '=', 'follows.followeeId')
+        .limit(sql.lit(1))
+        .as('users'),
+    )
+    .selectAll('users')
     .where('followerId', '=', followerId)
     .where(isUserVisible('users.id', followerId))
     .orderBy('follows.createdAt', 'desc')

@@ -24,6 +24,8 @@ CREATE INDEX ON places USING gin (search_vector) WHERE prominence >= 0.4;
 CREATE INDEX ON places USING gist (location);
 -- Lets a wide viewport read the most prominent places from the index alone.
 CREATE INDEX ON places (prominence DESC, id, lat, lng, category) WHERE is_listed;
+-- Lets the place count of each destination come from the index alone.
+CREATE INDEX ON places (destination_id) WHERE is_listed AND destination_id IS NOT NULL;
 CREATE INDEX ON places (wikidata_id) WHERE wikidata_id IS NOT NULL;
 
 -- Every lexeme of places.search_vector. Typo correction looks its variants up here.
