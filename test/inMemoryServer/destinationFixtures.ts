@@ -1,7 +1,7 @@
 import type { DestinationDetail } from '@wayfinch/common';
 import { LISBON_PLACES } from './placeFixtures.ts';
 
-export const LISBON: DestinationDetail = {
+const LISBON: DestinationDetail = {
   id: 'lisbon',
   name: 'Lisbon',
   countryCode: 'PT',

@@ -6,7 +6,7 @@ import {
   type InternalAxiosRequestConfig,
 } from 'axios';
 
-export interface InMemoryRequest {
+interface InMemoryRequest {
   /** The second path segment, which routes write as `:id`. */
   id: string;
   /** The fourth path segment, as in `/imports/:id/candidates/:id`. */

@@ -14,7 +14,7 @@ import type { InMemoryAccount } from './user.routes.ts';
 const PAGE_SIZE = 30;
 const querySchema = leaderboardFilterSchema.extend({ cursor: z.coerce.number().default(0) });
 
-export interface InMemoryLeaderboard {
+interface InMemoryLeaderboard {
   /** The other users. All XP of the account counts as this week's. */
   travelers: (PublicUser & { weekXp: number; totalXp: number })[];
   followedIds: Set<string>;

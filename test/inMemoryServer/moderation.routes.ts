@@ -17,7 +17,7 @@ import { TEST_START_TIME } from '../support/fakeClock.ts';
 import type { InMemoryRoutes } from './inMemoryRouter.ts';
 import type { InMemoryAccount } from './user.routes.ts';
 
-export interface InMemoryModeration {
+interface InMemoryModeration {
   ownApplication: HostApplication | null;
   blockedUsers: PublicUser[];
   reports: ReportRequest[];

@@ -8,7 +8,7 @@ import {
   runServerStatement,
 } from '@wayfinch/dev-api/src/postgresServer.ts';
 
-export interface TestDatabase {
+interface TestDatabase {
   name: string;
   url: string;
   drop: () => Promise<void>;

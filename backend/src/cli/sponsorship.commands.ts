@@ -2,7 +2,8 @@ import { readFile } from 'node:fs/promises';
 import { calendarDateSchema, type CalendarDate } from '@wayfinch/common';
 import { InvalidArgumentError } from 'commander';
 import { z } from 'zod';
-import { listDestinationIds, sumEventCounts } from '../models/sponsorship.model.ts';
+import { listDestinationOutlines } from '../models/destination.model.ts';
+import { sumEventCounts } from '../models/sponsorship.model.ts';
 import { replaceSponsoredItems } from '../services/sponsorship.service.ts';
 import {
   sponsorshipFileSchema,
@@ -28,7 +29,7 @@ async function readSponsorshipFile(filePath: string): Promise<SponsorshipFile> {
 
 async function loadSponsors({ database }: AdminContext, filePath: string): Promise<void> {
   const file = await readSponsorshipFile(filePath);
-  const destinationIds = await listDestinationIds(database);
+  const destinationIds = (await listDestinationOutlines(database)).map(({ id }) => id);
   for (const { id, destinationId } of [...file.partners, ...file.ads]) {
     if (destinationId && !destinationIds.includes(destinationId)) {
       throw new OperatorError(

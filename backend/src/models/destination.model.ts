@@ -3,7 +3,7 @@ import { sql, type Insertable, type Selectable } from 'kysely';
 import type { Database } from '../database/database.ts';
 import type { Tables } from '../database/tables.ts';
 
-export type DestinationRow = Selectable<Tables['destinations']> & Pick<Destination, 'placeCount'>;
+type DestinationRow = Selectable<Tables['destinations']> & Pick<Destination, 'placeCount'>;
 
 /** The names and the extent of a destination. */
 export type DestinationOutline = Pick<DestinationRow, (typeof OUTLINE_COLUMNS)[number]>;

@@ -1,12 +1,10 @@
 import type { Area, Place } from '@wayfinch/common';
-import { sql, type Insertable, type Selectable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import type { Database } from '../database/database.ts';
 import type { Tables } from '../database/tables.ts';
 import { computeCircleBounds, type Circle } from '../geo/bounds.ts';
 import { isInsideCircle } from '../geo/circles.ts';
 import { isLocationInBounds } from './sqlExpressions.ts';
-
-export type NewPlaceRow = Insertable<Tables['places']>;
 
 /** The columns of `Place`. */
 export const PLACE_COLUMNS = [

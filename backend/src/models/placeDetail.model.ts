@@ -4,7 +4,7 @@ import type { Database } from '../database/database.ts';
 import { PLACE_COLUMNS } from './place.model.ts';
 
 /** `description` is the catalog's own text. */
-export type PlaceDetailRow = Omit<PlaceDetail, 'descriptionLang' | 'photos'>;
+type PlaceDetailRow = Omit<PlaceDetail, 'descriptionLang' | 'photos'>;
 
 /** Omits private places. */
 export function listPlaceDetailRows(

@@ -3,7 +3,7 @@ import { sql, type Insertable, type RawBuilder } from 'kysely';
 import type { Database } from '../database/database.ts';
 import type { Tables } from '../database/tables.ts';
 
-export type PartnerRow = Tables['partners'];
+type PartnerRow = Tables['partners'];
 
 const TABLE_BY_ITEM_TYPE = { ad: 'ads', partner: 'partners' } as const;
 
@@ -73,11 +73,6 @@ export async function hasSponsoredItem(
   return row !== undefined;
 }
 
-export async function listDestinationIds(database: Database): Promise<string[]> {
-  const rows = await database.selectFrom('destinations').select('id').orderBy('id').execute();
-  return rows.map((row) => row.id);
-}
-
 export async function insertHiddenAd(database: Database, row: Tables['hiddenAds']): Promise<void> {
   await database
     .insertInto('hiddenAds')
@@ -126,7 +121,7 @@ export async function incrementEventCount(
     .execute();
 }
 
-export interface EventTotals extends Pick<SponsorshipEvent, 'itemType' | 'itemId'> {
+interface EventTotals extends Pick<SponsorshipEvent, 'itemType' | 'itemId'> {
   impressionCount: number;
   clickCount: number;
 }

@@ -22,7 +22,7 @@ import type { SponsorshipFile } from '../sponsorship/sponsorshipFile.schema.ts';
 
 const MAX_ADS_PER_LIST = 10;
 
-export async function assertSponsoredItemExists(
+async function assertSponsoredItemExists(
   database: Database,
   itemType: SponsorshipEvent['itemType'],
   itemId: string,

@@ -47,7 +47,7 @@ export const errorCodeSchema = z.custom<ErrorCode>(
 export const errorResponseSchema = z.looseObject({
   error: z.object({ code: errorCodeSchema, message: z.string() }),
 });
-export type ErrorResponse = z.infer<typeof errorResponseSchema>;
+type ErrorResponse = z.infer<typeof errorResponseSchema>;
 
 /** Thrown by the API's services, and rethrown in the app from the error response. */
 export class ApiError extends Error {

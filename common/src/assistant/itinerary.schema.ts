@@ -35,7 +35,7 @@ export const unresolvedSuggestionSchema = z.object({
 });
 export type UnresolvedSuggestion = z.infer<typeof unresolvedSuggestionSchema>;
 
-export const itineraryDaySchema = z.object({
+const itineraryDaySchema = z.object({
   dayNumber: z.int(),
   /** The area of the day, such as "Chiado to Alfama". */
   title: z.string(),

@@ -24,14 +24,14 @@ export const replyStageSchema = z.enum([
 ]);
 export type ReplyStage = z.infer<typeof replyStageSchema>;
 
-export const replyStatusSchema = z.enum(['pending', 'done', 'failed', 'cancelled']);
+const replyStatusSchema = z.enum(['pending', 'done', 'failed', 'cancelled']);
 export type ReplyStatus = z.infer<typeof replyStatusSchema>;
 
 /** Shows `label`. A tap sends `text` as the next message. */
-export const replyChipSchema = z.object({ label: z.string(), text: z.string() });
+const replyChipSchema = z.object({ label: z.string(), text: z.string() });
 export type ReplyChip = z.infer<typeof replyChipSchema>;
 
-export const mentionedPlaceSchema = z.object({ place: placeSchema, reason: z.string() });
+const mentionedPlaceSchema = z.object({ place: placeSchema, reason: z.string() });
 export type MentionedPlace = z.infer<typeof mentionedPlaceSchema>;
 
 export const replyContentSchema = z.object({
@@ -92,7 +92,7 @@ export type Reply = z.infer<typeof replySchema>;
 export const chatMessageSchema = z.discriminatedUnion('role', [userMessageSchema, replySchema]);
 export type ChatMessage = z.infer<typeof chatMessageSchema>;
 
-export const messageTextSchema = z.string().trim().min(1).max(MAX_MESSAGE_LENGTH);
+const messageTextSchema = z.string().trim().min(1).max(MAX_MESSAGE_LENGTH);
 
 export const newMessageSchema = z.object({
   id: idSchema,

@@ -49,7 +49,7 @@ const postPhotoSchema = z.object({
 });
 export type PostPhoto = z.infer<typeof postPhotoSchema>;
 
-export const postSummarySchema = z.object({
+const postSummarySchema = z.object({
   id: idSchema,
   authorId: idSchema,
   author: authorSchema,

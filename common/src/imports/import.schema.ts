@@ -18,7 +18,6 @@ export const newLinkImportSchema = z.object({
   id: idSchema,
   url: z.string().max(MAX_IMPORT_TEXT_LENGTH),
 });
-export type NewLinkImport = z.infer<typeof newLinkImportSchema>;
 
 export function getPostLink(text: string): PostLink {
   const link = findPostLink(text);

@@ -4,7 +4,7 @@ import { publicUserSchema } from '../users/user.schema.ts';
 import { reportReasonSchema, reportTargetSchema } from './report.schema.ts';
 
 /** A reported item of any type, as a moderator sees it. */
-export const reportedContentSchema = z.object({
+const reportedContentSchema = z.object({
   /** Null for an ad or an AI reply. */
   author: publicUserSchema.nullable(),
   /** The city of a post or profile, the post that a comment answers, or the advertiser. */

@@ -8,7 +8,7 @@ const CITY_BADGE_STAMP_COUNT = 15;
 
 /** The fields of a stamp that XP and badges depend on. */
 export type StampFacts = Pick<Stamp, 'placeId' | 'category' | 'city' | 'countryCode'>;
-export type BadgeProgress = Omit<Badge, 'earnedAt'>;
+type BadgeProgress = Omit<Badge, 'earnedAt'>;
 
 export function collectCountryCodes(stamps: StampFacts[]): Set<string> {
   return new Set(stamps.flatMap((stamp) => stamp.countryCode ?? []));

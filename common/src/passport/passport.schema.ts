@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idSchema } from '../api/id.schema.ts';
 import { placeSchema } from '../places/place.schema.ts';
 
-export const badgeCodeSchema = z.enum([
+const badgeCodeSchema = z.enum([
   'firstStamp',
   'explorer',
   'globetrotter',

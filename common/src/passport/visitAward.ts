@@ -3,7 +3,7 @@ import { computeLevel } from '../users/level.ts';
 import { computeBadgeProgress, countCountries, isSameBadge, type StampFacts } from './badges.ts';
 import type { BadgeKey, VisitResult } from './passport.schema.ts';
 
-export type VisitAward = Omit<VisitResult, 'id' | 'placeId' | 'visitedAt'>;
+type VisitAward = Omit<VisitResult, 'id' | 'placeId' | 'visitedAt'>;
 
 /** What a user has earned before a visit. */
 interface Achievements {

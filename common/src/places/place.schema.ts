@@ -5,7 +5,6 @@ import { openingIntervalSchema } from '../schedule/openingHours.ts';
 import { placeCategorySchema, placeTypeSchema } from './placeTaxonomy.ts';
 
 export const MAX_PLACE_NAME_LENGTH = 200;
-export const placeNameSchema = z.string().trim().min(1).max(MAX_PLACE_NAME_LENGTH);
 
 /** Only `catalog` places are public. The others are readable through their plan or thread. */
 const placeOriginSchema = z.enum(['catalog', 'approximate', 'custom']);

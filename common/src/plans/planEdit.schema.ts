@@ -93,7 +93,7 @@ export const contentEditSchema = z.discriminatedUnion('type', [
 ]);
 export type ContentEdit = z.infer<typeof contentEditSchema>;
 
-export const planEditSchema = z.discriminatedUnion('type', [
+const planEditSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('createPlan'), plan: newPlanSchema }),
   z.object({ type: z.literal('deletePlan') }),
   ...contentEditSchema.options,

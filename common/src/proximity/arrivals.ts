@@ -9,7 +9,7 @@ export const arrivalStateSchema = z.object({
   startSamples: z.record(z.string(), locationSampleSchema),
   arrivalTimesMs: z.record(z.string(), z.number()),
 });
-export type ArrivalState = z.infer<typeof arrivalStateSchema>;
+type ArrivalState = z.infer<typeof arrivalStateSchema>;
 
 export const INITIAL_ARRIVAL_STATE: ArrivalState = { startSamples: {}, arrivalTimesMs: {} };
 

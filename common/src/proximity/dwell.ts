@@ -5,7 +5,7 @@ import type { LocationSample } from './locationSample.schema.ts';
 /** Two samples further apart do not show that the device stayed inside the radius between them. */
 export const MAX_SAMPLE_GAP_MS = 120_000;
 
-export interface Dwell {
+interface Dwell {
   /** The first accurate sample inside the radius. Null while the device is outside. */
   startSample: LocationSample | null;
   /** True when the latest sample is inside the radius, at least MIN_DWELL_MS after `startSample`. */

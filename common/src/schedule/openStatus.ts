@@ -23,7 +23,7 @@ interface NextOpening {
   openMinute: number;
 }
 
-export type OpenStatus =
+type OpenStatus =
   | { type: 'unknown' }
   | { type: 'open24Hours' }
   | { type: 'open'; closeMinute: number }

@@ -2,7 +2,7 @@ import type { MealType } from '../places/placeTaxonomy.ts';
 import { MINUTES_PER_DAY } from '../time/calendar.ts';
 import type { OpeningRange } from './openingHours.ts';
 
-export const TIME_STEP_MINUTES = 5;
+const TIME_STEP_MINUTES = 5;
 
 export const EARLIEST_MEAL_MINUTE: Record<MealType, number> = {
   lunch: 12 * 60,

@@ -13,7 +13,7 @@ const STRING_VALUES = [null, 7, '', 'a\0', '\ud800', SYNTAX_CHARACTERS, 'x'.repe
 const NUMBER_VALUES = ['7', -90, Number.MIN_VALUE, 2 ** 31, Number.MAX_VALUE];
 const OTHER_VALUES = [null, 'text', [], [null], {}];
 
-export interface InputChange {
+interface InputChange {
   /** The keys that lead to the replaced value in a `RouteInput`. */
   path: string[];
   value: unknown;

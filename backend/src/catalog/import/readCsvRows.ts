@@ -14,7 +14,7 @@ const MAX_RECORD_LENGTH = 1_000_000;
 /** What spreadsheets and databases export for an empty cell. "NA" is the code of Namibia. */
 const EMPTY_CELL_PATTERN = /^(|-|–|—|#?n\/a|null|NaN|\\N)$/i;
 
-export interface CsvFormat<Schema extends z.ZodType> {
+interface CsvFormat<Schema extends z.ZodType> {
   /** The accepted headers of each field, in lower case with no punctuation, the preferred first. */
   headersByField: Record<string, string[]>;
   requiredFields: string[];

@@ -7,7 +7,7 @@ const REQUEST_HEADERS = { 'User-Agent': 'Wayfinch/1.0 (link preview)', 'Accept-L
 
 export type Fetch = (url: URL, init: RequestInit) => Promise<Response>;
 
-export interface DownloadOptions {
+interface DownloadOptions {
   fetch: Fetch;
   /** Matches the whole of each permitted host. */
   hostPattern: RegExp;

@@ -15,7 +15,7 @@ const MAX_COVER_EDGE_PX = 1280;
 const MAX_TITLE_LENGTH = 100;
 const TRAILING_TAGS_PATTERN = /(?:(?:^| )[#@]\S+)+$/;
 
-export interface SourceContent {
+interface SourceContent {
   texts: ImportText[];
   jpegImages: Buffer[];
   /** Why the post itself could not be read. */

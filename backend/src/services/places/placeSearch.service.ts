@@ -25,7 +25,7 @@ const MAX_HOMONYM_COUNT = 3;
 /** Above the score of half a name, so "Belém" is not Belém Tower and "ramen" is no restaurant. */
 const MIN_GEOCODING_SCORE = 0.5;
 
-export interface GeocodedPlace {
+interface GeocodedPlace {
   place: CandidatePlace;
   /** From MIN_GEOCODING_SCORE to 1, which is an exact name. */
   score: number;
