@@ -2,7 +2,7 @@ import { createUser } from '../support/createUser.ts';
 import { expect, test } from './support/fixtures.ts';
 import { openApp } from './support/openApp.ts';
 
-test('acceptance check 10: with location denied, Explore shows a world map under a permission banner', async ({
+test('with location denied, Explore shows a world map under a permission banner', async ({
   page,
   server,
 }) => {

@@ -4,10 +4,7 @@ import { expect, test } from './support/fixtures.ts';
 import { chooseScreenshot, openImport, submitLink } from './support/importSteps.ts';
 import { readStopNames } from './support/planSteps.ts';
 
-test('acceptance 3: the places of a video link become the stops of a plan', async ({
-  page,
-  server,
-}) => {
+test('the places of a video link become the stops of a plan', async ({ page, server }) => {
   await openImport(page, server);
 
   await submitLink(page, SAMPLE_POSTS.tiktok.url);
@@ -21,7 +18,7 @@ test('acceptance 3: the places of a video link become the stops of a plan', asyn
     .toEqual(['A Brasileira', 'Senhora do Monte Viewpoint', 'São Jorge Castle']);
 });
 
-test('acceptance 4: an unsupported link creates no job', async ({ page, server }) => {
+test('an unsupported link creates no job', async ({ page, server }) => {
   const user = await openImport(page, server);
 
   await submitLink(page, 'https://example.com/video/1');

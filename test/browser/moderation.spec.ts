@@ -8,11 +8,7 @@ import { getReviewCard, openSettingsRow } from './support/moderationSteps.ts';
 import { openApp } from './support/openApp.ts';
 import { pressButton } from './support/pressButton.ts';
 
-test('acceptance check 12: an approved host application puts the badge on posts', async ({
-  page,
-  browser,
-  server,
-}) => {
+test('an approved host application puts the badge on posts', async ({ page, browser, server }) => {
   const applicant = await createUser(server, { displayName: 'Beatriz' });
   await postRecommendation(applicant);
   await openApp(page, server, { user: applicant });

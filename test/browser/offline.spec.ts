@@ -42,10 +42,7 @@ function countDrawnTiles(page: Page): Promise<number> {
   );
 }
 
-test('acceptance 9: a downloaded plan works after a cold start in airplane mode', async ({
-  page,
-  server,
-}) => {
+test('a downloaded plan works after a cold start in airplane mode', async ({ page, server }) => {
   const { user, plan } = await openLisbonPlan(page, server);
   const response = await user.api.get(`/places/${plan.stops[0]?.placeId}`);
   const firstPlace = placeDetailSchema.parse(response.body);

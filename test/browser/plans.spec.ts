@@ -45,7 +45,7 @@ async function swipeVertically(page: Page, start: { x: number; y: number }, dist
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
-test('acceptance 1: a new account has no plans', async ({ page, server }) => {
+test('a new account has no plans', async ({ page, server }) => {
   await openApp(page, server, { user: await createUser(server) });
 
   await openPlansTab(page);
@@ -55,10 +55,7 @@ test('acceptance 1: a new account has no plans', async ({ page, server }) => {
   await expect(page.getByRole('button', { name: 'Import video' })).toBeVisible();
 });
 
-test('acceptance 5: optimizing six scattered stops shortens the route', async ({
-  page,
-  server,
-}) => {
+test('optimizing six scattered stops shortens the route', async ({ page, server }) => {
   const { user, plan } = await openNewPlan(page, server, createLisbonPlan(6));
 
   await page.getByRole('button', { name: 'Optimize route' }).click();
@@ -74,7 +71,7 @@ test('acceptance 5: optimizing six scattered stops shortens the route', async ({
   await expect.poll(() => readStopNames(page)).toEqual(getStopNames(optimizedPlan));
 });
 
-test('acceptance 6: a plan with two stops cannot be optimized', async ({ page, server }) => {
+test('a plan with two stops cannot be optimized', async ({ page, server }) => {
   await openNewPlan(page, server, createLisbonPlan(2));
 
   await expect(page.getByRole('button', { name: 'Optimize route' })).toBeDisabled();

@@ -2,10 +2,7 @@ import { passportSchema } from '@wayfinch/common';
 import { expect, test } from './support/fixtures.ts';
 import { getGuideCard, NEAR_CASTLE, openPlanAt, simulateDwell } from './support/tripSteps.ts';
 
-test('acceptance check 7: 25 s within 100 m of a planned place counts as one visit', async ({
-  page,
-  server,
-}) => {
+test('25 s within 100 m of a planned place counts as one visit', async ({ page, server }) => {
   await openPlanAt(page, server, NEAR_CASTLE);
 
   await test.step('the guide card awards 50 XP', async () => {
@@ -27,7 +24,7 @@ test('acceptance check 7: 25 s within 100 m of a planned place counts as one vis
   });
 });
 
-test('acceptance check 10: with location denied, a trip awards no XP', async ({ page, server }) => {
+test('with location denied, a trip awards no XP', async ({ page, server }) => {
   const { user } = await openPlanAt(page, server, 'denied');
   await page.getByRole('button', { name: 'Start trip' }).click();
   await expect(page.getByText('There are no guides or XP without it.')).toBeVisible();
