@@ -147,6 +147,20 @@ describe('results', () => {
     await waitFor(() => expect(listPlans(server)).toMatchObject([{ stops }]));
   });
 
+  it('opens the target plan at the added places', async () => {
+    const server = createServer();
+    const stops = [{ id: randomUUID(), placeId: SAO_JORGE_CASTLE.id }];
+    server.plans.createPlan(randomUUID(), { title: 'Spring trip', stops });
+    await openResults(server);
+    await pressLabel('Save to: New plan');
+    await pressText('Spring trip');
+    await pressLabel('Add to plan (2)');
+
+    await pressText('View plan');
+
+    expect(await screen.findByLabelText(`Reorder ${BELEM_TOWER.name}`)).toBeOnTheScreen();
+  });
+
   it('deletes the new plan on Undo', async () => {
     const { server } = await openResults();
     await pressLabel('Add to plan (2)');

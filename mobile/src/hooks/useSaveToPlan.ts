@@ -21,6 +21,8 @@ interface SaveRequest extends SaveDraft {
 
 export interface SaveResult {
   planId: string;
+  /** The day of the first stop that was added to an existing plan. Null means Ideas. */
+  dayNumber?: number | null;
   message: string;
   detail: string;
   /** Null when the plan is unchanged. */
@@ -68,6 +70,7 @@ export function useSaveToPlan(): (request: SaveRequest) => Promise<SaveResult | 
     playSuccessHaptic();
     return {
       planId,
+      dayNumber: plan ? (stops[0]?.dayNumber ?? null) : undefined,
       message: t('save.saved', { count: places.length }),
       detail: skippedCount > 0 ? t('save.skipped', { count: skippedCount, title }) : title,
       undo: appliedEdit.undo,

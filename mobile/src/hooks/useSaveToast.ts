@@ -8,8 +8,8 @@ export function useSaveToast(): (result: SaveResult) => ToastOptions {
   const { t } = useTranslation(['assistant', 'common']);
   const viewPlan = useViewPlan();
 
-  return ({ planId, message, detail, undo }) => {
-    const viewAction = { label: t('save.viewPlan'), onPress: () => viewPlan(planId) };
+  return ({ planId, dayNumber, message, detail, undo }) => {
+    const viewAction = { label: t('save.viewPlan'), onPress: () => viewPlan(planId, dayNumber) };
     if (!undo) return { message, detail, tone: 'info', actions: [viewAction] };
 
     const undoAction = { label: t('common:undo'), onPress: undo };

@@ -37,7 +37,7 @@ export type RootParamList = {
   /** `sharedRequest` comes from another app, and starts at once. */
   Import: { sharedRequest: ImportRequest } | undefined;
   ImportJob: { jobId: string };
-  PlanDetail: { planId: string };
+  PlanDetail: { planId: string; initialDayNumber?: number | null };
   Route: { planId: string; dayNumber: number | null; shouldOptimize?: boolean };
   Trip: undefined;
   Folder: { folderId: string };

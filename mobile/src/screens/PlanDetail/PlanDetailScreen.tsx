@@ -30,18 +30,21 @@ import { useSelectedDay } from './useSelectedDay';
 const LIST_BOTTOM_PADDING = 76;
 
 export function PlanDetailScreen({ route }: RootScreenProps<'PlanDetail'>) {
+  const { planId, initialDayNumber } = route.params;
   return (
     <PlanLoader
-      planId={route.params.planId}
-      renderPlan={(plan) => <PlanDetail key={plan.id} plan={plan} />}
+      planId={planId}
+      renderPlan={(plan) => (
+        <PlanDetail key={plan.id} plan={plan} initialDayNumber={initialDayNumber} />
+      )}
     />
   );
 }
 
-function PlanDetail({ plan }: { plan: Plan }) {
+function PlanDetail({ plan, initialDayNumber }: { plan: Plan; initialDayNumber?: number | null }) {
   const { t } = useTranslation('plans');
   const navigation = useRootNavigation();
-  const { days, ideas, selectedDay: day, selectDay } = useSelectedDay(plan);
+  const { days, ideas, selectedDay: day, selectDay } = useSelectedDay(plan, initialDayNumber);
   const isShortScreen = useIsShortScreen();
   const center = usePlanCenter(plan, day);
   const [selectedStopId, setSelectedStopId] = useState<string | null>(null);
