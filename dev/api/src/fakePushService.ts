@@ -6,7 +6,7 @@ import {
 } from '@wayfinch/common';
 import { Router } from 'express';
 
-/** The provider side of the fake: holds each message until its device collects it. */
+/** The provider side of the fake: queues each message until its device polls for it. */
 export function createFakePushService(): PushSender & { router: Router } {
   const messagesByToken = new Map<string, PushMessage[]>();
   const router = Router();
@@ -21,9 +21,9 @@ export function createFakePushService(): PushSender & { router: Router } {
     router,
     send: (tokens, message) => {
       for (const token of tokens) {
-        const heldMessages = messagesByToken.get(token) ?? [];
-        const otherMessages = heldMessages.filter(
-          (held) => held.collapseKey !== message.collapseKey,
+        const queuedMessages = messagesByToken.get(token) ?? [];
+        const otherMessages = queuedMessages.filter(
+          ({ collapseKey }) => collapseKey !== message.collapseKey,
         );
         messagesByToken.set(token, [...otherMessages, message]);
       }

@@ -3,27 +3,17 @@ import { getCatalogPlaceId } from '@wayfinch/backend/src/catalog/catalogFiles.ts
 import type { Dependencies } from '@wayfinch/backend/src/dependencies.ts';
 import { insertFollow } from '@wayfinch/backend/src/models/follow.model.ts';
 import { insertReaction } from '@wayfinch/backend/src/models/postReaction.model.ts';
-import { findOrInsertUser, updateUserRow } from '@wayfinch/backend/src/models/user.model.ts';
+import { updateUserRow } from '@wayfinch/backend/src/models/user.model.ts';
 import { createComment } from '@wayfinch/backend/src/services/community/comment.service.ts';
 import { createPost } from '@wayfinch/backend/src/services/community/publish.service.ts';
 import { createPlan } from '@wayfinch/backend/src/services/plans/plan.service.ts';
 import type { NewPost } from '@wayfinch/common';
-import { addMinutes } from 'date-fns/addMinutes';
-import { minutesInHour } from 'date-fns/constants';
 import { DEMO_AUTHORS, type DemoAuthor } from './demoAuthors.ts';
 import { DEMO_POSTS, type DemoPost } from './demoPosts.ts';
+import { findOrInsertDemoUser } from './findOrInsertDemoUser.ts';
+import { offsetClock } from './offsetClock.ts';
 
 const COMMENT_INTERVAL_MINUTES = 25;
-
-function offsetClock(dependencies: Dependencies, offsetMinutes: number): Dependencies {
-  const time = addMinutes(dependencies.clock.now(), offsetMinutes);
-  return { ...dependencies, clock: { now: () => time } };
-}
-
-async function getUserId({ database, clock }: Dependencies, { email }: DemoAuthor) {
-  const user = await findOrInsertUser(database, { email, language: 'en', createdAt: clock.now() });
-  return user.id;
-}
 
 function listOtherAuthors(author: DemoAuthor): DemoAuthor[] {
   return Object.values(DEMO_AUTHORS).filter(({ email }) => email !== author.email);
@@ -32,9 +22,9 @@ function listOtherAuthors(author: DemoAuthor): DemoAuthor[] {
 /** Every other demo author follows a host. */
 async function seedAuthor(dependencies: Dependencies, author: DemoAuthor): Promise<void> {
   const { database, clock } = dependencies;
-  const { displayName, homeCity, host } = author;
-  const userId = await getUserId(dependencies, author);
-  await updateUserRow(database, userId, { displayName, homeCity, hasAcceptedTerms: true });
+  const { homeCity, host } = author;
+  const userId = await findOrInsertDemoUser(dependencies, author);
+  await updateUserRow(database, userId, { homeCity, hasAcceptedTerms: true });
   if (!host) return;
 
   await updateUserRow(database, userId, { hostStatus: 'approved' });
@@ -44,7 +34,7 @@ async function seedAuthor(dependencies: Dependencies, author: DemoAuthor): Promi
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   for (const follower of listOtherAuthors(author)) {
-    const followerId = await getUserId(dependencies, follower);
+    const followerId = await findOrInsertDemoUser(dependencies, follower);
     await insertFollow(database, { followerId, followeeId: userId, createdAt: clock.now() });
   }
 }
@@ -73,18 +63,18 @@ async function prepareNewPost(
 
 async function seedPost(dependencies: Dependencies, demoPost: DemoPost): Promise<void> {
   const { author, likeCount, comments = [] } = demoPost;
-  const authorId = await getUserId(dependencies, author);
+  const authorId = await findOrInsertDemoUser(dependencies, author);
   const newPost = await prepareNewPost(dependencies, authorId, demoPost);
   const { id: postId } = await createPost(dependencies, authorId, newPost);
 
   for (const liker of listOtherAuthors(author).slice(0, likeCount)) {
-    const userId = await getUserId(dependencies, liker);
+    const userId = await findOrInsertDemoUser(dependencies, liker);
     await insertReaction(dependencies.database, { reaction: 'like', postId, userId });
   }
   for (const [index, [commenter, text]] of comments.entries()) {
     await createComment(
-      offsetClock(dependencies, (index + 1) * COMMENT_INTERVAL_MINUTES),
-      await getUserId(dependencies, commenter),
+      offsetClock(dependencies, { minutes: (index + 1) * COMMENT_INTERVAL_MINUTES }),
+      await findOrInsertDemoUser(dependencies, commenter),
       { id: randomUUID(), postId, text },
     );
   }
@@ -97,6 +87,6 @@ export async function seedCommunity(dependencies: Dependencies): Promise<void> {
 
   await Promise.all(Object.values(DEMO_AUTHORS).map((author) => seedAuthor(dependencies, author)));
   for (const demoPost of DEMO_POSTS) {
-    await seedPost(offsetClock(dependencies, -demoPost.ageHours * minutesInHour), demoPost);
+    await seedPost(offsetClock(dependencies, { hours: -demoPost.ageHours }), demoPost);
   }
 }

@@ -1,34 +1,25 @@
 import { randomUUID } from 'node:crypto';
 import type { Dependencies } from '@wayfinch/backend/src/dependencies.ts';
-import {
-  findOrInsertUser,
-  findUserIdByEmail,
-  updateUserRow,
-} from '@wayfinch/backend/src/models/user.model.ts';
+import { findUserIdByEmail, updateUserRow } from '@wayfinch/backend/src/models/user.model.ts';
 import { createComment } from '@wayfinch/backend/src/services/community/comment.service.ts';
 import { createPost } from '@wayfinch/backend/src/services/community/publish.service.ts';
 import { submitHostApplication } from '@wayfinch/backend/src/services/moderation/hostApplication.service.ts';
 import { createReport } from '@wayfinch/backend/src/services/moderation/report.service.ts';
 import type { ReportRequest } from '@wayfinch/common';
 import { TEST_LOGINS } from '../testLogins.ts';
+import { findOrInsertDemoUser } from './findOrInsertDemoUser.ts';
+import { offsetClock } from './offsetClock.ts';
 
 const APPLICANT = { email: 'duarte@example.com', displayName: 'Duarte' };
 const SPAMMER = { email: 'ticket-deals@example.com', displayName: 'Cheap Tickets 24h' };
 
 // Older than the demo posts, so that the feed opens on those.
-const CONTENT_AGE_MS = 14 * 24 * 60 * 60 * 1000;
+const CONTENT_AGE_DAYS = 14;
 
-async function seedAuthor(
-  { database, clock }: Dependencies,
-  { email, displayName }: typeof APPLICANT,
-): Promise<string> {
-  const { id } = await findOrInsertUser(database, {
-    email,
-    language: 'en',
-    createdAt: clock.now(),
-  });
-  await updateUserRow(database, id, { displayName, hasAcceptedTerms: true });
-  return id;
+async function seedAuthor(dependencies: Dependencies, author: typeof APPLICANT): Promise<string> {
+  const userId = await findOrInsertDemoUser(dependencies, author);
+  await updateUserRow(dependencies.database, userId, { hasAcceptedTerms: true });
+  return userId;
 }
 
 function seedTip(dependencies: Dependencies, authorId: string, text: string) {
@@ -59,24 +50,20 @@ async function seedContent(dependencies: Dependencies) {
 
 /** Creates a hidden post, a reported comment and profile, and a host application, once. */
 export async function seedModeration(dependencies: Dependencies): Promise<void> {
-  const { database, clock } = dependencies;
+  const { database } = dependencies;
   if (await findUserIdByEmail(database, APPLICANT.email)) return;
 
-  const getUser = ({ email }: { email: string }) =>
-    findOrInsertUser(database, { email, language: 'en', createdAt: clock.now() });
-  const moderator = await getUser(TEST_LOGINS.moderator);
-  const collaborator = await getUser(TEST_LOGINS.collaborator);
-  await updateUserRow(database, moderator.id, { isModerator: true });
+  const moderatorId = await findOrInsertDemoUser(dependencies, TEST_LOGINS.moderator);
+  const collaboratorId = await findOrInsertDemoUser(dependencies, TEST_LOGINS.collaborator);
+  await updateUserRow(database, moderatorId, { isModerator: true });
 
-  const contentTime = new Date(clock.now().getTime() - CONTENT_AGE_MS);
-  const { applicantId, spammerId, spamPostId, spamCommentId } = await seedContent({
-    ...dependencies,
-    clock: { now: () => contentTime },
-  });
+  const { applicantId, spammerId, spamPostId, spamCommentId } = await seedContent(
+    offsetClock(dependencies, { days: -CONTENT_AGE_DAYS }),
+  );
   const reports: [string, ReportRequest][] = [
     [applicantId, { targetType: 'post', targetId: spamPostId, reason: 'spam' }],
-    [collaborator.id, { targetType: 'post', targetId: spamPostId, reason: 'spam' }],
-    [moderator.id, { targetType: 'post', targetId: spamPostId, reason: 'unsafe' }],
+    [collaboratorId, { targetType: 'post', targetId: spamPostId, reason: 'spam' }],
+    [moderatorId, { targetType: 'post', targetId: spamPostId, reason: 'unsafe' }],
     [applicantId, { targetType: 'comment', targetId: spamCommentId, reason: 'spam' }],
     [applicantId, { targetType: 'profile', targetId: spammerId, reason: 'spam' }],
   ];

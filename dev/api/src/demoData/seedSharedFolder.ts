@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { getCatalogPlaceId } from '@wayfinch/backend/src/catalog/catalogFiles.ts';
 import type { Dependencies } from '@wayfinch/backend/src/dependencies.ts';
-import { findOrInsertUser } from '@wayfinch/backend/src/models/user.model.ts';
 import {
   createFolder,
   listFolders,
@@ -10,6 +9,7 @@ import { addMember } from '@wayfinch/backend/src/services/folders/folderAccess.t
 import { createPlan, editPlan } from '@wayfinch/backend/src/services/plans/plan.service.ts';
 import type { NewStop } from '@wayfinch/common';
 import { TEST_LOGINS } from '../testLogins.ts';
+import { findOrInsertDemoUser } from './findOrInsertDemoUser.ts';
 
 function createPortoStop(placeSlug: string, fields: Partial<NewStop>): NewStop {
   return { id: randomUUID(), placeId: getCatalogPlaceId('porto', placeSlug), ...fields };
@@ -49,15 +49,12 @@ async function seedPortoPlan(
 
 /** Gives the two test logins a folder with one plan, unless the traveler already has a folder. */
 export async function seedSharedFolder(dependencies: Dependencies): Promise<void> {
-  const { database, clock } = dependencies;
-  const getUser = ({ email }: { email: string }) =>
-    findOrInsertUser(database, { email, language: 'en', createdAt: clock.now() });
-  const owner = await getUser(TEST_LOGINS.traveler);
-  const editor = await getUser(TEST_LOGINS.collaborator);
-  if ((await listFolders(dependencies, owner.id)).items.length > 0) return;
+  const ownerId = await findOrInsertDemoUser(dependencies, TEST_LOGINS.traveler);
+  const editorId = await findOrInsertDemoUser(dependencies, TEST_LOGINS.collaborator);
+  if ((await listFolders(dependencies, ownerId)).items.length > 0) return;
 
   const folderId = randomUUID();
-  await createFolder(dependencies, owner.id, { id: folderId, name: 'Portugal together' });
-  await addMember(database, { folderId, userId: editor.id });
-  await seedPortoPlan(dependencies, { folderId, ownerId: owner.id, editorId: editor.id });
+  await createFolder(dependencies, ownerId, { id: folderId, name: 'Portugal together' });
+  await addMember(dependencies.database, { folderId, userId: editorId });
+  await seedPortoPlan(dependencies, { folderId, ownerId, editorId });
 }

@@ -1,8 +1,8 @@
 import type { Dependencies } from '@wayfinch/backend/src/dependencies.ts';
-import { findOrInsertUser, updateUserRow } from '@wayfinch/backend/src/models/user.model.ts';
 import { followUser } from '@wayfinch/backend/src/services/passport/follow.service.ts';
 import { normalizeText } from '@wayfinch/common';
 import { TEST_LOGINS } from '../testLogins.ts';
+import { findOrInsertDemoUser } from './findOrInsertDemoUser.ts';
 import { recordDemoTrip, type DemoTrip } from './recordDemoTrip.ts';
 
 interface DemoTraveler {
@@ -41,15 +41,10 @@ const OTHER_TRAVELERS = [
 ] as const;
 
 /** Returns the user's id. */
-async function seedTraveler(
-  dependencies: Dependencies,
-  { email, displayName, trips }: DemoTraveler,
-): Promise<string> {
-  const { database, clock } = dependencies;
-  const user = await findOrInsertUser(database, { email, language: 'en', createdAt: clock.now() });
-  if (!user.displayName) await updateUserRow(database, user.id, { displayName });
-  for (const trip of trips) await recordDemoTrip(dependencies, user.id, trip);
-  return user.id;
+async function seedTraveler(dependencies: Dependencies, traveler: DemoTraveler): Promise<string> {
+  const userId = await findOrInsertDemoUser(dependencies, traveler);
+  for (const trip of traveler.trips) await recordDemoTrip(dependencies, userId, trip);
+  return userId;
 }
 
 /** Fills the leaderboards and the test traveler's passport, unless any visit exists. */
