@@ -11,7 +11,7 @@ import {
   TIME_OUT_MARKET,
 } from '../inMemoryServer/placeFixtures.ts';
 import { createItineraryContent } from '../inMemoryServer/replyFixtures.ts';
-import { openReply, sendMessage } from './support/assistantSteps';
+import { openAssistant, openReply, sendMessage } from './support/assistantSteps';
 import { createServer } from './support/serverSetup';
 import { getRowLabel, pressLabel, pressText } from './support/userActions';
 import { createTabRoute, renderApp } from './support/renderApp';
@@ -121,6 +121,21 @@ it('sends a save that was made offline after reconnecting', async () => {
 
   await expectStoredPlans(server, [DAY_PLACES]);
   await waitFor(() => expect(server.assistant.threads[0]?.planId).not.toBeNull());
+});
+
+it('remembers the plan of an offline save after a restart', async () => {
+  const { server, adapters, runtime, setIsOnline } = await openItinerary();
+  setIsOnline(false);
+  await pressLabel('Save all (3)');
+  await screen.findByText('3 places saved');
+  await screen.unmountAsync();
+  runtime.sessionStore.setState({ session: null });
+  server.network.isReachable = true;
+
+  await openAssistant(server, adapters);
+
+  await waitFor(() => expect(server.assistant.threads[0]?.planId).not.toBeNull());
+  expect(await screen.findByLabelText('View plan')).toBeOnTheScreen();
 });
 
 it('skips a place that the chosen plan already has', async () => {

@@ -19,6 +19,7 @@ import { createNewStop, type StopDraft } from '../../../utils/createSaveEdit';
 import type { ItineraryReply } from '../itinerary/scheduleItinerary';
 import { createPlanUpdate } from './createPlanUpdate';
 import { findBaseline } from './findBaseline';
+import { getSuggestedStopId } from './getSuggestedStopId';
 
 const USER_ID = randomUUID();
 const A = createPlace({ name: 'A' });
@@ -44,16 +45,22 @@ function addStops(plan: Plan, stops: StopDraft[], authorId = USER_ID): Plan {
   return applyEdit(plan, { type: 'addStops', stops: stops.map(createNewStop) }, places, authorId);
 }
 
+function addSuggestedStop(plan: Plan, stop: StopDraft): Plan {
+  const stopId = getSuggestedStopId(SAVED_REPLY.threadId, plan.id, stop.place.id);
+  return addStops(plan, [{ ...stop, stopId }]);
+}
+
 function createPlan(...placesByDay: Place[][]): Plan {
   const changes = { dayStartTimes: { 1: '10:00', 2: '10:00' } };
   const emptyPlan = applyEdit(null, { type: 'updatePlan', changes }, []);
-  return addStops(emptyPlan, createItineraryContent(placesByDay).suggestions);
+  return createItineraryContent(placesByDay).suggestions.reduce(addSuggestedStop, emptyPlan);
 }
 
 function createRevision(placesByDay: Place[][], fields: Partial<Itinerary> = {}): ItineraryReply {
-  return createReply(
-    createItineraryContent(placesByDay, { previousMessageId: SAVED_REPLY.id, ...fields }),
-  );
+  return createReply({
+    ...createItineraryContent(placesByDay, { previousMessageId: SAVED_REPLY.id, ...fields }),
+    threadId: SAVED_REPLY.threadId,
+  });
 }
 
 function getUpdate(plan: Plan, revision: ItineraryReply) {
@@ -91,7 +98,6 @@ describe('a revision of the saved itinerary ABC|D', () => {
     ['removes a day', 'ABC|D', 'D', 'D'],
     ['keeps a stop that was added by hand', 'AYBC|D', 'AC|D', 'AYC|D'],
     ['keeps the day of a stop that was added by hand', 'ABC|DY', 'ABC', 'ABC|Y'],
-    ['keeps a second visit that was added by hand', 'ABC|DB', 'AC|D', 'AC|DB'],
     ['keeps a stop on the day that it was moved to by hand', 'AC|DB', 'ABCX|D', 'ACX|DB'],
     ['keeps the manual order of an unchanged day', 'CBA|D', 'ABC|DX', 'CBA|DX'],
     ['adds no place that was left unselected', 'A|D', 'ABCX|D', 'AX|D'],
@@ -105,14 +111,40 @@ describe('a revision of the saved itinerary ABC|D', () => {
     expect(formatDays(plan)).toBe(expectedDays);
   });
 
+  it('keeps a second visit that was added by hand', () => {
+    const plan = addStops(createPlan([A, B, C], [D]), [{ place: B, dayNumber: 2 }]);
+
+    expect(formatDays(updatePlan(plan, createRevision([[A, C], [D]])))).toBe('AC|DB');
+  });
+
   it('keeps a dropped place that another member added', () => {
     const plan = addStops(createPlan([A, B], [D]), [{ place: C, dayNumber: 1 }], randomUUID());
 
     expect(formatDays(updatePlan(plan, createRevision([[A], [D]])))).toBe('AC|D');
   });
 
+  it('removes a dropped stop that the thread saved', () => {
+    const plan = createPlan([A, B, C], [D]);
+
+    const updatedPlan = updatePlan(plan, createRevision([[A, B], [D]]));
+
+    expect(updatedPlan.stops.map(({ place }) => place)).toEqual([A, B, D]);
+  });
+
+  it('moves a dropped place that was added by hand to Ideas', () => {
+    const plan = addStops(createPlan([A, B], [D]), [{ place: C, dayNumber: 1 }]);
+
+    const updatedPlan = updatePlan(plan, createRevision([[A, B], [D]]));
+
+    expect(getDayStops(updatedPlan, null)).toMatchObject([{ placeId: C.id }]);
+  });
+
   it('moves a dropped stop with a note to Ideas', () => {
-    const plan = addStops(createPlan([A, B], [D]), [{ place: C, dayNumber: 1, note: 'Booked' }]);
+    const plan = addSuggestedStop(createPlan([A, B], [D]), {
+      place: C,
+      dayNumber: 1,
+      note: 'Booked',
+    });
 
     const updatedPlan = updatePlan(plan, createRevision([[A, B], [D]]));
 
