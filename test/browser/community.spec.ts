@@ -1,14 +1,11 @@
+import { createJpeg } from '../support/createJpeg.ts';
 import { createUser } from '../support/createUser.ts';
-import { createSolidImage } from '../support/postRequests.ts';
 import { addPhotos, choosePlace, openCommunityTab } from './support/communitySteps.ts';
 import { expect, test } from './support/fixtures.ts';
 import { openApp } from './support/openApp.ts';
 import { readStopNames } from './support/planSteps.ts';
 
-test('acceptance check 11: a copied route is an own plan with the same stops', async ({
-  page,
-  server,
-}) => {
+test('a copied route is an own plan with the same stops', async ({ page, server }) => {
   const user = await createUser(server);
   await openApp(page, server, { user });
   await openCommunityTab(page);
@@ -37,7 +34,7 @@ test("the photo of a new tip appears on the place's page with credit", async ({ 
   await page.getByRole('button', { name: 'New post' }).click();
   await choosePlace(page, 'Villa Farnesina');
   await page.getByLabel('Your tip').fill('Frescoes with no queue.');
-  await addPhotos(page, [await createSolidImage().toBuffer()]);
+  await addPhotos(page, [await createJpeg()]);
 
   await page.getByRole('button', { name: 'Post', exact: true }).click();
   await page.getByRole('heading', { name: 'Comments', exact: true }).waitFor();

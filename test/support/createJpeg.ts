@@ -1,7 +1,5 @@
-import sharp from 'sharp';
+import { createSolidImage } from './createSolidImage.ts';
 
-export function createJpeg(width = 8, height = 8): Promise<Buffer> {
-  return sharp({ create: { width, height, channels: 3, background: 'teal' } })
-    .jpeg()
-    .toBuffer();
+export function createJpeg(width?: number, height?: number): Promise<Buffer> {
+  return createSolidImage(width, height).toBuffer();
 }

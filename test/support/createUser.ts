@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Tables } from '@wayfinch/backend/src/database/tables.ts';
 import { findOrInsertUser, updateUserRow } from '@wayfinch/backend/src/models/user.model.ts';
-import { createSession } from '@wayfinch/backend/src/services/session.service.ts';
+import { createSession } from '@wayfinch/backend/src/services/account/session.service.ts';
 import type { Updateable } from 'kysely';
 import supertest from 'supertest';
 import type { TestApi } from './createTestServer.ts';

@@ -10,7 +10,7 @@ import {
   type PostComment,
   type PostFilter,
 } from '@wayfinch/common';
-import sharp from 'sharp';
+import { createSolidImage } from './createSolidImage.ts';
 import type { TestUser } from './createUser.ts';
 
 type NewRecommendation = Extract<NewPost, { type: 'recommendation' }>;
@@ -51,10 +51,6 @@ export async function postComment(
 ): Promise<PostComment> {
   const request = user.api.post(`/posts/${postId}/comments`).send({ id: randomUUID(), text });
   return postCommentSchema.parse((await request.expect(200)).body);
-}
-
-export function createSolidImage(width = 40, height = 30) {
-  return sharp({ create: { width, height, channels: 3, background: 'teal' } }).jpeg();
 }
 
 /** Resolves to the id of the photo. */

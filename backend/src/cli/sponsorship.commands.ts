@@ -4,7 +4,7 @@ import { InvalidArgumentError } from 'commander';
 import { z } from 'zod';
 import { listDestinationOutlines } from '../models/destination.model.ts';
 import { sumEventCounts } from '../models/sponsorship.model.ts';
-import { replaceSponsoredItems } from '../services/sponsorship.service.ts';
+import { replaceSponsoredItems } from '../services/sponsorship/sponsorship.service.ts';
 import {
   sponsorshipFileSchema,
   type SponsorshipFile,

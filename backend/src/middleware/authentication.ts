@@ -1,6 +1,6 @@
 import type { Request, RequestHandler } from 'express';
 import type { Dependencies } from '../dependencies.ts';
-import { authenticateToken, type Session } from '../services/session.service.ts';
+import { authenticateToken, type Session } from '../services/account/session.service.ts';
 
 const sessionByRequest = new WeakMap<Request, Session>();
 

@@ -1,7 +1,7 @@
 import { ApiError } from '@wayfinch/common';
 import type { RequestHandler } from 'express';
 import type { Dependencies } from '../dependencies.ts';
-import { getCurrentUser } from '../services/user.service.ts';
+import { getCurrentUser } from '../services/account/user.service.ts';
 import { getUserId } from './authentication.ts';
 
 /** Reads the role on every request, so that a revocation applies to running sessions. */

@@ -1,7 +1,7 @@
 import { ApiError } from '@wayfinch/common';
 import type { Dependencies } from '../dependencies.ts';
 import { toApiError } from '../middleware/errorHandler.ts';
-import { authenticateToken } from '../services/session.service.ts';
+import { authenticateToken } from '../services/account/session.service.ts';
 import { createRateLimiter } from './createRateLimiter.ts';
 import { registerFolderHandlers } from './registerFolderHandlers.ts';
 import { getSessionRoom, getUserRoom, type ClientSocket } from './socketServer.ts';

@@ -13,7 +13,7 @@ import {
 } from '../pages/accountDeletionPages.ts';
 import { sendPage } from '../pages/sendPage.ts';
 import { deleteAccountWithCode } from '../services/account/accountDeletion.service.ts';
-import { sendSignInCode } from '../services/signIn.service.ts';
+import { sendSignInCode } from '../services/account/signIn.service.ts';
 
 const typedEmailSchema = z.object({ email: z.string() }).catch({ email: '' });
 

@@ -4,7 +4,7 @@ import type { Dependencies } from '../dependencies.ts';
 import { getLanguage } from '../middleware/language.ts';
 import { getIpAddress } from '../middleware/rateLimit.ts';
 import { parsePublicJsonBody } from '../middleware/requestParsing.ts';
-import { sendSignInCode, signInWithCode } from '../services/signIn.service.ts';
+import { sendSignInCode, signInWithCode } from '../services/account/signIn.service.ts';
 
 export function addSignInRoutes(router: IRouter, dependencies: Dependencies): void {
   router.use('/auth', parsePublicJsonBody);

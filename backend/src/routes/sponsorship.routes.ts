@@ -7,7 +7,11 @@ import {
 import type { IRouter } from 'express';
 import type { Dependencies } from '../dependencies.ts';
 import { getUserId } from '../middleware/authentication.ts';
-import { hideAd, listAds, recordSponsorshipEvent } from '../services/sponsorship.service.ts';
+import {
+  hideAd,
+  listAds,
+  recordSponsorshipEvent,
+} from '../services/sponsorship/sponsorship.service.ts';
 
 export function addSponsorshipRoutes(router: IRouter, dependencies: Dependencies): void {
   router.get('/ads', async (request, response) => {

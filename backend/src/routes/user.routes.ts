@@ -3,8 +3,8 @@ import type { IRouter } from 'express';
 import type { Dependencies } from '../dependencies.ts';
 import { getSession, getUserId } from '../middleware/authentication.ts';
 import { updateProfile } from '../services/account/profile.service.ts';
-import { endSession } from '../services/session.service.ts';
-import { getCurrentUser } from '../services/user.service.ts';
+import { endSession } from '../services/account/session.service.ts';
+import { getCurrentUser } from '../services/account/user.service.ts';
 
 export function addUserRoutes(router: IRouter, dependencies: Dependencies): void {
   router.get('/me', async (request, response) => {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { insertImportJob } from '@wayfinch/backend/src/models/importJob.model.ts';
 import { joinFolder } from '@wayfinch/backend/src/services/folders/invite.service.ts';
-import { replaceSponsoredItems } from '@wayfinch/backend/src/services/sponsorship.service.ts';
+import { replaceSponsoredItems } from '@wayfinch/backend/src/services/sponsorship/sponsorship.service.ts';
 import { createChat } from '../../support/createChat.ts';
 import { createEmailAddress, createUser } from '../../support/createUser.ts';
 import { applyAsHost, postReport } from '../../support/moderationRequests.ts';

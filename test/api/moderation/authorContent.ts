@@ -1,13 +1,9 @@
 import { getCatalogPlaceId } from '@wayfinch/backend/src/catalog/catalogFiles.ts';
 import { userSchema } from '@wayfinch/common';
+import { createJpeg } from '../../support/createJpeg.ts';
 import type { TestApi } from '../../support/createTestServer.ts';
 import { createUser, type TestUser } from '../../support/createUser.ts';
-import {
-  createSolidImage,
-  postComment,
-  postRecommendation,
-  uploadPhoto,
-} from '../../support/postRequests.ts';
+import { postComment, postRecommendation, uploadPhoto } from '../../support/postRequests.ts';
 
 const PLACE_ID = getCatalogPlaceId('lisbon', 'belem-tower');
 
@@ -22,7 +18,7 @@ export async function createAuthorContent(server: TestApi) {
   const author = await createUser(server);
   const avatarResponse = await author.api
     .put('/me/avatar')
-    .attach('image', await createSolidImage().toBuffer(), 'a.jpg');
+    .attach('image', await createJpeg(), 'a.jpg');
   const photoId = await uploadPhoto(author);
   const post = await postRecommendation(author, { placeId: PLACE_ID, photoIds: [photoId] });
   const otherPost = await postRecommendation(await createUser(server));

@@ -1,4 +1,4 @@
-import { replaceSponsoredItems } from '@wayfinch/backend/src/services/sponsorship.service.ts';
+import { replaceSponsoredItems } from '@wayfinch/backend/src/services/sponsorship/sponsorship.service.ts';
 import { reportedImageSchema } from '@wayfinch/common';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createChat } from '../../support/createChat.ts';

@@ -9,14 +9,13 @@ import { listenOnPort } from '@wayfinch/backend/src/startServer.ts';
 import { placeDetailSchema } from '@wayfinch/common';
 import sharp from 'sharp';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
+import { createSolidImage } from '../../support/createSolidImage.ts';
 import { createUser } from '../../support/createUser.ts';
 import { setUpTestServer } from '../../support/setUpTestServer.ts';
 import { runWithFiles } from './placeTestHelpers.ts';
 
 const TOWER_ID = getCatalogPlaceId('lisbon', 'belem-tower');
-const PNG = await sharp({ create: { width: 2000, height: 100, channels: 3, background: 'teal' } })
-  .png()
-  .toBuffer();
+const PNG = await createSolidImage(2000, 100).png().toBuffer();
 
 const server = await setUpTestServer();
 const { database, clock } = server.dependencies;

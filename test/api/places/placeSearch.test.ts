@@ -1,6 +1,6 @@
 import { placeSearchResultSchema, type Coordinates } from '@wayfinch/common';
 import { describe, expect, it } from 'vitest';
-import { geocodePlaceNames } from '@wayfinch/backend/src/services/places/placeSearch.service.ts';
+import { geocodePlaceNames } from '@wayfinch/backend/src/services/places/geocoding.service.ts';
 import { createUser } from '../../support/createUser.ts';
 import { getErrorCode } from '../../support/getErrorCode.ts';
 import { setUpTestServer } from '../../support/setUpTestServer.ts';

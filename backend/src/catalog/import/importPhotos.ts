@@ -8,7 +8,7 @@ import { listPublicPlaceIds } from '../../models/catalogPlace.model.ts';
 import { insertImage } from '../../models/image.model.ts';
 import { insertPlacePhoto, updateImportedPhotoCredit } from '../../models/placePhoto.model.ts';
 import { normalizeImage, type NormalizedImage } from '../../services/image.service.ts';
-import { listPlaceIdsByFullName } from '../../services/places/placeSearch.service.ts';
+import { listPlaceIdsByFullName } from '../../services/places/geocoding.service.ts';
 import { getCatalogPlaceId } from '../catalogFiles.ts';
 import {
   createImportReport,

@@ -22,7 +22,7 @@ import { deleteUnreferencedPrivatePlaces } from '../../models/placeAccess.model.
 import { findUser, findUserIdByEmail } from '../../models/user.model.ts';
 import { getUserRoom } from '../../realtime/socketServer.ts';
 import { broadcastFolderUpdate } from '../folders/folderAccess.ts';
-import { getEmailQuotaSubject, redeemSignInCode } from '../signIn.service.ts';
+import { getEmailQuotaSubject, redeemSignInCode } from './signIn.service.ts';
 
 async function lockMemberFolders(transaction: Database, userId: string): Promise<StoredFolder[]> {
   for (const { id } of await listMemberFolders(transaction, userId)) {

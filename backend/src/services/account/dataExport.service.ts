@@ -11,7 +11,7 @@ import {
 } from '../../models/dataExport/communityRows.model.ts';
 import { listPlanRows } from '../../models/dataExport/planRows.model.ts';
 import { getImagePath } from '../../models/image.model.ts';
-import { getCurrentUser } from '../user.service.ts';
+import { getCurrentUser } from './user.service.ts';
 
 /** Reads every table from one snapshot. */
 export function exportUserData(

@@ -6,7 +6,7 @@ import { deleteImage, insertImage } from '../../models/image.model.ts';
 import { updateUserRow } from '../../models/user.model.ts';
 import { broadcastFolderUpdate } from '../folders/folderAccess.ts';
 import { normalizeImage } from '../image.service.ts';
-import { getCurrentUser, updateCurrentUser } from '../user.service.ts';
+import { getCurrentUser, updateCurrentUser } from './user.service.ts';
 
 /** The member list of a folder holds the name and the avatar. */
 async function broadcastProfileChange(dependencies: Dependencies, userId: string): Promise<void> {

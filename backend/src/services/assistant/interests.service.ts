@@ -11,7 +11,7 @@ import { getTranslator } from '../../locales/getTranslator.ts';
 import { findDestination } from '../../models/destination.model.ts';
 import { findTripPreferences, upsertTripPreferences } from '../../models/tripPreferences.model.ts';
 import { createDestinationArea } from '../places/areaMapping.ts';
-import { getCurrentUser, updateCurrentUser } from '../user.service.ts';
+import { getCurrentUser, updateCurrentUser } from '../account/user.service.ts';
 import type { MessageSender } from './message.service.ts';
 import { completeReply } from './replyContext.ts';
 import { runTurn } from './runTurn.ts';

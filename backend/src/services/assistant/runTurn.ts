@@ -11,7 +11,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { getTranslator } from '../../locales/getTranslator.ts';
 import { findTurn, toReply, updatePendingTurn, type Turn } from '../../models/turn.model.ts';
 import { getUserRoom } from '../../realtime/socketServer.ts';
-import { getCurrentUser } from '../user.service.ts';
+import { getCurrentUser } from '../account/user.service.ts';
 import type { GeneratedReply, ReplyContext } from './replyContext.ts';
 import {
   endTurn,

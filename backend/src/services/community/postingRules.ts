@@ -7,7 +7,7 @@ import {
 } from '@wayfinch/common';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Quota } from '../quota.service.ts';
-import { getCurrentUser } from '../user.service.ts';
+import { getCurrentUser } from '../account/user.service.ts';
 
 export const POST_QUOTA: Quota = {
   name: 'posts',

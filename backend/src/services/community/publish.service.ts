@@ -8,11 +8,11 @@ import {
 import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { findImageOwnerId } from '../../models/image.model.ts';
-import { listPlacesByIds } from '../../models/place.model.ts';
 import { insertPlacePhoto } from '../../models/placePhoto.model.ts';
 import { findPostAuthorId, insertPostRow } from '../../models/post.model.ts';
 import { attachPhoto, insertUnattachedPhoto } from '../../models/postPhoto.model.ts';
 import { normalizeImage } from '../image.service.ts';
+import { getCatalogPlace } from '../places/getCatalogPlace.ts';
 import { getPlan } from '../plans/plan.service.ts';
 import { consumeQuota } from '../quota.service.ts';
 import { getPost } from './post.service.ts';
@@ -33,9 +33,8 @@ async function buildRouteColumns(database: Database, userId: string, post: NewRo
 
 async function buildRecommendationColumns(database: Database, { placeId }: NewRecommendation) {
   if (!placeId) return {};
-  const [place] = await listPlacesByIds(database, [placeId]);
-  if (place?.origin !== 'catalog') throw new ApiError('NOT_FOUND', `Place ${placeId} not found`);
-  return { placeId };
+  const place = await getCatalogPlace(database, placeId);
+  return { placeId: place.id };
 }
 
 async function attachPhotos(

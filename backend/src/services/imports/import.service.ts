@@ -29,7 +29,7 @@ import { listPlacesByIds } from '../../models/place.model.ts';
 import { assertAiConsent } from '../assistant/aiConsent.ts';
 import { normalizeImage } from '../image.service.ts';
 import { consumeQuota } from '../quota.service.ts';
-import { getCurrentUser } from '../user.service.ts';
+import { getCurrentUser } from '../account/user.service.ts';
 import { failExpiredImports, IMPORT_QUOTA } from './endImport.ts';
 
 interface ImportRequest extends ImportJobKey {

@@ -13,7 +13,7 @@ import type { Database } from '../../database/database.ts';
 import type { CandidateFields } from '../../models/importCandidate.model.ts';
 import { toApproximatePlace } from '../assistant/trips/approximatePlaces.ts';
 import { findAreaAt, resolveDestination } from '../places/area.service.ts';
-import { geocodePlaceNames, listPlaceIdsByFullName } from '../places/placeSearch.service.ts';
+import { geocodePlaceNames, listPlaceIdsByFullName } from '../places/geocoding.service.ts';
 
 /** Factors of the model's confidence. The second leaves a candidate unselected. */
 const APPROXIMATE_MATCH_FACTOR = 0.5;

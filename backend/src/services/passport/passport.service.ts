@@ -2,7 +2,7 @@ import { computeBadgeProgress, isSameBadge, type Passport } from '@wayfinch/comm
 import type { Dependencies } from '../../dependencies.ts';
 import { listEarnedBadges } from '../../models/badge.model.ts';
 import { listStamps } from '../../models/visit.model.ts';
-import { getCurrentUser } from '../user.service.ts';
+import { getCurrentUser } from '../account/user.service.ts';
 
 export async function getPassport({ database }: Dependencies, userId: string): Promise<Passport> {
   const [{ xp, level }, stamps, earnedBadges] = await Promise.all([

@@ -17,7 +17,6 @@ import type { Database } from '../../database/database.ts';
 import type { PageQuery } from '../../database/pagination.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { insertEarnedBadges, listEarnedBadges } from '../../models/badge.model.ts';
-import { listPlacesByIds } from '../../models/place.model.ts';
 import { ALL_TIME_PERIOD_KEY, incrementScore } from '../../models/score.model.ts';
 import { lockUser, updateUserRow } from '../../models/user.model.ts';
 import {
@@ -27,7 +26,8 @@ import {
   listVisitPage,
   toVisit,
 } from '../../models/visit.model.ts';
-import { getCurrentUser } from '../user.service.ts';
+import { getCatalogPlace } from '../places/getCatalogPlace.ts';
+import { getCurrentUser } from '../account/user.service.ts';
 import { assertPlausibleTimes, assertPossibleTravel } from './visitPlausibility.ts';
 
 interface VerifiedVisit {
@@ -56,8 +56,7 @@ async function verifyVisit(
   { id, placeId, samples, alertRadiusM = user.alertRadiusM }: VisitRequest,
   now: Date,
 ): Promise<VerifiedVisit> {
-  const [place] = await listPlacesByIds(database, [placeId]);
-  if (place?.origin !== 'catalog') throw new ApiError('NOT_FOUND', `Place ${placeId} not found`);
+  const place = await getCatalogPlace(database, placeId);
 
   assertPlausibleTimes(samples, now);
   const dwellEnd = findDwellEnd(samples, place, alertRadiusM);

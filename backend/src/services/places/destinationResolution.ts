@@ -80,6 +80,6 @@ export function chooseCity(
   return { kind: 'ambiguous', areas };
 }
 
-export function listCorrections(name: string): string[] {
+export function listNameCorrections(name: string): string[] {
   return name.length >= MIN_TYPO_TEXT_LENGTH ? listOneEditVariants(name) : [];
 }

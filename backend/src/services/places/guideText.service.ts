@@ -1,4 +1,4 @@
-import { setTimeout } from 'node:timers/promises';
+import { setTimeout as waitForMs } from 'node:timers/promises';
 import { AI_TIMEOUT_MS, ApiError, MAX_DESCRIPTIONS_PER_DAY } from '@wayfinch/common';
 import { addDays } from 'date-fns/addDays';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
@@ -14,7 +14,7 @@ import {
 } from '../../models/guideText.model.ts';
 import { assertAiConsent } from '../assistant/aiConsent.ts';
 import { consumeQuota, refundQuota, type Quota } from '../quota.service.ts';
-import { getCurrentUser } from '../user.service.ts';
+import { getCurrentUser } from '../account/user.service.ts';
 
 const MAX_GUIDE_TEXT_LENGTH = 2000;
 const POLL_INTERVAL_MS = 200;
@@ -94,7 +94,7 @@ export async function ensureGuideText(
 
   let status = await findGuideTextStatus(database, request.key, clock.now());
   while (status === 'pending') {
-    await setTimeout(POLL_INTERVAL_MS);
+    await waitForMs(POLL_INTERVAL_MS);
     status = await findGuideTextStatus(database, request.key, clock.now());
   }
   if (!status) {

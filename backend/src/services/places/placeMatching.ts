@@ -42,7 +42,7 @@ function rankRows(rows: SearchRow[], query: SearchQuery, scope: SearchScope): Pl
     .sort((first, second) => second.rank - first.rank);
 }
 
-async function listCorrections(database: Database, query: SearchQuery): Promise<string[]> {
+async function listWordCorrections(database: Database, query: SearchQuery): Promise<string[]> {
   if (query.compactText.length < MIN_TYPO_TEXT_LENGTH) return [];
   // "Tram 25" is not a misspelling of "Tram 28".
   const correctableWords = query.words.filter((word) => !/^\d+$/.test(word));
@@ -68,7 +68,7 @@ export async function matchPlaces(
   const hasExactName = matches.some(({ score }) => score === EXACT_NAME_SCORE);
   if (hasExactName || matches.length >= SUFFICIENT_MATCH_COUNT) return matches;
 
-  const corrections = await listCorrections(database, query);
+  const corrections = await listWordCorrections(database, query);
   if (corrections.length === 0) return matches;
 
   const matchedIds = new Set(matches.map(({ id }) => id));

@@ -4,7 +4,7 @@ import { findCountryCode } from '../../search/countries.ts';
 import { findUsStateCode } from '../../search/usStates.ts';
 import {
   chooseCity,
-  listCorrections,
+  listNameCorrections,
   MIN_SUGGESTED_CITY_WEIGHT,
   resolveCatalogName,
   resolveCountryName,
@@ -38,7 +38,7 @@ export async function resolveExactName(
 
   const isVillage = cities[0] !== undefined && cities[0].weight < MIN_TRUSTED_CITY_WEIGHT;
   const correctedResolution = isVillage
-    ? resolveCatalogName(gazetteer, listCorrections(name))
+    ? resolveCatalogName(gazetteer, listNameCorrections(name))
     : undefined;
   return correctedResolution ?? chooseCity(gazetteer, cities);
 }
@@ -47,7 +47,7 @@ export async function resolveMisspelledName(
   gazetteer: Gazetteer,
   name: string,
 ): Promise<DestinationResolution | undefined> {
-  const names = listCorrections(name);
+  const names = listNameCorrections(name);
   const resolution = resolveCatalogName(gazetteer, names) ?? resolveCountryName(gazetteer, names);
   if (resolution || names.length === 0) return resolution;
 

@@ -11,7 +11,7 @@ import { createDestinationArea, createWeightedAreas, rankAreas } from './areaMap
 import {
   chooseCity,
   findDestinationByNames,
-  listCorrections,
+  listNameCorrections,
   MAX_AMBIGUOUS_AREA_COUNT,
   MIN_SUGGESTED_CITY_WEIGHT,
   resolveCatalogName,
@@ -64,7 +64,7 @@ export async function resolveQualifiedText(
   for (const { name, qualifier } of regionalNames) {
     const resolution =
       (await resolveInRegion(gazetteer, [name], qualifier)) ??
-      (await resolveInRegion(gazetteer, listCorrections(name), qualifier));
+      (await resolveInRegion(gazetteer, listNameCorrections(name), qualifier));
     if (resolution) return resolution;
   }
 

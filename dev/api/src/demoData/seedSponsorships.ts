@@ -1,5 +1,5 @@
 import type { Dependencies } from '@wayfinch/backend/src/dependencies.ts';
-import { replaceSponsoredItems } from '@wayfinch/backend/src/services/sponsorship.service.ts';
+import { replaceSponsoredItems } from '@wayfinch/backend/src/services/sponsorship/sponsorship.service.ts';
 import type { SponsorshipFile } from '@wayfinch/backend/src/sponsorship/sponsorshipFile.schema.ts';
 
 const STAY_QUERY =

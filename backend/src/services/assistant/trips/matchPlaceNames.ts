@@ -1,7 +1,7 @@
 import { normalizeText } from '@wayfinch/common';
 import type { Database } from '../../../database/database.ts';
 import type { CandidatePlace } from '../../../models/place.model.ts';
-import { geocodePlaceNames } from '../../places/placeSearch.service.ts';
+import { geocodePlaceNames } from '../../places/geocoding.service.ts';
 import type { TripDestination } from './tripDestinations.ts';
 
 /** A weaker match is more often another place than a misspelling, and would give a wrong pin. */

@@ -1,6 +1,6 @@
 import { addCalendarDays, type BookingLink, type CalendarDate } from '@wayfinch/common';
 import type { ItineraryDay } from '../../../itinerary/itinerary.types.ts';
-import { listBookingLinks } from '../../bookingLink.service.ts';
+import { listBookingLinks } from '../../sponsorship/bookingLink.service.ts';
 import type { ReplyContext } from '../replyContext.ts';
 import { isOuting } from './allocateDays.ts';
 import { listScheduledPlaces, listStayDestinations, type ScheduledTrip } from './scheduledTrip.ts';

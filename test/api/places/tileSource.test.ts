@@ -1,7 +1,7 @@
 import { createDevConfig } from '@wayfinch/dev-api/src/devConfig.ts';
 import { expect, it } from 'vitest';
-import { createUser } from '../support/createUser.ts';
-import { setUpTestServer } from '../support/setUpTestServer.ts';
+import { createUser } from '../../support/createUser.ts';
+import { setUpTestServer } from '../../support/setUpTestServer.ts';
 
 const URL_TEMPLATE = 'https://tiles.wayfinch.example/{z}/{x}/{y}.png';
 const REQUIRED_ENVIRONMENT = { DATABASE_URL: 'postgres://localhost', SMTP_URL: 'smtp://localhost' };

@@ -1,6 +1,6 @@
 import { ApiError, type User, type UserChanges } from '@wayfinch/common';
-import type { Dependencies } from '../dependencies.ts';
-import { findUser, updateUserRow } from '../models/user.model.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { findUser, updateUserRow } from '../../models/user.model.ts';
 
 export async function getCurrentUser(
   { database }: Pick<Dependencies, 'database'>,

@@ -1,14 +1,17 @@
 import { sumEventCounts } from '@wayfinch/backend/src/models/sponsorship.model.ts';
-import { listBookingLinks, type Stay } from '@wayfinch/backend/src/services/bookingLink.service.ts';
-import { replaceSponsoredItems } from '@wayfinch/backend/src/services/sponsorship.service.ts';
+import {
+  listBookingLinks,
+  type Stay,
+} from '@wayfinch/backend/src/services/sponsorship/bookingLink.service.ts';
+import { replaceSponsoredItems } from '@wayfinch/backend/src/services/sponsorship/sponsorship.service.ts';
 import {
   sponsorshipFileSchema,
   type SponsorshipFile,
 } from '@wayfinch/backend/src/sponsorship/sponsorshipFile.schema.ts';
 import { adSchema, createPageSchema, type AdContext } from '@wayfinch/common';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createUser, type TestUser } from '../support/createUser.ts';
-import { setUpTestServer } from '../support/setUpTestServer.ts';
+import { createUser, type TestUser } from '../../support/createUser.ts';
+import { setUpTestServer } from '../../support/setUpTestServer.ts';
 
 const server = await setUpTestServer();
 const { database } = server.dependencies;

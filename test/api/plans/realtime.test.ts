@@ -7,19 +7,19 @@ import type {
   PushSender,
 } from '@wayfinch/common';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { connectSocket, type TestSocket } from '../support/connectSocket.ts';
-import { createTestServer } from '../support/createTestServer.ts';
-import { createUser, type TestUser } from '../support/createUser.ts';
-import { joinFolderRoom } from '../support/joinFolderRoom.ts';
+import { connectSocket, type TestSocket } from '../../support/connectSocket.ts';
+import { createTestServer } from '../../support/createTestServer.ts';
+import { createUser, type TestUser } from '../../support/createUser.ts';
+import { joinFolderRoom } from '../../support/joinFolderRoom.ts';
 import {
   createNewStop,
   createSharedPlan,
   postEdit,
   postJoin,
   postPlan,
-} from '../support/planRequests.ts';
-import { setUpTestServer } from '../support/setUpTestServer.ts';
-import { waitForPeerDiscovery } from '../support/waitForPeerDiscovery.ts';
+} from '../../support/planRequests.ts';
+import { setUpTestServer } from '../../support/setUpTestServer.ts';
+import { waitForPeerDiscovery } from '../../support/waitForPeerDiscovery.ts';
 
 const sendPush = vi.fn<PushSender['send']>(() => Promise.resolve());
 const server = await setUpTestServer({ pushService: { send: sendPush } });

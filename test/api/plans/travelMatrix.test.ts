@@ -1,9 +1,9 @@
 import { computeDurationMatrix, travelModeSchema } from '@wayfinch/common';
 import supertest from 'supertest';
 import { describe, expect, it } from 'vitest';
-import { createUser } from '../support/createUser.ts';
-import { getErrorCode } from '../support/getErrorCode.ts';
-import { setUpTestServer } from '../support/setUpTestServer.ts';
+import { createUser } from '../../support/createUser.ts';
+import { getErrorCode } from '../../support/getErrorCode.ts';
+import { setUpTestServer } from '../../support/setUpTestServer.ts';
 
 const server = await setUpTestServer();
 const user = await createUser(server);

@@ -6,16 +6,16 @@ import {
   startTurn,
 } from '@wayfinch/backend/src/services/assistant/turn.service.ts';
 import { consumeQuota } from '@wayfinch/backend/src/services/quota.service.ts';
-import { getCurrentUser } from '@wayfinch/backend/src/services/user.service.ts';
+import { getCurrentUser } from '@wayfinch/backend/src/services/account/user.service.ts';
 import { AI_TIMEOUT_MS, ApiError, createPageSchema, threadSchema } from '@wayfinch/common';
 import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
-import { connectSocket } from '../support/connectSocket.ts';
-import { createChat, messagePageSchema, type TestChat } from '../support/createChat.ts';
-import { createTestServer } from '../support/createTestServer.ts';
-import { createUser } from '../support/createUser.ts';
-import { getErrorCode } from '../support/getErrorCode.ts';
-import { startPendingReply } from '../support/pendingAiCalls.ts';
-import { setUpTestServer } from '../support/setUpTestServer.ts';
+import { connectSocket } from '../../support/connectSocket.ts';
+import { createChat, messagePageSchema, type TestChat } from '../../support/createChat.ts';
+import { createTestServer } from '../../support/createTestServer.ts';
+import { createUser } from '../../support/createUser.ts';
+import { getErrorCode } from '../../support/getErrorCode.ts';
+import { startPendingReply } from '../../support/pendingAiCalls.ts';
+import { setUpTestServer } from '../../support/setUpTestServer.ts';
 
 const server = await setUpTestServer();
 const { aiClient, database, config } = server.dependencies;

@@ -7,10 +7,10 @@ import {
 } from '@wayfinch/common';
 import supertest from 'supertest';
 import { describe, expect, it, vi } from 'vitest';
-import { createEmailAddress } from '../support/createUser.ts';
-import { getErrorCode } from '../support/getErrorCode.ts';
-import { readSignInCode } from '../support/readSignInCode.ts';
-import { setUpTestServer } from '../support/setUpTestServer.ts';
+import { createEmailAddress } from '../../support/createUser.ts';
+import { getErrorCode } from '../../support/getErrorCode.ts';
+import { readSignInCode } from '../../support/readSignInCode.ts';
+import { setUpTestServer } from '../../support/setUpTestServer.ts';
 
 const server = await setUpTestServer();
 const { database, mailer, logger } = server.dependencies;

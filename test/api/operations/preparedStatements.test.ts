@@ -2,7 +2,7 @@ import { createLogger } from '@wayfinch/backend/src/config/logger.ts';
 import { createDatabase, createPool } from '@wayfinch/backend/src/database/database.ts';
 import { sql } from 'kysely';
 import { afterAll, describe, expect, it } from 'vitest';
-import { createTestDatabase } from '../support/testDatabase.ts';
+import { createTestDatabase } from '../../support/testDatabase.ts';
 
 const testDatabase = await createTestDatabase('template0');
 const database = createDatabase(createPool(testDatabase.url, createLogger('error'), 1));

@@ -1,9 +1,9 @@
 import { passportSchema } from '@wayfinch/common';
 import { expect, it } from 'vitest';
-import type { TestUser } from '../support/createUser.ts';
-import { createSharedPlan } from '../support/planRequests.ts';
-import { setUpTestServer } from '../support/setUpTestServer.ts';
-import { getPlaceByName, recordVisit } from './passport/visitTestHelpers.ts';
+import type { TestUser } from '../../support/createUser.ts';
+import { createSharedPlan } from '../../support/planRequests.ts';
+import { setUpTestServer } from '../../support/setUpTestServer.ts';
+import { getPlaceByName, recordVisit } from './visitTestHelpers.ts';
 
 const server = await setUpTestServer();
 

@@ -5,12 +5,12 @@ import type { Language } from '@wayfinch/common';
 import { SENTENCES } from '@wayfinch/dev-api/src/fakeAi/sentences/index.ts';
 import { createI18n } from '@wayfinch/mobile/src/config/i18n.ts';
 import { afterAll, describe, expect, it } from 'vitest';
-import { FOLLOW_UPS, TRIP_REQUESTS } from '../locales/equivalentMessages.ts';
-import { API_TEXTS, APP_TEXTS, listEntries, listKeys } from '../locales/localeTexts.ts';
-import { CANNED_TRIP } from '../support/cannedAiClient.ts';
-import { createChat } from '../support/createChat.ts';
-import { createTestDevServer } from '../support/createTestDevServer.ts';
-import { createUser } from '../support/createUser.ts';
+import { FOLLOW_UPS, TRIP_REQUESTS } from '../../locales/equivalentMessages.ts';
+import { API_TEXTS, APP_TEXTS, listEntries, listKeys } from '../../locales/localeTexts.ts';
+import { CANNED_TRIP } from '../../support/cannedAiClient.ts';
+import { createChat } from '../../support/createChat.ts';
+import { createTestDevServer } from '../../support/createTestDevServer.ts';
+import { createUser } from '../../support/createUser.ts';
 
 const MONDAY = '2027-05-10';
 const LISBON_ITINERARY = {

@@ -6,9 +6,9 @@ import {
   type Page,
   type SponsorshipEvent,
 } from '@wayfinch/common';
-import type { Database } from '../database/database.ts';
-import type { Dependencies } from '../dependencies.ts';
-import { incrementQuotaCounter } from '../models/quota.model.ts';
+import type { Database } from '../../database/database.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { incrementQuotaCounter } from '../../models/quota.model.ts';
 import {
   deactivateSponsoredItems,
   hasSponsoredItem,
@@ -17,8 +17,8 @@ import {
   listRunningAds,
   upsertAd,
   upsertPartner,
-} from '../models/sponsorship.model.ts';
-import type { SponsorshipFile } from '../sponsorship/sponsorshipFile.schema.ts';
+} from '../../models/sponsorship.model.ts';
+import type { SponsorshipFile } from '../../sponsorship/sponsorshipFile.schema.ts';
 
 const MAX_ADS_PER_LIST = 10;
 

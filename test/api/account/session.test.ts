@@ -1,10 +1,10 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import supertest from 'supertest';
 import { describe, expect, it } from 'vitest';
-import { connectSocket } from '../support/connectSocket.ts';
-import { createUser } from '../support/createUser.ts';
-import { getErrorCode } from '../support/getErrorCode.ts';
-import { setUpTestServer } from '../support/setUpTestServer.ts';
+import { connectSocket } from '../../support/connectSocket.ts';
+import { createUser } from '../../support/createUser.ts';
+import { getErrorCode } from '../../support/getErrorCode.ts';
+import { setUpTestServer } from '../../support/setUpTestServer.ts';
 
 const server = await setUpTestServer();
 

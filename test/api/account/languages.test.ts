@@ -1,9 +1,9 @@
 import { signInResponseSchema } from '@wayfinch/common';
 import supertest from 'supertest';
 import { expect, it } from 'vitest';
-import { createEmailAddress } from '../support/createUser.ts';
-import { readSignInCode } from '../support/readSignInCode.ts';
-import { setUpTestServer } from '../support/setUpTestServer.ts';
+import { createEmailAddress } from '../../support/createUser.ts';
+import { readSignInCode } from '../../support/readSignInCode.ts';
+import { setUpTestServer } from '../../support/setUpTestServer.ts';
 
 const server = await setUpTestServer();
 

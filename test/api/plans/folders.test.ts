@@ -2,16 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { folderSchema, MAX_FOLDERS_PER_USER } from '@wayfinch/common';
 import supertest from 'supertest';
 import { describe, expect, it } from 'vitest';
-import { createUser } from '../support/createUser.ts';
-import { getErrorCode } from '../support/getErrorCode.ts';
+import { createUser } from '../../support/createUser.ts';
+import { getErrorCode } from '../../support/getErrorCode.ts';
 import {
   createSharedPlan,
   fetchPlan,
   postFolder,
   postJoin,
   postPlan,
-} from '../support/planRequests.ts';
-import { setUpTestServer } from '../support/setUpTestServer.ts';
+} from '../../support/planRequests.ts';
+import { setUpTestServer } from '../../support/setUpTestServer.ts';
 
 const server = await setUpTestServer();
 

@@ -5,10 +5,10 @@ import {
   type TripRequest,
 } from '@wayfinch/backend/src/clients/aiRequest.schema.ts';
 import { afterAll, describe, expect, it } from 'vitest';
-import { CANNED_TRIP } from '../support/cannedAiClient.ts';
-import { createChat } from '../support/createChat.ts';
-import { createTestDevServer } from '../support/createTestDevServer.ts';
-import { createUser } from '../support/createUser.ts';
+import { CANNED_TRIP } from '../../support/cannedAiClient.ts';
+import { createChat } from '../../support/createChat.ts';
+import { createTestDevServer } from '../../support/createTestDevServer.ts';
+import { createUser } from '../../support/createUser.ts';
 
 const MONDAY = '2027-05-10';
 const LISBON_ITINERARY = {

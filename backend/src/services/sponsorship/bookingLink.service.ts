@@ -5,9 +5,9 @@ import {
   type CalendarDate,
   type Coordinates,
 } from '@wayfinch/common';
-import type { Dependencies } from '../dependencies.ts';
-import { listRunningPartners } from '../models/sponsorship.model.ts';
-import { fillUrlTemplate } from '../sponsorship/urlTemplate.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { listRunningPartners } from '../../models/sponsorship.model.ts';
+import { fillUrlTemplate } from '../../sponsorship/urlTemplate.ts';
 
 const MAX_BOOKING_LINK_COUNT = 4;
 const DEFAULT_GUEST_COUNT = 2;

@@ -2,17 +2,17 @@ import { hash, randomBytes } from 'node:crypto';
 import { ApiError } from '@wayfinch/common';
 import { addDays } from 'date-fns/addDays';
 import { differenceInDays } from 'date-fns/differenceInDays';
-import type { Database } from '../database/database.ts';
-import type { Dependencies } from '../dependencies.ts';
-import { isDeletedAccountToken } from '../models/deletedAccountToken.model.ts';
+import type { Database } from '../../database/database.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { isDeletedAccountToken } from '../../models/deletedAccountToken.model.ts';
 import {
   deleteSession,
   findSession,
   insertSession,
   updateSessionExpiry,
   type Session,
-} from '../models/session.model.ts';
-import { getSessionRoom } from '../realtime/socketServer.ts';
+} from '../../models/session.model.ts';
+import { getSessionRoom } from '../../realtime/socketServer.ts';
 
 export type { Session };
 

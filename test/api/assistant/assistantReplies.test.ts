@@ -8,10 +8,10 @@ import {
 } from '@wayfinch/backend/src/clients/aiRequest.schema.ts';
 import { createPrivatePlace, type NewMessage, type Reply } from '@wayfinch/common';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
-import { CANNED_TRIP, createRankedPlace } from '../support/cannedAiClient.ts';
-import { createChat, type TestChat } from '../support/createChat.ts';
-import { createUser, type TestUser } from '../support/createUser.ts';
-import { setUpTestServer } from '../support/setUpTestServer.ts';
+import { CANNED_TRIP, createRankedPlace } from '../../support/cannedAiClient.ts';
+import { createChat, type TestChat } from '../../support/createChat.ts';
+import { createUser, type TestUser } from '../../support/createUser.ts';
+import { setUpTestServer } from '../../support/setUpTestServer.ts';
 
 const CHIADO = { lat: 38.710712, lng: -9.142234 };
 const BOSTON_PLACES = [

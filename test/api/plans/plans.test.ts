@@ -10,9 +10,9 @@ import {
   planSummarySchema,
 } from '@wayfinch/common';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createUser, type TestUser } from '../support/createUser.ts';
-import { TEST_START_TIME } from '../support/fakeClock.ts';
-import { getErrorCode } from '../support/getErrorCode.ts';
+import { createUser, type TestUser } from '../../support/createUser.ts';
+import { TEST_START_TIME } from '../../support/fakeClock.ts';
+import { getErrorCode } from '../../support/getErrorCode.ts';
 import {
   createCustomPlace,
   createNewStop,
@@ -20,8 +20,8 @@ import {
   fetchPlan,
   postEdit,
   postPlan,
-} from '../support/planRequests.ts';
-import { setUpTestServer } from '../support/setUpTestServer.ts';
+} from '../../support/planRequests.ts';
+import { setUpTestServer } from '../../support/setUpTestServer.ts';
 
 const server = await setUpTestServer();
 

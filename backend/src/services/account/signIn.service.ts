@@ -12,17 +12,17 @@ import {
 } from '@wayfinch/common';
 import { subMinutes } from 'date-fns/subMinutes';
 import { subSeconds } from 'date-fns/subSeconds';
-import type { Email } from '../clients/mailer.ts';
-import type { Database } from '../database/database.ts';
-import type { Dependencies } from '../dependencies.ts';
-import { getTranslator } from '../locales/getTranslator.ts';
+import type { Email } from '../../clients/mailer.ts';
+import type { Database } from '../../database/database.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { getTranslator } from '../../locales/getTranslator.ts';
 import {
   deleteSignInCode,
   recordSignInAttempt,
   replaceSignInCode,
-} from '../models/signInCode.model.ts';
-import { findOrInsertUser } from '../models/user.model.ts';
-import { consumeQuota, refundQuota, type Quota } from './quota.service.ts';
+} from '../../models/signInCode.model.ts';
+import { findOrInsertUser } from '../../models/user.model.ts';
+import { consumeQuota, refundQuota, type Quota } from '../quota.service.ts';
 import { createSession } from './session.service.ts';
 
 const SALT_LENGTH_BYTES = 16;
