@@ -13,12 +13,16 @@ export async function insertRankedUsers(
   xp: number | RawBuilder<number>,
 ): Promise<void> {
   const now = clock.now();
+  // Ascending ids append to each index, which is faster than inserting at random positions.
   await sql`
     WITH new_users AS (
-      INSERT INTO users (email, display_name, language, alert_radius_m, created_at, xp)
-      SELECT gen_random_uuid() || '@example.com', 'Traveler ' || user_number, 'en',
+      INSERT INTO users (id, email, display_name, language, alert_radius_m, created_at, xp)
+      SELECT id, id || '@example.com', 'Traveler ' || user_number, 'en',
         ${DEFAULT_ALERT_RADIUS_M}, ${now}::timestamptz - random() * interval '1 hour', ${xp}
-      FROM generate_series(1, ${userCount}) AS user_number
+      FROM (
+        SELECT gen_random_uuid() AS id, user_number
+        FROM generate_series(1, ${userCount}) AS user_number ORDER BY id
+      ) AS sorted_ids
       RETURNING id, xp, created_at
     )
     INSERT INTO scores (user_id, period_key, xp, reached_at, is_hidden)
