@@ -1,4 +1,5 @@
 import { MAX_ITINERARY_DAY_COUNT, type Coordinates } from '@wayfinch/common';
+import { difference } from 'es-toolkit';
 import type { TripRequest } from '../../../clients/aiRequest.schema.ts';
 import { buildItinerary } from '../../../itinerary/buildItinerary.ts';
 import type { ItineraryPreferences } from '../../../itinerary/itinerary.types.ts';
@@ -87,7 +88,10 @@ async function scheduleTrip(context: ReplyContext, input: SchedulingInput): Prom
   const boroughCenter = firstStay ? findBoroughCenter(firstStay.destination) : null;
   const itinerary = buildItinerary({
     stays: stays.map(({ destination, dayCount }) => ({ destinationId: destination.id, dayCount })),
-    destinations,
+    destinations: destinations.map((destination) => ({
+      ...destination,
+      candidates: difference(destination.candidates, namedPlaces.distantSights),
+    })),
     preferences: {
       ...getPreferences(context, request, firstStay?.destination.timeZone ?? 'UTC'),
       origin: request.isNearUser ? context.location : boroughCenter,

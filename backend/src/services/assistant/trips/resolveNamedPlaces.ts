@@ -18,6 +18,8 @@ const MAX_NAMED_PLACE_COUNT = 20;
 interface NamedPlaces {
   requiredPlaces: CandidatePlace[];
   excludedPlaces: CandidatePlace[];
+  /** Left out of a day in a district, but available to later revisions. */
+  distantSights: CandidatePlace[];
   unresolvedNames: UnresolvedName[];
 }
 
@@ -50,8 +52,8 @@ export async function resolveNamedPlaces(
     excludedPlaces: [
       ...compact(excludedMatches),
       ...excludedNames.flatMap((name) => listDistrictPlaces(destinations, name)),
-      ...(isDayInDistrict ? listDistantSights(destinations, requiredPlaces) : []),
     ],
+    distantSights: isDayInDistrict ? listDistantSights(destinations, requiredPlaces) : [],
     unresolvedNames: requiredNames
       .filter((_name, index) => requiredMatches[index] === undefined)
       .map((name) => ({ name, reason: '', destinationId: null })),
