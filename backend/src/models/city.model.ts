@@ -13,7 +13,6 @@ const MAX_TOWN_RADIUS_M = 4000;
 /** A lighter name is found only when it is typed in full. */
 const MIN_PREFIX_MATCH_WEIGHT = 15_000;
 const MAX_PREFIX_MATCH_COUNT = 40;
-const LAST_CODE_POINT = '\u{10ffff}';
 
 export type CityRow = Tables['cities'];
 export type CityNameRow = Tables['cityNames'];
@@ -74,16 +73,14 @@ export function listCitiesByNames(database: Database, names: string[]): Promise<
     .execute();
 }
 
-/** Unlike LIKE and parameters, a range and literals let PostgreSQL reuse the query plan. */
 export function listCitiesByPrefix(database: Database, prefix: string): Promise<WeightedCity[]> {
   const heaviestNames = database
     .selectFrom('cityNames')
     .select(['cityId', 'weight'])
-    .where('name', '>=', prefix)
-    .where('name', '<', prefix + LAST_CODE_POINT)
-    .where('weight', '>=', sql.lit(MIN_PREFIX_MATCH_WEIGHT))
+    .where('name', 'like', `${prefix}%`)
+    .where('weight', '>=', MIN_PREFIX_MATCH_WEIGHT)
     .orderBy('weight', 'desc')
-    .limit(sql.lit(MAX_PREFIX_MATCH_COUNT));
+    .limit(MAX_PREFIX_MATCH_COUNT);
   return database
     .selectFrom(heaviestNames.as('names'))
     .innerJoin('cities', 'cities.id', 'names.cityId')

@@ -39,7 +39,10 @@ function matchesQuery(viewerId: string, query: PostQuery): RawBuilder<unknown> {
   if (authorId) conditions.push(sql`posts.author_id = ${authorId}`);
   if (hostsOnly) conditions.push(sql`posts.is_by_host`);
   if (savedOnly) {
-    conditions.push(sql`posts.id IN (SELECT post_id FROM post_saves WHERE user_id = ${viewerId})`);
+    // As an array, the saved ids drive the scan. With IN, a reused plan reads a whole city.
+    conditions.push(
+      sql`posts.id = ANY(ARRAY(SELECT post_id FROM post_saves WHERE user_id = ${viewerId}))`,
+    );
   }
   return sql.join(conditions, sql` AND `);
 }
