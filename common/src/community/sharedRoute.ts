@@ -13,6 +13,8 @@ export const sharedStopSchema = z.object({
   place: placeSchema,
   /** Null means "Ideas". */
   dayNumber: dayNumberSchema.nullable(),
+  /** Null means the route's `travelMode`. */
+  legTravelMode: travelModeSchema.nullable().default(null),
 });
 export type SharedStop = z.infer<typeof sharedStopSchema>;
 
@@ -40,7 +42,8 @@ function computeRouteDistanceM(stops: SharedStop[], travelMode: Plan['travelMode
   return stops.reduce((distanceM, stop, index) => {
     const previousStop = stops[index - 1];
     if (stop.dayNumber === null || previousStop?.dayNumber !== stop.dayNumber) return distanceM;
-    return distanceM + estimateTravelLeg(previousStop.place, stop.place, travelMode).distanceM;
+    const leg = estimateTravelLeg(previousStop.place, stop.place, stop.legTravelMode ?? travelMode);
+    return distanceM + leg.distanceM;
   }, 0);
 }
 
@@ -51,7 +54,12 @@ function computeRouteDistanceM(stops: SharedStop[], travelMode: Plan['travelMode
 export function createSharedRoute(plan: Plan, title = plan.title): SharedRoute {
   const stops = plan.stops
     .filter(({ place }) => place.origin === 'catalog')
-    .map(({ placeId, place, dayNumber }) => ({ placeId, place, dayNumber }));
+    .map(({ placeId, place, dayNumber, legTravelMode }) => ({
+      placeId,
+      place,
+      dayNumber,
+      legTravelMode,
+    }));
   const overview = {
     title,
     travelMode: plan.travelMode,

@@ -111,6 +111,19 @@ describe('a copied route', () => {
     );
   });
 
+  it('keeps the travel mode of a leg', async () => {
+    const author = await createUser(server);
+    const stops = createCatalogStops('lisbon', ['maat', 'fado-museum'], {
+      legTravelMode: 'transit',
+    });
+    const plan = await postPlan(author, { stops });
+    const post = await postRoute(author, plan.id);
+
+    const copy = await copyPost(await createUser(server), post.id);
+
+    expect(copy.stops[1]?.legTravelMode).toBe('transit');
+  });
+
   it('credits the author after an edit', async () => {
     const { author, post, reader } = await shareRoute();
     const { id, version } = await copyPost(reader, post.id);

@@ -99,10 +99,11 @@ export async function copyPost(
   }
 
   const { title, dayCount, travelMode } = route;
-  const stops = planSnapshot.map(({ placeId, dayNumber }) => ({
+  const stops = planSnapshot.map(({ placeId, dayNumber, legTravelMode }) => ({
     id: randomUUID(),
     placeId,
     dayNumber,
+    legTravelMode,
   }));
   return createPlan(
     dependencies,

@@ -27,7 +27,11 @@ async function buildRouteColumns(database: Database, userId: string, post: NewRo
   if (stops.length === 0) {
     throw new ApiError('NO_SHAREABLE_STOPS', `Plan ${plan.id} has no stop at a catalog place`);
   }
-  const snapshotStops = stops.map(({ placeId, dayNumber }) => ({ placeId, dayNumber }));
+  const snapshotStops = stops.map(({ placeId, dayNumber, legTravelMode }) => ({
+    placeId,
+    dayNumber,
+    legTravelMode,
+  }));
   return { route: JSON.stringify(overview), planSnapshot: JSON.stringify(snapshotStops) };
 }
 

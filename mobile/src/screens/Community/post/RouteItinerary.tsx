@@ -69,12 +69,13 @@ export function RouteItinerary({ overview, stops, action }: RouteItineraryProps)
 }
 
 function DayStops({ overview, stops }: PublicRoute) {
-  return stops.map(({ place, dayNumber }, index) => {
+  return stops.map(({ place, dayNumber, legTravelMode }, index) => {
     const previousStop = stops[index - 1];
+    const travelMode = legTravelMode ?? overview.travelMode;
     return (
       <Fragment key={index}>
         {previousStop && dayNumber !== null && (
-          <LegRow {...estimateTravelLeg(previousStop.place, place, overview.travelMode)} />
+          <LegRow {...estimateTravelLeg(previousStop.place, place, travelMode)} />
         )}
         <PostPlaceRow place={place} number={index + 1} numberColor={getDayColor(dayNumber)} />
       </Fragment>
