@@ -34,7 +34,7 @@ async function patchStop(user: TestUser, planId: string, stopId: string, changes
 }
 
 async function addPlans({ user, otherUser, userText, otherText }: Scenario): Promise<void> {
-  const pin = createCustomPlace({ name: userText });
+  const pin = createCustomPlace({ name: userText, lat: 38.71, lng: -9.14 });
   const { id: folderId } = await postFolder(user, userText);
   const stops = [createNewStop({ placeId: pin.id, note: userText })];
   await postPlan(user, { title: userText, folderId, stops, customPlaces: [pin] });
