@@ -27,8 +27,16 @@ function toPostSummary(row: PostRow): PostSummary {
   };
 }
 
+/** OFFSET 0 keeps the other filters out, with which a reused plan would read a whole city. */
+function selectSavedPosts(viewerId: string): RawBuilder<unknown> {
+  return sql`(
+    SELECT * FROM posts
+    WHERE id = ANY(ARRAY(SELECT post_id FROM post_saves WHERE user_id = ${viewerId})) OFFSET 0
+  )`;
+}
+
 function matchesQuery(viewerId: string, query: PostQuery): RawBuilder<unknown> {
-  const { postId, city, type, authorId, hostsOnly, savedOnly, cursor } = query;
+  const { postId, city, type, authorId, hostsOnly, cursor } = query;
   const conditions = [
     isContentVisible('posts', viewerId),
     isOlderThanCursor(['posts.createdAt', 'posts.id'], cursor),
@@ -38,12 +46,6 @@ function matchesQuery(viewerId: string, query: PostQuery): RawBuilder<unknown> {
   if (type) conditions.push(sql`posts.type = ${type}`);
   if (authorId) conditions.push(sql`posts.author_id = ${authorId}`);
   if (hostsOnly) conditions.push(sql`posts.is_by_host`);
-  if (savedOnly) {
-    // As an array, the saved ids drive the scan. With IN, a reused plan reads a whole city.
-    conditions.push(
-      sql`posts.id = ANY(ARRAY(SELECT post_id FROM post_saves WHERE user_id = ${viewerId}))`,
-    );
-  }
   return sql.join(conditions, sql` AND `);
 }
 
@@ -53,6 +55,7 @@ export async function listVisiblePosts(
   viewerId: string,
   query: PostQuery,
 ): Promise<PostSummary[]> {
+  const candidatePosts = query.savedOnly ? selectSavedPosts(viewerId) : sql`posts`;
   const { rows } = await sql<PostRow>`
     SELECT page.id, page.author_id, page.type, page.city, page.text, page.route, page.created_at,
       page.like_count AS likes, users.display_name, users.avatar_image_id, users.host_status,
@@ -67,7 +70,7 @@ export async function listVisiblePosts(
       EXISTS (SELECT FROM post_likes WHERE post_id = page.id AND user_id = ${viewerId}) AS is_liked,
       EXISTS (SELECT FROM post_saves WHERE post_id = page.id AND user_id = ${viewerId}) AS is_saved
     FROM (
-      SELECT * FROM posts WHERE ${matchesQuery(viewerId, query)}
+      SELECT * FROM ${candidatePosts} AS posts WHERE ${matchesQuery(viewerId, query)}
       ORDER BY created_at DESC, id DESC LIMIT ${query.limit + 1}
     ) AS page
     JOIN users ON users.id = page.author_id
