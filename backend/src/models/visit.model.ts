@@ -1,5 +1,5 @@
 import type { Coordinates, Page, Stamp, Visit } from '@wayfinch/common';
-import { sql, type Selectable } from 'kysely';
+import type { Selectable } from 'kysely';
 import type { Database } from '../database/database.ts';
 import { createPage, isOlderThanCursor, type PageQuery } from '../database/pagination.ts';
 import type { Tables } from '../database/tables.ts';
