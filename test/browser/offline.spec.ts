@@ -19,11 +19,11 @@ async function restartInAirplaneMode(page: Page, server: TestApi) {
   await openPlansTab(page);
   await page.context().setOffline(true);
 
-  async function reconnect(): Promise<void> {
+  async function restoreConnection(): Promise<void> {
     isReachable = true;
     await page.context().setOffline(false);
   }
-  return { reconnect };
+  return { restoreConnection };
 }
 
 /** Leaves the download as the only copy of the plan on the device. */
@@ -49,7 +49,7 @@ test('a downloaded plan works after a cold start in airplane mode', async ({ pag
   await downloadOpenPlan(page);
   await evictCachedPlans(page);
 
-  const { reconnect } = await restartInAirplaneMode(page, server);
+  const { restoreConnection } = await restartInAirplaneMode(page, server);
   await page.getByText(plan.title).click();
 
   await test.step('the stops show', async () => {
@@ -85,7 +85,7 @@ test('a downloaded plan works after a cold start in airplane mode', async ({ pag
   });
 
   await test.step('the note syncs after reconnecting', async () => {
-    await reconnect();
+    await restoreConnection();
     await expect
       .poll(async () => (await fetchPlan(user, plan.id)).stops[0]?.note)
       .toBe('Climb the dome');

@@ -51,7 +51,7 @@ export function createApproaches(context: ProximityContext) {
   }
 
   return {
-    restore: startTimesMs.restore,
+    restoreState: startTimesMs.restoreState,
     applyGeofenceEvent,
     applySample,
     hasLeftRefreshGeofence: () => REFRESH_GEOFENCE_ID in startTimesMs.get(),

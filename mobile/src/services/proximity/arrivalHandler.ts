@@ -93,7 +93,7 @@ export function createArrivalHandler(context: ProximityContext, listener: Arriva
   }
 
   return {
-    restore: () => Promise.all([cardQueue.restore(), visitQueue.restore()]),
+    restoreState: () => Promise.all([cardQueue.restoreState(), visitQueue.restoreState()]),
     handleArrivals,
     sendPendingRequests,
     removeCard: (cardId: string) => cardQueue.removeCards(({ id }) => id === cardId),

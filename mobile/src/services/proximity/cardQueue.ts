@@ -39,7 +39,7 @@ export function createCardQueue(context: ProximityContext, onChange: (cards: Gui
   }
 
   return {
-    restore: cards.restore,
+    restoreState: cards.restoreState,
     listCards: cards.get,
     insertCards,
     updateCard,

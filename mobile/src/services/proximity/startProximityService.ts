@@ -43,10 +43,10 @@ export function startProximityService(context: ProximityContext, listener: Proxi
   const arrivalHandler = createArrivalHandler(context, listener);
   const restored = Promise.all([
     context.dependenciesRestored,
-    state.restore(),
-    watchList.restore(),
-    approaches.restore(),
-    arrivalHandler.restore(),
+    state.restoreState(),
+    watchList.restoreState(),
+    approaches.restoreState(),
+    arrivalHandler.restoreState(),
   ]);
 
   const getTimeMs = () => context.clock.now().getTime();

@@ -28,7 +28,7 @@ export function createStoredValue<Value>(
       await userStorage.write(key, value).catch(logError);
     },
 
-    restore: async (): Promise<void> => {
+    restoreState: async (): Promise<void> => {
       value = (await userStorage.read(key, schema).catch(logError)) ?? initialValue;
       reportChange();
     },

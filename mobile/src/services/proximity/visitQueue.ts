@@ -63,7 +63,7 @@ export function createVisitQueue(context: SyncContext, listener: VisitQueueListe
   });
 
   return {
-    restore: visits.restore,
+    restoreState: visits.restoreState,
     flushVisits,
     enqueueVisit: (visit: QueuedVisit) => void visits.set([...visits.get(), visit]),
   };

@@ -39,8 +39,8 @@ export function createWatchList(context: ProximityContext) {
   const initialArea = { center: null, notablePlaces: [], isStale: false };
   const area = createStoredValue(context, 'watchArea', watchAreaSchema, initialArea);
 
-  async function restore(): Promise<void> {
-    await Promise.all([area.restore(), planSync.restored]);
+  async function restoreState(): Promise<void> {
+    await Promise.all([area.restoreState(), planSync.restored]);
     await Promise.all(context.listPlanSummaries().map(({ id }) => planSync.loadCachedPlan(id)));
   }
 
@@ -71,7 +71,7 @@ export function createWatchList(context: ProximityContext) {
   }
 
   return {
-    restore,
+    restoreState,
     listPlaces,
     getCenter: () => area.get().center,
 

@@ -14,7 +14,13 @@ import {
 import { matchDistrict, matchPlace } from './matchPlace.ts';
 import { matchUnknownName, takeProperName } from './matchUnknownName.ts';
 import type { Mention, MentionContext, MentionMatch } from './mention.ts';
-import { CLAUSE_SEPARATOR, joinWords, listNameSpans, tokenize, type Token } from './tokenize.ts';
+import {
+  CLAUSE_SEPARATOR,
+  joinWords,
+  listNameSpans,
+  tokenizeText,
+  type Token,
+} from './tokenize.ts';
 import { translateTokens } from './translateTokens.ts';
 
 /** Among names of one length, the first matcher wins. */
@@ -127,7 +133,7 @@ export async function readMessage(
   source: string,
   knownNames: KnownNames,
 ): Promise<Message> {
-  const sourceTokens = tokenize(source);
+  const sourceTokens = tokenizeText(source);
   const spans = sourceTokens.flatMap((_token, index) => listNameSpans(sourceTokens.slice(index)));
   const namedDestinations = spans.flatMap(
     (span) => matchCatalogDestination(span, { catalog })?.name ?? [],

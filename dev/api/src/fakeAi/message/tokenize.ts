@@ -46,7 +46,7 @@ function toWord(source: string): string {
 }
 
 /** Times become "HH:MM" tokens. */
-export function tokenize(text: string): Token[] {
+export function tokenizeText(text: string): Token[] {
   const sources =
     text
       .replace(ABBREVIATION_PATTERN, '$1')

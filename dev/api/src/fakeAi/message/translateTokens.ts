@@ -6,7 +6,7 @@ import { TIME_ROWS } from '../glossary/time.ts';
 import { CALENDAR_WORDS } from '../vocabulary/grammar.ts';
 import { definePhrases, listMatches, type PhraseTable } from '../vocabulary/phrases.ts';
 import { isVocabularyWord } from './isVocabularyWord.ts';
-import { joinWords, tokenize, type Token } from './tokenize.ts';
+import { joinWords, tokenizeText, type Token } from './tokenize.ts';
 
 const ROWS = [...TIME_ROWS, ...PREFERENCE_ROWS, ...REQUEST_ROWS, ...GRAMMAR_ROWS];
 const GLOSSARIES: Record<Language, PhraseTable<string>> = {
@@ -64,7 +64,7 @@ function translateFrom(
       translation.tokens.push(token);
     } else if (replacement) {
       nextIndex = index + replacement.tokenCount;
-      translation.tokens.push(...tokenize(replacement.english));
+      translation.tokens.push(...tokenizeText(replacement.english));
       translation.recognizedWordCount += countWords(tokens.slice(index, nextIndex));
     } else {
       translation.tokens.push(token);
@@ -95,5 +95,5 @@ export function translateTokens(
 
 /** Returns the normalized English words of `text`. */
 export function translateText(text: string, preferredLanguage: Language): string {
-  return joinWords(translateTokens(tokenize(text), preferredLanguage).tokens);
+  return joinWords(translateTokens(tokenizeText(text), preferredLanguage).tokens);
 }
