@@ -10,7 +10,7 @@ interface NumberedPinProps {
 export function NumberedPin({ number, color, isSelected = false }: NumberedPinProps) {
   return (
     <PinHalo color={isSelected ? color : undefined}>
-      <NumberBadge number={number} color={color} size={isSelected ? 36 : 28} />
+      <NumberBadge number={number} color={color} size={isSelected ? 36 : 25} />
     </PinHalo>
   );
 }

@@ -56,7 +56,7 @@ export function ReplyMap({ reply }: { reply: ItineraryReply }) {
 }
 
 const styles = StyleSheet.create({
-  card: { height: 200, marginTop: spacing.sm },
+  card: { height: 232, marginTop: spacing.sm },
   dayChips: { position: 'absolute', top: 6, left: -6, right: -6 },
   expandButton: { position: 'absolute', right: 6, bottom: 6 },
 });
