@@ -5,6 +5,7 @@ import { Card } from '../../../components/Card';
 import { ChipRow } from '../../../components/ChipRow';
 import { IconButton } from '../../../components/IconButton';
 import { sizes, spacing } from '../../../config/theme';
+import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import { useOpenPlace } from '../../../hooks/useOpenPlace';
 import { useRootNavigation } from '../../../navigation/routes';
 import { useChatContext } from '../ChatContext';
@@ -19,6 +20,7 @@ export function ReplyMap({ reply }: { reply: ItineraryReply }) {
   const { threadId, targetPlanId } = useChatContext();
   const navigation = useRootNavigation();
   const openPlace = useOpenPlace();
+  const isShortScreen = useIsShortScreen();
   const [dayNumber, setDayNumber] = useState(reply.suggestions[0]?.dayNumber ?? 1);
   const hasDayChips = reply.itinerary.days.length > 1;
 
@@ -28,7 +30,7 @@ export function ReplyMap({ reply }: { reply: ItineraryReply }) {
   }
 
   return (
-    <Card isPadded={false} style={styles.card}>
+    <Card isPadded={false} style={[styles.card, isShortScreen && styles.shortCard]}>
       <ItineraryMap
         reply={reply}
         selectedDayNumber={dayNumber}
@@ -57,6 +59,7 @@ export function ReplyMap({ reply }: { reply: ItineraryReply }) {
 
 const styles = StyleSheet.create({
   card: { height: 232, marginTop: spacing.sm },
+  shortCard: { height: 200 },
   dayChips: { position: 'absolute', top: 6, left: -6, right: -6 },
   expandButton: { position: 'absolute', right: 6, bottom: 6 },
 });
