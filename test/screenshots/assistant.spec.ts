@@ -115,6 +115,8 @@ test('chat started from a plan', async ({ page }) => {
 
 test('unresolved and approximate places', async ({ page }) => {
   const name = 'Tasca da Esquina Velha';
+  // A refetch of the thread would replace the edited reply with the stored one.
+  await page.route(/\/messages\?/, () => undefined);
   await page.route(SEND_MESSAGE_URL, async (route) => {
     const reply = replySchema.parse(await (await route.fetch()).json());
     for (const { place, dayNumber } of reply.suggestions.slice(-1)) {
