@@ -7,6 +7,10 @@ import type { PlaceAppearance } from '../PlaceTile';
 import { MarkerRedrawContext } from './MarkerRedrawContext';
 import { PinHalo } from './PinHalo';
 
+/** With its outline, while not selected. */
+export const PLACE_PIN_SIZE = 38;
+const OUTLINE_WIDTH = 2;
+
 export function PlacePin({
   place,
   isSelected = false,
@@ -15,7 +19,7 @@ export function PlacePin({
   isSelected?: boolean;
 }) {
   const redrawMarker = use(MarkerRedrawContext);
-  const size = isSelected ? 48 : 34;
+  const size = isSelected ? 48 : PLACE_PIN_SIZE - 2 * OUTLINE_WIDTH;
 
   return (
     <PinHalo color={isSelected ? colors.success : undefined}>
@@ -32,6 +36,6 @@ export function PlacePin({
 }
 
 const styles = StyleSheet.create({
-  outline: { padding: 2, borderRadius: radii.round, backgroundColor: colors.card },
+  outline: { padding: OUTLINE_WIDTH, borderRadius: radii.round, backgroundColor: colors.card },
   circle: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -4,7 +4,7 @@ import type { MapCamera, MapMarker, MapPadding, MapPolyline } from '../../adapte
 import { applyOpacity, getDayColor } from '../../config/theme';
 import { AppMap, type AppMapProps } from './AppMap';
 import { MARKER_Z_INDEX } from './createPlaceMarker';
-import { NumberedPin } from './NumberedPin';
+import { NUMBERED_PIN_SIZE, NumberedPin } from './NumberedPin';
 
 interface RouteMapStop extends Coordinates {
   id: string;
@@ -76,6 +76,7 @@ export function RouteMap({
     <AppMap
       {...mapProps}
       camera={camera ?? { type: 'fit', points, padding }}
+      markerSpacing={NUMBERED_PIN_SIZE + 1}
       markers={[...markers, ...days.flatMap(createDayMarkers)]}
       polylines={[...polylines, ...days.flatMap(createDayPolylines)]}
     />

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
 import { AppMap } from '../../../components/map/AppMap';
 import { createPlaceMarker } from '../../../components/map/createPlaceMarker';
+import { PLACE_PIN_SIZE } from '../../../components/map/PlacePin';
 import { spacing } from '../../../config/theme';
 
 export const RESULTS_MAP_HEIGHT = 162;
@@ -29,6 +30,7 @@ export function ResultsMap({ places, highlightedPlaceId, onPressPin }: ResultsMa
         label={t('results.mapLabel')}
         camera={{ type: 'fit', points: places, padding: { top: spacing.sm, bottom: spacing.sm } }}
         markers={markers}
+        markerSpacing={PLACE_PIN_SIZE}
         isInteractive={false}
       />
     </Card>
