@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Chip } from '../../components/Chip';
-import { ChipRow } from '../../components/ChipRow';
 import { Screen } from '../../components/Screen';
 import { FloatingHeader } from '../../components/ScreenHeader';
 import { Tag } from '../../components/Tag';
@@ -44,15 +43,14 @@ export function ItineraryMapScreen({ route }: RootScreenProps<'ItineraryMap'>) {
       </FloatingHeader>
       <View style={[styles.bottomControls, { bottom: Math.max(insets.bottom, spacing.md) }]}>
         {days.length > 1 && (
-          <ChipRow role="tablist">
+          <DayChips reply={reply} selectedDayNumber={dayNumber} onSelect={setDayNumber}>
             <Chip
               role="tab"
               label={t('itinerary.allDays')}
               isSelected={dayNumber === null}
               onPress={() => setDayNumber(null)}
             />
-            <DayChips reply={reply} selectedDayNumber={dayNumber} onSelect={setDayNumber} />
-          </ChipRow>
+          </DayChips>
         )}
         <StepCarousel
           key={dayNumber}

@@ -1,17 +1,14 @@
 import { MAX_PLAN_DAY_COUNT, type Plan, type PlanDay } from '@wayfinch/common';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
 import { IconButton } from '../../components/IconButton';
 import { getDayColor, sizes, spacing } from '../../config/theme';
+import { useChipScrolling } from '../../hooks/useChipScrolling';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePlanTexts } from '../../hooks/usePlanTexts';
 import { useUndoableEdit } from '../../hooks/useUndoableEdit';
-
-/** Leaves the tab before the selected one in view. */
-const SELECTED_TAB_OFFSET = 140;
 
 interface DayTabsProps {
   plan: Plan;
@@ -24,11 +21,7 @@ interface DayTabsProps {
 export function DayTabs({ plan, days, selectedDayNumber, onSelect }: DayTabsProps) {
   const { t } = useTranslation('plans');
   const editWithUndo = useUndoableEdit(plan.id);
-  const scrollRef = useRef<ScrollView>(null);
-
-  function scrollToTab({ nativeEvent }: LayoutChangeEvent) {
-    scrollRef.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - SELECTED_TAB_OFFSET) });
-  }
+  const { scrollRef, scrollToChip } = useChipScrolling();
 
   function addDay() {
     const dayNumber = plan.dayCount + 1;
@@ -47,7 +40,7 @@ export function DayTabs({ plan, days, selectedDayNumber, onSelect }: DayTabsProp
             key={day.dayNumber ?? 'ideas'}
             day={day}
             isSelected={day.dayNumber === selectedDayNumber}
-            onLayout={day.dayNumber === selectedDayNumber ? scrollToTab : undefined}
+            onLayout={day.dayNumber === selectedDayNumber ? scrollToChip : undefined}
             onPress={() => onSelect(day.dayNumber)}
           />
         ))}

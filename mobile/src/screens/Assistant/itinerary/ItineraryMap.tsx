@@ -1,8 +1,11 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ViewProps } from 'react-native';
 import { Chip } from '../../../components/Chip';
+import { ChipRow } from '../../../components/ChipRow';
 import { RouteMap } from '../../../components/map/RouteMap';
 import { getDayColor } from '../../../config/theme';
+import { useChipScrolling } from '../../../hooks/useChipScrolling';
 import type { ItineraryReply } from './scheduleItinerary';
 
 interface DaySelectionProps {
@@ -33,21 +36,29 @@ export function ItineraryMap({ reply, selectedDayNumber, ...mapProps }: Itinerar
   );
 }
 
-export function DayChips({
-  reply,
-  selectedDayNumber,
-  onSelect,
-}: DaySelectionProps & { onSelect: (dayNumber: number) => void }) {
-  const { t } = useTranslation('assistant');
+interface DayChipsProps extends DaySelectionProps, Pick<ViewProps, 'style' | 'children'> {
+  onSelect: (dayNumber: number) => void;
+}
 
-  return reply.itinerary.days.map(({ dayNumber }) => (
-    <Chip
-      key={dayNumber}
-      role="tab"
-      label={t('itinerary.day', { dayNumber })}
-      dayColor={getDayColor(dayNumber)}
-      isSelected={dayNumber === selectedDayNumber}
-      onPress={() => onSelect(dayNumber)}
-    />
-  ));
+/** `children` precede the days. */
+export function DayChips({ reply, selectedDayNumber, onSelect, style, children }: DayChipsProps) {
+  const { t } = useTranslation('assistant');
+  const { scrollRef, scrollToChip } = useChipScrolling();
+
+  return (
+    <ChipRow role="tablist" scrollRef={scrollRef} style={style}>
+      {children}
+      {reply.itinerary.days.map(({ dayNumber }) => (
+        <Chip
+          key={dayNumber}
+          role="tab"
+          label={t('itinerary.day', { dayNumber })}
+          dayColor={getDayColor(dayNumber)}
+          isSelected={dayNumber === selectedDayNumber}
+          onLayout={dayNumber === selectedDayNumber ? scrollToChip : undefined}
+          onPress={() => onSelect(dayNumber)}
+        />
+      ))}
+    </ChipRow>
+  );
 }

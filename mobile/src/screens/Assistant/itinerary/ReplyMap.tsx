@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card';
-import { ChipRow } from '../../../components/ChipRow';
 import { IconButton } from '../../../components/IconButton';
 import { sizes, spacing } from '../../../config/theme';
 import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
@@ -15,13 +14,18 @@ import type { ItineraryReply } from './scheduleItinerary';
 const DAY_CHIPS_PADDING = 36;
 const EXPAND_BUTTON_PADDING = 32;
 
-export function ReplyMap({ reply }: { reply: ItineraryReply }) {
+interface ReplyMapProps {
+  reply: ItineraryReply;
+  initialDayNumber: number;
+}
+
+export function ReplyMap({ reply, initialDayNumber }: ReplyMapProps) {
   const { t } = useTranslation('assistant');
   const { threadId, targetPlanId } = useChatContext();
   const navigation = useRootNavigation();
   const openPlace = useOpenPlace();
   const isShortScreen = useIsShortScreen();
-  const [dayNumber, setDayNumber] = useState(reply.suggestions[0]?.dayNumber ?? 1);
+  const [dayNumber, setDayNumber] = useState(initialDayNumber);
   const hasDayChips = reply.itinerary.days.length > 1;
 
   function openSuggestion(suggestionId: string) {
@@ -39,9 +43,12 @@ export function ReplyMap({ reply }: { reply: ItineraryReply }) {
         onStopPress={openSuggestion}
       />
       {hasDayChips && (
-        <ChipRow role="tablist" style={styles.dayChips}>
-          <DayChips reply={reply} selectedDayNumber={dayNumber} onSelect={setDayNumber} />
-        </ChipRow>
+        <DayChips
+          reply={reply}
+          selectedDayNumber={dayNumber}
+          onSelect={setDayNumber}
+          style={styles.dayChips}
+        />
       )}
       <IconButton
         icon="expand-outline"

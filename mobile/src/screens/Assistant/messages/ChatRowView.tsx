@@ -33,7 +33,9 @@ export function ChatRowView({ row }: { row: ChatRow }) {
       return <CollapsedItinerary reply={row.reply} />;
     case 'map':
       // The key resets the selected day when the list recycles this row for another reply.
-      return <ReplyMap key={row.reply.id} reply={row.reply} />;
+      return (
+        <ReplyMap key={row.reply.id} reply={row.reply} initialDayNumber={row.initialDayNumber} />
+      );
     case 'day':
       return <DayHeader day={row.day} />;
     case 'step':

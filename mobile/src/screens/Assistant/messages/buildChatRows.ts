@@ -8,6 +8,7 @@ import type {
   UnresolvedSuggestion,
   UserMessage,
 } from '@wayfinch/common';
+import { findChangedDay } from '../itinerary/findChangedDay';
 import {
   isItineraryReply,
   scheduleItinerary,
@@ -21,7 +22,7 @@ type RowContent =
   | { type: 'quotaNotice' }
   | { type: 'replyText'; reply: Reply }
   | { type: 'collapsedItinerary'; reply: ItineraryReply }
-  | { type: 'map'; reply: ItineraryReply }
+  | { type: 'map'; reply: ItineraryReply; initialDayNumber: number }
   | { type: 'day'; day: ScheduledDay }
   | { type: 'step'; step: ScheduleStep<Suggestion>; number: number; isNew: boolean }
   | { type: 'unresolved'; suggestion: UnresolvedSuggestion }
@@ -39,9 +40,11 @@ interface ChatRowsInput {
   isQuotaExhausted: boolean;
 }
 
-function buildItineraryRows(reply: ItineraryReply): RowContent[] {
+function buildItineraryRows(reply: ItineraryReply, messages: ChatMessage[]): RowContent[] {
   const previousPlaceIds = new Set(reply.itinerary.previousStops.map((stop) => stop.placeId));
-  const rows: RowContent[] = [{ type: 'map', reply }];
+  const rows: RowContent[] = [
+    { type: 'map', reply, initialDayNumber: findChangedDay(reply, messages) },
+  ];
   for (const day of scheduleItinerary(reply)) {
     rows.push({ type: 'day', day });
     for (const [index, step] of day.schedule.steps.entries()) {
@@ -54,10 +57,10 @@ function buildItineraryRows(reply: ItineraryReply): RowContent[] {
   return rows;
 }
 
-function buildPlaceRows(reply: Reply, expandedReply: ItineraryReply | null): RowContent[] {
+function buildPlaceRows(reply: Reply, { messages, expandedReply }: ChatRowsInput): RowContent[] {
   const rows: RowContent[] = [];
   if (reply.id === expandedReply?.id) {
-    rows.push(...buildItineraryRows(expandedReply));
+    rows.push(...buildItineraryRows(expandedReply, messages));
   } else if (isItineraryReply(reply)) {
     return [{ type: 'collapsedItinerary', reply }];
   }
@@ -67,11 +70,8 @@ function buildPlaceRows(reply: Reply, expandedReply: ItineraryReply | null): Row
 }
 
 /** Flattens the thread to one row per step, so that the list virtualizes inside a long reply. */
-export function buildChatRows({
-  messages,
-  expandedReply,
-  isQuotaExhausted,
-}: ChatRowsInput): ChatRow[] {
+export function buildChatRows(input: ChatRowsInput): ChatRow[] {
+  const { messages, isQuotaExhausted } = input;
   const replies = messages.filter((message) => message.role === 'assistant');
   const repliesByMessageId = new Map(replies.map((reply) => [reply.userMessageId, reply]));
   const lastReply = replies.at(-1);
@@ -87,7 +87,7 @@ export function buildChatRows({
     if (reply.status !== 'done') return [{ type: 'replyText', reply }];
     return [
       { type: 'replyText', reply },
-      ...buildPlaceRows(reply, expandedReply),
+      ...buildPlaceRows(reply, input),
       {
         type: 'footer',
         message,
