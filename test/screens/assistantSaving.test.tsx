@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Place } from '@wayfinch/common';
 import * as checkboxModule from '@wayfinch/mobile/src/components/Checkbox';
 import type { InMemoryServer } from '../inMemoryServer/createInMemoryServer.ts';
@@ -75,6 +75,17 @@ it('marks only the saved places', async () => {
   expect(await screen.findByLabelText(/, saved$/)).toHaveAccessibleName(
     `${CARMO_MUSEUM.name}, saved`,
   );
+});
+
+it('replaces the confirmation when another place is selected', async () => {
+  await openItinerary();
+  await pressLabel(CARMO_MUSEUM.name);
+  await pressLabel('Save selected (1)');
+  await screen.findByText('1 place saved');
+
+  await pressLabel(TIME_OUT_MARKET.name);
+
+  expect(screen.getByLabelText('Save selected (1)')).toBeOnTheScreen();
 });
 
 it('saves the schedule fields of the itinerary', async () => {
@@ -200,6 +211,19 @@ it('applies a revision to the saved plan', async () => {
   await expectStoredPlans(server, [
     [SAO_JORGE_CASTLE, LISBON_CATHEDRAL, TIME_OUT_MARKET, BELEM_TOWER],
   ]);
+});
+
+it('applies a revision once on a double tap', async () => {
+  const server = await openRevisionOfSavedItinerary();
+  const updateButton = await screen.findByLabelText('Update plan (+2, −1)');
+  act(() => {
+    fireEvent.press(updateButton);
+    fireEvent.press(updateButton);
+  });
+
+  await pressLabel('Undo');
+
+  await expectStoredPlans(server, [DAY_PLACES]);
 });
 
 it('offers the update again after Undo', async () => {

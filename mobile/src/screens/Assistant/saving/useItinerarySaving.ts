@@ -1,5 +1,5 @@
 import type { PlanLink, Suggestion } from '@wayfinch/common';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEditPlan } from '../../../hooks/useEditPlan';
 import { useSaveToPlan, type SaveResult } from '../../../hooks/useSaveToPlan';
@@ -24,35 +24,35 @@ export function useItinerarySaving({ reply, link, target }: ItinerarySavingOptio
   const { setPlanLink } = useRuntime().planLinkStore.getState();
   const updateChat = useUpdateLocalChat(reply.threadId);
   const selection = useLocalChat(reply.threadId, (chat) => chat.selectedPlaceIds);
-  const [lastSave, setLastSave] = useState<{ result: SaveResult; selection: string[] } | null>(
-    null,
-  );
-  // Each save replaces `selection`, so a second tap before the next render finds the same array.
-  const savedSelectionRef = useRef<string[] | null>(null);
+  const [lastResult, setLastResult] = useState<SaveResult | null>(null);
+  // The confirmation lasts until the user selects another place.
+  if (lastResult && selection.length > 0) setLastResult(null);
+
+  // True from a save until the next render, which removes the button that a second tap would press.
+  const hasJustSavedRef = useRef(false);
+  useEffect(() => {
+    hasJustSavedRef.current = false;
+  });
 
   function finishSave(result: SaveResult, savedMessageId: string | null): void {
-    const emptySelection: string[] = [];
-    savedSelectionRef.current = selection;
-    updateChat(() => ({ selectedPlaceIds: emptySelection }));
+    hasJustSavedRef.current = true;
+    updateChat(() => ({ selectedPlaceIds: [] }));
     setPlanLink(reply.threadId, { planId: result.planId, savedMessageId });
     target.clearSelection();
 
     function undoSave(): void {
       result.undo?.();
       setPlanLink(reply.threadId, link);
-      updateChat(() => ({ selectedPlaceIds: [...selection] }));
+      updateChat(() => ({ selectedPlaceIds: selection }));
     }
-    setLastSave({
-      result: { ...result, undo: result.undo && undoSave },
-      selection: emptySelection,
-    });
+    setLastResult({ ...result, undo: result.undo && undoSave });
   }
 
   async function saveSuggestions(
     stops: Suggestion[],
     savedMessageId: string | null,
   ): Promise<void> {
-    if (savedSelectionRef.current === selection) return;
+    if (hasJustSavedRef.current) return;
     const { title, startDate, travelMode, days } = reply.itinerary;
     const result = await saveToPlan({
       planId: target.planId,
@@ -69,7 +69,7 @@ export function useItinerarySaving({ reply, link, target }: ItinerarySavingOptio
 
   function applyUpdate({ edits, addedPlaces, movedToIdeasCount }: PlanUpdate): void {
     const { plan } = target;
-    if (!plan || savedSelectionRef.current === selection) return;
+    if (!plan || hasJustSavedRef.current) return;
     const appliedEdit = editPlan(plan.id, { type: 'batch', edits }, addedPlaces);
     if (!appliedEdit) return;
 
@@ -84,9 +84,8 @@ export function useItinerarySaving({ reply, link, target }: ItinerarySavingOptio
 
   return {
     selectedPlaceIds: selection,
-    /** The confirmation lasts until the selection changes. */
-    result: lastSave?.selection === selection ? lastSave.result : null,
-    dismissResult: () => setLastSave(null),
+    result: lastResult,
+    dismissResult: () => setLastResult(null),
     saveSuggestions,
     applyUpdate,
   };
