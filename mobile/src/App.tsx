@@ -1,4 +1,3 @@
-import type { InitialState } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
@@ -17,14 +16,12 @@ import { SessionUnreadableScreen } from './screens/Onboarding/SessionUnreadableS
 
 interface AppProps {
   runtime: AppRuntime;
-  /** The screens to start on. Defaults to Explore. */
-  initialNavigationState?: InitialState;
   /** Called when the first screen has been laid out. */
   onReady?: () => void;
 }
 
 /** The entry point supplies the safe-area context. */
-export function App({ runtime, initialNavigationState, onReady }: AppProps) {
+export function App({ runtime, onReady }: AppProps) {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const restoreStatus = useStore(runtime.sessionStore, (state) => state.restoreStatus);
   if (restoreStatus === 'pending' || (!areFontsLoaded && !fontError)) return null;
@@ -37,11 +34,7 @@ export function App({ runtime, initialNavigationState, onReady }: AppProps) {
           <QueryClientProvider client={runtime.queryClient}>
             <KeyboardProvider>
               <ErrorBoundary>
-                {restoreStatus === 'failed' ? (
-                  <SessionUnreadableScreen />
-                ) : (
-                  <RootNavigator initialState={initialNavigationState} />
-                )}
+                {restoreStatus === 'failed' ? <SessionUnreadableScreen /> : <RootNavigator />}
               </ErrorBoundary>
             </KeyboardProvider>
           </QueryClientProvider>

@@ -1,4 +1,4 @@
-import { NavigationContainer, type InitialState } from '@react-navigation/native';
+import { NavigationContainer } from '@react-navigation/native';
 import { useStore } from 'zustand';
 import { ModalHost } from '../components/ModalHost';
 import { ToastHost } from '../components/ToastHost';
@@ -10,17 +10,13 @@ import { CelebrationHost } from '../screens/Passport/CelebrationHost';
 import { SignedInNavigator } from './SignedInNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
 
-export function RootNavigator({ initialState }: { initialState?: InitialState }) {
+export function RootNavigator() {
   const user = useStore(useRuntime().sessionStore, (state) => state.session?.user ?? null);
 
   return (
     // The key unmounts every screen and open sheet in the render in which the user changes.
     <CurrentUserContext key={user?.id} value={user}>
-      <NavigationContainer
-        initialState={initialState}
-        theme={navigationTheme}
-        documentTitle={{ enabled: false }}
-      >
+      <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
         <ModalHost overlay={<ToastHost />}>
           {user ? (
             <AccountSetupGate>

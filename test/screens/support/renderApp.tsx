@@ -1,4 +1,3 @@
-import type { InitialState } from '@react-navigation/native';
 import { act, renderAsync } from '@testing-library/react-native';
 import type { AppAdapters } from '@wayfinch/mobile/src/adapters/appAdapters';
 import { App } from '@wayfinch/mobile/src/App';
@@ -7,7 +6,14 @@ import { createAppRuntime } from '@wayfinch/mobile/src/runtime/createAppRuntime'
 import type { InMemoryServer } from '../../inMemoryServer/createInMemoryServer.ts';
 import { IN_MEMORY_SIGN_IN_CODE } from '../../inMemoryServer/user.routes.ts';
 import { createTestAdapters } from './createTestAdapters';
+import { InitialRoutesContext, type InitialRoutes } from './initialRoutes';
 import { createServer } from './serverSetup';
+
+jest.mock('@react-navigation/native', () =>
+  jest
+    .requireActual<{ createNavigationMock: () => object }>('./initialRoutes')
+    .createNavigationMock(),
+);
 
 export interface RenderAppOptions {
   server?: InMemoryServer;
@@ -15,7 +21,7 @@ export interface RenderAppOptions {
   adapters?: Partial<AppAdapters>;
   isSignedIn?: boolean;
   /** The initial stack, bottom first. Every mounted screen adds to the duration of a test. */
-  routes?: InitialState['routes'];
+  routes?: InitialRoutes;
 }
 
 export function createTabRoute(tabName: keyof TabParamList) {
@@ -36,7 +42,11 @@ export async function renderApp({
   const { session, signIn } = runtime.sessionStore.getState();
   if (isSignedIn && !session)
     await signIn({ email: server.account.user.email, code: IN_MEMORY_SIGN_IN_CODE });
-  await renderAsync(<App runtime={runtime} initialNavigationState={routes && { routes }} />);
+  await renderAsync(
+    <InitialRoutesContext value={routes}>
+      <App runtime={runtime} />
+    </InitialRoutesContext>,
+  );
 
   function setIsOnline(isOnline: boolean): void {
     server.network.isReachable = isOnline;
