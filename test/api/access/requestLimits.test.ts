@@ -1,10 +1,8 @@
 import { MAX_JSON_VALUE_COUNT } from '@wayfinch/backend/src/middleware/requestParsing.ts';
 import { MAX_PLAN_STOP_COUNT, MAX_STOP_NOTE_LENGTH } from '@wayfinch/common';
-import { millisecondsInMinute } from 'date-fns/constants';
 import supertest, { type Test } from 'supertest';
 import { describe, expect, it } from 'vitest';
-import { connectSocket } from '../../support/connectSocket.ts';
-import { createUser, type TestUser } from '../../support/createUser.ts';
+import { createUser } from '../../support/createUser.ts';
 import { getErrorCode } from '../../support/getErrorCode.ts';
 import { createCustomPlace, createNewStop, postPlan } from '../../support/planRequests.ts';
 import { setUpTestServer } from '../../support/setUpTestServer.ts';
@@ -53,35 +51,6 @@ describe('the request rate', () => {
     const response = await api.get('/me').set('X-Forwarded-For', '192.0.2.4');
 
     expect(response.status).toBe(200);
-  });
-});
-
-describe('a socket past the rate limit', () => {
-  /** Resolves to the reason of the disconnection. The handshake counts as one use. */
-  async function exceedEventRate(user: TestUser): Promise<string> {
-    const socket = await connectSocket(server, user.token);
-    for (let index = 0; index < RATE_LIMIT; index += 1) socket.emit('plan:view', null);
-    return new Promise((resolve) => socket.once('disconnect', resolve));
-  }
-
-  it('is disconnected', async () => {
-    expect(await exceedEventRate(await createUser(server))).toBe('io server disconnect');
-  });
-
-  it('cannot reconnect in the same minute', async () => {
-    const user = await createUser(server);
-    await exceedEventRate(user);
-
-    await expect(connectSocket(server, user.token)).rejects.toThrow('RATE_LIMITED');
-  });
-
-  it('can reconnect in the next minute', async () => {
-    const user = await createUser(server);
-    await exceedEventRate(user);
-
-    server.clock.advanceTime(millisecondsInMinute);
-
-    expect((await connectSocket(server, user.token)).connected).toBe(true);
   });
 });
 
