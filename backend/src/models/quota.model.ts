@@ -47,6 +47,12 @@ export async function getUsedCount(database: Database, key: QuotaCounterKey): Pr
   return row?.usedCount ?? 0;
 }
 
-export async function deleteQuotaCountersBefore(database: Database, cutoff: Date): Promise<void> {
-  await database.deleteFrom('quotaCounters').where('windowStart', '<', cutoff).execute();
+/** Without `name`, deletes the counters of every name. */
+export async function deleteQuotaCountersBefore(
+  database: Database,
+  cutoff: Date,
+  name?: string,
+): Promise<void> {
+  const query = database.deleteFrom('quotaCounters').where('windowStart', '<', cutoff);
+  await (name ? query.where('name', '=', name) : query).execute();
 }

@@ -3,6 +3,7 @@ import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import type { Database } from '../database/database.ts';
 import {
   decrementQuotaCounter,
+  deleteQuotaCountersBefore,
   getUsedCount,
   incrementQuotaCounter,
   type QuotaCounterKey,
@@ -23,9 +24,12 @@ interface QuotaUse {
   usedAt: Date;
 }
 
-function getCounterKey(quota: Quota, { subject, usedAt }: QuotaUse): QuotaCounterKey {
-  const elapsedMs = usedAt.getTime() % WINDOW_LENGTH_MS[quota.window];
-  return { subject, name: quota.name, windowStart: new Date(usedAt.getTime() - elapsedMs) };
+function getWindowStart(window: Quota['window'], time: Date): Date {
+  return new Date(time.getTime() - (time.getTime() % WINDOW_LENGTH_MS[window]));
+}
+
+function getCounterKey({ name, window }: Quota, { subject, usedAt }: QuotaUse): QuotaCounterKey {
+  return { subject, name, windowStart: getWindowStart(window, usedAt) };
 }
 
 /** Throws `quota.errorCode` when the subject has reached the limit. */
@@ -54,4 +58,16 @@ export async function getRemainingQuota(
   use: QuotaUse,
 ): Promise<number> {
   return quota.limit - (await getUsedCount(database, getCounterKey(quota, use)));
+}
+
+/** Deletes all counters of earlier UTC days, and those of `hourlyQuotas` of earlier hours. */
+export async function deleteEndedQuotaCounters(
+  database: Database,
+  now: Date,
+  hourlyQuotas: Quota[],
+): Promise<void> {
+  await deleteQuotaCountersBefore(database, getWindowStart('day', now));
+  for (const { name, window } of hourlyQuotas) {
+    await deleteQuotaCountersBefore(database, getWindowStart(window, now), name);
+  }
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { deleteExpiredRows } from '@wayfinch/backend/src/services/cleanup.service.ts';
-import { getEmailQuotaSubject } from '@wayfinch/backend/src/services/account/signIn.service.ts';
+import { getEmailQuotaSubject } from '@wayfinch/backend/src/services/account/signInQuotas.ts';
 import { folderSchema } from '@wayfinch/common';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { connectSocket } from '../../support/connectSocket.ts';

@@ -1,8 +1,7 @@
-import { hash, randomBytes, randomInt, scrypt } from 'node:crypto';
+import { randomBytes, randomInt, scrypt } from 'node:crypto';
 import { promisify } from 'node:util';
 import {
   ApiError,
-  MAX_SIGN_IN_CODES_PER_HOUR,
   SIGN_IN_CODE_LENGTH,
   SIGN_IN_CODE_TTL_MINUTES,
   SIGN_IN_RESEND_INTERVAL_S,
@@ -22,18 +21,17 @@ import {
   replaceSignInCode,
 } from '../../models/signInCode.model.ts';
 import { findOrInsertUser } from '../../models/user.model.ts';
-import { consumeQuota, refundQuota, type Quota } from '../quota.service.ts';
+import { consumeQuota, refundQuota } from '../quota.service.ts';
 import { createSession } from './session.service.ts';
+import {
+  EMAIL_QUOTA,
+  getEmailQuotaSubject,
+  getIpQuota,
+  getIpQuotaSubject,
+} from './signInQuotas.ts';
 
 const SALT_LENGTH_BYTES = 16;
 const CODE_HASH_LENGTH_BYTES = 32;
-
-const EMAIL_QUOTA: Quota = {
-  name: 'signInCodesPerEmail',
-  limit: MAX_SIGN_IN_CODES_PER_HOUR,
-  window: 'hour',
-  errorCode: 'SIGN_IN_LIMIT_REACHED',
-};
 
 interface CodeRequest {
   email: string;
@@ -57,16 +55,12 @@ async function generateCode(): Promise<{ code: string; salt: Buffer; codeHash: B
 }
 
 function createCodeEmail({ email, language, emailKey }: CodeRequest, code: string): Email {
-  const t = getTranslator(language);
+  const translate = getTranslator(language);
   return {
     to: email,
-    subject: t(`${emailKey}.subject`, { code }),
-    text: t(`${emailKey}.text`, { code, minutes: SIGN_IN_CODE_TTL_MINUTES }),
+    subject: translate(`${emailKey}.subject`, { code }),
+    text: translate(`${emailKey}.text`, { code, minutes: SIGN_IN_CODE_TTL_MINUTES }),
   };
-}
-
-export function getEmailQuotaSubject(email: string): string {
-  return hash('sha256', email);
 }
 
 export async function sendSignInCode(
@@ -77,12 +71,7 @@ export async function sendSignInCode(
   const now = clock.now();
   const { code, salt, codeHash } = await generateCode();
   const emailUse = { subject: getEmailQuotaSubject(email), usedAt: now };
-  const ipUse = { subject: hash('sha256', ipAddress), usedAt: now };
-  const ipQuota = {
-    ...EMAIL_QUOTA,
-    name: 'signInCodesPerIp',
-    limit: config.maxSignInCodesPerIpPerHour,
-  };
+  const ipUse = { subject: getIpQuotaSubject(ipAddress), usedAt: now };
 
   await database.transaction().execute(async (transaction) => {
     const row = { email, codeHash, salt, attemptCount: 0, createdAt: now };
@@ -98,7 +87,7 @@ export async function sendSignInCode(
       );
     }
     await consumeQuota(transaction, EMAIL_QUOTA, emailUse);
-    await consumeQuota(transaction, ipQuota, ipUse);
+    await consumeQuota(transaction, getIpQuota(config), ipUse);
   });
 
   try {
