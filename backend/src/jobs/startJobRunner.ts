@@ -3,9 +3,11 @@ import { setTimeout as waitForMs } from 'node:timers/promises';
 import { idParamsSchema } from '@wayfinch/common';
 import { Logger as WorkerLogger, run, type Runner } from 'graphile-worker';
 import type { Dependencies } from '../dependencies.ts';
+import { moderationNoticeSchema } from '../models/moderationNotice.model.ts';
 import { deleteExpiredRows } from '../services/cleanup.service.ts';
 import { deleteExpiredImports } from '../services/imports/endImport.ts';
 import { runImport } from '../services/imports/runImport.ts';
+import { sendModerationNotice } from '../services/moderation/notice.service.ts';
 import { deleteExpiredPlanRows } from '../services/plans/planCleanup.service.ts';
 
 /** An import spends most of its time waiting for a platform or the model. */
@@ -33,12 +35,17 @@ function createRunner(dependencies: Dependencies): Promise<Runner> {
     taskList: {
       runImport: (payload, { abortSignal }) =>
         runImport(dependencies, idParamsSchema.parse(payload).id, abortSignal),
+      sendModerationNotice: (payload, { job }) =>
+        sendModerationNotice(dependencies, moderationNoticeSchema.parse(payload), {
+          isLastAttempt: job.attempts >= job.max_attempts,
+        }),
       deleteExpiredImports: () => deleteExpiredImports(dependencies),
       deleteExpiredRows: () => deleteExpiredRows(dependencies),
       deleteExpiredPlanRows: () => deleteExpiredPlanRows(dependencies),
     },
     crontab: [
-      '17 * * * * deleteExpiredRows',
+      // The privacy page states that sign-in counters end with their hour.
+      '1 * * * * deleteExpiredRows',
       '32 * * * * deleteExpiredImports',
       '47 3 * * * deleteExpiredPlanRows',
     ].join('\n'),

@@ -18,11 +18,13 @@ import {
   updateFolderRow,
   type StoredFolder,
 } from '../../models/folder.model.ts';
+import { deleteModerationNotices } from '../../models/moderationNotice.model.ts';
 import { deleteUnreferencedPrivatePlaces } from '../../models/placeAccess.model.ts';
 import { findUser, findUserIdByEmail } from '../../models/user.model.ts';
 import { getUserRoom } from '../../realtime/socketServer.ts';
 import { broadcastFolderUpdate } from '../folders/folderAccess.ts';
-import { getEmailQuotaSubject, redeemSignInCode } from './signIn.service.ts';
+import { redeemSignInCode } from './signIn.service.ts';
+import { getEmailQuotaSubject } from './signInQuotas.ts';
 
 async function lockMemberFolders(transaction: Database, userId: string): Promise<StoredFolder[]> {
   for (const { id } of await listMemberFolders(transaction, userId)) {
@@ -68,6 +70,7 @@ async function deleteAccountRows(
   // These rows have no foreign key to the user.
   await deleteSignInCodeByEmail(transaction, user.email);
   await deleteQuotaCounters(transaction, [userId, getEmailQuotaSubject(user.email)]);
+  await deleteModerationNotices(transaction, userId);
   await deleteUnreferencedPrivatePlaces(transaction);
   return folders;
 }

@@ -15,6 +15,7 @@ import {
   updateRejectionReason,
   upsertHostApplication,
 } from '../../models/hostApplication.model.ts';
+import { enqueueModerationNotice } from '../../models/moderationNotice.model.ts';
 import { lockUser, updateUserRow } from '../../models/user.model.ts';
 
 export async function getHostApplication(
@@ -80,7 +81,11 @@ export async function reviewHostApplication(
     }
     await updateUserRow(transaction, userId, { hostStatus: decision.status });
     if (decision.status === 'rejected') {
-      await updateRejectionReason(transaction, userId, decision.rejectionReason);
+      const { rejectionReason } = decision;
+      await updateRejectionReason(transaction, userId, rejectionReason);
+      await enqueueModerationNotice(transaction, { userId, type: 'hostRejected', rejectionReason });
+    } else {
+      await enqueueModerationNotice(transaction, { userId, type: 'hostApproved' });
     }
   });
 }

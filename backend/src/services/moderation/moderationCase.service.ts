@@ -5,8 +5,11 @@ import {
   type ModerationCounts,
   type Page,
   type ReportedImage,
+  type ReportTarget,
 } from '@wayfinch/common';
 import { compact } from 'es-toolkit';
+import { truncateText } from '../../clients/sanitizeModelText.ts';
+import type { Database } from '../../database/database.ts';
 import { createPage, type PageQuery } from '../../database/pagination.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { countPendingApplications } from '../../models/hostApplication.model.ts';
@@ -17,10 +20,13 @@ import {
   listOpenCaseRows,
   revertProfileRemoval,
 } from '../../models/moderationCase.model.ts';
+import { enqueueModerationNotice } from '../../models/moderationNotice.model.ts';
 import { markReportsReviewed } from '../../models/report.model.ts';
 import { findReportedJpeg } from '../../models/reportedImage.model.ts';
 import { MODEL_BY_TARGET_TYPE } from '../../models/reportTargets/index.ts';
 import { setProfileHidden } from '../../models/reportTargets/profileTarget.model.ts';
+
+const MAX_EXCERPT_LENGTH = 100;
 
 export async function getModerationCounts({ database }: Dependencies): Promise<ModerationCounts> {
   return {
@@ -59,6 +65,23 @@ export async function getReportedImage(
   return { dataUrl: `data:image/jpeg;base64,${jpeg.toString('base64')}` };
 }
 
+async function removeTarget(
+  transaction: Database,
+  { targetType, targetId }: ReportTarget,
+): Promise<void> {
+  const targetModel = MODEL_BY_TARGET_TYPE[targetType];
+  const content = await targetModel.findContent(transaction, targetId);
+  await targetModel.removeContent(transaction, targetId);
+
+  // No user is the author of an ad or an assistant reply.
+  if (targetType === 'ad' || targetType === 'message' || !content?.author) return;
+  await enqueueModerationNotice(transaction, {
+    userId: content.author.id,
+    type: `${targetType}Removed`,
+    excerpt: truncateText(content.paragraphs.join(' '), MAX_EXCERPT_LENGTH),
+  });
+}
+
 export async function reviewCase(
   { database }: Dependencies,
   caseId: string,
@@ -76,7 +99,7 @@ export async function reviewCase(
 
     await markReportsReviewed(transaction, caseId);
     if (action === 'keep') await targetModel.setHidden?.(transaction, target.targetId, false);
-    else await targetModel.removeContent(transaction, target.targetId);
+    else await removeTarget(transaction, target);
   });
 }
 
