@@ -1,5 +1,5 @@
 import type { Folder, FolderMember, InvitePreview } from '@wayfinch/common';
-import type { Insertable, Updateable } from 'kysely';
+import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
 import type { Database } from '../database/database.ts';
 import type { Tables } from '../database/tables.ts';
 import { lockUser, toPublicUser } from './user.model.ts';
@@ -11,15 +11,16 @@ export interface Membership {
   userId: string;
 }
 
-function listMemberRows(database: Database, folderIds: string[]) {
-  return database
-    .selectFrom('folderMembers')
-    .innerJoin('users', 'users.id', 'folderMembers.userId')
-    .select(['folderId', 'users.id', 'displayName', 'avatarImageId'])
-    .where('folderId', 'in', folderIds)
-    .orderBy('joinOrder')
-    .execute();
-}
+/** An expression for the members of a row of `folders`, in the order in which they joined. */
+const MEMBERS_JSON = sql<
+  Pick<Selectable<Tables['users']>, 'id' | 'displayName' | 'avatarImageId'>[]
+>`(
+  SELECT json_agg(json_build_object(
+    'id', users.id, 'displayName', display_name, 'avatarImageId', avatar_image_id
+  ) ORDER BY members.join_order)
+  FROM folder_members AS members JOIN users ON users.id = members.user_id
+  WHERE members.folder_id = folders.id
+)`;
 
 /** Returns the folders of `userId`, most recently joined first, or only `folderId` among them. */
 export async function listMemberFolders(
@@ -31,22 +32,17 @@ export async function listMemberFolders(
     .selectFrom('folders')
     .innerJoin('folderMembers', 'folderMembers.folderId', 'folders.id')
     .selectAll('folders')
+    .select(MEMBERS_JSON.as('members'))
     .where((builder) => builder.and({ userId, folderId }))
     .orderBy('joinOrder', 'desc')
     .execute();
-  if (rows.length === 0) return [];
-
-  const folderIds = rows.map((row) => row.id);
-  const memberRows = await listMemberRows(database, folderIds);
   return rows.map((row) => ({
     ...row,
     updatedAt: row.updatedAt.toISOString(),
-    members: memberRows
-      .filter((member) => member.folderId === row.id)
-      .map((member): FolderMember => ({
-        ...toPublicUser(member),
-        role: member.id === row.ownerId ? 'owner' : 'editor',
-      })),
+    members: row.members.map((member): FolderMember => ({
+      ...toPublicUser(member),
+      role: member.id === row.ownerId ? 'owner' : 'editor',
+    })),
   }));
 }
 

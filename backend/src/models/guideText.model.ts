@@ -1,24 +1,26 @@
 import type { Language } from '@wayfinch/common';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/database.ts';
 import type { Tables } from '../database/tables.ts';
 
 type GuideTextRow = Tables['guideTexts'];
 export type GuideTextKey = Pick<GuideTextRow, 'subjectId' | 'language'>;
 
-/** Returns the stored texts by subject id. */
-export async function getGuideTexts(
+/** An expression for the stored text of `subjectId`, which is null without one. */
+export function selectGuideText(subjectId: string | RawBuilder<string>, language: Language) {
+  return sql<string | null>`(
+    SELECT text FROM guide_texts WHERE subject_id = ${subjectId} AND language = ${language}
+  )`;
+}
+
+export async function findGuideText(
   database: Database,
-  subjectIds: string[],
-  language: Language,
-): Promise<Map<string, string>> {
-  const rows = await database
-    .selectFrom('guideTexts')
-    .select(['subjectId', 'text'])
-    .where('subjectId', '=', sql<string>`ANY(${subjectIds})`)
-    .where('language', '=', language)
-    .execute();
-  return new Map(rows.flatMap(({ subjectId, text }) => (text ? [[subjectId, text]] : [])));
+  { subjectId, language }: GuideTextKey,
+): Promise<string | null> {
+  const { text } = await database
+    .selectNoFrom(selectGuideText(subjectId, language).as('text'))
+    .executeTakeFirstOrThrow();
+  return text;
 }
 
 /** Returns undefined when there is no row, or only an expired one. */

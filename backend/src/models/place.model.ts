@@ -1,10 +1,10 @@
 import type { Area, Place } from '@wayfinch/common';
-import { sql, type Selectable } from 'kysely';
+import type { Selectable } from 'kysely';
 import type { Database } from '../database/database.ts';
 import type { Tables } from '../database/tables.ts';
 import { computeCircleBounds, type Circle } from '../geo/bounds.ts';
 import { isInsideCircle } from '../geo/circles.ts';
-import { isLocationInBounds } from './sqlExpressions.ts';
+import { createIdOperand, isLocationInBounds } from './sqlExpressions.ts';
 
 /** The columns of `Place`. */
 export const PLACE_COLUMNS = [
@@ -65,7 +65,7 @@ export function listPlacesByIds(database: Database, placeIds: string[]): Promise
   return database
     .selectFrom('places')
     .select(PLACE_COLUMNS)
-    .where('id', '=', sql<string>`ANY(${placeIds})`)
+    .where('id', '=', createIdOperand(placeIds))
     .execute();
 }
 
@@ -77,7 +77,7 @@ export function listCandidatePlacesByIds(
   return database
     .selectFrom('places')
     .select([...PLACE_COLUMNS, ...SCHEDULING_COLUMNS])
-    .where('id', '=', sql<string>`ANY(${placeIds})`)
+    .where('id', '=', createIdOperand(placeIds))
     .execute();
 }
 

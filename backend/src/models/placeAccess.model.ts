@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '../database/database.ts';
 import { PLACE_COLUMNS } from './place.model.ts';
 import { canOpenPlan } from './plan.model.ts';
+import { createIdOperand } from './sqlExpressions.ts';
 
 /** Omits each private place that is in none of the plans, threads and imports of `userId`. */
 export function listAccessiblePlaces(
@@ -26,7 +27,7 @@ export function listAccessiblePlaces(
   return database
     .selectFrom('places')
     .select(PLACE_COLUMNS)
-    .where('id', '=', sql<string>`ANY(${placeIds})`)
+    .where('id', '=', createIdOperand(placeIds))
     .where(isAccessible)
     .execute();
 }

@@ -2,7 +2,6 @@ import type { PlacePhoto } from '@wayfinch/common';
 import { sql, type Insertable } from 'kysely';
 import type { Database } from '../database/database.ts';
 import type { Tables } from '../database/tables.ts';
-import { getImagePath } from './image.model.ts';
 import { isUserVisible } from './visibility.ts';
 
 const MAX_PHOTOS_PER_PLACE = 12;
@@ -28,27 +27,23 @@ export async function updateImportedPhotoCredit(
   return numUpdatedRows > 0;
 }
 
-/** Returns the operator's photos in import order, then travelers' photos, newest first. */
-export async function listVisiblePhotos(
-  database: Database,
-  placeIds: string[],
-  viewerId: string,
-): Promise<(PlacePhoto & { placeId: string })[]> {
-  // The subquery hides the length of placeIds from the planner, which can then reuse its plan.
-  const { rows } = await sql<Omit<PlacePhoto, 'url'> & { placeId: string }>`
-    SELECT photos.*
-    FROM unnest((SELECT ${placeIds}::uuid[])) AS requested(id),
-    LATERAL (
-      SELECT place_id, image_id, width, height, coalesce(credit, display_name, '') AS credit
-      FROM place_photos
-      JOIN images ON images.id = image_id
-      LEFT JOIN users ON users.id = images.owner_id
-      WHERE place_id = requested.id AND NOT images.is_hidden
-        AND (images.owner_id IS NULL OR ${isUserVisible('images.ownerId', viewerId)})
-      ORDER BY CASE WHEN images.owner_id IS NULL THEN images.created_at END,
-        images.created_at DESC, image_id
-      LIMIT ${MAX_PHOTOS_PER_PLACE}
-    ) AS photos
-  `.execute(database);
-  return rows.map((row) => ({ ...row, url: getImagePath(row.imageId) }));
+/**
+ * An expression for the photos of a row of `places` that `viewerId` can see: the operator's in
+ * import order, then travelers' photos, newest first.
+ */
+export function selectVisiblePhotosJson(viewerId: string) {
+  return sql<Omit<PlacePhoto, 'url'>[]>`to_json(ARRAY(
+    SELECT json_build_object(
+      'imageId', image_id, 'width', width, 'height', height,
+      'credit', coalesce(credit, display_name, '')
+    )
+    FROM place_photos
+    JOIN images ON images.id = image_id
+    LEFT JOIN users ON users.id = images.owner_id
+    WHERE place_id = places.id AND NOT images.is_hidden
+      AND (images.owner_id IS NULL OR ${isUserVisible('images.ownerId', viewerId)})
+    ORDER BY CASE WHEN images.owner_id IS NULL THEN images.created_at END,
+      images.created_at DESC, image_id
+    LIMIT ${sql.lit(MAX_PHOTOS_PER_PLACE)}
+  ))`;
 }

@@ -25,3 +25,8 @@ export function measureLocationDistance(position: Coordinates): RawBuilder<numbe
 export function createAnyOperand(texts: string[]): RawBuilder<string> {
   return sql`ANY(ARRAY(SELECT jsonb_array_elements_text(${JSON.stringify(texts)})))`;
 }
+
+/** `ANY` of UUIDs. The subquery hides their count from the planner, which then reuses its plan. */
+export function createIdOperand(ids: string[]): RawBuilder<string> {
+  return sql`ANY((SELECT ${ids}::uuid[])::uuid[])`;
+}

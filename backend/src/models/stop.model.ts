@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '../database/database.ts';
 import { toSnakeCase } from '../database/snakeCase.ts';
 import { PLACE_COLUMNS } from './place.model.ts';
+import { createIdOperand } from './sqlExpressions.ts';
 
 interface PositionedStop extends Stop {
   indexInDay: number;
@@ -113,7 +114,11 @@ export async function markStopsRemoved(
   removedAt: Date,
 ): Promise<void> {
   if (stopIds.length === 0) return;
-  await database.updateTable('stops').set({ removedAt }).where('id', 'in', stopIds).execute();
+  await database
+    .updateTable('stops')
+    .set({ removedAt })
+    .where('id', '=', createIdOperand(stopIds))
+    .execute();
 }
 
 export async function updateVisitedStops(
@@ -126,7 +131,7 @@ export async function updateVisitedStops(
   await database
     .deleteFrom('visitedStops')
     .where('userId', '=', userId)
-    .where('stopId', 'in', stopIds)
+    .where('stopId', '=', createIdOperand(stopIds))
     .execute();
 
   const rows = stops.filter((stop) => stop.visited).map((stop) => ({ userId, stopId: stop.id }));
@@ -136,7 +141,10 @@ export async function updateVisitedStops(
 /** Sets `visited` to false for every user. */
 export async function deleteVisitedStops(database: Database, stopIds: string[]): Promise<void> {
   if (stopIds.length === 0) return;
-  await database.deleteFrom('visitedStops').where('stopId', 'in', stopIds).execute();
+  await database
+    .deleteFrom('visitedStops')
+    .where('stopId', '=', createIdOperand(stopIds))
+    .execute();
 }
 
 export async function deleteStopsRemovedBefore(database: Database, time: Date): Promise<void> {

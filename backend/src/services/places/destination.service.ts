@@ -13,7 +13,7 @@ import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { sortByDistance } from '../../geo/circles.ts';
 import { findDestination, listDestinations } from '../../models/destination.model.ts';
-import { getGuideTexts } from '../../models/guideText.model.ts';
+import { findGuideText } from '../../models/guideText.model.ts';
 import { listCandidatePlaces } from '../../models/place.model.ts';
 import { ensureGuideText } from './guideText.service.ts';
 
@@ -38,11 +38,10 @@ export async function getDestinationDetail(
   const row = await findDestination(database, destinationId);
   if (!row) throw new ApiError('NOT_FOUND', `Destination ${destinationId} not found`);
 
-  const [places, textByDestinationId] = await Promise.all([
+  const [places, translatedHistory] = await Promise.all([
     listCandidatePlaces(database, { ...row, destinationId }),
-    getGuideTexts(database, [destinationId], language),
+    findGuideText(database, { subjectId: destinationId, language }),
   ]);
-  const translatedHistory = textByDestinationId.get(destinationId);
   // Parsing removes the columns that the response does not include.
   return destinationDetailSchema.parse({
     ...row,

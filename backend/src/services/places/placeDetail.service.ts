@@ -1,39 +1,16 @@
-import { ApiError, CATALOG_LANGUAGE, type Language, type PlaceDetail } from '@wayfinch/common';
+import { ApiError, type PlaceDetail } from '@wayfinch/common';
 import type { Database } from '../../database/database.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { getGuideTexts } from '../../models/guideText.model.ts';
-import { listPlaceDetailRows } from '../../models/placeDetail.model.ts';
-import { listVisiblePhotos } from '../../models/placePhoto.model.ts';
+import { listVisiblePlaceDetails, type Viewer } from '../../models/placeDetail.model.ts';
 import { ensureGuideText } from './guideText.service.ts';
 
-interface Viewer {
-  userId: string;
-  language: Language;
-}
-
 /** Omits unknown ids and private places. Never calls the model. */
-export async function listPlaceDetails(
+export function listPlaceDetails(
   database: Database,
   placeIds: string[],
-  { userId, language }: Viewer,
+  viewer: Viewer,
 ): Promise<PlaceDetail[]> {
-  const distinctIds = [...new Set(placeIds)];
-  const [rows, photos, textByPlaceId] = await Promise.all([
-    listPlaceDetailRows(database, distinctIds),
-    listVisiblePhotos(database, distinctIds, userId),
-    getGuideTexts(database, distinctIds, language),
-  ]);
-
-  return rows.map((row) => {
-    const generatedText = textByPlaceId.get(row.id);
-    const catalogLanguage = row.description ? CATALOG_LANGUAGE : null;
-    return {
-      ...row,
-      description: generatedText ?? row.description,
-      descriptionLang: generatedText ? language : catalogLanguage,
-      photos: photos.flatMap(({ placeId, ...photo }) => (placeId === row.id ? photo : [])),
-    };
-  });
+  return listVisiblePlaceDetails(database, placeIds, viewer);
 }
 
 export async function getPlaceDetail(
