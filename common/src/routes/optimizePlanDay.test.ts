@@ -65,7 +65,16 @@ async function optimizeDay(plan: Plan, dayNumber: number | null = 1) {
 describe('optimizePlanDay', () => {
   it.each<[string, Partial<NewPlan>, string]>([
     ['keeps both ends', { stops: createStops('BDACE') }, 'BACDE'],
-    ['starts at the accommodation', { stops: createStops('DBCE'), accommodationId: 'A' }, 'BCDE'],
+    [
+      'keeps the first stop when the day starts at the accommodation',
+      { stops: createStops('CDBE'), accommodationId: 'A' },
+      'CBDE',
+    ],
+    [
+      'ends a round trip near the accommodation',
+      { stops: createStops('EBCD'), accommodationId: 'A', isRoundTrip: true },
+      'EDCB',
+    ],
     [
       'reaches each stop in its own travel mode',
       { stops: [...createStops('AC'), ...createStops('DE', { legTravelMode: 'drive' })] },

@@ -15,16 +15,21 @@ export function findStopCountIssue({ stops }: PlanDay): 'tooFewStops' | 'tooMany
   return stops.length > MAX_OPTIMIZE_STOP_COUNT ? 'tooManyStops' : null;
 }
 
-/** Each column uses the mode in which its stop is reached, as the schedule does. */
+/**
+ * Covers the stops, then the accommodation if the day returns to it. Each column uses the mode in
+ * which its point is reached, as the schedule does.
+ */
 async function loadDayMatrix(
   plan: Plan,
   day: PlanDay,
   loadMatrix: MatrixLoader,
 ): Promise<DurationMatrix> {
-  const stopModes = day.stops.map((stop) => stop.legTravelMode ?? plan.travelMode);
-  // The return to the origin uses the mode of the first leg.
-  const arrivalModes = day.origin ? stopModes.slice(0, 1).concat(stopModes) : stopModes;
-  const points = day.path.slice(0, arrivalModes.length).map(({ lat, lng }) => ({ lat, lng }));
+  const places = day.origin ? day.path.slice(1) : day.stops.map((stop) => stop.place);
+  const points = places.map(({ lat, lng }) => ({ lat, lng }));
+  // The return to the accommodation uses the mode of the first leg.
+  const arrivalModes = points.map(
+    (_, index) => (day.stops[index] ?? day.stops[0])?.legTravelMode ?? plan.travelMode,
+  );
   const distinctModes = [...new Set(arrivalModes)];
   const matrices = await Promise.all(
     distinctModes.map((travelMode) => loadMatrix({ points, travelMode })),
@@ -35,19 +40,16 @@ async function loadDayMatrix(
   );
 }
 
-/**
- * Returns `day` in a shorter order, or null if there is none. The fixed start is the accommodation,
- * or the first stop when there is no accommodation.
- */
+/** Returns `day` in a shorter order with the same first stop, or null if there is none. */
 export async function optimizePlanDay(
   plan: Plan,
   day: PlanDay,
   loadMatrix: MatrixLoader,
 ): Promise<PlanDay | null> {
   const matrix = await loadDayMatrix(plan, day, loadMatrix);
-  const order = optimizeStopOrder(matrix, { isRoundTrip: plan.isRoundTrip });
-  const stopsByMatrixIndex = day.origin ? [null, ...day.stops] : day.stops;
-  const stops = order.flatMap((matrixIndex) => stopsByMatrixIndex[matrixIndex] ?? []);
+  // A return to the accommodation is a one-way route whose fixed last point is not a stop.
+  const order = optimizeStopOrder(matrix, { isRoundTrip: plan.isRoundTrip && !day.origin });
+  const stops = order.flatMap((stopIndex) => day.stops[stopIndex] ?? []);
   const optimizedDay = computePlanDay(plan, day.dayNumber, stops);
   return optimizedDay.schedule.travelDurationS < day.schedule.travelDurationS ? optimizedDay : null;
 }

@@ -24,9 +24,8 @@ function RouteHeading({ title, subtitle }: { title: string; subtitle: string }) 
 /** Says which ends of the route the optimization keeps. */
 function useFixedEndsText({ origin, schedule }: PlanDay): string {
   const { t } = useTranslation('route');
-  if (origin)
-    return t(schedule.returnLeg ? 'fixedEnds.accommodation' : 'fixedEnds.accommodationAndLast');
-  return t(schedule.returnLeg ? 'fixedEnds.first' : 'fixedEnds.firstAndLast');
+  if (!schedule.returnLeg) return t('fixedEnds.firstAndLast');
+  return t(origin ? 'fixedEnds.accommodation' : 'fixedEnds.first');
 }
 
 function getTravelMinutes({ schedule }: PlanDay): number {
