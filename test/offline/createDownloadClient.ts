@@ -10,13 +10,15 @@ import { createMemoryFileStorage } from '../support/memoryFileStorage.ts';
 import type { createMemoryStorage } from '../support/memoryStorage.ts';
 import { createSyncClient } from '../sync/createSyncClient.ts';
 
-interface DownloadClientOptions {
-  /** Fetches the tiles. */
+export interface DownloadClientOptions {
+  /** Fetches the tiles and the photos. */
   httpClient?: AxiosInstance;
   /** Pass both storages of a stopped client to simulate a restart. */
   storage?: ReturnType<typeof createMemoryStorage>;
   fileStorage?: ReturnType<typeof createMemoryFileStorage>;
   isOnline?: boolean;
+  language?: string;
+  hasAiConsent?: boolean;
 }
 
 /** Runs the app's download and sync code for `user` against a real API. */
@@ -28,14 +30,29 @@ export async function createDownloadClient(
     storage,
     fileStorage = createMemoryFileStorage(),
     isOnline = true,
+    language = 'en',
+    hasAiConsent = true,
   }: DownloadClientOptions = {},
 ) {
   const selectFault = () => (isOnline ? null : 'droppedRequest');
-  const planSync = createSyncClient(server, user, { storage, selectFault, hasSocket: false });
+  const planSync = createSyncClient(server, user, {
+    storage,
+    selectFault,
+    language,
+    hasSocket: false,
+  });
   const store = createStore(() => INITIAL_DOWNLOAD_STATE);
-  const getPlans = () => planSync.getState().plans;
   const manager = startDownloadManager(
-    { ...planSync.context, planSync, fileStorage, httpClient, getPlans, isOnline: () => isOnline },
+    {
+      ...planSync.context,
+      planSync,
+      fileStorage,
+      httpClient,
+      getPlans: () => planSync.getState().plans,
+      isOnline: () => isOnline,
+      getLanguage: () => language,
+      hasAiConsent: () => hasAiConsent,
+    },
     store.setState,
   );
   planSync.subscribe((_state, previousState) => manager.handlePlansChange(previousState.plans));

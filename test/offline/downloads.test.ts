@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { getCatalogPlaceId } from '@wayfinch/backend/src/catalog/catalogFiles.ts';
 import { getStopIds } from '@wayfinch/common';
-import { TILE_BATCH_SIZE } from '@wayfinch/mobile/src/services/offline/downloadContent';
+import { TILE_BATCH_SIZE } from '@wayfinch/mobile/src/services/offline/downloadTiles';
 import { listPlanTilePaths } from '@wayfinch/mobile/src/services/offline/planTiles';
 import { describe, expect, it, vi } from 'vitest';
 import { createNewStop, createSharedPlan, fetchPlan, postEdit } from '../support/planRequests.ts';
 import { setUpTestServer } from '../support/setUpTestServer.ts';
+import { createDownloadClient } from './createDownloadClient.ts';
 import { setUpCompletedDownload, setUpDownload, TILE_ENVIRONMENT } from './setUpDownload.ts';
 
 const server = await setUpTestServer({ environment: TILE_ENVIRONMENT });
@@ -226,6 +227,16 @@ describe('keeping a download current', () => {
     const restartedClient = await restartClient({ isOnline: true });
 
     expect(restartedClient.findPlaceDetail(BELEM_TOWER_ID)?.id).toBe(BELEM_TOWER_ID);
+  });
+
+  it('deletes files that a backup restored without their record', async () => {
+    const { client, user } = await setUpCompletedDownload(server);
+    const { fileStorage } = client;
+
+    const restoredClient = await createDownloadClient(server, user, { fileStorage });
+    restoredClient.planSync.stop();
+
+    expect(fileStorage.listPaths()).toEqual([]);
   });
 
   it('is removed with its plan', async () => {

@@ -3,7 +3,7 @@ import { onTestFinished } from 'vitest';
 import type { TestApi } from '../support/createTestServer.ts';
 import { createUser, type TestUser } from '../support/createUser.ts';
 import { createCatalogStops, postPlan } from '../support/planRequests.ts';
-import { createDownloadClient } from './createDownloadClient.ts';
+import { createDownloadClient, type DownloadClientOptions } from './createDownloadClient.ts';
 import { createFakeTileServer } from './fakeTileServer.ts';
 
 export const TILE_ENVIRONMENT = {
@@ -15,19 +15,28 @@ export function postLisbonPlan(user: TestUser): Promise<Plan> {
   return postPlan(user, { stops: createCatalogStops('lisbon', ['carmo-convent', 'belem-tower']) });
 }
 
+interface DownloadOptions extends Pick<DownloadClientOptions, 'language' | 'hasAiConsent'> {
+  user?: TestUser;
+  plan?: Plan;
+  /** False sends the requests for images to the API. Defaults to true. */
+  hasFakeTileServer?: boolean;
+}
+
 /** Starts a device that has downloaded nothing yet. Defaults to a new user with a Lisbon plan. */
-export async function setUpDownload(server: TestApi, options?: { user: TestUser; plan: Plan }) {
-  const user = options?.user ?? (await createUser(server));
-  const plan = options?.plan ?? (await postLisbonPlan(user));
+export async function setUpDownload(server: TestApi, options: DownloadOptions = {}) {
+  const { language, hasAiConsent, hasFakeTileServer = true } = options;
+  const user = options.user ?? (await createUser(server));
+  const plan = options.plan ?? (await postLisbonPlan(user));
   const tileServer = createFakeTileServer();
-  const { httpClient } = tileServer;
-  const client = await createDownloadClient(server, user, { httpClient });
+  const httpClient = hasFakeTileServer ? tileServer.httpClient : undefined;
+  const deviceOptions = { httpClient, language, hasAiConsent };
+  const client = await createDownloadClient(server, user, deviceOptions);
   const { planSync, fileStorage } = client;
   onTestFinished(planSync.stop);
 
   async function restartClient({ isOnline }: { isOnline: boolean }) {
     planSync.stop();
-    const clientOptions = { httpClient, isOnline, fileStorage, storage: planSync.storage };
+    const clientOptions = { ...deviceOptions, isOnline, fileStorage, storage: planSync.storage };
     const restartedClient = await createDownloadClient(server, user, clientOptions);
     onTestFinished(restartedClient.planSync.stop);
     await restartedClient.waitUntilIdle();

@@ -54,6 +54,14 @@ it('leaves no temporary file after a failed write', async () => {
   expect(listFileNames()).toEqual(['plan.json']);
 });
 
+it('rejects a write that stores only a part of the bytes', async () => {
+  jest.spyOn(File.prototype, 'write').mockImplementationOnce(function (this: File) {
+    this.write('fi');
+  });
+
+  await expect(writeText('first')).rejects.toThrow('Wrote 2 of 5 bytes');
+});
+
 describe.each([
   { target: 'a file', deleteTarget: () => deleteFile(FILE_PATH) },
   { target: 'a directory', deleteTarget: () => deleteDirectory('downloads') },
@@ -73,6 +81,12 @@ describe.each([
 
 it('returns a URI in the document directory with no trailing slash', () => {
   expect(nativeFileStorage.getDirectoryUri('tiles/')).toBe('file:///mock/document/tiles');
+});
+
+it('returns the URI of a file in the document directory', async () => {
+  expect(await nativeFileStorage.getFileUri('photos/a.jpg')).toBe(
+    'file:///mock/document/photos/a.jpg',
+  );
 });
 
 it('reports the free disk space', async () => {

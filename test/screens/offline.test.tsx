@@ -1,4 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import type { PlaceDetail } from '@wayfinch/common';
+import { createPlaceDetail } from '../inMemoryServer/place.routes.ts';
 import { SAO_JORGE_CASTLE } from '../inMemoryServer/placeFixtures.ts';
 import { createMemoryFileStorage } from '../support/memoryFileStorage.ts';
 import { pressLabel, pressText } from './support/userActions';
@@ -14,6 +17,13 @@ async function renderWithPlan(routes: RenderAppOptions['routes'] = [PLAN_ROUTE])
   return { ...app, fileStorage };
 }
 
+function createServerWithCastleDetail(fields: Partial<PlaceDetail>) {
+  const server = createServerWithPlan();
+  const castleIndex = server.places.findIndex(({ id }) => id === SAO_JORGE_CASTLE.id);
+  server.places[castleIndex] = createPlaceDetail(SAO_JORGE_CASTLE, fields);
+  return server;
+}
+
 async function renderDownloadedPlan() {
   const app = await renderWithPlan();
   await pressLabel(SWITCH_LABEL);
@@ -23,7 +33,7 @@ async function renderDownloadedPlan() {
 
 it('says why a plan cannot be downloaded offline', async () => {
   const { setIsOnline } = await renderWithPlan();
-  await screen.findByText('Stops, guides and routes · about 0.1 MB');
+  await screen.findByText('Guides and routes · about 0.1 MB + photos');
 
   setIsOnline(false);
 
@@ -69,6 +79,36 @@ it('reads a downloaded place detail from the store', async () => {
   const detail = await runtime.offlineStore.getState().readPlaceDetail(SAO_JORGE_CASTLE.id);
 
   expect(detail?.description).toContain(SAO_JORGE_CASTLE.name);
+});
+
+it('shows a downloaded photo from its file', async () => {
+  const photo = { imageId: randomUUID(), url: '/images/1', width: 4, height: 3, credit: 'Rui' };
+  const server = createServerWithCastleDetail({ photos: [photo] });
+  const imageResponse = { status: 200, headers: {}, data: new ArrayBuffer(10) };
+  jest.spyOn(server.httpClient, 'get').mockResolvedValue(imageResponse);
+  const routes = [{ name: 'PlaceDetail', params: { placeId: SAO_JORGE_CASTLE.id } }];
+  const { runtime } = await renderApp({ server, routes });
+
+  await act(async () => runtime.offlineStore.getState().downloadManager?.startDownload(PLAN_ID));
+
+  await waitFor(() =>
+    expect(screen.getByLabelText(/photo 1 of 1/)).toHaveProp('source', [
+      { uri: expect.stringMatching(/^file:/) as unknown },
+    ]),
+  );
+});
+
+it('writes the missing guides of a download after consent', async () => {
+  const server = createServerWithCastleDetail({ description: null, descriptionLang: null });
+  server.account.user.hasAiConsent = false;
+  await renderApp({ server, routes: [PLAN_ROUTE] });
+  await pressLabel(SWITCH_LABEL);
+  await screen.findByText('1 place has no guide yet.');
+
+  await pressLabel('Write with AI');
+  await pressLabel(/^Allow/);
+
+  await waitFor(() => expect(screen.queryByText('1 place has no guide yet.')).toBeNull());
 });
 
 it('deletes the downloads on sign-out', async () => {

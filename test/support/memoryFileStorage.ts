@@ -26,6 +26,7 @@ export function createMemoryFileStorage() {
     deleteFile: (path) => deleteFiles([path]),
     deleteDirectory: (directory) =>
       deleteFiles(listPaths().filter((path) => path.startsWith(`${directory}/`))),
+    getFileUri: (path) => Promise.resolve(`file:///${path}`),
     getDirectoryUri: (path) => `file:///${path}`,
     getAvailableBytes: () => Promise.resolve(disk.capacityBytes - disk.usedBytes),
   };

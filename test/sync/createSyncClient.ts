@@ -25,6 +25,7 @@ interface SyncClientOptions {
   /** Called once for each HTTP request. */
   selectFault?: () => NetworkFault;
   hasSocket?: boolean;
+  language?: string;
 }
 
 function createFaultyAdapter(selectFault: () => NetworkFault): AxiosAdapter {
@@ -45,6 +46,7 @@ export function createSyncClient(
     storage = createMemoryStorage(),
     selectFault = () => null,
     hasSocket = true,
+    language = 'en',
   }: SyncClientOptions = {},
 ) {
   const network = { selectFault };
@@ -69,7 +71,7 @@ export function createSyncClient(
     logError: (error) => void loggedErrors.push(error),
     apiClient: createApiClient(axios.create({ baseURL: url, proxy: false, adapter }), {
       getToken: () => user.token,
-      getLanguage: () => 'en',
+      getLanguage: () => language,
       onTokenRejected: stopClient,
     }),
   });

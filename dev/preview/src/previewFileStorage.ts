@@ -31,6 +31,11 @@ export const previewFileStorage: FileStorage = {
     await Promise.all(children.map((request) => cache.delete(request)));
   },
 
+  getFileUri: async (path) => {
+    const file = await readPreviewFile(getFileUrl(path));
+    return file ? URL.createObjectURL(await file.blob()) : getFileUrl(path);
+  },
+
   getDirectoryUri: getFileUrl,
 
   getAvailableBytes: async () => {

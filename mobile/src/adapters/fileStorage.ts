@@ -8,6 +8,8 @@ export interface FileStorage {
   deleteFile: (path: string) => Promise<void>;
   /** Deletes recursively. Does nothing when the directory does not exist. */
   deleteDirectory: (path: string) => Promise<void>;
+  /** Resolves to a URI that an image view can load. */
+  getFileUri: (path: string) => Promise<string>;
   /** Has no trailing slash. */
   getDirectoryUri: (path: string) => string;
   getAvailableBytes: () => Promise<number>;

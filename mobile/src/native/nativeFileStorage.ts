@@ -18,6 +18,10 @@ export const nativeFileStorage: FileStorage = {
     try {
       temporaryFile.create({ intermediates: true, overwrite: true });
       temporaryFile.write(bytes);
+      // On a full disk, Android writes a part of `bytes` and reports no error.
+      if (temporaryFile.size !== bytes.length) {
+        throw new Error(`Wrote ${temporaryFile.size} of ${bytes.length} bytes to ${path}`);
+      }
       await temporaryFile.move(new File(Paths.document, path), { overwrite: true });
     } catch (error) {
       await deleteIfExists(temporaryFile);
@@ -27,6 +31,7 @@ export const nativeFileStorage: FileStorage = {
 
   deleteFile: (path) => deleteIfExists(new File(Paths.document, path)),
   deleteDirectory: (path) => deleteIfExists(new Directory(Paths.document, path)),
+  getFileUri: (path) => Promise.resolve(new File(Paths.document, path).uri),
   getDirectoryUri: (path) => new Directory(Paths.document, path).uri.replace(/\/$/, ''),
   getAvailableBytes: () => Promise.resolve(Paths.availableDiskSpace),
 };

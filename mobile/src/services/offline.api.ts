@@ -9,10 +9,10 @@ import { HttpStatusCode, type AxiosInstance } from 'axios';
 import { splitIntoBatches } from '../utils/splitIntoBatches';
 import { NetworkError, type ApiClient } from './apiClient';
 
-/** Includes the wait for a connection, which a batch of tiles shares. */
-const TILE_TIMEOUT_MS = 60_000;
-const ABSENT_TILE_STATUSES: number[] = [HttpStatusCode.NoContent, HttpStatusCode.NotFound];
-const ACCEPTED_TILE_STATUSES = [HttpStatusCode.Ok, ...ABSENT_TILE_STATUSES];
+/** Includes the wait for a connection, which a batch of images shares. */
+const IMAGE_TIMEOUT_MS = 60_000;
+const ABSENT_IMAGE_STATUSES: number[] = [HttpStatusCode.NoContent, HttpStatusCode.NotFound];
+const ACCEPTED_IMAGE_STATUSES = [HttpStatusCode.Ok, ...ABSENT_IMAGE_STATUSES];
 
 export async function fetchTileSource(
   apiClient: ApiClient,
@@ -35,26 +35,26 @@ export async function fetchPlaceDetails(
 }
 
 /**
- * Resolves to no bytes for a tile outside the server's coverage. Takes `httpClient` because the
- * tile server must not receive the session token.
+ * Resolves to no bytes for a deleted photo, or a tile outside the server's coverage. Takes
+ * `httpClient` because the tile server must not receive the session token.
  */
-export async function fetchTile(
+export async function fetchImage(
   httpClient: AxiosInstance,
   url: string,
   signal: AbortSignal,
 ): Promise<Uint8Array<ArrayBuffer>> {
   const { status, headers, data } = await httpClient.get<ArrayBuffer>(url, {
     signal,
-    timeout: TILE_TIMEOUT_MS,
+    timeout: IMAGE_TIMEOUT_MS,
     responseType: 'arraybuffer',
-    validateStatus: (responseStatus) => ACCEPTED_TILE_STATUSES.includes(responseStatus),
+    validateStatus: (responseStatus) => ACCEPTED_IMAGE_STATUSES.includes(responseStatus),
   });
-  if (ABSENT_TILE_STATUSES.includes(status)) return new Uint8Array();
+  if (ABSENT_IMAGE_STATUSES.includes(status)) return new Uint8Array();
 
   // A captive portal answers every request with its own page.
   const contentType = String(headers['content-type']);
   if (contentType.startsWith('text/')) {
-    throw new NetworkError(`Expected a tile image, received Content-Type ${contentType}`);
+    throw new NetworkError(`Expected an image, received Content-Type ${contentType}`);
   }
   return new Uint8Array(data);
 }

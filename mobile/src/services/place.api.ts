@@ -50,8 +50,9 @@ export async function fetchPlaceDetail(
 export async function generatePlaceDescription(
   apiClient: ApiClient,
   placeId: string,
+  signal?: AbortSignal,
 ): Promise<PlaceDetail> {
-  const options = { timeout: AI_REQUEST_TIMEOUT_MS };
+  const options = { timeout: AI_REQUEST_TIMEOUT_MS, signal };
   return placeDetailSchema.parse(
     await apiClient.post(`/places/${placeId}/descriptions`, undefined, options),
   );

@@ -2,6 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import type { PlaceDetail } from '@wayfinch/common';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { CoreRuntime } from '../runtime/createCoreRuntime';
+import type { DownloadDependencies } from '../services/offline/downloadContext';
 import { getUserDirectory } from '../services/offline/downloadFiles';
 import {
   INITIAL_DOWNLOAD_STATE,
@@ -35,12 +36,17 @@ export function createOfflineStore(core: CoreRuntime, planStore: PlanStore): Off
   }));
 
   function startSession(planSync: PlanSync): void {
-    const getPlans = () => planStore.getState().plans;
-    const isOnline = () => networkStore.getState().isOnline;
-    const downloadManager = startDownloadManager(
-      { ...planSync.context, planSync, fileStorage, httpClient, getPlans, isOnline },
-      offlineStore.setState,
-    );
+    const dependencies: DownloadDependencies = {
+      ...planSync.context,
+      planSync,
+      fileStorage,
+      httpClient,
+      getPlans: () => planStore.getState().plans,
+      isOnline: () => networkStore.getState().isOnline,
+      getLanguage: () => i18n.language,
+      hasAiConsent: () => sessionStore.getState().session?.user.hasAiConsent ?? false,
+    };
+    const downloadManager = startDownloadManager(dependencies, offlineStore.setState);
     offlineStore.setState({ downloadManager });
 
     const { handlePlansChange, retryDownloads, refreshDownloads } = downloadManager;

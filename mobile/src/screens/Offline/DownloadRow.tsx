@@ -11,6 +11,7 @@ import { useDownloadManager, useOfflineStore } from '../../hooks/useOfflineStore
 import type { PlanDownload } from '../../services/offline/downloadRecords';
 import { DownloadOffer } from './DownloadOffer';
 import { DownloadProgress } from './DownloadProgress';
+import { MissingGuidesNotice } from './MissingGuidesNotice';
 import { RemoveDownloadSheet } from './RemoveDownloadSheet';
 import { StorageLimitBanner } from './StorageLimitBanner';
 import { useDownloadTexts } from './useDownloadTexts';
@@ -48,6 +49,9 @@ export function DownloadRow({ plan }: { plan: Plan }) {
         <AppText variant="footnote" color={colors.textMuted} style={styles.notice}>
           {t('plainMap.notice')}
         </AppText>
+      )}
+      {download?.status === 'complete' && download.missingGuideCount > 0 && (
+        <MissingGuidesNotice count={download.missingGuideCount} />
       )}
       <StorageLimitBanner planId={plan.id} />
       <RemoveDownloadSheet

@@ -1,5 +1,5 @@
 import type { PlacePhoto } from '@wayfinch/common';
-import { Image } from 'expo-image';
+import { Image, type ImageProps } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +8,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { AppText } from '../../components/AppText';
 import { COVER_OVERLAP } from '../../components/places/CoverScreen';
 import { applyOpacity, colors, spacing } from '../../config/theme';
-import { useRuntime } from '../../runtime/RuntimeContext';
+import { usePhotoUri } from './usePhotoUri';
 
 interface PhotoCarouselProps {
   placeName: string;
@@ -22,7 +22,6 @@ const STATUS_BAR_GRADIENT = [applyOpacity(colors.card, 0.7), applyOpacity(colors
 
 export function PhotoCarousel({ placeName, photos, height, onPhotoError }: PhotoCarouselProps) {
   const { t } = useTranslation('place', { keyPrefix: 'photos' });
-  const { apiUrl } = useRuntime().adapters;
   const { width } = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const [pageIndex, setPageIndex] = useState(0);
@@ -43,14 +42,13 @@ export function PhotoCarousel({ placeName, photos, height, onPhotoError }: Photo
           setPageIndex(Math.round(nativeEvent.contentOffset.x / width))
         }
         renderItem={({ item: photo, index }) => (
-          <Image
-            accessible
+          <PhotoImage
             accessibilityLabel={t('label', {
               name: placeName,
               number: index + 1,
               total: photos.length,
             })}
-            source={{ uri: apiUrl + photo.url }}
+            photo={photo}
             onError={() => onPhotoError(photo)}
             style={{ width, height }}
           />
@@ -75,6 +73,10 @@ export function PhotoCarousel({ placeName, photos, height, onPhotoError }: Photo
       </View>
     </View>
   );
+}
+
+function PhotoImage({ photo, ...imageProps }: ImageProps & { photo: PlacePhoto }) {
+  return <Image accessible source={usePhotoUri(photo)} {...imageProps} />;
 }
 
 const styles = StyleSheet.create({

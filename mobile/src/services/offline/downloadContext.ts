@@ -11,6 +11,8 @@ export interface DownloadDependencies extends SyncContext {
   /** With queued edits applied. */
   getPlans: () => SyncState['plans'];
   isOnline: () => boolean;
+  getLanguage: () => string;
+  hasAiConsent: () => boolean;
 }
 
 /** What the download modules of one session share. They also run in Node, without React Native. */

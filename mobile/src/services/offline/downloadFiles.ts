@@ -1,6 +1,7 @@
 import { placeDetailSchema, planSchema } from '@wayfinch/common';
 import { z } from 'zod';
 import type { DownloadContext } from './downloadContext';
+import { createFileCache, fileIndexSchema } from './fileCache';
 import { createJsonFile } from './jsonFile';
 import { createTileCache } from './tileCache';
 
@@ -16,11 +17,19 @@ export function createDownloadFiles(context: DownloadContext, planId: string) {
   const directory = `${getUserDirectory(context.userId)}/${planId}`;
   const plan = createJsonFile(context, `${directory}/plan.json`, planSchema);
   const places = createJsonFile(context, `${directory}/places.json`, z.array(placeDetailSchema));
-  const tiles = createTileCache(context, directory);
+  const tiles = createTileCache(context, `${directory}/tiles`);
+  const photos = createFileCache(context, `${directory}/photos`, fileIndexSchema, {
+    sizeBytesByPath: {},
+  });
 
   /** An unreadable file counts as missing, so the next update downloads it again. */
   async function restoreFiles(): Promise<void> {
-    const reads = [plan.restoreValue(), places.restoreValue(), tiles.restoreIndex()];
+    const reads = [
+      plan.restoreValue(),
+      places.restoreValue(),
+      tiles.restoreIndex(),
+      photos.restoreIndex(),
+    ];
     await Promise.all(reads.map((read) => read.catch(context.logError)));
   }
 
@@ -28,9 +37,12 @@ export function createDownloadFiles(context: DownloadContext, planId: string) {
     plan,
     places,
     tiles,
+    photos,
     restoreFiles,
+    listPlaceDetails: () => places.getValue() ?? [],
     deleteFiles: () => context.fileStorage.deleteDirectory(directory),
-    getSizeBytes: () => plan.getSizeBytes() + places.getSizeBytes() + tiles.getSizeBytes(),
+    getSizeBytes: () =>
+      [plan, places, tiles, photos].reduce((total, part) => total + part.getSizeBytes(), 0),
   };
 }
 

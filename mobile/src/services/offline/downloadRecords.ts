@@ -9,6 +9,8 @@ const planDownloadSchema = z.object({
   /** True from the first completion on, also while a later update is unfinished. */
   isAvailable: z.boolean(),
   hasTiles: z.boolean(),
+  /** The stored places with no description. A record of version 1.0.0 lacks the field. */
+  missingGuideCount: z.int().default(0),
   /** From 0 to 1. */
   progress: z.number(),
   sizeBytes: z.int(),
@@ -20,6 +22,7 @@ const NEW_DOWNLOAD: PlanDownload = {
   status: 'downloading',
   isAvailable: false,
   hasTiles: false,
+  missingGuideCount: 0,
   progress: 0,
   sizeBytes: 0,
 };

@@ -20,12 +20,17 @@ export function createDownloadUpdater(
   const { planSync, getPlans, isOnline, logError } = context;
   const files = createDownloadFiles(context, planId);
   const getRecord = () => records.getRecord(planId);
+  let requestedPlaceIds = new Set<string>();
   let isStale = true;
 
   function updateRecord(signal: AbortSignal, changes: Partial<PlanDownload>): void {
     if (signal.aborted) return;
-    const hasTiles = files.tiles.getSource() !== null;
-    records.upsertRecord(planId, { ...changes, hasTiles, sizeBytes: files.getSizeBytes() });
+    records.upsertRecord(planId, {
+      ...changes,
+      hasTiles: files.tiles.getSource() !== null,
+      missingGuideCount: files.listPlaceDetails().filter(({ description }) => !description).length,
+      sizeBytes: files.getSizeBytes(),
+    });
   }
 
   /** A download that lacks nothing stays complete when it cannot be refreshed. */
@@ -51,7 +56,7 @@ export function createDownloadUpdater(
 
     const onProgress = (progress: number) =>
       updateRecord(signal, { status: 'downloading', progress });
-    await downloadContent(context, { plan, files, isStale, signal, onProgress });
+    await downloadContent(context, { plan, files, isStale, requestedPlaceIds, signal, onProgress });
     if (!signal.aborted) isStale = false;
     updateRecord(signal, { status: 'complete', isAvailable: true, progress: 1 });
   }
@@ -67,6 +72,7 @@ export function createDownloadUpdater(
 
   function markStale(): void {
     isStale = true;
+    requestedPlaceIds = new Set();
   }
 
   return { files, runUpdate, markStale };

@@ -11,7 +11,7 @@ export function selectTileCache(caches: TileCache[], points: Coordinates[]): Til
     COVERAGE_ZOOM_LEVELS.map((zoom) => getTilePath(point, zoom)),
   );
   const [bestMatch] = caches
-    .map((cache) => ({ cache, tileCount: paths.filter(cache.hasImage).length }))
+    .map((cache) => ({ cache, tileCount: paths.filter(cache.hasFile).length }))
     .filter(({ tileCount }) => tileCount > 0)
     .sort((first, second) => second.tileCount - first.tileCount);
   return bestMatch?.cache;

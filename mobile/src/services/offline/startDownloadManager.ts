@@ -1,7 +1,8 @@
-import type { Coordinates } from '@wayfinch/common';
+import type { Coordinates, PlacePhoto } from '@wayfinch/common';
 import type { SyncState } from '../planSync/startPlanSync';
 import type { DownloadDependencies } from './downloadContext';
-import type { DownloadFiles } from './downloadFiles';
+import { getUserDirectory, type DownloadFiles } from './downloadFiles';
+import { getPhotoFileName } from './downloadPhotos';
 import { createDownloadRecords, type DownloadsByPlanId } from './downloadRecords';
 import { createDownloadUpdater, type DownloadUpdater } from './downloadUpdater';
 import { createPlanTasks } from './planTasks';
@@ -21,7 +22,7 @@ export function startDownloadManager(
   dependencies: DownloadDependencies,
   onStateChange: (changes: Partial<DownloadState>) => void,
 ) {
-  const { fileStorage, planSync, getPlans, sessionSignal, logError } = dependencies;
+  const { userId, fileStorage, planSync, getPlans, sessionSignal, logError } = dependencies;
   const updaters = new Map<string, DownloadUpdater>();
   const listFiles = (): DownloadFiles[] => [...updaters.values()].map(({ files }) => files);
   const getUsedBytes = () => listFiles().reduce((total, files) => total + files.getSizeBytes(), 0);
@@ -74,7 +75,7 @@ export function startDownloadManager(
     requestUpdate(planId);
   }
 
-  /** Fetches the plan, the place details and the tile source of every download again. */
+  /** Requests the plan, place details, tile source and missing descriptions of each download again. */
   function refreshDownloads(): void {
     for (const [planId, updater] of updaters) {
       updater.markStale();
@@ -103,7 +104,10 @@ export function startDownloadManager(
 
   async function restoreDownloads(): Promise<void> {
     const downloads = await records.readStoredRecords();
-    const entries = await Promise.all(Object.keys(downloads).map(restoreUpdater));
+    const planIds = Object.keys(downloads);
+    // An iOS backup restores the files of a download without its record.
+    if (planIds.length === 0) await fileStorage.deleteDirectory(getUserDirectory(userId));
+    const entries = await Promise.all(planIds.map(restoreUpdater));
     if (sessionSignal.aborted) return;
     for (const [planId, updater] of entries) updaters.set(planId, updater);
     records.setDownloads(downloads);
@@ -131,8 +135,15 @@ export function startDownloadManager(
 
     findPlaceDetail: (placeId: string) =>
       listFiles()
-        .flatMap((files) => files.places.getValue() ?? [])
+        .flatMap((files) => files.listPlaceDetails())
         .find(({ id }) => id === placeId),
+
+    /** Returns the path in `fileStorage` of the downloaded copy of `photo`. */
+    findPhotoPath: (photo: PlacePhoto) => {
+      const fileName = getPhotoFileName(photo);
+      const files = listFiles().find(({ photos }) => photos.hasFile(fileName));
+      return files && `${files.photos.directory}/${fileName}`;
+    },
 
     findTileCache: (points: Coordinates[]) => {
       const caches = listFiles().map(({ tiles }) => tiles);

@@ -1,78 +1,23 @@
 import { tileSourceSchema, type TileSource } from '@wayfinch/common';
-import { z } from 'zod';
 import type { DownloadContext } from './downloadContext';
-import { createJsonFile } from './jsonFile';
+import { createFileCache, fileIndexSchema } from './fileCache';
 
-const tileIndexSchema = z.object({
-  source: tileSourceSchema.nullable(),
-  /** 0 marks a tile that the server does not have. It has no file. */
-  sizeBytesByPath: z.record(z.string(), z.int()),
-});
-const EMPTY_INDEX: z.infer<typeof tileIndexSchema> = { source: null, sizeBytesByPath: {} };
+const tileIndexSchema = fileIndexSchema.extend({ source: tileSourceSchema.nullable() });
 
-interface FetchedTile {
-  path: string;
-  bytes: Uint8Array<ArrayBuffer>;
-}
-
-/** The tiles of one download. The index never lists a tile whose file is not completely written. */
-export function createTileCache(context: DownloadContext, downloadDirectory: string) {
-  const { fileStorage, quota } = context;
-  const directory = `${downloadDirectory}/tiles`;
-  const indexFile = createJsonFile(context, `${downloadDirectory}/tiles.json`, tileIndexSchema);
-  const getIndex = () => indexFile.getValue() ?? EMPTY_INDEX;
-
-  async function deleteFiles(paths: string[]): Promise<void> {
-    for (const path of paths) await fileStorage.deleteFile(`${directory}/${path}`);
-  }
+/** The tiles of one download, with the source that they came from. */
+export function createTileCache(context: DownloadContext, directory: string) {
+  const emptyIndex = { source: null, sizeBytesByPath: {} };
+  const cache = createFileCache(context, directory, tileIndexSchema, emptyIndex);
+  const getSource = () => cache.getIndex().source;
 
   /** Sets the source, and deletes the tiles outside `paths` or from another provider. */
-  async function retainTiles(source: TileSource | null, paths: string[]): Promise<void> {
-    const index = getIndex();
+  function retainTiles(source: TileSource | null, paths: string[]): Promise<void> {
     // The URL does not identify the provider: it also changes with an API key.
-    const isSameProvider = source?.attribution === index.source?.attribution;
-    const retainedPaths = new Set(isSameProvider ? paths : []);
-    const entries = Object.entries(index.sizeBytesByPath);
-    const sizeBytesByPath = Object.fromEntries(entries.filter(([path]) => retainedPaths.has(path)));
-    await indexFile.saveValue({ source, sizeBytesByPath });
-    await deleteFiles(entries.map(([path]) => path).filter((path) => !retainedPaths.has(path)));
+    const isSameProvider = source?.attribution === getSource()?.attribution;
+    return cache.retainFiles(isSameProvider ? paths : [], { source });
   }
 
-  async function writeTiles(tiles: FetchedTile[]): Promise<void> {
-    const sizeBytesByPath = { ...getIndex().sizeBytesByPath };
-    try {
-      for (const { path, bytes } of tiles) {
-        if (bytes.length > 0) await fileStorage.writeFile(`${directory}/${path}`, bytes);
-        sizeBytesByPath[path] = bytes.length;
-      }
-      await indexFile.saveValue({ ...getIndex(), sizeBytesByPath });
-    } catch (error) {
-      await deleteFiles(tiles.map(({ path }) => path));
-      throw error;
-    }
-  }
-
-  /** Stores all of `tiles` or none. */
-  function saveTiles(tiles: FetchedTile[]): Promise<void> {
-    const sizeBytes = tiles.reduce((total, { bytes }) => total + bytes.length, 0);
-    return quota.runWrite(sizeBytes, () => writeTiles(tiles));
-  }
-
-  function getSizeBytes(): number {
-    const tileSizes = Object.values(getIndex().sizeBytesByPath);
-    return tileSizes.reduce((total, sizeBytes) => total + sizeBytes, indexFile.getSizeBytes());
-  }
-
-  return {
-    directory,
-    restoreIndex: indexFile.restoreValue,
-    retainTiles,
-    saveTiles,
-    getSizeBytes,
-    getSource: () => getIndex().source,
-    isIndexed: (path: string) => path in getIndex().sizeBytesByPath,
-    hasImage: (path: string) => Boolean(getIndex().sizeBytesByPath[path]),
-  };
+  return { ...cache, retainTiles, getSource };
 }
 
 export type TileCache = ReturnType<typeof createTileCache>;
