@@ -26,6 +26,9 @@ export function createProximityContext(
   const { planStore, offlineStore, speechStore, tripStore } = dependencies;
   const { apiClient, clock, sessionSignal, logError } = planSync.context;
   const getUser = () => sessionStore.getState().session?.user;
+  const areAlertsOn = () => getUser()?.proximityAlerts ?? false;
+  // `focusManager` would report true after a headless start, which emits no change event.
+  const isAppOpen = () => AppState.currentState !== 'background';
 
   return {
     ...planSync.context,
@@ -36,15 +39,15 @@ export function createProximityContext(
       offlineStore.getState().downloadManager?.restored,
     ]),
 
-    isEnabled: () => {
+    canDetectVisits: () => {
       const { permissions } = locationStore.getState();
-      if (sessionSignal.aborted || !getUser()?.proximityAlerts) return false;
+      if (sessionSignal.aborted || !(areAlertsOn() || isAppOpen())) return false;
       return permissions?.foreground === 'granted' && permissions.isPrecise;
     },
 
     hasBackgroundPermission: () => locationStore.getState().permissions?.background === 'granted',
-    // `focusManager` would report true after a headless start, which emits no change event.
-    isAppOpen: () => AppState.currentState !== 'background',
+    areAlertsOn,
+    isAppOpen,
     isOnline: () => networkStore.getState().isOnline,
 
     isSpeaking: (text) => {

@@ -102,7 +102,7 @@ export function createProximityStore(dependencies: ProximityDependencies): Proxi
         store.setState({ lastVisit });
         void sessionStore.getState().syncUser();
       },
-      onLateAnswer: (placeName, result) =>
+      onAnswerWithoutCard: (placeName, result) =>
         toastStore.getState().showToast(createVisitToast(i18n, placeName, result)),
     });
   }

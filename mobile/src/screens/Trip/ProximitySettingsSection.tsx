@@ -26,13 +26,18 @@ export function ProximitySettingsSection() {
   const watchedCount = useStore(proximityStore, (state) => state.watchedPlaces.length);
   const footnote = t('footnote', { seconds: MIN_DWELL_MS / millisecondsInSecond });
 
+  function formatAlertsSubtitle(): string {
+    if (!proximityAlerts) return t('alertsOffSubtitle');
+    return watchedCount > 0 ? t('watching', { count: watchedCount }) : t('alertsSubtitle');
+  }
+
   return (
     <ListGroup title={t('title')} footnote={footnote}>
       <ListRow
         icon="notifications"
         iconColor={colors.warning}
         title={t('alerts')}
-        subtitle={watchedCount > 0 ? t('watching', { count: watchedCount }) : t('alertsSubtitle')}
+        subtitle={formatAlertsSubtitle()}
         trailing={
           <Switch
             label={t('alerts')}

@@ -45,10 +45,6 @@ export function useGuideIssue() {
   }
 
   function findIssue() {
-    if (!proximityAlerts) {
-      const { changeSettings } = sessionStore.getState();
-      return createIssue('alerts', false, () => changeSettings({ proximityAlerts: true }));
-    }
     if (!permissions || !notifications.permission) return null;
 
     const { foreground, background, isPrecise } = permissions;
@@ -57,6 +53,10 @@ export function useGuideIssue() {
       return createIssue('foreground', foreground === 'blocked', requestForeground);
     }
     if (!isPrecise) return createIssue('precise', true, adapters.openSystemSettings);
+    if (!proximityAlerts) {
+      const { changeSettings } = sessionStore.getState();
+      return createIssue('alerts', false, () => changeSettings({ proximityAlerts: true }));
+    }
     if (background !== 'granted') {
       return createIssue('background', false, () => setIsDisclosureOpen(true));
     }

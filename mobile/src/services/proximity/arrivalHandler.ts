@@ -15,8 +15,8 @@ export interface ArrivalListener {
   onCardReady: (card: GuideCard) => Promise<void>;
   onUnsentCountChange: (unsentVisitCount: number) => void;
   onVisitAccepted: (result: VisitResult) => void;
-  /** The API answered a visit that has no card any more. `result` is null for a refusal. */
-  onLateAnswer: (placeName: string, result: VisitResult | null) => void;
+  /** The API answered a visit that has no card. `result` is null for a refusal. */
+  onAnswerWithoutCard: (placeName: string, result: VisitResult | null) => void;
 }
 
 async function waitWithTimeout(promise: Promise<unknown>, timeoutMs: number): Promise<void> {
@@ -48,7 +48,8 @@ export function createArrivalHandler(context: ProximityContext, listener: Arriva
     });
     if (result) listener.onVisitAccepted(result);
     const hasCard = cardQueue.listCards().some(({ id }) => id === request.id);
-    if (!hasCard) listener.onLateAnswer(placeName, result);
+    const isReported = context.areAlertsOn() || (result !== null && result.xpAwarded > 0);
+    if (!hasCard && isReported) listener.onAnswerWithoutCard(placeName, result);
   }
 
   function completeTodayStops(placeId: string): void {
@@ -83,12 +84,14 @@ export function createArrivalHandler(context: ProximityContext, listener: Arriva
     if (arrivals.length === 0) return;
 
     // A batch of samples can hold a whole stay, which is a visit but needs no card.
-    const newCards = arrivals.map(recordArrival).filter((card) => !hasLeft(card));
+    const newCards = arrivals
+      .map(recordArrival)
+      .filter((card) => context.areAlertsOn() && !hasLeft(card));
     cardQueue.insertCards(newCards);
     await waitWithTimeout(sendPendingRequests(), CARD_CONTENT_TIMEOUT_MS);
 
     const [firstCard] = cardQueue.listCards();
-    if (!firstCard || !context.isEnabled()) return;
+    if (!firstCard || !context.canDetectVisits()) return;
     if (newCards.some(({ id }) => id === firstCard.id)) await listener.onCardReady(firstCard);
   }
 

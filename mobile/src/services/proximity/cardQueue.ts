@@ -47,7 +47,8 @@ export function createCardQueue(context: ProximityContext, onChange: (cards: Gui
 
     removeObsoleteCards: () => {
       const minArrivalTimeMs = context.clock.now().getTime() - CARD_TTL_MS;
-      removeCards((card) => !context.isEnabled() || card.arrivalTimeMs < minArrivalTimeMs);
+      const areGuidesOn = context.areAlertsOn() && context.canDetectVisits();
+      removeCards((card) => !areGuidesOn || card.arrivalTimeMs < minArrivalTimeMs);
     },
 
     loadMissingTexts: coalesceCalls(async () => {

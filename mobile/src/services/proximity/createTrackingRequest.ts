@@ -8,13 +8,14 @@ export function createTrackingRequest(
   { geofences, needsPreciseSamples }: WatchStatus,
   i18n: I18n,
 ): TrackingRequest {
-  if (!context.isEnabled()) return NO_TRACKING;
+  if (!context.canDetectVisits()) return NO_TRACKING;
 
   const tripDay = context.getTripDay();
   const hasNextStop = tripDay !== null && tripDay.remainingStops.length > 0;
   const precision = hasNextStop || needsPreciseSamples ? 'precise' : 'coarse';
   const foregroundPrecision = context.isAppOpen() ? precision : null;
-  if (!context.hasBackgroundPermission()) return { ...NO_TRACKING, foregroundPrecision };
+  const canTrackInBackground = context.areAlertsOn() && context.hasBackgroundPermission();
+  if (!canTrackInBackground) return { ...NO_TRACKING, foregroundPrecision };
 
   const tripNotice = hasNextStop
     ? { title: tripDay.plan.title, body: i18n.t('trip:notification.tripRunning') }

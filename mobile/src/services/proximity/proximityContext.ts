@@ -8,8 +8,10 @@ export interface ProximityContext extends SyncContext {
   planSync: PlanSync;
   /** Resolves once the permissions, the trip and the downloaded plans have been read. */
   dependenciesRestored: Promise<unknown>;
-  /** True while alerts are on and the precise location is granted. */
-  isEnabled: () => boolean;
+  /** Requires the precise location. With alerts off, also requires that the app is open. */
+  canDetectVisits: () => boolean;
+  /** While false, a visit earns its stamp and XP but has no guide. */
+  areAlertsOn: () => boolean;
   hasBackgroundPermission: () => boolean;
   isAppOpen: () => boolean;
   isOnline: () => boolean;

@@ -54,7 +54,7 @@ export function startProximityService(context: ProximityContext, listener: Proxi
     excludePlacesInCooldown(watchList.listPlaces(), state.get(), getTimeMs());
 
   function computeWatchStatus(): WatchStatus {
-    if (!context.isEnabled()) return DISABLED_STATUS;
+    if (!context.canDetectVisits()) return DISABLED_STATUS;
     const watchedPlaces = listActivePlaces();
     const center = watchList.getCenter();
     const hasOpenDwell = Object.values(state.get().startSamples).some(
@@ -79,7 +79,7 @@ export function startProximityService(context: ProximityContext, listener: Proxi
 
   async function handleSamples(samples: LocationSample[]): Promise<void> {
     const latestSample = samples.at(-1);
-    if (!latestSample || !context.isEnabled()) return;
+    if (!latestSample || !context.canDetectVisits()) return;
 
     const hasLeftArea =
       approaches.hasLeftRefreshGeofence() || watchList.isOutsideArea(latestSample);

@@ -5,7 +5,7 @@ import { coalesceCalls } from '../../utils/coalesceCalls';
 type Precision = 'coarse' | 'precise';
 
 export interface TrackingRequest {
-  /** Null while the app is in the background, and while guides are off. */
+  /** Null while the app is in the background, and while it cannot detect visits. */
   foregroundPrecision: Precision | null;
   geofences: Geofence[];
   hasApproachUpdates: boolean;

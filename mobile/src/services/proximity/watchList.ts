@@ -66,7 +66,7 @@ export function createWatchList(context: ProximityContext) {
   async function loadRecentPlans(): Promise<void> {
     const summaries = context.listPlanSummaries().filter(({ stopCount }) => stopCount > 0);
     for (const { id } of summaries.slice(0, MAX_FETCHED_PLAN_COUNT)) {
-      if (context.isEnabled()) await planSync.loadPlan(id);
+      if (context.canDetectVisits()) await planSync.loadPlan(id);
     }
   }
 
@@ -85,7 +85,7 @@ export function createWatchList(context: ProximityContext) {
 
     /** Never rejects. The next call retries what failed. */
     fetchMissingPlaces: coalesceCalls(async () => {
-      if (!context.isEnabled() || !context.isOnline()) return;
+      if (!context.canDetectVisits() || !context.isOnline()) return;
       await Promise.all([fetchNotablePlaces().catch(logError), loadRecentPlans().catch(logError)]);
     }),
   };
