@@ -185,6 +185,19 @@ describe('session', () => {
     expect(await screen.findByText(/Your session has ended/)).toBeOnTheScreen();
   });
 
+  it('offers sign-in when the token stays unreadable', async () => {
+    const { server, adapters } = await renderApp();
+    await screen.unmountAsync();
+    jest
+      .spyOn(adapters.tokenStorage, 'readToken')
+      .mockRejectedValue(new Error('Decryption failed'));
+    await renderApp({ server, adapters, isSignedIn: false });
+
+    await pressLabel('Sign in again');
+
+    expect(await screen.findByText("What's your email?")).toBeOnTheScreen();
+  });
+
   it('reads an unreadable token again on Retry', async () => {
     const { server, adapters } = await renderApp();
     await screen.unmountAsync();

@@ -23,6 +23,7 @@ interface SessionState {
   signOut: () => Promise<void>;
   /** Ends the session on this device and deletes the user's data from it. */
   clearUserData: () => Promise<void>;
+  /** Ends the session on this device, and keeps the user's data for the next sign-in. */
   expireSession: () => void;
   /** Registers the deletion of user data that is kept outside the user storage. */
   addSignOutHandler: (handler: SignOutHandler) => void;
@@ -112,7 +113,7 @@ export function createSessionStore(
       },
 
       expireSession: () => {
-        set({ session: null, isExpired: true });
+        set({ session: null, isExpired: true, restoreStatus: 'done' });
         sessionStorage.clearSession().catch(logError);
       },
 

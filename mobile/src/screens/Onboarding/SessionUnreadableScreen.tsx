@@ -8,7 +8,7 @@ import { useRuntime } from '../../runtime/RuntimeContext';
 
 export function SessionUnreadableScreen() {
   const { t } = useTranslation(['common', 'errors']);
-  const { restoreSession } = useRuntime().sessionStore.getState();
+  const { restoreSession, expireSession } = useRuntime().sessionStore.getState();
 
   // The keychain is unreadable in a background start before the first unlock, and readable on resume.
   useEffect(() => {
@@ -26,6 +26,8 @@ export function SessionUnreadableScreen() {
         message={t('errors:sessionUnreadable')}
       >
         <Button label={t('retry')} onPress={() => void restoreSession()} />
+        {/* Android's keystore can fail permanently, and Retry then never succeeds. */}
+        <Button label={t('errors:signInAgain')} variant="secondary" onPress={expireSession} />
       </EmptyState>
     </Screen>
   );
