@@ -10,7 +10,8 @@ const LINK_PAYLOAD: SharePayload = { shareType: 'url', value: 'https://youtu.be/
 const IMAGE_PAYLOAD: SharePayload = { shareType: 'image', value: PHOTO.uri };
 
 const mockPayloads: SharePayload[] = [];
-const mockContext = { resize: jest.fn(), renderAsync: jest.fn() };
+const mockContext = { resize: jest.fn(), renderAsync: jest.fn(), release: jest.fn() };
+const releaseImage = jest.fn();
 const saveAsync = jest.fn(() => Promise.resolve(FAKE_IMAGE));
 
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
@@ -32,7 +33,7 @@ function pickPhoto(fields: Partial<ImagePickerAsset> = {}) {
 
 beforeEach(() => {
   jest.clearAllMocks();
-  mockContext.renderAsync.mockResolvedValue({ ...PHOTO, saveAsync });
+  mockContext.renderAsync.mockResolvedValue({ ...PHOTO, saveAsync, release: releaseImage });
 });
 
 describe('nativeImagePicker', () => {
@@ -46,6 +47,23 @@ describe('nativeImagePicker', () => {
     await pickPhoto();
 
     expect(mockContext.resize).toHaveBeenCalledWith({ height: 1600 });
+  });
+
+  it('releases every bitmap that it rendered', async () => {
+    await pickPhoto();
+
+    expect(releaseImage).toHaveBeenCalledTimes(mockContext.renderAsync.mock.calls.length);
+  });
+
+  it('decodes no second photo before the first is saved', async () => {
+    jest
+      .mocked(launchImageLibraryAsync)
+      .mockResolvedValue({ canceled: false, assets: [PHOTO, PHOTO] });
+
+    await nativeImagePicker.pickImages({ maxCount: 2, maxEdgePx: 4000 });
+
+    const [firstSaveOrder = Infinity] = saveAsync.mock.invocationCallOrder;
+    expect(mockContext.renderAsync.mock.invocationCallOrder[1]).toBeGreaterThan(firstSaveOrder);
   });
 
   it.each([{ fileSize: MAX_IMAGE_BYTES + 1 }, { width: 20_000 }])(

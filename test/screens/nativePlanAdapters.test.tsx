@@ -12,7 +12,7 @@ import { Linking, Platform, Share } from 'react-native';
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: jest.fn(() => null),
-  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn(() => Promise.resolve(true)) },
 }));
 
 const CHANGE_EVENT = { nativeEvent: { timestamp: 0, utcOffset: 0 } };
@@ -75,6 +75,14 @@ describe('the Android picker', () => {
     expect(onCancel).toHaveBeenCalled();
   });
 
+  it('cancels when its dialog fails to open', () => {
+    const { onCancel } = renderPicker('android');
+
+    getDialogOptions()?.onError?.(new Error('E_NO_ACTIVITY'));
+
+    expect(onCancel).toHaveBeenCalled();
+  });
+
   it('does not reopen on a render', () => {
     const props = renderPicker('android');
 
@@ -93,6 +101,12 @@ describe('the Android picker', () => {
 });
 
 describe('the iOS picker', () => {
+  it('uses a 24-hour locale for a time', () => {
+    renderPicker('ios', { mode: 'time', initialValue: '09:30' });
+
+    expect(jest.mocked(DateTimePicker).mock.lastCall?.[0]).toMatchObject({ locale: 'en_GB' });
+  });
+
   it.each(MODE_CASES)('confirms a $mode once, on Done', ({ expectedValue, ...fields }) => {
     const { onConfirm } = renderPicker('ios', fields);
 

@@ -7,7 +7,7 @@ import { APPROACH_TASK_NAME, GEOFENCE_TASK_NAME } from '@wayfinch/mobile/src/tas
 import * as Location from 'expo-location';
 import { speak } from 'expo-speech';
 import { isTaskRegisteredAsync, unregisterTaskAsync } from 'expo-task-manager';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 jest.mock('@notifee/react-native', () =>
   jest.requireActual<object>('@notifee/react-native/jest-mock'),
@@ -128,20 +128,42 @@ describe('createNativeGuideNotifier', () => {
   });
 
   it.each([
-    ['ios', 'blocked'],
-    ['android', 'denied'],
-  ] as const)('reads DENIED before a prompt on %s as %s', async (platform, expectedState) => {
-    jest.replaceProperty(Platform, 'OS', platform);
-    const settings = await notifee.getNotificationSettings();
-    jest.mocked(notifee).getNotificationSettings.mockResolvedValueOnce({
-      ...settings,
-      authorizationStatus: AuthorizationStatus.DENIED,
-    });
+    ['ios', '18', 'blocked'],
+    ['android', 32, 'blocked'],
+    ['android', 33, 'denied'],
+  ] as const)(
+    'reads DENIED before a prompt on %s %s as %s',
+    async (platform, version, expectedState) => {
+      jest.replaceProperty(Platform, 'OS', platform);
+      jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+      const settings = await notifee.getNotificationSettings();
+      jest.mocked(notifee).getNotificationSettings.mockResolvedValueOnce({
+        ...settings,
+        authorizationStatus: AuthorizationStatus.DENIED,
+      });
 
-    expect(await createNativeGuideNotifier().getPermission()).toBe(expectedState);
+      expect(await createNativeGuideNotifier().getPermission()).toBe(expectedState);
+    },
+  );
+
+  it('does not read the initial notification on iOS, where it is also an event', async () => {
+    await createNativeGuideNotifier().subscribeToPresses(jest.fn());
+
+    expect(jest.mocked(notifee).getInitialNotification.mock.calls).toHaveLength(0);
   });
 
-  it('reports the press that started the app', async () => {
+  it('discards the last press when Android moves the app to the background', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    await createNativeGuideNotifier().subscribeToPresses(jest.fn());
+    jest.mocked(notifee).getInitialNotification.mockClear();
+
+    jest.mocked(AppState).addEventListener.mock.lastCall?.[1]('background');
+
+    expect(jest.mocked(notifee).getInitialNotification.mock.calls).toHaveLength(1);
+  });
+
+  it('reports the press that started the app on Android', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
     const listener = jest.fn();
     jest.mocked(notifee).getInitialNotification.mockResolvedValueOnce({
       notification,

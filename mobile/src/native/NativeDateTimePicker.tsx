@@ -16,6 +16,9 @@ type PickerMode = DateTimePickerProps['mode'];
 /** Within the years that `calendarDateSchema` accepts. */
 const DATE_LIMITS = { minimumDate: parseISO('2000-01-01'), maximumDate: parseISO('2098-12-31') };
 
+/** The app shows 24-hour times. The iOS picker has no such option and follows its locale. */
+const TWENTY_FOUR_HOUR_LOCALE = 'en_GB';
+
 /** Noon and mid-January avoid the local times that a daylight-saving change skips. */
 function parseValue(mode: PickerMode, value: string): Date {
   return parseISO(mode === 'date' ? `${value}T12:00` : `2020-01-15T${value}`);
@@ -34,12 +37,15 @@ function AndroidDialogPicker({ mode, initialValue, onConfirm, onCancel }: DateTi
       is24Hour: true,
       onValueChange: (_event, date) => onConfirm(formatValue(mode, date)),
       onDismiss: onCancel,
+      // Without this, a dialog that fails to open leaves the picker mounted and its field dead.
+      onError: onCancel,
     }),
   );
 
   useEffect(() => {
     openDialog();
-    return () => void DateTimePickerAndroid.dismiss(mode);
+    // `dismiss` rejects when the activity, and with it the dialog, is already gone.
+    return () => void DateTimePickerAndroid.dismiss(mode).catch(() => false);
   }, [mode]);
 
   return null;
@@ -54,7 +60,7 @@ function IosInlinePicker({ mode, value, onChange }: InlinePickerProps) {
       mode={mode}
       display={mode === 'date' ? 'inline' : 'spinner'}
       value={parseValue(mode, value)}
-      locale={i18n.language}
+      locale={mode === 'time' ? TWENTY_FOUR_HOUR_LOCALE : i18n.language}
       themeVariant="dark"
       accentColor={colors.link}
       style={styles.picker}

@@ -6,10 +6,11 @@ import notifee, {
   type Event,
   type Notification,
 } from '@notifee/react-native';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import type { GuideNotification, GuideNotifier } from '../adapters/guideNotifier';
 import { colors } from '../config/theme';
 
+const ANDROID_13_API_LEVEL = 33;
 const CHANNEL_ID = 'guides';
 const NOTIFICATION_ID = 'guide';
 /** The drawable that the config plugin of expo-location generates. */
@@ -58,7 +59,19 @@ async function subscribeToPresses(listener: (placeId: string) => void): Promise<
 
   notifee.onForegroundEvent(handleEvent);
   notifee.onBackgroundEvent((event) => Promise.resolve(handleEvent(event)));
+  // On iOS, the press that started the app also arrives as an event.
+  if (Platform.OS !== 'android') return;
+
+  // Android keeps the last press until it is read, so a reloaded app would open it a second time.
+  AppState.addEventListener('change', (appState) => {
+    if (appState === 'background') void notifee.getInitialNotification();
+  });
   reportPress((await notifee.getInitialNotification())?.notification);
+}
+
+/** Before Android 13, only the system settings can turn notifications on. */
+function hasAndroidPrompt(): boolean {
+  return Platform.OS === 'android' && Platform.Version >= ANDROID_13_API_LEVEL;
 }
 
 export function createNativeGuideNotifier(): GuideNotifier {
@@ -70,7 +83,7 @@ export function createNativeGuideNotifier(): GuideNotifier {
       if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'undetermined';
       if (authorizationStatus === AuthorizationStatus.DENIED) {
         // Android also reports DENIED before the first prompt.
-        return Platform.OS === 'android' && !hasRequestedPermission ? 'denied' : 'blocked';
+        return hasAndroidPrompt() && !hasRequestedPermission ? 'denied' : 'blocked';
       }
       return (await notifee.isChannelBlocked(CHANNEL_ID)) ? 'blocked' : 'granted';
     },

@@ -1,6 +1,6 @@
 import { ApiError, MAX_IMAGE_BYTES, MAX_IMAGE_PIXEL_COUNT } from '@wayfinch/common';
 import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
-import type { ImagePicker } from '../adapters/imagePicker';
+import type { ImagePicker, LocalImage } from '../adapters/imagePicker';
 import { compressImage } from './compressImage';
 
 declare global {
@@ -29,7 +29,11 @@ export const nativeImagePicker: ImagePicker = {
     // The document picker of older Android versions ignores selectionLimit.
     const selectedAssets = assets?.slice(0, maxCount) ?? [];
     selectedAssets.forEach(assertImageSize);
-    return Promise.all(selectedAssets.map(({ uri }) => compressImage(uri, maxEdgePx)));
+
+    // One at a time: a decoded photo takes up to 200 MB.
+    const images: LocalImage[] = [];
+    for (const { uri } of selectedAssets) images.push(await compressImage(uri, maxEdgePx));
+    return images;
   },
   createUploadBody: ({ uri }) => {
     const body = new FormData();
