@@ -101,6 +101,23 @@ describe('Place detail', () => {
     expect(screen.queryByText('Photo: Rui')).toBeNull();
   });
 
+  it("reports the post of a traveler's photo", async () => {
+    const post = { id: randomUUID(), authorId: randomUUID() };
+    const photo = { imageId: randomUUID(), url: '/images/1', width: 4, height: 3, credit: 'Rui' };
+    const server = createServerWithCastle({ photos: [{ ...photo, post }] });
+    await openCastle(server);
+
+    await pressLabel('Options for the post by Rui');
+    await pressText('Report this post');
+    await pressText('Spam or a scam');
+
+    await waitFor(() =>
+      expect(server.moderation.reports).toEqual([
+        { targetType: 'post', targetId: post.id, reason: 'spam' },
+      ]),
+    );
+  });
+
   it('adds the place to the selected day of a plan', async () => {
     const server = createServerWithCastle();
     const planId = randomUUID();

@@ -35,7 +35,12 @@ export function selectVisiblePhotosJson(viewerId: string) {
   return sql<Omit<PlacePhoto, 'url'>[]>`to_json(ARRAY(
     SELECT json_build_object(
       'imageId', image_id, 'width', width, 'height', height,
-      'credit', coalesce(credit, display_name, '')
+      'credit', coalesce(credit, display_name, ''),
+      'post', (
+        SELECT json_build_object('id', post_id, 'authorId', images.owner_id)
+        FROM post_photos
+        WHERE post_photos.image_id = images.id AND post_id IS NOT NULL
+      )
     )
     FROM place_photos
     JOIN images ON images.id = image_id

@@ -14,6 +14,8 @@ const placePhotoSchema = z.object({
   height: z.int(),
   /** The operator's credit line, or the display name of the traveler who added the photo. */
   credit: z.string(),
+  /** The post of a traveler's photo. A download of version 1.0.0 lacks the field. */
+  post: z.object({ id: idSchema, authorId: idSchema }).nullish(),
 });
 export type PlacePhoto = z.infer<typeof placePhotoSchema>;
 

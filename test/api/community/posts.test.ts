@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { getCatalogPlaceId } from '@wayfinch/backend/src/catalog/catalogFiles.ts';
+import { postTargetModel } from '@wayfinch/backend/src/models/reportTargets/postTarget.model.ts';
 import { deleteExpiredRows } from '@wayfinch/backend/src/services/cleanup.service.ts';
 import { MAX_POST_LENGTH, MAX_POST_PHOTO_EDGE_PX, MAX_POSTS_PER_DAY } from '@wayfinch/common';
 import { millisecondsInDay } from 'date-fns/constants';
@@ -16,8 +17,16 @@ import {
   uploadPhoto,
 } from '../../support/postRequests.ts';
 import { setUpTestServer } from '../../support/setUpTestServer.ts';
+import { waitUntil } from '../../support/waitUntil.ts';
 
 const server = await setUpTestServer();
+
+async function hasBlockedQuery(): Promise<boolean> {
+  const { rows } = await server.dependencies.pool.query(
+    "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+  );
+  return rows.length > 0;
+}
 
 function fetchImage(imageId: string): Promise<Response> {
   return fetch(`${server.url}/images/${imageId}`);
@@ -131,6 +140,16 @@ describe('a photo', () => {
     expect(response.body).toMatchObject({ photos: [{ imageId, credit: 'Ravi' }] });
   });
 
+  it("names its post on the place's page, so that it can be reported there", async () => {
+    const user = await createUser(server);
+    const placeId = getCatalogPlaceId('lisbon', 'carmo-convent');
+
+    const { id } = await postRecommendation(user, { placeId, photoIds: [await uploadPhoto(user)] });
+
+    const response = await user.api.get(`/places/${placeId}`);
+    expect(response.body).toMatchObject({ photos: [{ post: { id, authorId: user.id } }] });
+  });
+
   it('cannot be attached by another user', async () => {
     const photoIds = [await uploadPhoto(await createUser(server))];
 
@@ -145,6 +164,20 @@ describe('a photo', () => {
     await user.api.delete(`/posts/${post.id}`).expect(204);
 
     expect((await fetchImage(photoId)).status).toBe(404);
+  });
+
+  it('is deleted with its post while a report is hiding that post', async () => {
+    const user = await createUser(server);
+    const post = await postRecommendation(user, { photoIds: [await uploadPhoto(user)] });
+    const transaction = await server.dependencies.database.startTransaction().execute();
+    await postTargetModel.lockRow(transaction, post.id);
+
+    const response = Promise.resolve(user.api.delete(`/posts/${post.id}`));
+    await waitUntil(hasBlockedQuery);
+    await postTargetModel.setHidden?.(transaction, post.id, true);
+    await transaction.commit().execute();
+
+    expect((await response).status).toBe(204);
   });
 
   it('expires after a day unless a post uses it', async () => {

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
+import { ContentMenu } from '../../components/ContentMenu';
 import { COVER_OVERLAP } from '../../components/places/CoverScreen';
 import { applyOpacity, colors, spacing } from '../../config/theme';
 import { usePhotoUri } from './usePhotoUri';
@@ -26,7 +27,7 @@ export function PhotoCarousel({ placeName, photos, height, onPhotoError }: Photo
   const insets = useSafeAreaInsets();
   const [pageIndex, setPageIndex] = useState(0);
   const photoIndex = Math.min(pageIndex, photos.length - 1);
-  const credit = photos[photoIndex]?.credit;
+  const { credit = '', post } = photos[photoIndex] ?? {};
 
   return (
     <View style={StyleSheet.absoluteFill}>
@@ -59,6 +60,14 @@ export function PhotoCarousel({ placeName, photos, height, onPhotoError }: Photo
         style={[styles.statusBarBackdrop, { height: insets.top + spacing.xxxl }]}
       />
       <View style={styles.captions}>
+        {post && (
+          <ContentMenu
+            key={post.id}
+            target={{ targetType: 'post', targetId: post.id }}
+            author={{ id: post.authorId, displayName: credit, avatarUrl: null }}
+            variant="scrim"
+          />
+        )}
         {photos.length > 1 && (
           <AppText
             variant="tag"
@@ -89,13 +98,14 @@ const styles = StyleSheet.create({
     flexDirection: 'row-reverse',
     alignItems: 'flex-end',
     gap: spacing.sm,
-    pointerEvents: 'none',
+    pointerEvents: 'box-none',
   },
   caption: {
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: 11,
     backgroundColor: colors.scrim,
+    pointerEvents: 'none',
   },
   credit: { flexShrink: 1, marginRight: 'auto' },
 });
