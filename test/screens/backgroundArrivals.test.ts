@@ -109,6 +109,27 @@ describe('an arrival in the background', () => {
   );
 });
 
+describe('the card of a place with no description', () => {
+  it.each([
+    { hasAiConsent: true, expectedSummary: 'A generated description.' },
+    { hasAiConsent: false, expectedSummary: null },
+  ])(
+    'has the summary $expectedSummary when hasAiConsent is $hasAiConsent',
+    async ({ hasAiConsent, expectedSummary }) => {
+      const server = createServerWithPlan();
+      server.account.user.hasAiConsent = hasAiConsent;
+      for (const place of server.places) {
+        Object.assign(place, { description: null, descriptionLang: null, reason: null });
+      }
+      const { sendDwell } = await startInBackground(server);
+
+      await sendDwell(CASTLE);
+
+      expect(getRuntime().proximityStore.getState().cards[0]?.summary).toBe(expectedSummary);
+    },
+  );
+});
+
 describe('the visit queue', () => {
   it('sends an offline visit after a restart, with its own time', async () => {
     const { server, clock, restartHeadless, sendDwell } = await startInBackground();

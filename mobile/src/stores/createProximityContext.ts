@@ -22,7 +22,7 @@ export function createProximityContext(
   dependencies: ProximityDependencies,
   planSync: PlanSync,
 ): ProximityContext {
-  const { sessionStore, locationStore, networkStore } = dependencies;
+  const { i18n, sessionStore, locationStore, networkStore } = dependencies;
   const { planStore, offlineStore, speechStore, tripStore } = dependencies;
   const { apiClient, clock, sessionSignal, logError } = planSync.context;
   const getUser = () => sessionStore.getState().session?.user;
@@ -65,6 +65,9 @@ export function createProximityContext(
 
     listLoadedPlans: () => Object.values(planStore.getState().plans).flatMap((plan) => plan ?? []),
     listPlanSummaries: () => planStore.getState().summaries,
+
+    canGenerateDescription: ({ descriptionLang }) =>
+      getUser()?.hasAiConsent === true && descriptionLang !== i18n.language,
 
     loadPlaceDetail: async (placeId) =>
       (await offlineStore.getState().readPlaceDetail(placeId)) ??

@@ -1,7 +1,8 @@
-import { compareWatchReasons } from '@wayfinch/common';
+import { compareWatchReasons, type PlaceDetail } from '@wayfinch/common';
 import { millisecondsInHour } from 'date-fns/constants';
 import { z } from 'zod';
 import { coalesceCalls } from '../../utils/coalesceCalls';
+import { generatePlaceDescription } from '../place.api';
 import { createCardText, guideCardSchema, type GuideCard } from './guideCard';
 import type { ProximityContext } from './proximityContext';
 import { createStoredValue } from './storedValue';
@@ -29,9 +30,20 @@ export function createCardQueue(context: ProximityContext, onChange: (cards: Gui
     setCards([...cards.get().slice(0, fixedCount), ...waitingCards.sort(compareWatchReasons)]);
   }
 
+  async function generateText(cardId: string, storedDetail: PlaceDetail): Promise<void> {
+    if (!context.isOnline() || !context.canGenerateDescription(storedDetail)) return;
+    const detail = await generatePlaceDescription(context.apiClient, storedDetail.id);
+    // A new text would detach the card's controls from the running playback.
+    const isPlaying = context.isSpeaking(storedDetail.description ?? undefined);
+    if (!isPlaying) updateCard(cardId, createCardText(detail));
+  }
+
   async function loadText({ id, place }: GuideCard): Promise<void> {
     try {
-      updateCard(id, createCardText(await context.loadPlaceDetail(place.id)));
+      const detail = await context.loadPlaceDetail(place.id);
+      updateCard(id, createCardText(detail));
+      // Not awaited: the model can take longer than a background task may run.
+      generateText(id, detail).catch(context.logError);
     } catch (error) {
       context.logError(error);
       updateCard(id, { textStatus: 'failed' });

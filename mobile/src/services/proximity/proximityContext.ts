@@ -20,5 +20,7 @@ export interface ProximityContext extends SyncContext {
   getTripDay: () => TripDay | null;
   listLoadedPlans: () => Plan[];
   listPlanSummaries: () => PlanSummary[];
+  /** True when the user has given AI consent and the description is not in the app's language. */
+  canGenerateDescription: (detail: PlaceDetail) => boolean;
   loadPlaceDetail: (placeId: string) => Promise<PlaceDetail>;
 }
