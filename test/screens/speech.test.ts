@@ -96,3 +96,26 @@ it('reports a failure of the engine', async () => {
 
   expect(getState().playback?.status).toBe('failed');
 });
+
+describe('nativeSpeechSynthesizer', () => {
+  const UTTERANCE = { text: 'Look up.', language: 'en', onWordStart: jest.fn() } as const;
+
+  it('rejects an utterance that has not started after 10 s', async () => {
+    const result = nativeSpeechSynthesizer.speakUtterance(UTTERANCE);
+
+    jest.advanceTimersByTime(10_000);
+
+    await expect(result).rejects.toThrow('Speech did not start');
+  });
+
+  it('lets a started utterance run for longer than 10 s', async () => {
+    const result = nativeSpeechSynthesizer.speakUtterance(UTTERANCE);
+    const options = getOptions(0);
+
+    options?.onStart?.();
+    jest.advanceTimersByTime(20_000);
+    options?.onDone?.();
+
+    await expect(result).resolves.toBe('finished');
+  });
+});

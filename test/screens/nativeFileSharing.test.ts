@@ -1,8 +1,6 @@
-import { createFakeBillingService } from '@wayfinch/dev-preview/src/fakeBillingService';
 import { nativeFileSharing } from '@wayfinch/mobile/src/native/nativeFileSharing';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { createFakeClock, TEST_START_TIME } from '../support/fakeClock.ts';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(() => Promise.resolve()) }));
 
@@ -26,22 +24,5 @@ describe('nativeFileSharing', () => {
     await nativeFileSharing.deleteSharedFiles();
 
     expect(file.exists).toBe(false);
-  });
-});
-
-describe('the fake BillingService', () => {
-  it('restores the purchase of an offer', async () => {
-    const { getOffers, purchase, restore } = createFakeBillingService(createFakeClock());
-    const offerId = (await getOffers())[0]?.id ?? '';
-
-    await purchase(offerId);
-
-    expect(await restore()).toEqual([{ offerId, purchasedAt: TEST_START_TIME }]);
-  });
-
-  it('rejects an unknown offer', async () => {
-    const { purchase } = createFakeBillingService(createFakeClock());
-
-    await expect(purchase('unknown')).rejects.toThrow(RangeError);
   });
 });
