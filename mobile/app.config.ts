@@ -1,6 +1,7 @@
 import path from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 import { z } from 'zod';
+import { version } from './package.json';
 
 const { APPLICATION_ID, EAS_PROJECT_ID, GOOGLE_MAPS_IOS_API_KEY, GOOGLE_MAPS_ANDROID_API_KEY } = z
   .object({
@@ -57,7 +58,7 @@ const config: ExpoConfig = {
   name: 'Wayfinch',
   slug: 'wayfinch',
   scheme: 'wayfinch',
-  version: '1.0.0',
+  version,
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
