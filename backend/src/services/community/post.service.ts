@@ -13,7 +13,6 @@ import type { Dependencies } from '../../dependencies.ts';
 import { listPlacesByIds } from '../../models/place.model.ts';
 import {
   deletePostRow,
-  findPostAuthorId,
   listSnapshotStops,
   listVisiblePosts,
   type PostQuery,
@@ -23,6 +22,7 @@ import {
   insertReaction,
   type ReactionKey,
 } from '../../models/postReaction.model.ts';
+import { lockAuthoredRow } from '../../models/reportTargets/lockAuthoredRow.ts';
 import { createPlan } from '../plans/plan.service.ts';
 
 export async function listPosts(
@@ -71,9 +71,9 @@ export function deletePost(
   postId: string,
 ): Promise<void> {
   return database.transaction().execute(async (transaction) => {
-    if ((await findPostAuthorId(transaction, postId)) !== userId) {
-      throw new ApiError('NOT_FOUND', `Post ${postId} not found`);
-    }
+    // Locks the post before its images, in the same order as a report or a moderator's decision.
+    const post = await lockAuthoredRow(transaction, 'posts', postId);
+    if (post?.ownerId !== userId) throw new ApiError('NOT_FOUND', `Post ${postId} not found`);
     await deletePostRow(transaction, postId);
   });
 }
