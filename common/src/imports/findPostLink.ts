@@ -87,9 +87,12 @@ const LINK_RULES: LinkRule[] = [
   },
 ];
 
-/** Consumes a whole URL of any host, so that a link inside its path or query is not matched. */
+/**
+ * Consumes a whole URL of any host, so that a link inside its path or query is not matched.
+ * The DNS length limits keep the matching time linear in the length of the text.
+ */
 const URL_PATTERN =
-  /(https?:\/\/|\b[a-z]{2,5}:\/\/|\b)([\w-]+\.[\w.@-]+(?::\d+)?)([/?][\w/?#@&=%.:~+-]*)/gi;
+  /(https?:\/\/|\b[a-z]{2,5}:\/\/|\b)([\w-]{1,63}\.[\w.@-]{1,253}(?::\d+)?)([/?][\w/?#@&=%.:~+-]*)/gi;
 
 function parsePostLink([, scheme = '', host = '', path = '']: string[]): PostLink | null {
   if (!/^(https?:\/\/)?$/i.test(scheme)) return null;
