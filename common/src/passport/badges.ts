@@ -26,10 +26,16 @@ function createProgress(code: BadgeCode, count: number, targetCount: number): Ba
   return { code, city: null, currentCount: Math.min(count, targetCount), targetCount };
 }
 
+/** Cities of the same name in two countries count separately, and the badge shows the higher count. */
 function computeCityProgress(stamps: StampFacts[]): BadgeProgress[] {
+  const stampCountsByCityAndCountry = new Map<string, number>();
   const stampCountsByCity = new Map<string, number>();
-  for (const { city } of stamps) {
-    if (city) stampCountsByCity.set(city, (stampCountsByCity.get(city) ?? 0) + 1);
+  for (const { city, countryCode } of stamps) {
+    if (!city) continue;
+    const key = `${city}, ${countryCode}`;
+    const stampCount = (stampCountsByCityAndCountry.get(key) ?? 0) + 1;
+    stampCountsByCityAndCountry.set(key, stampCount);
+    stampCountsByCity.set(city, Math.max(stampCount, stampCountsByCity.get(city) ?? 0));
   }
   return Array.from(stampCountsByCity, ([city, stampCount]) => ({
     ...createProgress('city', stampCount, CITY_BADGE_STAMP_COUNT),
