@@ -17,6 +17,7 @@ import { addBlockRoutes } from './routes/block.routes.ts';
 import { addCommentRoutes } from './routes/comment.routes.ts';
 import { addDestinationRoutes } from './routes/destination.routes.ts';
 import { addFolderRoutes } from './routes/folder.routes.ts';
+import { addFollowRoutes } from './routes/follow.routes.ts';
 import { addHealthRoutes } from './routes/health.routes.ts';
 import { addHostApplicationRoutes } from './routes/hostApplication.routes.ts';
 import { addImageRoutes } from './routes/image.routes.ts';
@@ -70,6 +71,7 @@ export function createApp(dependencies: Dependencies): Express {
   addProfileRoutes(app, dependencies);
   addPassportRoutes(app, dependencies);
   addLeaderboardRoutes(app, dependencies);
+  addFollowRoutes(app, dependencies);
   addSponsorshipRoutes(app, dependencies);
   addBlockRoutes(app, dependencies);
   addHostApplicationRoutes(app, dependencies);

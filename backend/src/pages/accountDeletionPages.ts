@@ -6,6 +6,7 @@ import {
 } from '@wayfinch/common';
 import { getTranslator, type Translator } from '../locales/getTranslator.ts';
 import { renderLegalLinks } from './legalPages.ts';
+import { createMessagePage } from './messagePage.ts';
 import { loadTemplate, type PageContent } from './sendPage.ts';
 
 /** The errors that have their own message under `accountDeletion.errors`. */
@@ -24,7 +25,6 @@ interface FormState {
 
 const renderEmailForm = loadTemplate<Record<string, unknown>>('deletionEmailForm');
 const renderCodeForm = loadTemplate<Record<string, unknown>>('deletionCodeForm');
-const renderMessage = loadTemplate<{ title: string; message: string }>('message');
 
 function describeError(translate: Translator, errorCode: ErrorCode | undefined): string | null {
   if (!errorCode) return null;
@@ -83,5 +83,5 @@ export function createResultPage(
   const name = deletedUser?.displayName || email;
   const title = translate(`accountDeletion.${resultKey}.title`);
   const message = translate(`accountDeletion.${resultKey}.message`, { name, email });
-  return { language, title, description: message, body: renderMessage({ title, message }) };
+  return createMessagePage(language, title, message);
 }

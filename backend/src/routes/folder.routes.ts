@@ -5,11 +5,10 @@ import {
   inviteReferenceSchema,
   newFolderSchema,
   parseRequest,
-  pushRegistrationSchema,
 } from '@wayfinch/common';
 import type { IRouter, Request } from 'express';
 import type { Dependencies } from '../dependencies.ts';
-import { getSession, getUserId } from '../middleware/authentication.ts';
+import { getUserId } from '../middleware/authentication.ts';
 import {
   createFolder,
   deleteFolder,
@@ -20,7 +19,6 @@ import {
   updateFolder,
 } from '../services/folders/folder.service.ts';
 import { getInvite, joinFolder } from '../services/folders/invite.service.ts';
-import { registerPushToken } from '../services/folders/push.service.ts';
 
 function getMembership(request: Request) {
   return { userId: getUserId(request), folderId: parseRequest(idParamsSchema, request.params).id };
@@ -67,12 +65,6 @@ export function addFolderRoutes(router: IRouter, dependencies: Dependencies): vo
   router.delete('/folders/:id/members/:userId', async (request, response) => {
     const memberId = parseRequest(idSchema, request.params.userId);
     await removeFolderMember(dependencies, getMembership(request), memberId);
-    response.sendStatus(204);
-  });
-
-  router.put('/me/push-token', async (request, response) => {
-    const { token } = parseRequest(pushRegistrationSchema, request.body);
-    await registerPushToken(dependencies, getSession(request).id, token);
     response.sendStatus(204);
   });
 }

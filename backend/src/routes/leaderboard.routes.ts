@@ -1,12 +1,7 @@
-import { idParamsSchema, parseRequest } from '@wayfinch/common';
+import { parseRequest } from '@wayfinch/common';
 import type { IRouter } from 'express';
 import type { Dependencies } from '../dependencies.ts';
 import { getUserId } from '../middleware/authentication.ts';
-import {
-  followUser,
-  listFollowedUsers,
-  unfollowUser,
-} from '../services/passport/follow.service.ts';
 import { getLeaderboard } from '../services/passport/leaderboard.service.ts';
 import { leaderboardQuerySchema } from '../services/passport/leaderboardQuery.ts';
 
@@ -14,21 +9,5 @@ export function addLeaderboardRoutes(router: IRouter, dependencies: Dependencies
   router.get('/leaderboard', async (request, response) => {
     const query = parseRequest(leaderboardQuerySchema, request.query);
     response.json(await getLeaderboard(dependencies, getUserId(request), query));
-  });
-
-  router.get('/follows', async (request, response) => {
-    response.json(await listFollowedUsers(dependencies, getUserId(request)));
-  });
-
-  router.put('/follows/:id', async (request, response) => {
-    const { id } = parseRequest(idParamsSchema, request.params);
-    await followUser(dependencies, { followerId: getUserId(request), followeeId: id });
-    response.sendStatus(204);
-  });
-
-  router.delete('/follows/:id', async (request, response) => {
-    const { id } = parseRequest(idParamsSchema, request.params);
-    await unfollowUser(dependencies, { followerId: getUserId(request), followeeId: id });
-    response.sendStatus(204);
   });
 }

@@ -14,8 +14,12 @@ export type CalendarDate = string;
 export const localTimeSchema = z.iso.time({ precision: -1 });
 export type LocalTime = string;
 
+export function getUtcDate(instant: Date): CalendarDate {
+  return instant.toISOString().slice(0, 10);
+}
+
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return new Date(Date.parse(date) + dayCount * MS_PER_DAY).toISOString().slice(0, 10);
+  return getUtcDate(new Date(Date.parse(date) + dayCount * MS_PER_DAY));
 }
 
 /** Returns `laterDate` minus `earlierDate` in days. */

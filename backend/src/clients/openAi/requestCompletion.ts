@@ -5,6 +5,7 @@ import { z } from 'zod';
 import type { AiConfig } from '../../config/config.ts';
 import type { AiCallOptions } from '../aiClient.ts';
 import { AiRefusalError } from '../aiRefusalError.ts';
+import { removeUnstorableCharacters } from '../removeUnstorableCharacters.ts';
 import { createSystemPrompt } from './systemPrompt.ts';
 
 export interface ModelTask<Output> {
@@ -88,9 +89,8 @@ function readContent(responseBody: unknown, taskName: string): string {
   return choice.message.content ?? '';
 }
 
-/** PostgreSQL stores neither NUL nor an unpaired surrogate. */
-function removeUnstorableCharacters(_key: string, value: unknown): unknown {
-  return typeof value === 'string' ? value.replaceAll('\0', '').toWellFormed() : value;
+function reviveStorableValue(_key: string, value: unknown): unknown {
+  return typeof value === 'string' ? removeUnstorableCharacters(value) : value;
 }
 
 /** Without a schema format, models wrap the object in a code fence or precede it with reasoning. */
@@ -98,7 +98,7 @@ function parseJsonObject(content: string, taskName: string): unknown {
   const answer = content.replace(/^[\s\S]*<\/think>/, '');
   const json = answer.slice(answer.indexOf('{'), answer.lastIndexOf('}') + 1);
   try {
-    return JSON.parse(json, removeUnstorableCharacters);
+    return JSON.parse(json, reviveStorableValue);
   } catch {
     throw new ApiError('AI_UNAVAILABLE', `${taskName} returned content that is not JSON`);
   }

@@ -6,6 +6,7 @@ import {
   type ImportText,
 } from '@wayfinch/common';
 import { PostAccessError } from '../../clients/linkMetadataClient.ts';
+import { removeUnstorableCharacters } from '../../clients/removeUnstorableCharacters.ts';
 import { truncateText } from '../../clients/sanitizeModelText.ts';
 import { recognizeText } from '../../ocr/recognizeText.ts';
 import { normalizeImage } from '../image.service.ts';
@@ -22,9 +23,8 @@ interface SourceContent {
   error: ImportErrorCode | null;
 }
 
-/** PostgreSQL stores neither NUL nor an unpaired surrogate. */
 function toStorableText(text: string): string {
-  return truncateText(text.replaceAll('\0', '').toWellFormed().trim(), MAX_IMPORT_TEXT_LENGTH);
+  return truncateText(removeUnstorableCharacters(text).trim(), MAX_IMPORT_TEXT_LENGTH);
 }
 
 /** Returns no entry for a text without a letter. */

@@ -76,7 +76,7 @@ async function verifyVisit(
 
 async function addXp(database: Database, user: User, xp: number, reachedAt: Date): Promise<void> {
   await updateUserRow(database, user.id, { xp: user.xp + xp });
-  const score = { userId: user.id, xp, reachedAt, isHidden: user.isHiddenFromLeaderboard };
+  const score = { userId: user.id, xp, reachedAt };
   // Ascending periodKey is the lock order of score_counts.
   await incrementScore(database, { ...score, periodKey: getWeekStartDate(reachedAt) });
   await incrementScore(database, { ...score, periodKey: ALL_TIME_PERIOD_KEY });

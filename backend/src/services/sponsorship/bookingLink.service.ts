@@ -1,6 +1,6 @@
 import {
   computeDistanceM,
-  getLocalDateTime,
+  getUtcDate,
   type BookingLink,
   type CalendarDate,
   type Coordinates,
@@ -44,7 +44,7 @@ export async function listBookingLinks(
   stay: Stay,
 ): Promise<BookingLink[]> {
   const partners = await listRunningPartners(database, {
-    date: getLocalDateTime(clock.now(), 'UTC').date,
+    date: getUtcDate(clock.now()),
     destinationId: stay.destinationId,
     limit: MAX_BOOKING_LINK_COUNT,
   });

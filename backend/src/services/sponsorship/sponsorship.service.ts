@@ -1,6 +1,6 @@
 import {
   ApiError,
-  getLocalDateTime,
+  getUtcDate,
   type Ad,
   type AdContext,
   type Page,
@@ -37,7 +37,7 @@ export async function listAds(
   userId: string,
   context: AdContext,
 ): Promise<Page<Ad>> {
-  const { date } = getLocalDateTime(clock.now(), 'UTC');
+  const date = getUtcDate(clock.now());
   const items = await listRunningAds(database, {
     ...context,
     date,
@@ -63,7 +63,7 @@ export async function recordSponsorshipEvent(
   event: SponsorshipEvent,
 ): Promise<void> {
   await assertSponsoredItemExists(database, event.itemType, event.itemId);
-  const { date } = getLocalDateTime(clock.now(), 'UTC');
+  const date = getUtcDate(clock.now());
   const counterKey = {
     subject: userId,
     name: `${event.eventType}:${event.itemType}:${event.itemId}`,
