@@ -70,3 +70,7 @@ export function createPageQuery() {
 export function createLeaderboardQuery() {
   return { scope: 'global', period: 'all', limit: 10, cursor: `10_50_${createPageQuery().cursor}` };
 }
+
+export function createNewId() {
+  return { id: randomUUID() };
+}

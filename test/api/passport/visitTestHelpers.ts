@@ -1,5 +1,11 @@
 import { PLACE_COLUMNS } from '@wayfinch/backend/src/models/place.model.ts';
-import { visitResultSchema, type Place, type VisitResult } from '@wayfinch/common';
+import {
+  passportSchema,
+  visitResultSchema,
+  type Passport,
+  type Place,
+  type VisitResult,
+} from '@wayfinch/common';
 import { createVisitRequest } from '@wayfinch/dev-api/src/demoData/recordDemoTrip.ts';
 import { subDays } from 'date-fns';
 import type { TestApi } from '../../support/createTestServer.ts';
@@ -21,6 +27,10 @@ export function getPlaceByName(server: TestApi, name: string): Promise<Place> {
     .select(PLACE_COLUMNS)
     .where('name', '=', name)
     .executeTakeFirstOrThrow();
+}
+
+export async function getPassport({ api }: TestUser): Promise<Passport> {
+  return passportSchema.parse((await api.get('/passport')).body);
 }
 
 export function sendVisit(
