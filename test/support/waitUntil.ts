@@ -1,7 +1,7 @@
 import { vi } from 'vitest';
 
 /** Ends only a hung test. Vitest's default of 1 s fails a correct one on a loaded machine. */
-export const WAIT_OPTIONS = { timeout: 50_000, interval: 20 };
+const WAIT_OPTIONS = { timeout: 50_000, interval: 20 };
 
 /** Resolves to the first truthy result of `getValue`. */
 export function waitUntil<Value>(getValue: () => Value | Promise<Value>) {

@@ -32,6 +32,7 @@ import {
 import { startPendingImport } from '../../support/pendingAiCalls.ts';
 import { setUpTestServer } from '../../support/setUpTestServer.ts';
 import { createTestDatabase } from '../../support/testDatabase.ts';
+import { waitUntil } from '../../support/waitUntil.ts';
 
 const VIDEO_URL = SAMPLE_POSTS.youtube.url;
 
@@ -112,7 +113,8 @@ describe('a running job', () => {
 
     await postLink(user, VIDEO_URL);
 
-    await expect.poll(() => events).toEqual(['fetching', 'extracting', 'resolving', 'done']);
+    await waitUntil(() => events.includes('done'));
+    expect(events).toEqual(['fetching', 'extracting', 'resolving', 'done']);
   });
 
   it.each([

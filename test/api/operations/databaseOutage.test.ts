@@ -13,8 +13,7 @@ import { startPendingImport, startPendingReply } from '../../support/pendingAiCa
 import { fetchPlan, postPlan } from '../../support/planRequests.ts';
 import { createTestDatabase } from '../../support/testDatabase.ts';
 import { waitForPeerDiscovery } from '../../support/waitForPeerDiscovery.ts';
-
-const WAIT_TIMEOUT_MS = 30_000;
+import { waitUntil } from '../../support/waitUntil.ts';
 
 const database = await createTestDatabase();
 const proxy = await startDatabaseProxy(database.url);
@@ -42,9 +41,8 @@ afterAll(async () => {
 async function interruptNextQuery(): Promise<void> {
   const connectSpy = vi.spyOn(server.dependencies.pool, 'connect');
   proxy.startOutage();
-  await vi.waitUntil(
-    () => connectSpy.mock.settledResults.some((result) => result.type === 'rejected'),
-    WAIT_TIMEOUT_MS,
+  await waitUntil(() =>
+    connectSpy.mock.settledResults.some((result) => result.type === 'rejected'),
   );
   proxy.endOutage();
 }
@@ -61,7 +59,7 @@ describe('during a PostgreSQL outage', () => {
 
     proxy.startOutage();
 
-    await expect.poll(() => socketPool.totalCount, { timeout: WAIT_TIMEOUT_MS }).toBe(0);
+    await expect(waitUntil(() => socketPool.totalCount === 0)).resolves.toBe(true);
   });
 });
 
@@ -90,9 +88,8 @@ describe('after a PostgreSQL outage', () => {
     const warnSpy = vi.spyOn(logger, 'warn');
     proxy.startOutage();
     await once(aiSignal, 'abort');
-    await vi.waitFor(
-      () => expect(warnSpy).toHaveBeenCalledWith('Job runner restart failed', expect.anything()),
-      WAIT_TIMEOUT_MS,
+    await waitUntil(() =>
+      warnSpy.mock.calls.flat().some((value: unknown) => value === 'Job runner restart failed'),
     );
 
     proxy.endOutage();

@@ -20,6 +20,7 @@ import {
 } from '../../support/planRequests.ts';
 import { setUpTestServer } from '../../support/setUpTestServer.ts';
 import { waitForPeerDiscovery } from '../../support/waitForPeerDiscovery.ts';
+import { waitUntil } from '../../support/waitUntil.ts';
 
 const sendPush = vi.fn<PushSender['send']>(() => Promise.resolve());
 const server = await setUpTestServer({ pushService: { send: sendPush } });
@@ -155,7 +156,7 @@ describe('push messages', () => {
   async function collectPushes(action: () => Promise<unknown>) {
     sendPush.mockClear();
     await action();
-    await vi.waitUntil(() => sendPush.mock.calls.length > 0, 30_000);
+    await waitUntil(() => sendPush.mock.calls.length > 0);
     return sendPush.mock.calls;
   }
 
