@@ -1,10 +1,13 @@
 import type { Page } from '@playwright/test';
+import { getCatalogPlaceId } from '@wayfinch/backend/src/catalog/catalogFiles.ts';
 import { placeDetailSchema } from '@wayfinch/common';
 import type { TestApi } from '../support/createTestServer.ts';
-import { fetchPlan } from '../support/planRequests.ts';
+import { createUser } from '../support/createUser.ts';
+import { createNewStop, fetchPlan } from '../support/planRequests.ts';
+import { postRecommendation, uploadPhoto } from '../support/postRequests.ts';
 import { expect, test } from './support/fixtures.ts';
 import { downloadOpenPlan, openLisbonPlan } from './support/offlineSteps.ts';
-import { openPlansTab, readStopNames } from './support/planSteps.ts';
+import { openNewPlan, openPlansTab, readStopNames } from './support/planSteps.ts';
 import { pressButton } from './support/pressButton.ts';
 
 /** The preview's own bundle needs the network, so only the API is blocked during the reload. */
@@ -90,4 +93,23 @@ test('a downloaded plan works after a cold start in airplane mode', async ({ pag
       .poll(async () => (await fetchPlan(user, plan.id)).stops[0]?.note)
       .toBe('Climb the dome');
   });
+});
+
+test('a downloaded photo shows after a cold start in airplane mode', async ({ page, server }) => {
+  const placeId = getCatalogPlaceId('porto', 'casa-da-musica');
+  const author = await createUser(server);
+  await postRecommendation(author, { placeId, photoIds: [await uploadPhoto(author)] });
+  const stops = [createNewStop({ placeId })];
+  const { plan } = await openNewPlan(page, server, { title: 'A concert in Porto', stops });
+  await downloadOpenPlan(page);
+
+  await restartInAirplaneMode(page, server);
+  await page.getByText(plan.title).click();
+  await page.getByText('Add a note').click();
+  await pressButton(page, 'Details');
+
+  const photo = page.getByAltText(/photo 1 of 1/);
+  await expect
+    .poll(() => photo.evaluate((image: HTMLImageElement) => image.naturalWidth))
+    .toBeGreaterThan(0);
 });

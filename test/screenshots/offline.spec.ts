@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { MAX_OFFLINE_STORAGE_BYTES } from '@wayfinch/common';
+import { MAX_OFFLINE_STORAGE_BYTES, placeDetailPageSchema } from '@wayfinch/common';
 import { test } from '../browser/support/fixtures.ts';
 import {
   downloadOpenPlan,
@@ -78,6 +78,21 @@ test('downloading a plan', async ({ page, server }) => {
   await pressButton(page, 'Details');
   await pressButton(page, 'Open in map');
   await saveWhenVisible(page, 'Directions', 'offline-place-map');
+});
+
+test('a download with missing guides', async ({ page, server }) => {
+  await page.route('**/places/details?*', async (route) => {
+    const response = await route.fetch();
+    const { items, nextCursor } = placeDetailPageSchema.parse(await response.json());
+    const details = items.map((item) => ({ ...item, description: null, descriptionLang: null }));
+    await route.fulfill({ response, json: { items: details, nextCursor } });
+  });
+  await page.route('**/descriptions', (route) =>
+    route.fulfill({ status: 503, json: { error: { code: 'AI_UNAVAILABLE', message: 'Down' } } }),
+  );
+  await openLisbonPlan(page, server);
+  await downloadOpenPlan(page);
+  await saveWhenVisible(page, 'have no guide yet', 'offline-missing-guides');
 });
 
 test('downloads at the storage limits', async ({ page, server }) => {

@@ -57,7 +57,8 @@ test('catalog place', async ({ page, server }) => {
 });
 
 test('imported place with photos', async ({ page, server }) => {
-  const photo = { url: '/images/sample', width: 40, height: 30, credit: 'Sample drawing, CC0' };
+  const post = { id: randomUUID(), authorId: randomUUID() };
+  const photo = { url: '/images/sample', width: 40, height: 30, credit: 'Marta Reis', post };
   await page.route('**/images/sample', (route) =>
     route.fulfill({ contentType: 'image/svg+xml', body: SAMPLE_PHOTO_SVG }),
   );
