@@ -5,7 +5,7 @@ export interface LocalImage {
   height: number;
 }
 
-export interface PickImagesOptions {
+interface PickImagesOptions {
   maxCount: number;
   maxEdgePx: number;
   /** Offers the system's square crop. Requires a `maxCount` of 1. */

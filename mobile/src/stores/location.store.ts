@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AppAdapters } from '../adapters/appAdapters';
 import type { LocationPermissions } from '../adapters/locationSource';
 
-export interface LocationState {
+interface LocationState {
   /** Null until the first read. */
   permissions: LocationPermissions | null;
   lastReading: LocationSample | null;
