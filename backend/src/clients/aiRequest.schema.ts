@@ -22,9 +22,22 @@ const timeConditionFields = {
   dayEndTime: timeSchema.nullable(),
 };
 
+const travelerNeedSchema = z.enum([
+  'wheelchair',
+  'vegetarian',
+  'vegan',
+  'halal',
+  'kosher',
+  'glutenFree',
+  'foodAllergy',
+]);
+export type TravelerNeed = z.infer<typeof travelerNeedSchema>;
+
 const tripRequestSchema = z.object({
   /** In travel order. `name` may carry a qualifier: "Portland, OR". */
   destinations: z.array(z.object({ name: z.string(), dayCount: countSchema.nullable() })),
+  /** The districts that the trip is to stay within. */
+  districtNames: z.array(z.string()),
   isNearUser: z.boolean(),
   /** The length of the whole trip, as requested: it may exceed MAX_ITINERARY_DAY_COUNT. */
   dayCount: countSchema.nullable(),
@@ -36,6 +49,7 @@ const tripRequestSchema = z.object({
   hasChildren: z.boolean(),
   isRainy: z.boolean(),
   isLowBudget: z.boolean(),
+  needs: z.array(travelerNeedSchema),
   pace: paceSchema.nullable(),
   interests: z.array(interestSchema),
   excludedInterests: z.array(interestSchema),
@@ -46,6 +60,7 @@ export type TripRequest = z.infer<typeof tripRequestSchema>;
 
 export const EMPTY_TRIP_REQUEST: TripRequest = {
   destinations: [],
+  districtNames: [],
   isNearUser: false,
   dayCount: null,
   durationMinutes: null,
@@ -58,6 +73,7 @@ export const EMPTY_TRIP_REQUEST: TripRequest = {
   hasChildren: false,
   isRainy: false,
   isLowBudget: false,
+  needs: [],
   pace: null,
   interests: [],
   excludedInterests: [],
@@ -84,11 +100,18 @@ const requestedOperationSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('replacePlace'), placeName: z.string(), newPlaceName: z.string() }),
   z.object({ type: z.literal('removePlace'), placeName: z.string() }),
   z.object({ type: z.literal('movePlace'), placeName: z.string(), dayNumber: z.int() }),
+  z.object({
+    type: z.literal('setVisitTime'),
+    placeName: z.string(),
+    dayNumber: z.int().nullable(),
+    startTime: timeSchema,
+  }),
   z.object({ type: z.literal('addDay'), destinationName: z.string().nullable() }),
   z.object({ type: z.literal('swapDays'), dayNumber: z.int(), otherDayNumber: z.int() }),
   z.object({ type: z.literal('undo') }),
   z.object({ type: z.literal('setPace'), pace: paceSchema }),
   z.object({ type: z.literal('setStartDate'), startDate: dateSchema.nullable() }),
+  z.object({ type: z.literal('addNeeds'), needs: z.array(travelerNeedSchema) }),
   z.object({ type: z.literal('setPartySize'), partySize: countSchema }),
   z.object({
     type: z.literal('setConditions'),

@@ -178,6 +178,34 @@ describe('a trip', () => {
     expect(days.map(({ destinationId }) => destinationId)).toEqual(['sintra', 'lisbon', 'lisbon']);
   });
 
+  it('makes a single day in a nearby destination a day trip', () => {
+    const stays = [
+      { destinationId: 'lisbon', dayCount: 2 },
+      { destinationId: 'sintra', dayCount: 1 },
+    ];
+
+    const { days } = buildItinerary({ stays, destinations, preferences: {} });
+
+    expect(days.map(({ isDayTrip }) => isDayTrip)).toEqual([false, false, true]);
+  });
+
+  it.each([
+    [true, 7],
+    [false, 6],
+  ])(
+    'with isFlexible %s has %i of the 7 days of which Sintra cannot fill its share',
+    (isFlexible, expectedDayCount) => {
+      const stays = [
+        { destinationId: 'sintra', dayCount: 4, isFlexible },
+        { destinationId: 'lisbon', dayCount: 3, isFlexible },
+      ];
+
+      expect(buildItinerary({ stays, destinations, preferences: {} }).days).toHaveLength(
+        expectedDayCount,
+      );
+    },
+  );
+
   it('reports fewer days when the places run out', () => {
     const { days, notices } = buildTrip('sintra', 10);
 

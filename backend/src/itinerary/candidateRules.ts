@@ -16,6 +16,10 @@ export function isRequired({ id }: Candidate, preferences: ItineraryPreferences)
   return preferences.requiredPlaceIds.includes(id);
 }
 
+export function isInFocus({ id }: Candidate, { focusAreas }: ItineraryPreferences): boolean {
+  return focusAreas.some(({ placeIds }) => placeIds.includes(id));
+}
+
 export function isMainSight(candidate: Candidate, preferences: ItineraryPreferences): boolean {
   return candidate.isTopSight || isRequired(candidate, preferences);
 }

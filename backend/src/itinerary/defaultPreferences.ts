@@ -8,6 +8,7 @@ export const DEFAULT_PREFERENCES: ItineraryPreferences = {
   rankedPlaceIds: [],
   requiredPlaceIds: [],
   excludedPlaceIds: [],
+  focusAreas: [],
   origin: null,
   fixedStartTimes: {},
   arrivalTime: null,

@@ -53,6 +53,13 @@ export interface TripConditions {
   isLowBudget: boolean;
 }
 
+/** A district or a borough that the traveler wants to stay within. */
+export interface FocusArea {
+  name: string;
+  destinationId: string;
+  placeIds: string[];
+}
+
 export interface ItineraryPreferences extends TripConditions {
   startDate: CalendarDate | null;
   pace: Pace;
@@ -62,6 +69,8 @@ export interface ItineraryPreferences extends TripConditions {
   rankedPlaceIds: string[];
   requiredPlaceIds: string[];
   excludedPlaceIds: string[];
+  /** The first days in a destination use only its focus areas, for as long as those fill them. */
+  focusAreas: FocusArea[];
   /** The traveler's position: the first day stays near it. */
   origin: Coordinates | null;
   /** The start times that the traveler fixed, by place id. */
@@ -72,6 +81,8 @@ export interface ItineraryPreferences extends TripConditions {
 export interface Stay {
   destinationId: string;
   dayCount: number;
+  /** True when the traveler set only the length of the trip, so that stays may trade days. */
+  isFlexible?: boolean;
 }
 
 /** The scheduling fields of a plan's stop. A null `legTravelMode` means walking. */
@@ -104,11 +115,17 @@ export type ItineraryNotice =
   | { type: 'fewerDays'; destinationId: string; requestedDayCount: number; dayCount: number }
   /** A required, added or moved place that is not where it was asked for. */
   | { type: 'placeNotScheduled'; placeId: string; cause: UnscheduledCause }
+  /** The place is closed at `startTime`, or that lies outside the hours of the day. */
+  | { type: 'visitTimeNotSet'; placeId: string; startTime: LocalTime }
   /** A top sight that is closed on every day of the stay. */
   | { type: 'topSightClosed'; placeId: string }
   | { type: 'dayTrip'; dayNumber: number; destinationId: string }
   /** The day has no stops: nothing is open within its hours, as after a late arrival. */
   | { type: 'emptyDay'; dayNumber: number }
+  /** The day has sights outside the focus areas `names`, whose own places ran out. */
+  | { type: 'outsideFocus'; dayNumber: number; names: string[] }
+  /** A revision removed every sight of the day, and no unused one fits. */
+  | { type: 'dayNotRefilled'; dayNumber: number }
   /** No eatery is near the route or unused, so the day leaves time for the meal. */
   | { type: 'mealNotScheduled'; dayNumber: number; mealType: MealType }
   | { type: 'revisionNotApplied'; operation: RevisionOperation; cause: RevisionFailureCause };
@@ -149,6 +166,9 @@ export type RevisionOperation =
   | { type: 'swapPlace'; placeId: string; kind: PlaceKind | null }
   | { type: 'addPlace'; placeId: string; dayNumber: number | null }
   | { type: 'removePlace'; placeId: string }
+  /** Replaces those of the places that are scheduled, and keeps the others from being added. */
+  | { type: 'excludePlaces'; placeIds: string[] }
+  | { type: 'setVisitTime'; placeId: string; dayNumber: number | null; startTime: LocalTime }
   | { type: 'movePlace'; placeId: string; dayNumber: number }
   /** A null `destinationId` extends the last stay. */
   | { type: 'addDay'; destinationId: string | null }

@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit';
 import { isEligible } from './candidateRules.ts';
 import type { DayContext } from './day/dayContext.ts';
+import { listSights } from './day/visits.ts';
 import type {
   Candidate,
   ItineraryDay,
@@ -50,14 +51,26 @@ export function listPlaceNotices(
     });
 }
 
-export function listDayNotices(day: ItineraryDay, { mealTypes }: DayContext): ItineraryNotice[] {
+function listFocusNotices(day: ItineraryDay, { preferences }: DayContext): ItineraryNotice[] {
+  const areas = preferences.focusAreas.filter((area) => area.destinationId === day.destinationId);
+  const expectedIds = [
+    ...areas.flatMap(({ placeIds }) => placeIds),
+    ...preferences.requiredPlaceIds,
+  ];
+  const isOutside = listSights(day.stops).some(({ placeId }) => !expectedIds.includes(placeId));
+  if (areas.length === 0 || !isOutside) return [];
+  return [{ type: 'outsideFocus', dayNumber: day.dayNumber, names: areas.map(({ name }) => name) }];
+}
+
+export function listDayNotices(day: ItineraryDay, context: DayContext): ItineraryNotice[] {
   const { dayNumber, destinationId, stops } = day;
   if (stops.length === 0) return [{ type: 'emptyDay', dayNumber }];
 
-  const mealNotices = mealTypes
+  const mealNotices = context.mealTypes
     .filter((mealType) => stops.every((stop) => stop.mealType !== mealType))
     .map((mealType): ItineraryNotice => ({ type: 'mealNotScheduled', dayNumber, mealType }));
-  return day.isDayTrip
-    ? [{ type: 'dayTrip', dayNumber, destinationId }, ...mealNotices]
-    : mealNotices;
+  const areaNotices: ItineraryNotice[] = day.isDayTrip
+    ? [{ type: 'dayTrip', dayNumber, destinationId }]
+    : listFocusNotices(day, context);
+  return [...areaNotices, ...mealNotices];
 }

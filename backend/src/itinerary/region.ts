@@ -2,9 +2,12 @@ import { tzOffset } from '@date-fns/tz';
 import {
   computeDistanceM,
   createScheduleRangeLookup,
+  estimateTravelLeg,
   getLocalDateTime,
   type CalendarDate,
+  type Coordinates,
   type OpeningRange,
+  type TravelLeg,
 } from '@wayfinch/common';
 import { clamp, median, memoize } from 'es-toolkit';
 import { getTimes } from 'suncalc';
@@ -21,6 +24,7 @@ export interface Region extends ItineraryDestination {
   /** The unit of "near": a walk in an old town, a short drive in a national park. */
   areaRadiusM: number;
   getOpeningRanges: (candidate: Candidate, date: CalendarDate | null) => OpeningRange[] | null;
+  getLegs: (from: Coordinates) => (to: Coordinates) => { walk: TravelLeg; ride: TravelLeg };
   getSunsetMinute: (date: CalendarDate | null) => number;
 }
 
@@ -87,6 +91,12 @@ function createRegion(destination: ItineraryDestination): Region {
     ...destination,
     candidates,
     areaRadiusM: computeAreaRadiusM(candidates),
+    getLegs: memoize((from: Coordinates) =>
+      memoize((to: Coordinates) => ({
+        walk: estimateTravelLeg(from, to, 'walk'),
+        ride: estimateTravelLeg(from, to, destination.longLegTravelMode),
+      })),
+    ),
     getSunsetMinute: memoize((date: CalendarDate | null) => computeSunsetMinute(destination, date)),
     getOpeningRanges: (candidate, date) => getRangeLookup(date)(candidate.openingIntervals),
   };

@@ -39,6 +39,8 @@ describe.each<RevisionOperation>([
   { type: 'swapPlace', placeId: MONASTERY_ID, kind: 'outdoors' },
   { type: 'addPlace', placeId: 'lisbon/ajuda-palace', dayNumber: null },
   { type: 'removePlace', placeId: MONASTERY_ID },
+  { type: 'excludePlaces', placeIds: [MONASTERY_ID] },
+  { type: 'setVisitTime', placeId: MONASTERY_ID, dayNumber: null, startTime: '15:00' },
   { type: 'addDay', destinationId: null },
   { type: 'removeDay', dayNumber: 2 },
   { type: 'setConditions', conditions: { departureTime: '16:00' }, dayNumber: null },
@@ -142,6 +144,47 @@ it('replaces outdoor sights on a rainy day', () => {
   });
 
   expect(uniq(listPlaces(days.slice(0, 1)).map(({ isIndoor }) => isIndoor))).toEqual([true]);
+});
+
+it('starts a visit at the time of its ticket', () => {
+  const { days } = applyOperation({
+    type: 'setVisitTime',
+    placeId: MONASTERY_ID,
+    dayNumber: null,
+    startTime: '10:00',
+  });
+
+  const step = listSteps(days).find(({ stop }) => stop.placeId === MONASTERY_ID);
+  expect(step?.startMinute).toBe(10 * 60);
+});
+
+it('refuses a visit time outside the opening hours', () => {
+  const change = { placeId: MONASTERY_ID, startTime: '21:00' };
+
+  expect(applyOperation({ type: 'setVisitTime', dayNumber: null, ...change })).toEqual({
+    ...original,
+    notices: [{ type: 'visitTimeNotSet', ...change }],
+  });
+});
+
+it('chooses a new lunch for a day that loses its area', () => {
+  const placeIds = destinations
+    .flatMap(({ candidates }) => candidates)
+    .filter(({ lng, mealTypes }) => lng < -9.18 && mealTypes.length === 0)
+    .map(({ id }) => id);
+
+  const { days } = applyOperation({ type: 'excludePlaces', placeIds });
+
+  expect(listPlaces(days).map(({ district }) => district)).not.toContain('Belém');
+});
+
+it('reports a day that cannot be refilled', () => {
+  const placeIds = destinations.flatMap(({ candidates }) => candidates.map(({ id }) => id));
+
+  expect(applyOperation({ type: 'excludePlaces', placeIds }).notices).toContainEqual({
+    type: 'dayNotRefilled',
+    dayNumber: 2,
+  });
 });
 
 it('moves a place to another day', () => {

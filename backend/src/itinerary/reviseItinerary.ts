@@ -1,12 +1,13 @@
 import type { Itinerary, ReviseItineraryInput, RevisionOperation } from './itinerary.types.ts';
 import { addDay, removeDay, setStartDate, swapDays } from './revision/calendarOperations.ts';
+import { excludePlaces } from './revision/excludePlaces.ts';
 import {
   decreaseInterest,
   excludeInterest,
   increaseInterest,
 } from './revision/interestOperations.ts';
 import { fillDay, lightenDay, setPace } from './revision/paceOperations.ts';
-import { removePlace, schedulePlace, swapPlace } from './revision/placeOperations.ts';
+import { removePlace, schedulePlace, setVisitTime, swapPlace } from './revision/placeOperations.ts';
 import {
   addNotices,
   createRevisionState,
@@ -39,6 +40,10 @@ function runOperation(state: RevisionState, operation: RevisionOperation): Revis
       return schedulePlace(state, operation);
     case 'removePlace':
       return removePlace(state, operation.placeId);
+    case 'excludePlaces':
+      return excludePlaces(state, operation.placeIds);
+    case 'setVisitTime':
+      return setVisitTime(state, operation);
     case 'addDay':
       return addDay(state, operation.destinationId);
     case 'removeDay':

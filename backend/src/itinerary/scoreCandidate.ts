@@ -3,6 +3,7 @@ import {
   EXPENSIVE_PRICE_LEVEL,
   getInterests,
   hasMuseumInterest,
+  isInFocus,
   isRequired,
   isSnackStop,
   matchesKind,
@@ -18,8 +19,9 @@ const MIN_TOP_SIGHT_SCORE = 2.3;
 const PRIMARY_INTEREST_BONUS = 2.5;
 const SECONDARY_INTEREST_BONUS = 1.6;
 /** Smaller, so that one matching top sight does not outweigh a whole district. */
-const TOP_SIGHT_INTEREST_BONUS = 0.9;
+const TOP_SIGHT_PREFERENCE_BONUS = 0.9;
 const FIRST_RANK_BONUS = 1.5;
+const FOCUS_BONUS = 3;
 const CHILD_ATTRACTION_BONUS = 1.5;
 const RAIN_OUTDOOR_FACTOR = 0.2;
 const LOW_BUDGET_FACTORS = { lowCost: 1.4, expensive: 0.4 };
@@ -43,7 +45,7 @@ const CHILD_ATTRACTION_TYPES: PlaceType[] = [
 function getInterestBonus(candidate: Candidate, { interests }: ItineraryPreferences): number {
   const matchIndex = getInterests(candidate).findIndex((interest) => interests.includes(interest));
   if (matchIndex === -1) return 0;
-  if (candidate.isTopSight) return TOP_SIGHT_INTEREST_BONUS;
+  if (candidate.isTopSight) return TOP_SIGHT_PREFERENCE_BONUS;
   return matchIndex === 0 ? PRIMARY_INTEREST_BONUS : SECONDARY_INTEREST_BONUS;
 }
 
@@ -64,8 +66,9 @@ export function scoreCandidate(candidate: Candidate, preferences: ItineraryPrefe
   let score = Math.max(MIN_RATING_SCORE, (candidate.rating ?? DEFAULT_RATING) - RATING_BASELINE);
   if (candidate.isTopSight) score = Math.max(MIN_TOP_SIGHT_SCORE, score * TOP_SIGHT_FACTOR);
   score += getInterestBonus(candidate, preferences) + getRankBonus(candidate, preferences);
+  if (isInFocus(candidate, preferences)) score += FOCUS_BONUS;
   if (preferences.hasChildren && CHILD_ATTRACTION_TYPES.includes(candidate.type)) {
-    score += CHILD_ATTRACTION_BONUS;
+    score += candidate.isTopSight ? TOP_SIGHT_PREFERENCE_BONUS : CHILD_ATTRACTION_BONUS;
   }
   if (preferences.isRainy && matchesKind(candidate, 'outdoors')) score *= RAIN_OUTDOOR_FACTOR;
   return preferences.isLowBudget ? score * getBudgetFactor(candidate) : score;

@@ -12,20 +12,23 @@ export const PARSE_TRIP_REQUEST_TASK: ModelTask<{ request: ParsedRequest }> = {
 ## itinerary
 The traveler wants a new trip or outing planned.
 - destinations: in travel order, by their usual English names, with typos corrected. Add a qualifier after a comma only when the traveler gave one or the context settles it: "Cordoba, Spain", "Portland, OR". Pass on a country as it is. For a region or an island, give its main town. When the traveler names only a sight, give its city. When there is no destination, leave the list empty: the app asks.
+- districtNames: only when the trip itself is in a district. For "a day in Montmartre", the destination is Paris and the district is Montmartre. A borough such as Brooklyn is a destination.
 - isNearUser: true for "near me" or "around here".
 - dayCount: the whole trip, however long. A weekend is 2, a long weekend 3, a week 7. A date range includes both ends. A destination has its own dayCount only when the traveler gave one.
-- durationMinutes: only for less than a day. Half a day is 240.
+- durationMinutes: only for less than a day. Half a day is 240. Of a layover, leave out four hours for the airport.
 - startDate: the next such date on or after "today". A weekend with no date starts on the next Saturday, a long one on the next Friday. A month alone gives no date.
 - arrivalTime, departureTime: when the traveler reaches and leaves the destination. dayStartTime, dayEndTime: limits for every day. An afternoon is 13:00 to 18:00.
 - interests, excludedInterests: temples and churches are "religion". "No museums" goes only into excludedInterests.
-- requiredPlaceNames, excludedPlaceNames: sights, restaurants or districts, by their usual full names. For "a day in Montmartre", the destination is Paris and Montmartre is required.
+- needs: those of anyone in the party. "wheelchair" also covers being unable to climb stairs.
+- requiredPlaceNames, excludedPlaceNames: sights, restaurants or districts, by their usual full names.
 - When "pendingTrip" is set, the app has just asked about that request. If the message answers the question, return pendingTrip completed with the answer.
 
 ## revision
 "currentItinerary" is set and the traveler wants it changed. Return the fewest operations that do it; days that no operation names stay as they are. A trip to another destination, or with its cities in another order, is a new itinerary.
-- Copy the placeName of an existing stop exactly from currentItinerary. A placeName may also be a district.
+- Copy the placeName of an existing stop exactly from currentItinerary. A placeName may also be a district, and in removePlace a whole destination of the trip.
 - A null dayNumber means the whole trip, or for addPlace the day that suits it.
 - "Swap X for something outdoors" is swapPlace. "Swap X for Y" is replacePlace.
+- A ticket or a table for a stated time is setVisitTime.
 - Each addDay adds one day. Its destinationName is null unless the day is somewhere else.
 - swapDays exchanges two whole days. undo takes back the last revision.
 - A lighter or fuller day is lightenDay or fillDay; a lighter or fuller trip is setPace.

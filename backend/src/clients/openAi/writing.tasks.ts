@@ -14,7 +14,7 @@ export const SUGGEST_PLACES_TASK: ModelTask<PlaceRanking> = {
   maxCompletionTokens: 12_000,
   instructions: `Choose about "placeCount" places in "destination" for the traveler's "trip" and "message", best first. The app assigns days and times, so give neither.
 
-- Lead with the stated interests, keep the top sights, and include places for lunch and dinner. Respect the exclusions, children, rain and budget, and wishes that appear only in the message.
+- Lead with the stated interests, keep the top sights, and include places for lunch and dinner. Respect the exclusions, children, rain, budget and needs, and wishes that appear only in the message. Keep to "districtNames" where it has any. Never state that a place is accessible or suits a diet.
 - Prefer "candidates". Copy a candidate's name exactly, untranslated, and leave category, lat and lng null.
 - Add a place of your own only when the candidates are too few, or miss something that the traveler asked for. It must be a real, specific place inside the destination that you are sure still exists. Give its usual name and a category. Give lat and lng only if you know them to within a few hundred meters.
 - reason: why this traveler would go, in 3 to 8 words with no final period, such as "Roofless Gothic arches".

@@ -4,6 +4,7 @@ import { getVarietyFactor } from '../scoreCandidate.ts';
 import type { DayContext } from './dayContext.ts';
 import { getSightMinutes, insertCandidate } from './insertVisit.ts';
 import { getRouteCost } from './routeCost.ts';
+import { isOverlong } from './routeLength.ts';
 import {
   getRadiiFromRoute,
   isNearRoute,
@@ -60,6 +61,7 @@ export function addBestSight(
     if (!isRequestedNearby && !isWithinRange(candidate, route, context)) continue;
     const insertion = insertCandidate(route, candidate, context);
     if (!insertion || insertion.cost > maxCost) continue;
+    if (!isRequested && isOverlong(insertion.route, route, context)) continue;
     const gain = value / (1 + Math.max(0, insertion.cost - currentCost));
     if (gain > bestGain) [bestRoute, bestGain] = [insertion.route, gain];
   }

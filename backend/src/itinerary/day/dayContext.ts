@@ -36,12 +36,17 @@ export function getProximityFactor(distanceM: number, { areaRadiusM }: Region): 
   return 1 / (1 + (distanceM / areaRadiusM) ** 2);
 }
 
+function createScoreLookup(preferences: ItineraryPreferences): DayContext['getScore'] {
+  return memoize((candidate: Candidate) => scoreCandidate(candidate, preferences));
+}
+
 /** Returns one context for each day of the whole trip. */
 export function createDayContexts(
   outlines: DayOutline[],
   tripPreferences: ItineraryPreferences,
   getRegion: RegionLookup,
 ): DayContext[] {
+  const getTripScore = createScoreLookup(tripPreferences);
   return outlines.map(({ destinationId, isDayTrip, pace, conditions }, dayIndex) => {
     const preferences = { ...tripPreferences, ...conditions, pace };
     const region = getRegion(destinationId);
@@ -55,8 +60,8 @@ export function createDayContexts(
         ? computeDistanceM(getRegion(previousBase.destinationId), region)
         : 0,
     });
-    const getOriginFactor = (candidate: Candidate) =>
-      origin ? getProximityFactor(computeDistanceM(origin, candidate), region) : 1;
+    const hasOwnConditions = Object.keys(conditions).length > 0;
+    const getScore = hasOwnConditions ? createScoreLookup(preferences) : getTripScore;
     return {
       ...window,
       outline: { destinationId, isDayTrip, pace, conditions },
@@ -69,10 +74,10 @@ export function createDayContexts(
       mealTypes: listWindowMealTypes(window),
       sunsetMinute: region.getSunsetMinute(date),
       origin,
-      getScore: memoize(
-        (candidate: Candidate) =>
-          scoreCandidate(candidate, preferences) * getOriginFactor(candidate),
-      ),
+      getScore: origin
+        ? (candidate) =>
+            getScore(candidate) * getProximityFactor(computeDistanceM(origin, candidate), region)
+        : getScore,
     };
   });
 }

@@ -1,5 +1,4 @@
 import {
-  estimateTravelLeg,
   findVisitConflict,
   getLegMinutes,
   getVisitStartMinute,
@@ -34,9 +33,8 @@ export interface RouteStep {
 function chooseLeg(from: Coordinates, to: Coordinates, context: DayContext): TravelLeg {
   const { hasChildren, isRainy } = context.preferences;
   const maxDistanceM = MAX_WALK_DISTANCE_M[hasChildren || isRainy ? 'reduced' : 'usual'];
-  const walk = estimateTravelLeg(from, to, 'walk');
-  if (walk.distanceM <= maxDistanceM) return walk;
-  return estimateTravelLeg(from, to, context.region.longLegTravelMode);
+  const { walk, ride } = context.region.getLegs(from)(to);
+  return walk.distanceM <= maxDistanceM ? walk : ride;
 }
 
 function isLunchBreakTime(minute: number, nextVisit: Visit): boolean {

@@ -1,14 +1,18 @@
+import type { LocalTime } from '@wayfinch/common';
 import { sortBy, zip } from 'es-toolkit';
 import { isRequired, matchesKind } from '../candidateRules.ts';
 import { addMeal } from '../day/addMeal.ts';
 import { addBestSight } from '../day/addSights.ts';
 import type { DayContext } from '../day/dayContext.ts';
 import { getRadiiFromRoute } from '../day/routeProximity.ts';
-import { insertCandidate, isVisitable } from '../day/insertVisit.ts';
-import type { Route } from '../day/visits.ts';
+import { insertCandidate, isVisitable, isWithinLimits } from '../day/insertVisit.ts';
+import { orderRoute } from '../day/orderRoute.ts';
+import { computeRouteSteps } from '../day/routeStep.ts';
+import { listSights, listVisits, type Route } from '../day/visits.ts';
 import type { Candidate, PlaceKind } from '../itinerary.types.ts';
 import { getUnscheduledCause } from '../notices.ts';
 import { editDays } from './editDays.ts';
+import { excludePlaces } from './excludePlaces.ts';
 import { findCandidate, removeVisits, restoreRoute } from './restoreRoute.ts';
 import {
   addNotices,
@@ -16,6 +20,7 @@ import {
   findDayOfPlace,
   listContexts,
   requirePlace,
+  updatePreferences,
   type RevisionResult,
   type RevisionState,
 } from './revisionState.ts';
@@ -34,6 +39,19 @@ function removeFromDay(state: RevisionState, placeId: string): RevisionState {
   );
 }
 
+/** Keeps the order of `route` if it can. Returns null when no order has time for `candidate`. */
+function fitIntoRoute(route: Route, candidate: Candidate, context: DayContext): Route | null {
+  const insertion = insertCandidate(route, candidate, context);
+  if (insertion) return insertion.route;
+
+  const reorderedRoutes = listVisits(candidate, context)
+    .filter(({ mealType }) => !mealType || route.every((visit) => visit.mealType !== mealType))
+    .map((visit) => [...route, visit])
+    .filter((extendedRoute) => isWithinLimits(extendedRoute, context))
+    .map((extendedRoute) => orderRoute(extendedRoute, context));
+  return reorderedRoutes.find((reordered) => computeRouteSteps(reordered, context)) ?? null;
+}
+
 /** Makes room by removing one visit if that is enough, or else the least valuable ones. */
 function forceIntoRoute(route: Route, candidate: Candidate, context: DayContext): Route | null {
   const optionalMeals = route.filter(
@@ -46,12 +64,9 @@ function forceIntoRoute(route: Route, candidate: Candidate, context: DayContext)
     ...optionalVisits.map((_, index) => optionalVisits.slice(0, index + 1)),
   ];
   for (const removedVisits of removalOptions) {
-    const insertion = insertCandidate(
-      removeVisits(route, removedVisits, context),
-      candidate,
-      context,
-    );
-    if (insertion) return insertion.route;
+    const reducedRoute = removeVisits(route, removedVisits, context);
+    const extendedRoute = fitIntoRoute(reducedRoute, candidate, context);
+    if (extendedRoute) return extendedRoute;
   }
   return null;
 }
@@ -94,8 +109,29 @@ export function schedulePlace(
   return addNotices(state, [{ type: 'placeNotScheduled', placeId, cause }]);
 }
 
+/** Fixes the start of the visit, as for a timed ticket, and arranges the day around it. */
+export function setVisitTime(
+  state: RevisionState,
+  {
+    placeId,
+    dayNumber,
+    startTime,
+  }: { placeId: string; dayNumber: number | null; startTime: LocalTime },
+): RevisionResult {
+  const targetDayNumber = dayNumber ?? findDayOfPlace(state, placeId)?.dayNumber ?? null;
+  const fixedStartTimes = { ...state.preferences.fixedStartTimes, [placeId]: startTime };
+  const timedState = updatePreferences(removeFromDay(state, placeId), { fixedStartTimes });
+  const result = schedulePlace(timedState, { placeId, dayNumber: targetDayNumber });
+  if (typeof result === 'string' || findDayOfPlace(result, placeId)) return result;
+  return addNotices(state, [{ type: 'visitTimeNotSet', placeId, startTime }]);
+}
+
+/** Leaves the freed time free, unless the place was the only sight of its day. */
 export function removePlace(state: RevisionState, placeId: string): RevisionResult {
-  if (!findDayOfPlace(state, placeId)) return 'placeNotFound';
+  const day = findDayOfPlace(state, placeId);
+  if (!day) return 'placeNotFound';
+  const isOnlySight = listSights(day.stops).every((stop) => stop.placeId === placeId);
+  if (isOnlySight) return excludePlaces(state, [placeId]);
   return removeFromDay(excludePlace(state, placeId), placeId);
 }
 

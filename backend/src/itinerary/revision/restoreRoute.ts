@@ -18,12 +18,17 @@ export function findCandidate(state: CandidateSource, placeId: string): Candidat
   return undefined;
 }
 
+function getCandidate(state: CandidateSource, placeId: string): Candidate {
+  const candidate = findCandidate(state, placeId);
+  if (!candidate) throw new RangeError(`destinations has no candidate with id ${placeId}`);
+  return candidate;
+}
+
 export function scheduleDay(state: CandidateSource, { stops, startTime, date }: ItineraryDay) {
-  const stopsWithPlaces = stops.map((stop) => {
-    const place = findCandidate(state, stop.placeId);
-    if (!place) throw new RangeError(`destinations has no candidate with id ${stop.placeId}`);
-    return { ...stop, place };
-  });
+  const stopsWithPlaces = stops.map((stop) => ({
+    ...stop,
+    place: getCandidate(state, stop.placeId),
+  }));
   return computeDaySchedule({ stops: stopsWithPlaces, startTime, date, travelMode: 'walk' });
 }
 
@@ -49,9 +54,10 @@ export function removeVisits(route: Route, removedVisits: Visit[], context: DayC
 
 /** Turns the stops of `day` back into a feasible route. */
 export function restoreRoute(state: RevisionState, day: ItineraryDay, context: DayContext): Route {
-  const route = scheduleDay(state, day).steps.map(({ stop }) => ({
-    ...createVisit(stop.place, stop.mealType, context),
-    durationMinutes: stop.durationMinutes,
-  }));
+  const route = day.stops.map(({ placeId, mealType, durationMinutes }) => {
+    const candidate =
+      context.region.candidates.find(({ id }) => id === placeId) ?? getCandidate(state, placeId);
+    return { ...createVisit(candidate, mealType, context), durationMinutes };
+  });
   return repairRoute(route, context);
 }

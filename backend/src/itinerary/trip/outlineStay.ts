@@ -33,6 +33,14 @@ function findDayTripDestination(
   });
 }
 
+/** One day in a destination near the previous stay needs no change of hotel. */
+function isDayTripStay(stay: Stay, { stays, getRegion }: SchedulingRequest): boolean {
+  const base = stays[stays.indexOf(stay) - 1];
+  if (stay.dayCount !== 1 || !base || base.dayCount < 2) return false;
+  const region = getRegion(stay.destinationId);
+  return listDayTripDestinations(getRegion(base.destinationId), [region]).length > 0;
+}
+
 /** Returns where each day of `stay` is spent. */
 export function outlineStay(
   stay: Stay,
@@ -52,7 +60,7 @@ export function outlineStay(
     return (
       findLockedDay(dayIndex) ?? {
         destinationId: isDayTrip ? dayTripDestination.id : stay.destinationId,
-        isDayTrip,
+        isDayTrip: isDayTrip || isDayTripStay(stay, request),
         pace: request.preferences.pace,
         conditions: {},
       }

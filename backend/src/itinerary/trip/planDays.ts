@@ -6,12 +6,14 @@ import { addSights } from '../day/addSights.ts';
 import type { DayContext } from '../day/dayContext.ts';
 import { insertCandidate } from '../day/insertVisit.ts';
 import { orderRoute } from '../day/orderRoute.ts';
+import { isOverlong } from '../day/routeLength.ts';
 import { getNearestDistanceM, isNearRoute } from '../day/routeProximity.ts';
 import { listSights, type Route } from '../day/visits.ts';
 import type { Candidate } from '../itinerary.types.ts';
 import { getVarietyFactor } from '../scoreCandidate.ts';
 import { assignDates, groupEquivalentDays } from './assignDates.ts';
-import { selectAreas, type Area } from './selectAreas.ts';
+import type { Area } from './compactAreas.ts';
+import { selectAreas } from './selectAreas.ts';
 
 /** These sights are scheduled before any meal, so that no eatery takes their time. */
 const CORE_SIGHT_COUNT = 2;
@@ -41,7 +43,7 @@ function createDrafts(candidates: Candidate[], contexts: DayContext[]): DayDraft
   return drafts;
 }
 
-function listUnused(candidates: Candidate[], drafts: DayDraft[]): Candidate[] {
+export function listUnused(candidates: Candidate[], drafts: DayDraft[]): Candidate[] {
   const unused = new Set(candidates);
   for (const { route } of drafts) {
     for (const { candidate } of route) unused.delete(candidate);
@@ -87,10 +89,11 @@ function addToNearestDay(candidate: Candidate, drafts: DayDraft[], maxSightCount
     const isOptional = !isRequired(candidate, draft.context.preferences);
     if (isOptional && listSights(draft.route).length >= maxSightCount) return;
     const insertion = insertCandidate(draft.route, candidate, draft.context);
-    if (insertion) {
-      draft.route = insertion.route;
-      return;
-    }
+    if (!insertion) continue;
+    const isMinor = isOptional && !candidate.isTopSight;
+    if (isMinor && isOverlong(insertion.route, draft.route, draft.context)) continue;
+    draft.route = insertion.route;
+    return;
   }
 }
 

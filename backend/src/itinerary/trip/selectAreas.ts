@@ -1,12 +1,13 @@
 import { computeDistanceM } from '@wayfinch/common';
-import { difference, maxBy, mean, pull, sumBy, without } from 'es-toolkit';
+import { difference, maxBy, mean, without } from 'es-toolkit';
 import { isAttraction, isEligible, matchesInterests } from '../candidateRules.ts';
-import { getNearestDistanceM, isNearStops } from '../day/routeProximity.ts';
+import { isNearStops } from '../day/routeProximity.ts';
 import { getProximityFactor, type DayContext } from '../day/dayContext.ts';
 import { isVisitable } from '../day/insertVisit.ts';
 import type { Candidate } from '../itinerary.types.ts';
 import type { SightLimits } from '../paceLimits.ts';
 import { getVarietyFactor } from '../scoreCandidate.ts';
+import { compactAreas, sumMinutes, type Area } from './compactAreas.ts';
 
 const MAX_ANCHOR_COUNT = 6;
 /** An anchor scores at least this share of the best unused sight. */
@@ -17,23 +18,14 @@ const SIGHTSEEING_SHARE = 0.7;
 const EQUAL_SHARE_TOLERANCE = 1.1;
 /** Scarce sights make fewer days rather than days below this share of the pace. */
 const MIN_PACE_SHARE = 0.7;
-/** A sight moves to another area that is nearer by this factor. */
-const RELOCATION_DISTANCE_RATIO = 3;
 /** Favors matches of the stated interests until they are half of a day's sights. */
 const MISSING_INTEREST_FACTOR = 4;
 const MAX_NEIGHBOR_COUNT = 20;
-
-/** Sights that lie together and fill one day, the most important first. */
-export type Area = Candidate[];
 
 interface Neighbor {
   candidate: Candidate;
   /** The distance to each member of the area that is being grown. */
   distancesM: number[];
-}
-
-function sumMinutes(candidates: Candidate[]): number {
-  return sumBy(candidates, ({ durationMinutes }) => durationMinutes);
 }
 
 function getAreaLimits(sights: Candidate[], dayCount: number, context: DayContext): SightLimits {
@@ -129,25 +121,6 @@ function selectBestArea(sights: Candidate[], limits: SightLimits, context: DayCo
   return maxBy(options, ({ value }) => value)?.area ?? [];
 }
 
-/** A late area may hold a sight that lies within an earlier one, which still has room for it. */
-function relocateOutliers(areas: Area[], limits: SightLimits): void {
-  for (const area of areas) {
-    for (const sight of area.slice(1)) {
-      const maxDistanceM =
-        getNearestDistanceM(sight, without(area, sight)) / RELOCATION_DISTANCE_RATIO;
-      const nearerArea = areas.find(
-        (other) =>
-          other.length < limits.maxSightCount &&
-          sumMinutes([...other, sight]) <= limits.maxSightMinutes &&
-          getNearestDistanceM(sight, other) < maxDistanceM,
-      );
-      if (!nearerArea) continue;
-      pull(area, [sight]);
-      nearerArea.push(sight);
-    }
-  }
-}
-
 /** Returns one area for each of `contexts`, which differ only in date; the best area first. */
 export function selectAreas(candidates: Candidate[], contexts: DayContext[]): Area[] {
   let sights = candidates.filter((candidate) =>
@@ -164,6 +137,5 @@ export function selectAreas(candidates: Candidate[], contexts: DayContext[]): Ar
     sights = difference(sights, area);
     return area;
   });
-  if (contexts[0]) relocateOutliers(areas, contexts[0].limits);
-  return areas;
+  return contexts[0] ? compactAreas(areas, contexts[0]) : areas;
 }

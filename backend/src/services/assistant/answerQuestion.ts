@@ -32,6 +32,13 @@ async function listAreasNamed(database: Database, name: string): Promise<Area[]>
   return 'area' in resolution ? [resolution.area] : [];
 }
 
+/** A borough has no guide of its own, so the catalog destination around it answers for it. */
+async function findGuidedArea(database: Database, area: Area): Promise<Area> {
+  if (area.destinationId !== null) return area;
+  const enclosingArea = await findAreaAt(database, area);
+  return enclosingArea?.destinationId ? enclosingArea : area;
+}
+
 async function listQuestionAreas(
   database: Database,
   conversation: Conversation,
@@ -42,7 +49,12 @@ async function listQuestionAreas(
     const area = await findAreaAt(database, origin);
     return area ? [area] : [];
   }
-  if (names.length === 0) return conversation.areas;
+  if (names.length === 0) {
+    const areas = await Promise.all(
+      conversation.areas.map((area) => findGuidedArea(database, area)),
+    );
+    return removeDuplicateAreas(areas);
+  }
 
   const areasByName = await Promise.all(
     names.slice(0, MAX_AREA_COUNT).map((name) => listAreasNamed(database, name)),

@@ -1,7 +1,8 @@
 import type { Area, Itinerary, Plan, ReplyChip, Suggestion } from '@wayfinch/common';
 import type { ConversationTurn, ItineraryOutline } from '../../clients/aiClient.ts';
-import type { TripRequest } from '../../clients/aiRequest.schema.ts';
+import { EMPTY_TRIP_REQUEST, type TripRequest } from '../../clients/aiRequest.schema.ts';
 import type { TripState } from '../../database/tables/assistant.tables.ts';
+import { DEFAULT_PREFERENCES } from '../../itinerary/defaultPreferences.ts';
 import {
   findLatestItineraryTurn,
   findTurnByReplyId,
@@ -51,8 +52,12 @@ export function getItineraryOutline({ itinerary, stops }: CurrentTrip): Itinerar
 
 function readStoredTrip(turn: Turn | undefined): CurrentTrip | null {
   if (!turn?.state?.trip || !turn.content?.itinerary) return null;
+  // A state that an earlier version stored lacks the newer fields.
+  const { request, areas, itinerary } = turn.state.trip;
   return {
-    ...turn.state.trip,
+    request: { ...EMPTY_TRIP_REQUEST, ...request },
+    areas,
+    itinerary: { ...itinerary, preferences: { ...DEFAULT_PREFERENCES, ...itinerary.preferences } },
     messageId: turn.replyId,
     previousMessageId: turn.content.itinerary.previousMessageId,
     chips: turn.content.chips,
@@ -78,7 +83,7 @@ function readOpenQuestion(
 
   const request = lastTurn.state?.request;
   return {
-    pendingTrip: request?.kind === 'itinerary' ? request.trip : null,
+    pendingTrip: request?.kind === 'itinerary' ? { ...EMPTY_TRIP_REQUEST, ...request.trip } : null,
     offeredAnswers: lastTurn.replyChips,
   };
 }

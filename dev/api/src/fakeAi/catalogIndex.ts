@@ -2,6 +2,7 @@ import type { Database } from '@wayfinch/backend/src/database/database.ts';
 import { listDayTripDestinations } from '@wayfinch/backend/src/itinerary/dayTrips.ts';
 import { listDestinationOutlines } from '@wayfinch/backend/src/models/destination.model.ts';
 import { listCandidatePlaces } from '@wayfinch/backend/src/models/place.model.ts';
+import { listDistrictNames } from '@wayfinch/backend/src/services/assistant/trips/districtPlaces.ts';
 import {
   createDestinationArea,
   listDestinationNames,
@@ -51,7 +52,7 @@ export async function loadCatalogIndex(database: Database): Promise<CatalogIndex
     for (const { name, localName, alternateNames, district, isTopSight } of candidates) {
       const place = { name, district, isTopSight, destinationName: destination.name };
       addPlace(index.placesByAlias, [name, localName, ...alternateNames], place);
-      addPlace(index.placesByDistrict, [district], place);
+      addPlace(index.placesByDistrict, listDistrictNames(district), place);
     }
   }
   return index;

@@ -24,6 +24,7 @@ import {
   TRIP_WISH_PHRASES,
   UNSUPPORTED_TOPIC_PHRASES,
 } from './vocabulary/questions.ts';
+import { BOOKING_PHRASES } from './vocabulary/revisions.ts';
 
 /** A longer question with no destination is about travel in general. */
 const MAX_SHORT_QUESTION_WORD_COUNT = 8;
@@ -65,10 +66,9 @@ function isQuestion(message: Message, trip: TripRequest): boolean {
     );
   }
   if (hasLength(trip) || PLANNING_PHRASES.test(message.text)) return false;
-  return (
-    (asksForFacts(message) && !trip.isRainy && !trip.isLowBudget) ||
-    LIST_REQUEST_PHRASES.test(message.text)
-  );
+  const statesCondition =
+    trip.isRainy || trip.isLowBudget || trip.needs.length > 0 || BOOKING_PHRASES.test(message.text);
+  return (asksForFacts(message) && !statesCondition) || LIST_REQUEST_PHRASES.test(message.text);
 }
 
 function isAboutTravel(message: Message, trip: TripRequest): boolean {
@@ -136,7 +136,12 @@ function classifyFollowUp(
     );
   if (!addsDestination && startsNewTrip(message, trip, itinerary)) {
     // "What about Porto?" keeps the length and the preferences.
-    const earlierTrip = { ...itinerary.trip, requiredPlaceNames: [], excludedPlaceNames: [] };
+    const earlierTrip = {
+      ...itinerary.trip,
+      districtNames: [],
+      requiredPlaceNames: [],
+      excludedPlaceNames: [],
+    };
     return { kind: 'itinerary', trip: hasLength(trip) ? trip : mergeTrips(earlierTrip, trip) };
   }
   if (revision) return revision;

@@ -1,74 +1,66 @@
-import { MAX_ITINERARY_DAY_COUNT, mealTypeSchema } from '@wayfinch/common';
+import { MAX_ITINERARY_DAY_COUNT } from '@wayfinch/common';
+import { groupBy, uniq } from 'es-toolkit';
 import type { ItineraryNotice } from '../../../itinerary/itinerary.types.ts';
 import type { Translator } from '../../../locales/getTranslator.ts';
 import { isOuting } from '../trips/allocateDays.ts';
 import { getTripDestination, getTripPlace, type ScheduledTrip } from '../trips/scheduledTrip.ts';
 
-type MealNotice = Extract<ItineraryNotice, { type: 'mealNotScheduled' }>;
-type SingleNotice = Exclude<ItineraryNotice, { type: 'mealNotScheduled' | 'topSightClosed' }>;
+interface NoticeText {
+  key: string;
+  values?: Record<string, unknown>;
+  /** The place or the day that the sentence lists among its `items`. */
+  item?: string;
+}
 
-function describeNotice(translate: Translator, trip: ScheduledTrip, notice: SingleNotice): string {
-  const key = `assistant.notices.${notice.type}`;
+function toNoticeText(trip: ScheduledTrip, notice: ItineraryNotice): NoticeText {
+  const key = notice.type;
   switch (notice.type) {
     case 'fewerDays': {
-      const { name } = getTripDestination(trip, notice.destinationId).area;
-      return translate(key, {
-        name,
-        count: notice.dayCount,
-        requestedDayCount: notice.requestedDayCount,
-      });
+      const { destinationId, dayCount, requestedDayCount } = notice;
+      const { name } = getTripDestination(trip, destinationId).area;
+      return { key, values: { name, count: dayCount, requestedDayCount } };
     }
     case 'dayTrip': {
       const { name } = getTripDestination(trip, notice.destinationId).area;
-      return translate(key, { name, dayNumber: notice.dayNumber });
+      return { key, values: { name, dayNumber: notice.dayNumber } };
     }
     case 'emptyDay':
-      return translate(key, { dayNumber: notice.dayNumber });
+    case 'dayNotRefilled':
+      return { key, item: String(notice.dayNumber) };
+    case 'outsideFocus':
+      return { key, values: { names: notice.names }, item: String(notice.dayNumber) };
+    case 'mealNotScheduled':
+      return { key: `${key}.${notice.mealType}`, item: String(notice.dayNumber) };
+    case 'topSightClosed':
+      return { key, item: getTripPlace(trip, notice.placeId).name };
     case 'placeNotScheduled':
-      return translate(`${key}.${notice.cause}`, { name: getTripPlace(trip, notice.placeId).name });
+      return { key: `${key}.${notice.cause}`, item: getTripPlace(trip, notice.placeId).name };
+    case 'visitTimeNotSet':
+      return {
+        key,
+        values: { name: getTripPlace(trip, notice.placeId).name, time: notice.startTime },
+      };
     case 'revisionNotApplied': {
       const { operation, cause } = notice;
       const name = 'placeId' in operation ? getTripPlace(trip, operation.placeId).name : null;
-      return translate(`${key}.${cause}`, {
-        name,
-        count: trip.itinerary.days.length,
-        limit: MAX_ITINERARY_DAY_COUNT,
-      });
+      const count = trip.itinerary.days.length;
+      return { key: `${key}.${cause}`, values: { name, count, limit: MAX_ITINERARY_DAY_COUNT } };
     }
   }
 }
 
-/** One sentence per meal, however many days lack it. */
-function describeMealNotices(translate: Translator, notices: MealNotice[]): string[] {
-  return mealTypeSchema.options.flatMap((mealType) => {
-    const dayNumbers = notices
-      .filter((notice) => notice.mealType === mealType)
-      .map(({ dayNumber }) => String(dayNumber));
-    if (dayNumbers.length === 0) return [];
-    return translate(`assistant.notices.mealNotScheduled.${mealType}`, {
-      dayNumbers,
-      count: dayNumbers.length,
-    });
-  });
-}
-
-function describeClosedSights(translate: Translator, trip: ScheduledTrip): string[] {
-  const names = trip.itinerary.notices
-    .filter((notice) => notice.type === 'topSightClosed')
-    .map(({ placeId }) => getTripPlace(trip, placeId).name);
-  if (names.length === 0 || isOuting(trip.request)) return [];
-  return [translate('assistant.notices.topSightClosed', { names, count: names.length })];
-}
-
+/** Notices that differ only in their place or day share one sentence. */
 export function describeNotices(translate: Translator, trip: ScheduledTrip): string[] {
-  const { notices } = trip.itinerary;
-  const mealNotices = notices.filter((notice) => notice.type === 'mealNotScheduled');
-  const sentences = notices
-    .filter((notice) => notice.type !== 'mealNotScheduled' && notice.type !== 'topSightClosed')
-    .map((notice) => describeNotice(translate, trip, notice));
-  return [
-    ...new Set(sentences),
-    ...describeClosedSights(translate, trip),
-    ...describeMealNotices(translate, mealNotices),
-  ];
+  const texts = trip.itinerary.notices
+    .filter(({ type }) => type !== 'topSightClosed' || !isOuting(trip.request))
+    .map((notice) => toNoticeText(trip, notice));
+  const groups = groupBy(texts, ({ key, values }) => JSON.stringify([key, values]));
+  return Object.values(groups).flatMap((group) => {
+    const items = uniq(group.flatMap(({ item }) => item ?? []));
+    return group
+      .slice(0, 1)
+      .map(({ key, values }) =>
+        translate(`assistant.notices.${key}`, { items, count: items.length, ...values }),
+      );
+  });
 }

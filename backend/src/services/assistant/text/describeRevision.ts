@@ -20,6 +20,7 @@ function describeStops(
   return translate(`assistant.revision.${changeKey}.${form}`, {
     names: stops.map(({ name }) => name),
     count: stops.length,
+    dayNumbers: uniq(stops.map(({ dayNumber }) => String(dayNumber))),
   });
 }
 
@@ -31,8 +32,10 @@ function describeMoves(
   const dayNumbers = uniq(movedStops.map(({ dayNumber }) => dayNumber));
   const isDaySwap =
     dayNumbers.length === 2 && !keptStops.some(({ dayNumber }) => dayNumbers.includes(dayNumber));
-  if (!isDaySwap) return describeStops(translate, 'moved', movedStops);
-  return translate('assistant.revision.swappedDays', { dayNumbers: dayNumbers.map(String) });
+  if (isDaySwap) {
+    return translate('assistant.revision.swappedDays', { dayNumbers: dayNumbers.map(String) });
+  }
+  return describeStops(translate, 'moved', movedStops);
 }
 
 function describeStopChanges(
@@ -104,9 +107,10 @@ export function describeRevision(
     ...describeStopChanges(translate, previousTrip, trip),
   ].filter((sentence) => sentence !== null);
 
-  const isRetimed = itinerary.days.some(
-    ({ startTime }, index) => startTime !== previousTrip.itinerary.days[index]?.startTime,
-  );
+  const isRetimed = itinerary.days.some(({ startTime, stops }, index) => {
+    const previousDay = previousTrip.itinerary.days[index];
+    return startTime !== previousDay?.startTime || !isDeepStrictEqual(stops, previousDay.stops);
+  });
   const summary =
     changes.join(' ') || translate(`assistant.revision.${isRetimed ? 'retimed' : 'sameStops'}`);
   const unchangedDays = describeUnchangedDays(translate, previousTrip, trip);

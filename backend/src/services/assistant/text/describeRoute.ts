@@ -1,10 +1,12 @@
 import type { Interest } from '@wayfinch/common';
-import { maxBy, sumBy, uniq, uniqBy } from 'es-toolkit';
+import { maxBy, orderBy, uniq, uniqBy } from 'es-toolkit';
 import { getInterests } from '../../../itinerary/candidateRules.ts';
 import { listSights } from '../../../itinerary/day/visits.ts';
 import type { ItineraryDay } from '../../../itinerary/itinerary.types.ts';
+import { sumMinutes } from '../../../itinerary/trip/compactAreas.ts';
 import type { Translator } from '../../../locales/getTranslator.ts';
 import type { CandidatePlace } from '../../../models/place.model.ts';
+import { getShortDistrictName } from '../trips/districtPlaces.ts';
 import {
   getTripDestination,
   getTripPlace,
@@ -13,32 +15,37 @@ import {
 } from '../trips/scheduledTrip.ts';
 
 const MAX_PHRASE_COUNT = 4;
+/** An interest describes a district when it fills this share of the time there. */
+const MIN_THEME_SHARE = 0.35;
 
-function sumInterestMinutes(sights: CandidatePlace[], interest: Interest): number {
-  const matches = sights.filter((sight) => getInterests(sight).includes(interest));
-  return sumBy(matches, ({ durationMinutes }) => durationMinutes);
-}
-
-/** Returns the one of `interests` on which `sights` spend the most time. */
+/** Returns the one of `interests` on which `sights` spend the most time, if that is a fair share. */
 function findMainInterest(sights: CandidatePlace[], interests: Interest[]): Interest | undefined {
-  const coveredInterests = sights.flatMap(getInterests);
+  const sumInterestMinutes = (interest: Interest) =>
+    sumMinutes(sights.filter((sight) => getInterests(sight).includes(interest)));
   return maxBy(
-    interests.filter((interest) => coveredInterests.includes(interest)),
-    (interest) => sumInterestMinutes(sights, interest),
+    interests.filter(
+      (interest) => sumInterestMinutes(interest) >= sumMinutes(sights) * MIN_THEME_SHARE,
+    ),
+    sumInterestMinutes,
   );
 }
 
-/** Returns what sets `day` apart from the earlier days: a new district, and a new interest in it. */
+/** Returns what sets `day` apart: a new district, preferably one that serves a stated interest. */
 function findDayTheme(trip: ScheduledTrip, day: ItineraryDay, usedValues: Set<string | undefined>) {
   const isNew = (value: string) => !usedValues.has(value);
-  const sights = listSights(day.stops).map(({ placeId }) => getTripPlace(trip, placeId));
-  const district = day.districts.find(isNew);
-  const districtSights = sights.filter((sight) => sight.district === district);
-  const primaryInterests = uniq(districtSights.flatMap((sight) => getInterests(sight).slice(0, 1)));
-  const interest =
-    findMainInterest(districtSights, trip.itinerary.preferences.interests.filter(isNew)) ??
-    findMainInterest(districtSights, primaryInterests.filter(isNew));
-  return { district, interest };
+  const daySights = listSights(day.stops).map(({ placeId }) => getTripPlace(trip, placeId));
+  const statedInterests = trip.itinerary.preferences.interests.filter(isNew);
+  const themes = day.districts.filter(isNew).map((district) => {
+    const sights = daySights.filter((sight) => sight.district === district);
+    const interests = uniq(sights.flatMap((sight) => getInterests(sight).slice(0, 1)));
+    const statedInterest = findMainInterest(sights, statedInterests);
+    const interest =
+      statedInterest ??
+      findMainInterest(sights, interests.filter(isNew)) ??
+      findMainInterest(sights, interests);
+    return { district, interest, isStated: Boolean(statedInterest), minutes: sumMinutes(sights) };
+  });
+  return orderBy(themes, ['isStated', 'minutes'], ['desc', 'desc'])[0];
 }
 
 function listDayPhrases(translate: Translator, trip: ScheduledTrip): string[] {
@@ -48,13 +55,15 @@ function listDayPhrases(translate: Translator, trip: ScheduledTrip): string[] {
       const { name } = getTripDestination(trip, day.destinationId).area;
       return translate('assistant.route.dayTrip', { name });
     }
-    const { district, interest } = findDayTheme(trip, day, usedValues);
-    if (!district) return [];
+    const dayTheme = findDayTheme(trip, day, usedValues);
+    if (!dayTheme) return [];
 
+    const { district, interest } = dayTheme;
     usedValues.add(district).add(interest);
-    if (!interest) return district;
+    const name = getShortDistrictName(district);
+    if (!interest) return name;
     const theme = translate(`assistant.interests.${interest}`);
-    return translate('assistant.route.district', { theme, district });
+    return translate('assistant.route.district', { theme, district: name });
   });
 }
 

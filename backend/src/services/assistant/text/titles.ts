@@ -3,6 +3,7 @@ import { truncateText } from '../../../clients/sanitizeModelText.ts';
 import type { ItineraryDay } from '../../../itinerary/itinerary.types.ts';
 import type { Translator } from '../../../locales/getTranslator.ts';
 import { isOuting } from '../trips/allocateDays.ts';
+import { getShortDistrictName } from '../trips/districtPlaces.ts';
 import {
   getTripDestination,
   listStayDestinations,
@@ -24,7 +25,7 @@ export function getDayTitle(translate: Translator, trip: ScheduledTrip, day: Iti
   const { name } = getTripDestination(trip, day.destinationId).area;
   if (day.isDayTrip) return translate('assistant.titles.dayTrip', { name });
 
-  const [from, to] = day.districts;
+  const [from, to] = day.districts.map(getShortDistrictName);
   if (!from) return name;
 
   const districts = to ? translate('assistant.titles.districtRange', { from, to }) : from;

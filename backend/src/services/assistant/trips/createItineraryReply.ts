@@ -19,6 +19,7 @@ import {
   type ScheduledTrip,
 } from './scheduledTrip.ts';
 import { listTripBookingLinks } from './tripBookingLinks.ts';
+import { removeDuplicateAreas } from './tripDestinations.ts';
 
 const MAX_UNRESOLVED_SUGGESTION_COUNT = 5;
 
@@ -86,7 +87,12 @@ function toTripState(trip: ScheduledTrip): TripState {
     itinerary.preferences.origin && firstPlace
       ? { lat: firstPlace.lat, lng: firstPlace.lng }
       : null;
-  const areas = listStayDestinations(trip).map(({ area }) => area);
+  const stayAreas = listStayDestinations(trip).map(({ area }) => area);
+  // A revision finds the day trips to catalog destinations by itself.
+  const dayTripAreas = itinerary.days
+    .map(({ destinationId }) => getTripDestination(trip, destinationId).area)
+    .filter(({ destinationId }) => destinationId === null);
+  const areas = removeDuplicateAreas([...stayAreas, ...dayTripAreas]);
   return {
     request: {
       ...request,

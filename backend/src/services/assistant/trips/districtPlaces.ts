@@ -1,9 +1,22 @@
 import { computeDistanceM, normalizeText } from '@wayfinch/common';
+import { compact } from 'es-toolkit';
+import type { FocusArea } from '../../../itinerary/itinerary.types.ts';
 import type { CandidatePlace } from '../../../models/place.model.ts';
 import type { TripDestination } from './tripDestinations.ts';
 
 const MAIN_DISTRICT_SIGHT_COUNT = 2;
-const MAX_NEARBY_DISTANCE_M = 1200;
+const MAX_NEARBY_DISTANCE_M = 800;
+/** A circle that is estimated from the population reaches far beyond a dense borough. */
+const BOROUGH_RADIUS_SHARE = 1 / 3;
+
+/** A district may be followed by its borough, and goes by both names: "Dumbo, Brooklyn". */
+export function listDistrictNames(district: string | null): string[] {
+  return district?.split(', ') ?? [];
+}
+
+export function getShortDistrictName(district: string): string {
+  return listDistrictNames(district)[0] ?? district;
+}
 
 /** Returns the places of the district `name`, the most prominent sights first. */
 export function listDistrictPlaces(
@@ -13,7 +26,12 @@ export function listDistrictPlaces(
   const normalizedName = normalizeText(name);
   return destinations
     .flatMap(({ candidates }) => candidates)
-    .filter(({ district }) => district !== null && normalizeText(district) === normalizedName);
+    .filter(({ district }) =>
+      [district ?? [], listDistrictNames(district)]
+        .flat()
+        .map(normalizeText)
+        .includes(normalizedName),
+    );
 }
 
 /** A district that is named after one of its places, such as Central Park, means that place. */
@@ -24,23 +42,59 @@ export function isDistrictName(destinations: TripDestination[], name: string): b
   return placeNames.length > 0 && !placeNames.includes(normalizeText(name));
 }
 
-/** Returns the sights that a request for the district `name` stands for. */
+/** Returns the sights that a request for the district `name` stands for, or else its eateries. */
 export function listMainDistrictSights(
   destinations: TripDestination[],
   name: string,
 ): CandidatePlace[] {
-  return listDistrictPlaces(destinations, name).slice(0, MAIN_DISTRICT_SIGHT_COUNT);
+  const places = listDistrictPlaces(destinations, name);
+  const sights = places.filter(({ mealTypes }) => mealTypes.length === 0);
+  return (sights.length > 0 ? sights : places).slice(0, MAIN_DISTRICT_SIGHT_COUNT);
 }
 
-/** Returns the sights that are more than a short walk from every one of `places`. */
-export function listDistantSights(
+/** Holds the places of the district, and those within a short walk of its main sights. */
+function findDistrictFocus(destination: TripDestination, name: string): FocusArea | null {
+  const districtPlaces = listDistrictPlaces([destination], name);
+  if (districtPlaces.length === 0) return null;
+
+  const mainSights = listMainDistrictSights([destination], name);
+  const places = destination.candidates.filter(
+    (place) =>
+      districtPlaces.includes(place) ||
+      (!place.isTopSight &&
+        mainSights.some((sight) => computeDistanceM(sight, place) <= MAX_NEARBY_DISTANCE_M)),
+  );
+  return { name, destinationId: destination.id, placeIds: places.map(({ id }) => id) };
+}
+
+/** The circle of a borough such as Brooklyn also holds the top sights of the city around it. */
+function findBoroughFocus(destination: TripDestination): FocusArea | null {
+  const { id: destinationId, guide, candidates, area } = destination;
+  if (guide !== null || !candidates.some(({ isTopSight }) => isTopSight)) return null;
+
+  const districtPlaces = listDistrictPlaces([destination], area.name);
+  const places = candidates.filter(
+    (place) =>
+      districtPlaces.includes(place) ||
+      place.origin === 'approximate' ||
+      place.name.includes(area.name) ||
+      computeDistanceM(area, place) <= area.radiusM * BOROUGH_RADIUS_SHARE,
+  );
+  return { name: area.name, destinationId, placeIds: places.map(({ id }) => id) };
+}
+
+export function hasOwnPlaces(destination: TripDestination): boolean {
+  return (findBoroughFocus(destination)?.placeIds ?? destination.candidates).length > 0;
+}
+
+export function listFocusAreas(
   destinations: TripDestination[],
-  places: CandidatePlace[],
-): CandidatePlace[] {
-  return destinations
-    .flatMap(({ candidates }) => candidates)
-    .filter(({ mealTypes }) => mealTypes.length === 0)
-    .filter((sight) =>
-      places.every((place) => computeDistanceM(place, sight) > MAX_NEARBY_DISTANCE_M),
-    );
+  districtNames: string[],
+): FocusArea[] {
+  return compact([
+    ...destinations.map(findBoroughFocus),
+    ...destinations.flatMap((destination) =>
+      districtNames.map((name) => findDistrictFocus(destination, name)),
+    ),
+  ]);
 }

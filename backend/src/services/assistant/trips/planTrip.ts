@@ -1,15 +1,16 @@
-import { MAX_ITINERARY_DAY_COUNT, type Coordinates } from '@wayfinch/common';
-import { difference } from 'es-toolkit';
+import { MAX_ITINERARY_DAY_COUNT } from '@wayfinch/common';
 import type { TripRequest } from '../../../clients/aiRequest.schema.ts';
 import { buildItinerary } from '../../../itinerary/buildItinerary.ts';
 import type { ItineraryPreferences } from '../../../itinerary/itinerary.types.ts';
 import type { ReplyContext, ReplyDraft } from '../replyContext.ts';
 import { describeItinerary } from '../text/describeItinerary.ts';
+import { describeNeeds } from '../text/describeNeeds.ts';
 import { describeNotices } from '../text/describeNotices.ts';
 import { describeUnmetRequest } from '../text/describeUnmetRequest.ts';
 import { allocateDays, sumDayCounts } from './allocateDays.ts';
 import { askForShorterTrip, explainEmptySchedule, explainMissingPlaces } from './clarifications.ts';
 import { createItineraryReply } from './createItineraryReply.ts';
+import { hasOwnPlaces } from './districtPlaces.ts';
 import { resolveNamedPlaces } from './resolveNamedPlaces.ts';
 import {
   suggestPlaces,
@@ -26,6 +27,7 @@ import {
   type TripDestination,
 } from './tripDestinations.ts';
 import { resolveTripTimes } from './tripTimes.ts';
+import { listUnsuitablePlaceIds } from './unsuitablePlaces.ts';
 
 interface SchedulingInput {
   request: TripRequest;
@@ -49,7 +51,11 @@ function listStays(
     requestedStays.map(({ dayCount }) => dayCount),
   );
   return requestedStays
-    .map(({ destination }, index) => ({ destination, dayCount: dayCounts[index] ?? 0 }))
+    .map(({ destination, dayCount }, index) => ({
+      destination,
+      dayCount: dayCounts[index] ?? 0,
+      isFlexible: dayCount === null,
+    }))
     .filter(({ dayCount }) => dayCount > 0);
 }
 
@@ -75,29 +81,25 @@ function getPreferences(
   };
 }
 
-/** The circle of a borough such as Brooklyn also holds the top sights of the city around it. */
-function findBoroughCenter({ guide, candidates, area }: TripDestination): Coordinates | null {
-  return guide === null && candidates.some(({ isTopSight }) => isTopSight) ? area : null;
-}
-
 async function scheduleTrip(context: ReplyContext, input: SchedulingInput): Promise<ScheduledTrip> {
   const { request, stays, suggestions } = input;
   const namedPlaces = await resolveNamedPlaces(context.database, input.destinations, request);
   const destinations = addCandidates(input.destinations, namedPlaces.requiredPlaces);
   const [firstStay] = stays;
-  const boroughCenter = firstStay ? findBoroughCenter(firstStay.destination) : null;
+  const requiredPlaceIds = namedPlaces.requiredPlaces.map(({ id }) => id);
   const itinerary = buildItinerary({
-    stays: stays.map(({ destination, dayCount }) => ({ destinationId: destination.id, dayCount })),
-    destinations: destinations.map((destination) => ({
-      ...destination,
-      candidates: difference(destination.candidates, namedPlaces.distantSights),
-    })),
+    stays: stays.map(({ destination, ...stay }) => ({ ...stay, destinationId: destination.id })),
+    destinations,
     preferences: {
       ...getPreferences(context, request, firstStay?.destination.timeZone ?? 'UTC'),
-      origin: request.isNearUser ? context.location : boroughCenter,
+      origin: request.isNearUser ? context.location : null,
       rankedPlaceIds: suggestions.rankedPlaces.map(({ placeId }) => placeId),
-      requiredPlaceIds: namedPlaces.requiredPlaces.map(({ id }) => id),
-      excludedPlaceIds: namedPlaces.excludedPlaces.map(({ id }) => id),
+      focusAreas: namedPlaces.focusAreas,
+      requiredPlaceIds,
+      excludedPlaceIds: [
+        ...namedPlaces.excludedPlaces.map(({ id }) => id),
+        ...listUnsuitablePlaceIds(destinations, request.needs, requiredPlaceIds),
+      ],
     },
   });
   return {
@@ -128,7 +130,7 @@ export async function planTripInAreas(
   const destinations = addCandidates(
     storedDestinations,
     suggestions.rankedPlaces.map(({ place }) => place),
-  ).filter(({ candidates }) => candidates.length > 0);
+  ).filter(hasOwnPlaces);
   const stays = listStays(request, tripAreas, destinations);
   if (stays.length === 0) return explainMissingPlaces(context, areas);
 
@@ -139,6 +141,7 @@ export async function planTripInAreas(
   return createItineraryReply(context, trip, {
     text: describeItinerary(translate, trip),
     notices: [
+      ...describeNeeds(translate, request.needs),
       ...describeUnmetRequest(context, trip, tripAreas),
       ...describeNotices(translate, trip),
     ],

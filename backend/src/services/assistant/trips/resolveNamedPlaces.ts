@@ -1,12 +1,12 @@
-import { compact, partition } from 'es-toolkit';
+import { compact, partition, union } from 'es-toolkit';
 import type { TripRequest } from '../../../clients/aiRequest.schema.ts';
 import type { Database } from '../../../database/database.ts';
+import type { FocusArea } from '../../../itinerary/itinerary.types.ts';
 import type { CandidatePlace } from '../../../models/place.model.ts';
-import { isOuting } from './allocateDays.ts';
 import {
   isDistrictName,
-  listDistantSights,
   listDistrictPlaces,
+  listFocusAreas,
   listMainDistrictSights,
 } from './districtPlaces.ts';
 import { matchPlaceNames } from './matchPlaceNames.ts';
@@ -18,8 +18,7 @@ const MAX_NAMED_PLACE_COUNT = 20;
 interface NamedPlaces {
   requiredPlaces: CandidatePlace[];
   excludedPlaces: CandidatePlace[];
-  /** Left out of a day in a district, but available to later revisions. */
-  distantSights: CandidatePlace[];
+  focusAreas: FocusArea[];
   unresolvedNames: UnresolvedName[];
 }
 
@@ -36,7 +35,9 @@ export async function resolveNamedPlaces(
   destinations: TripDestination[],
   trip: TripRequest,
 ): Promise<NamedPlaces> {
-  const [districtNames, requiredNames] = partition(sanitizeNames(trip.requiredPlaceNames), (name) =>
+  const focusNames = sanitizeNames(trip.districtNames);
+  const names = union(sanitizeNames(trip.requiredPlaceNames), focusNames);
+  const [districtNames, requiredNames] = partition(names, (name) =>
     isDistrictName(destinations, name),
   );
   const excludedNames = sanitizeNames(trip.excludedPlaceNames);
@@ -46,14 +47,13 @@ export async function resolveNamedPlaces(
     listMainDistrictSights(destinations, name),
   );
   const requiredPlaces = [...compact(requiredMatches), ...districtSights];
-  const isDayInDistrict = districtNames.length > 0 && (trip.dayCount === 1 || isOuting(trip));
   return {
     requiredPlaces,
     excludedPlaces: [
       ...compact(excludedMatches),
       ...excludedNames.flatMap((name) => listDistrictPlaces(destinations, name)),
     ],
-    distantSights: isDayInDistrict ? listDistantSights(destinations, requiredPlaces) : [],
+    focusAreas: listFocusAreas(destinations, focusNames),
     unresolvedNames: requiredNames
       .filter((_name, index) => requiredMatches[index] === undefined)
       .map((name) => ({ name, reason: '', destinationId: null })),

@@ -1,4 +1,4 @@
-import type { Area } from '@wayfinch/common';
+import { normalizeText, type Area } from '@wayfinch/common';
 import type { RequestedOperation } from '../../../clients/aiRequest.schema.ts';
 import type { Database } from '../../../database/database.ts';
 import type { RevisionOperation, TripConditions } from '../../../itinerary/itinerary.types.ts';
@@ -31,16 +31,22 @@ export async function resolveAreaNames(
   return areaByName;
 }
 
-/** "Add Alfama" adds the main sights of that district, and "skip Belém" removes its stops. */
-export function expandDistrict(
-  operation: RequestedOperation,
+/** A requested operation in which the name of a whole area is already resolved. */
+type NamedOperation = RequestedOperation | Extract<RevisionOperation, { type: 'excludePlaces' }>;
+
+/** "Add Alfama" adds the main sights of that district, and "skip Belém" replaces its stops. */
+function expandDistrict(
+  operation: Extract<RequestedOperation, { placeName: string }>,
   destinations: TripDestination[],
   { stops }: CurrentTrip,
-): RequestedOperation[] {
-  if (!('placeName' in operation) || !isDistrictName(destinations, operation.placeName)) {
-    return [operation];
+): NamedOperation[] {
+  const districtPlaces = listDistrictPlaces(destinations, operation.placeName);
+  const isUnspecificSwap = operation.type === 'swapPlace' && operation.kind === null;
+  if (operation.type === 'removePlace' || isUnspecificSwap) {
+    return [{ type: 'excludePlaces', placeIds: districtPlaces.map(({ id }) => id) }];
   }
-  const scheduledPlaces = listDistrictPlaces(destinations, operation.placeName).filter(({ id }) =>
+
+  const scheduledPlaces = districtPlaces.filter(({ id }) =>
     stops.some(({ placeId }) => placeId === id),
   );
   const places =
@@ -50,7 +56,36 @@ export function expandDistrict(
   return places.map(({ name }) => ({ ...operation, placeName: name }));
 }
 
-function listPlaceNames(operation: RequestedOperation): string[] {
+/** "Drop Berlin" removes the days in Berlin. */
+function listDayRemovals(
+  name: string,
+  destinations: TripDestination[],
+  { itinerary }: CurrentTrip,
+): NamedOperation[] {
+  const destination = destinations.find(
+    ({ area }) => normalizeText(area.name) === normalizeText(name),
+  );
+  return itinerary.days
+    .filter(({ destinationId }) => destinationId === destination?.id)
+    .map(({ dayNumber }) => ({ type: 'removeDay', dayNumber }));
+}
+
+/** Rewrites an operation whose `placeName` is a district or a destination of the trip. */
+export function expandAreaName(
+  operation: RequestedOperation,
+  destinations: TripDestination[],
+  currentTrip: CurrentTrip,
+): NamedOperation[] {
+  if (!('placeName' in operation)) return [operation];
+
+  const dayRemovals = listDayRemovals(operation.placeName, destinations, currentTrip);
+  if (operation.type === 'removePlace' && dayRemovals.length > 0) return dayRemovals;
+  return isDistrictName(destinations, operation.placeName)
+    ? expandDistrict(operation, destinations, currentTrip)
+    : [operation];
+}
+
+function listPlaceNames(operation: NamedOperation): string[] {
   if (operation.type === 'replacePlace') return [operation.placeName, operation.newPlaceName];
   return 'placeName' in operation ? [operation.placeName] : [];
 }
@@ -58,7 +93,7 @@ function listPlaceNames(operation: RequestedOperation): string[] {
 export async function resolvePlaceNames(
   database: Database,
   destinations: TripDestination[],
-  operations: RequestedOperation[],
+  operations: NamedOperation[],
 ): Promise<ResolvedNames['placeByName']> {
   const names = operations.flatMap(listPlaceNames);
   const places = await matchPlaceNames(database, destinations, names.map(sanitizeName));
@@ -85,7 +120,7 @@ function replacePlace(
 
 /** Returns the scheduler's form of `operation`, or nothing when one of its names was not found. */
 export function toRevisionOperations(
-  operation: RequestedOperation,
+  operation: NamedOperation,
   { areaByName, placeByName }: ResolvedNames,
   currentTrip: CurrentTrip,
 ): RevisionOperation[] {
@@ -98,6 +133,7 @@ export function toRevisionOperations(
     case 'addPlace':
     case 'movePlace':
     case 'removePlace':
+    case 'setVisitTime':
     case 'swapPlace': {
       const place = placeByName.get(operation.placeName);
       return place ? [{ ...operation, placeId: place.id }] : [];
@@ -114,6 +150,7 @@ export function toRevisionOperations(
       return [{ type, dayNumber, conditions }];
     }
     // `reviseTrip` applies these, which do not concern the scheduler.
+    case 'addNeeds':
     case 'setPartySize':
     case 'undo':
       return [];
@@ -123,12 +160,12 @@ export function toRevisionOperations(
 }
 
 /** Removing a day renumbers the later ones, so removals run last, from the end of the trip. */
-export function orderOperations(operations: RequestedOperation[]): RequestedOperation[] {
+export function orderOperations(operations: NamedOperation[]): NamedOperation[] {
   const removedDayNumbers = operations.flatMap((operation) =>
     operation.type === 'removeDay' ? operation.dayNumber : [],
   );
   const removals = [...new Set(removedDayNumbers)]
     .sort((first, second) => second - first)
-    .map((dayNumber): RequestedOperation => ({ type: 'removeDay', dayNumber }));
+    .map((dayNumber): NamedOperation => ({ type: 'removeDay', dayNumber }));
   return [...operations.filter(({ type }) => type !== 'removeDay'), ...removals];
 }

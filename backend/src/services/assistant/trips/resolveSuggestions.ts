@@ -2,6 +2,7 @@ import { normalizeText, type Suggestion } from '@wayfinch/common';
 import type { RankedPlace } from '../../../clients/aiOutput.schema.ts';
 import type { TripRequest } from '../../../clients/aiRequest.schema.ts';
 import { sanitizeModelText } from '../../../clients/sanitizeModelText.ts';
+import type { Stay } from '../../../itinerary/itinerary.types.ts';
 import type { CandidatePlace } from '../../../models/place.model.ts';
 import { toPlaceSummary } from '../placeSummary.ts';
 import type { ReplyContext } from '../replyContext.ts';
@@ -31,9 +32,8 @@ export interface ResolvedSuggestions {
   unresolvedNames: UnresolvedName[];
 }
 
-export interface DestinationStay {
+export interface DestinationStay extends Omit<Stay, 'destinationId'> {
   destination: TripDestination;
-  dayCount: number;
 }
 
 export function sanitizeName(name: string): string {

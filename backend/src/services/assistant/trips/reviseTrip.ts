@@ -1,17 +1,19 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Area } from '@wayfinch/common';
-import type { RequestedOperation } from '../../../clients/aiRequest.schema.ts';
+import { difference, union } from 'es-toolkit';
+import type { RequestedOperation, TripRequest } from '../../../clients/aiRequest.schema.ts';
 import type { Database } from '../../../database/database.ts';
 import { reviseItinerary } from '../../../itinerary/reviseItinerary.ts';
 import { listCandidatePlacesByIds } from '../../../models/place.model.ts';
 import { findPreviousTrip, type CurrentTrip } from '../conversation.ts';
 import type { ReplyContext, ReplyDraft } from '../replyContext.ts';
 import { listStarterChips } from '../text/chips.ts';
+import { describeNeeds } from '../text/describeNeeds.ts';
 import { describeNotices } from '../text/describeNotices.ts';
 import { describeRevision } from '../text/describeRevision.ts';
 import { createItineraryReply } from './createItineraryReply.ts';
 import {
-  expandDistrict,
+  expandAreaName,
   listUnknownNames,
   orderOperations,
   resolveAreaNames,
@@ -26,6 +28,7 @@ import {
   loadTripDestinations,
   type TripDestination,
 } from './tripDestinations.ts';
+import { listUnsuitablePlaceIds } from './unsuitablePlaces.ts';
 
 const MAX_OPERATION_COUNT = 20;
 const PLACE_ADDING_TYPES: RequestedOperation['type'][] = [
@@ -76,6 +79,16 @@ function listStaysNeedingPlaces(
     .map((destination) => ({ destination, dayCount }));
 }
 
+/** Applies the operations that concern the party rather than the schedule. */
+function reviseRequest(request: TripRequest, operations: RequestedOperation[]): TripRequest {
+  const { partySize } =
+    operations.findLast((operation) => operation.type === 'setPartySize') ?? request;
+  const addedNeeds = operations.flatMap((operation) =>
+    operation.type === 'addNeeds' ? operation.needs : [],
+  );
+  return { ...request, partySize, needs: union(request.needs, addedNeeds) };
+}
+
 async function applyOperations(
   context: ReplyContext,
   currentTrip: CurrentTrip,
@@ -94,8 +107,10 @@ async function applyOperations(
   );
 
   await context.reportStage('scheduling');
-  const namedOperations = orderOperations(requestedOperations).flatMap((operation) =>
-    expandDistrict(operation, rankedDestinations, currentTrip),
+  const namedOperations = orderOperations(
+    requestedOperations.flatMap((operation) =>
+      expandAreaName(operation, rankedDestinations, currentTrip),
+    ),
   );
   const placeByName = await resolvePlaceNames(database, rankedDestinations, namedOperations);
   const names = { areaByName, placeByName };
@@ -104,11 +119,18 @@ async function applyOperations(
   );
   const namedPlaces = [...placeByName.values()].filter((place) => place !== undefined);
   const destinations = addCandidates(rankedDestinations, namedPlaces);
-  const itinerary = reviseItinerary({ itinerary: currentTrip.itinerary, operations, destinations });
-  const { partySize } =
-    requestedOperations.findLast((operation) => operation.type === 'setPartySize') ??
-    currentTrip.request;
-  const request = { ...currentTrip.request, partySize, dayCount: itinerary.days.length };
+  const revisedRequest = reviseRequest(currentTrip.request, requestedOperations);
+  const unsuitablePlaceIds = listUnsuitablePlaceIds(
+    destinations,
+    revisedRequest.needs,
+    currentTrip.itinerary.preferences.requiredPlaceIds,
+  );
+  const itinerary = reviseItinerary({
+    itinerary: currentTrip.itinerary,
+    operations: [{ type: 'excludePlaces', placeIds: unsuitablePlaceIds }, ...operations],
+    destinations,
+  });
+  const request = { ...revisedRequest, dayCount: itinerary.days.length };
   const suggestionTexts = [...currentTrip.stops, ...rankedPlaces];
   return {
     trip: { request, itinerary, destinations, suggestionTexts, unresolvedNames: [] },
@@ -119,7 +141,8 @@ async function applyOperations(
 function hasChanged(currentTrip: CurrentTrip, trip: ScheduledTrip): boolean {
   return (
     !isDeepStrictEqual(currentTrip.itinerary.days, trip.itinerary.days) ||
-    currentTrip.request.partySize !== trip.request.partySize
+    currentTrip.request.partySize !== trip.request.partySize ||
+    !isDeepStrictEqual(currentTrip.request.needs, trip.request.needs)
   );
 }
 
@@ -155,6 +178,7 @@ export async function reviseTrip(
 
   const notices = [
     ...unknownNames.map((name) => translate('assistant.notices.nameNotFound', { name })),
+    ...describeNeeds(translate, difference(trip.request.needs, currentTrip.request.needs)),
     ...describeNotices(translate, trip),
   ];
   if (!hasChanged(currentTrip, trip)) {

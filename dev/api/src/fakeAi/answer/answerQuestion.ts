@@ -4,6 +4,7 @@ import type {
   ItineraryOutline,
 } from '@wayfinch/backend/src/clients/aiClient.ts';
 import type { Answer } from '@wayfinch/backend/src/clients/aiOutput.schema.ts';
+import { listDistrictNames } from '@wayfinch/backend/src/services/assistant/trips/districtPlaces.ts';
 import type { Message, MessageReader } from '../message/readMessage.ts';
 import { NEAR_USER_PHRASES } from '../vocabulary/destinations.ts';
 import { findNumber } from '../vocabulary/phrases.ts';
@@ -37,7 +38,9 @@ function listFactualAnswers(
   const districtNames = mentions.filter(({ kind }) => kind === 'district').map(({ name }) => name);
   return destinations.flatMap((destination) => {
     const places = destination.places.filter(
-      ({ district }) => districtNames.length === 0 || districtNames.includes(district ?? ''),
+      ({ district }) =>
+        districtNames.length === 0 ||
+        listDistrictNames(district).some((name) => districtNames.includes(name)),
     );
     return (
       answerAboutDestination(sentences, text, { ...destination, places }, destinations.length) ?? []

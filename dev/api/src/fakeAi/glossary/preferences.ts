@@ -81,4 +81,21 @@ const PARTY_ROWS: GlossaryRow[] = [
   ['alone', 'sola, (?<=(?:viajo|voy) )solo', 'sozinh[oa]'],
 ];
 
-export const PREFERENCE_ROWS = [...INTEREST_ROWS, ...CONDITION_ROWS, ...PARTY_ROWS];
+const NEED_ROWS: GlossaryRow[] = [
+  [
+    'wheelchair',
+    'sillas? de ruedas, movilidad reducida',
+    'cadeiras? de rodas, cadeirantes?, mobilidade reduzida',
+  ],
+  ['accessible', 'accesibles?, sin escaleras', 'acessive(?:l|is), sem escadas'],
+  [
+    'vegetarian',
+    'vegetarian[oa]s?, no com(?:o|emos) carne',
+    'vegetarian[oa]s?, nao com(?:o|emos) carne',
+  ],
+  ['vegan', 'vegan[oa]s?', 'vegan[oa]s?'],
+  ['celiac', 'celiac[oa]s?, sin gluten', 'celiac[oa]s?, sem gluten'],
+  ['allergy', 'alergias?, alergic[oa]s?, lactosa', 'alergias?, alergic[oa]s?'],
+];
+
+export const PREFERENCE_ROWS = [...INTEREST_ROWS, ...CONDITION_ROWS, ...NEED_ROWS, ...PARTY_ROWS];

@@ -59,6 +59,8 @@ const CLOCK_ROWS: GlossaryRow[] = [
   ['morning', '(?:por |en |de )?la manana, (?<=(?:una|esta) )manana', 'manha'],
   ['afternoon', 'tarde', 'tarde'],
   ['evening', '(?:por|en) la noche, de noche', '(?:a|de) noite'],
+  ['free afternoon', 'tarde libre', 'tarde livre'],
+  ['free morning', '(?:la )?manana libre', 'manha livre'],
   ['tonight', 'esta noche', 'esta noite'],
   ['later', 'mas tarde, (?<=empezar )tarde', 'mais tarde, (?<=comecar )tarde'],
   ['earlier', '(?:mas )?temprano, (?<=empezar )antes', '(?:mais )?cedo'],

@@ -7,9 +7,11 @@ import {
   QUESTION_OPENERS,
 } from '../vocabulary/grammar.ts';
 import {
+  ADULT_COUNT_BY_PHRASE,
   CHILDREN_PHRASES,
   INTEREST_PHRASES,
   LOW_BUDGET_PHRASES,
+  NEED_PHRASES,
   PACE_PHRASES,
   RAIN_PHRASES,
 } from '../vocabulary/preferences.ts';
@@ -31,6 +33,8 @@ import {
 import { CLAUSE_SEPARATOR, type Token } from './tokenize.ts';
 
 const TABLES = [
+  ADULT_COUNT_BY_PHRASE,
+  NEED_PHRASES,
   INTEREST_PHRASES,
   PACE_PHRASES,
   GUIDE_TOPIC_PHRASES,

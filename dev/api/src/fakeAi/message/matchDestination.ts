@@ -27,11 +27,12 @@ const REGION_CODE_LENGTH = 2;
 const FOLLOWS_MENTION_PATTERN = /@\d+(?: ,)?$/;
 const CONTINUES_LIST_PATTERN = new RegExp(`@\\d+ (?:,|(?:, )?${DESTINATION_CONNECTORS.source})$`);
 
-function isCued({ precedingText }: MentionContext): boolean {
+function isCued({ precedingText, previousMention }: MentionContext): boolean {
+  const listsDestinations = previousMention?.kind !== 'place';
   return (
     precedingText === '' ||
     endsWithPhrase(precedingText, LOCATION_CUES) ||
-    CONTINUES_LIST_PATTERN.test(precedingText)
+    (listsDestinations && CONTINUES_LIST_PATTERN.test(precedingText))
   );
 }
 

@@ -1,3 +1,5 @@
+import { listDistrictNames } from '@wayfinch/backend/src/services/assistant/trips/districtPlaces.ts';
+import { normalizeText } from '@wayfinch/common';
 import type { IndexedPlace } from '../catalogIndex.ts';
 import { isVocabularyWord } from './isVocabularyWord.ts';
 import type { Mention, MentionContext } from './mention.ts';
@@ -57,6 +59,9 @@ export function matchDistrict(span: Token[], context: MentionContext): Mention |
   if (places.length === 0 || span.every(isVocabularyWord)) return undefined;
 
   const place = findContextPlace(places, context) ?? findUnambiguousPlace(places, alias, context);
-  if (!place?.district) return undefined;
-  return { kind: 'district', name: place.district, destinationName: place.destinationName };
+  const name = listDistrictNames(place?.district ?? null).find(
+    (districtName) => normalizeText(districtName) === alias,
+  );
+  if (!place || !name) return undefined;
+  return { kind: 'district', name, destinationName: place.destinationName };
 }

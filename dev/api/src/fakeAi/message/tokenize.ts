@@ -9,7 +9,7 @@ const MAX_NAME_WORD_COUNT = 7;
 const TOKEN_PATTERN =
   /\d+[:.]\d+|[\p{L}\p{N}][\p{L}\p{N}\p{M}'’]*|[,.;:!?()\n]|(?<= )[-–—](?= \D)/gu;
 const MERIDIEM_TIME_PATTERN = /\b(\d{1,2})(?:[:.]([0-5]\d))? ?([ap])\.?m\b/gi;
-const MERIDIEM_RANGE_PATTERN = /\b(\d{1,2}) ?(?:-|–|to) ?(\d{1,2}) ?pm\b/gi;
+const MERIDIEM_RANGE_PATTERN = /(?<!\bday )\b(\d{1,2}) ?(?:-|–|to) ?(\d{1,2}) ?pm\b/gi;
 const ABBREVIATION_PATTERN = /\b(st|mt|ft)\./gi;
 const POSSESSIVE_PATTERN = /['’]s$/;
 

@@ -1,9 +1,14 @@
 import type { RequestedOperation } from '@wayfinch/backend/src/clients/aiRequest.schema.ts';
-import { parseConditions, parseInterests, parsePartySize } from '../trip/parsePreferences.ts';
+import {
+  parseConditions,
+  parseInterests,
+  parseNeeds,
+  parsePartySize,
+} from '../trip/parsePreferences.ts';
 import { parseTimes } from '../trip/parseTimes.ts';
 import { findValue } from '../vocabulary/phrases.ts';
 import { PACE_PHRASES } from '../vocabulary/preferences.ts';
-import { LESS_WORDS, SHORTER_DAY_PHRASES } from '../vocabulary/revisions.ts';
+import { HOURS_BY_FREE_PART, LESS_WORDS, SHORTER_DAY_PHRASES } from '../vocabulary/revisions.ts';
 import { findDayNumber, type Command } from './command.ts';
 
 function parseInterestChanges(text: string, dayNumber: number | null): RequestedOperation[] {
@@ -40,6 +45,7 @@ function parseConditionChange(text: string, dayNumber: number | null): Requested
   const { hasChildren, isRainy, isLowBudget } = parseConditions(text);
   const conditions = {
     ...parseTimes(text),
+    ...findValue(text, HOURS_BY_FREE_PART),
     hasChildren: hasChildren || null,
     isRainy: isRainy || null,
     isLowBudget: isLowBudget || null,
@@ -58,6 +64,10 @@ export function parsePreferenceCommand(
 ): RequestedOperation[] {
   const { text } = command;
   const dayNumber = findDayNumber(command) ?? defaultDayNumber;
+  const needs = parseNeeds(text);
+  // "Vegan food" asks for no further food stops.
+  if (needs.length > 0) return [{ type: 'addNeeds', needs }];
+
   const interestChanges = parseInterestChanges(text, dayNumber);
   const operations = [
     ...parseConditionChange(text, dayNumber),

@@ -1,12 +1,16 @@
 import type { RequestedOperation } from '@wayfinch/backend/src/clients/aiRequest.schema.ts';
+import { locateMentions } from '../message/clauses.ts';
 import { isVocabularyWord } from '../message/isVocabularyWord.ts';
 import { parsePlaceNames } from '../trip/parseNames.ts';
-import { parseInterests } from '../trip/parsePreferences.ts';
+import { parseInterests, parseNeeds } from '../trip/parsePreferences.ts';
+import { findTime } from '../trip/parseTimes.ts';
+import { SETTING_CUES } from '../vocabulary/destinations.ts';
 import { NEGATIONS } from '../vocabulary/grammar.ts';
-import { findValue, listValues, startsWithPhrase } from '../vocabulary/phrases.ts';
+import { endsWithPhrase, findValue, listValues, startsWithPhrase } from '../vocabulary/phrases.ts';
 import { INTEREST_PHRASES } from '../vocabulary/preferences.ts';
 import {
   ADD_WORDS,
+  BOOKING_PHRASES,
   DEFINITE_ARTICLES,
   INDEFINITE_WORDS,
   LESS_WORDS,
@@ -99,6 +103,29 @@ function parseMove(command: Command): StopCommandResult | null {
   });
 }
 
+/** Reads "we have tickets for the Louvre on day 2 at 10am" and "move dinner to 8pm". */
+function parseVisitTime(command: Command): StopCommandResult | null {
+  const { text } = command;
+  const startTime = findTime(text, 'dayStartTime');
+  const namesStop =
+    listNamedPlaces(command).length > 0 || BOOKING_PHRASES.test(text) || MOVE_WORDS.test(text);
+  if (!startTime || !namesStop) return null;
+
+  const dayNumber = findDayNumber(command);
+  const result = applyToStops(command, (placeName) => [
+    { type: 'setVisitTime', placeName, dayNumber, startTime },
+  ]);
+  return result.operations.length > 0 || result.ambiguousStopNames ? result : null;
+}
+
+/** Reads "drop Berlin". The server removes the days in it. */
+function parseDestinationRemoval(command: Command): RequestedOperation[] {
+  return locateMentions(command)
+    .filter(({ mention, isNegated }) => mention.kind === 'city' && isNegated)
+    .filter(({ textBefore }) => !endsWithPhrase(textBefore, SETTING_CUES))
+    .map(({ mention }) => ({ type: 'removePlace', placeName: mention.name }));
+}
+
 function parseNamedPlaces(command: Command): RequestedOperation[] {
   const { requiredPlaceNames, excludedPlaceNames } = parsePlaceNames(command);
   const dayNumber = findDayNumber(command);
@@ -121,6 +148,7 @@ function isStopRemoval({ text }: Command): boolean {
   return (
     NEGATIONS.test(text) &&
     !LESS_WORDS.test(text) &&
+    parseNeeds(text).length === 0 &&
     (DEFINITE_ARTICLES.test(text) || !namesInterest)
   );
 }
@@ -134,10 +162,10 @@ export function parseStopCommand(command: Command): StopCommandResult {
   }
   if (SWAP_WORDS.test(text)) return parseSwap(...splitCommand(command, REPLACEMENT_SEPARATORS));
 
-  const move = parseMove(command);
-  if (move) return move;
+  const placement = parseVisitTime(command) ?? parseMove(command);
+  if (placement) return placement;
 
-  const operations = parseNamedPlaces(command);
+  const operations = [...parseNamedPlaces(command), ...parseDestinationRemoval(command)];
   if (operations.length > 0) return { operations };
   return isStopRemoval(command)
     ? applyToStops(command, (placeName) => [{ type: 'removePlace', placeName }])

@@ -6,6 +6,7 @@ import {
   DAY_TRIP_CUES,
   ORIGIN_CUES,
   SETTING_CUES,
+  STAY_CUES,
   STAY_LENGTH_AFTER_PHRASES,
   STAY_LENGTH_BEFORE_PHRASES,
 } from '../vocabulary/destinations.ts';
@@ -78,6 +79,15 @@ export function parseDestinations(message: MessagePart): TripRequest['destinatio
     name: mention.name,
     dayCount: lengths[index] || null,
   }));
+}
+
+/** "2 days in Trastevere" stays there, whereas "2 days in Rome, and see Trastevere" does not. */
+export function parseDistrictNames(message: MessagePart): string[] {
+  const namesDestination = locateDestinations(message).length > 0;
+  return locateMentions(message)
+    .filter(({ mention, isNegated }) => mention.kind === 'district' && !isNegated)
+    .filter(({ textBefore }) => !namesDestination || endsWithPhrase(textBefore, STAY_CUES))
+    .map(({ mention }) => mention.name);
 }
 
 export function parsePlaceNames(

@@ -9,6 +9,7 @@ import {
   COMPANION_COUNT_PHRASES,
   INTEREST_PHRASES,
   LOW_BUDGET_PHRASES,
+  NEED_PHRASES,
   PARTY_TOTAL_PHRASES,
   RAIN_PHRASES,
 } from '../vocabulary/preferences.ts';
@@ -31,6 +32,10 @@ export function parseConditions(
     isRainy: isAffirmedIn(text, RAIN_PHRASES),
     isLowBudget: isAffirmedIn(text, LOW_BUDGET_PHRASES),
   };
+}
+
+export function parseNeeds(text: string): TripRequest['needs'] {
+  return NEED_PHRASES.filter(([, phrases]) => isAffirmedIn(text, phrases)).map(([need]) => need);
 }
 
 /** Null when the number of adults is unknown, as in "with 2 kids". */

@@ -21,7 +21,7 @@ function toLocalTime(digits: string | undefined): LocalTime | null {
   return localTimeSchema.safeParse(digits?.padStart('HH:MM'.length, '0')).data ?? null;
 }
 
-function findTime(segment: string, field: TimeField): LocalTime | null {
+export function findTime(segment: string, field: TimeField): LocalTime | null {
   const exactTime = toLocalTime(/\d+:\d+/.exec(segment)?.[0]) ?? findValue(segment, TIME_BY_PHRASE);
   if (exactTime) return exactTime;
 

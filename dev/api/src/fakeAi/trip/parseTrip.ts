@@ -7,8 +7,8 @@ import { PACE_PHRASES } from '../vocabulary/preferences.ts';
 import { OPEN_ENDED_DATE_CUES } from '../vocabulary/time.ts';
 import { parseDates } from './parseDates.ts';
 import { parseDayCount, parseDurationMinutes } from './parseLength.ts';
-import { parseDestinations, parsePlaceNames } from './parseNames.ts';
-import { parseConditions, parseInterests, parsePartySize } from './parsePreferences.ts';
+import { parseDestinations, parseDistrictNames, parsePlaceNames } from './parseNames.ts';
+import { parseConditions, parseInterests, parseNeeds, parsePartySize } from './parsePreferences.ts';
 import { parseSingleDayTimes, parseTimes } from './parseTimes.ts';
 
 export function parseTrip(message: Message, today: CalendarDate): TripRequest {
@@ -23,12 +23,14 @@ export function parseTrip(message: Message, today: CalendarDate): TripRequest {
     destinations.filter((destination) => destination.dayCount !== null).length > 1;
   return {
     destinations,
+    districtNames: parseDistrictNames(message),
     isNearUser: destinations.length === 0 && NEAR_USER_PHRASES.test(text),
     dayCount: hasStayLengths ? null : dayCount,
     durationMinutes: parseDurationMinutes(text),
     startDate: dates.startDate,
     ...((dayCount ?? 1) === 1 ? parseSingleDayTimes(text) : parseTimes(text)),
     partySize: parsePartySize(text),
+    needs: parseNeeds(text),
     pace: findValue(text, PACE_PHRASES),
     ...parseConditions(text),
     ...parseInterests(text),

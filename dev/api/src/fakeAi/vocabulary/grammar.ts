@@ -32,7 +32,7 @@ export const COGNATE_WORDS = definePhrases('museus?, restaurantes?');
 export const NEGATIONS = definePhrases(`
   (?:dont|doesnt|not|never|wont|no)(?: really| much| very| that| a| big)*(?: like| love| want| enjoy| into| interested| interest| keen| fan| fans| need| more| include| add)?,
   without, w o, skip, skipping, avoid, avoiding, except, exclude, excluding, hates?, dislikes?, cant stand,
-  (?:anything|everything) but, nothing, none, neither, (?:tired|sick|bored) of, already, been to,
+  (?:anything|everything) but, nothing, none, neither, (?:tired|sick|bored) of, already(?! (?:have|got|bought|booked|reserved)), been to,
   (?:ive|weve|have) (?:seen|done|visited), leave out, take out, remove, drop, delete, cut, ditch, cancel, get rid of, minus`);
 
 /** Negates what stands before it in the clause. */

@@ -1,3 +1,4 @@
+import type { TravelerNeed } from '@wayfinch/backend/src/clients/aiRequest.schema.ts';
 import type { Interest, Pace } from '@wayfinch/common';
 import { definePhrases, type PhraseTable } from './phrases.ts';
 
@@ -35,7 +36,10 @@ export const INTEREST_PHRASES: PhraseTable<Interest> = [
       'food, foodies?, eat, eats, eating, restaurants?, cuisine, culinary, dining, cafes?, coffee, pastr(?:y|ies), bakeries, tapas, sushi, ramen, pizza, pasta, tacos, seafood, gelato, cakes?, wine',
     ),
   ],
-  ['shopping', definePhrases('shopping, shops?, boutiques?, markets?, souvenirs?, vintage')],
+  [
+    'shopping',
+    definePhrases('shopping, shops?, boutiques?, markets?, souvenirs?, vintage, souks?, bazaars?'),
+  ],
   [
     'nightlife',
     definePhrases(
@@ -78,6 +82,20 @@ export const LOW_BUDGET_PHRASES = definePhrases(`
   (?<!(?:big|high|large|unlimited|including|include a) )budget, cheap(?:er|ly)?, inexpensive, affordable, low cost, shoestring, broke,
   backpack(?:er|ers|ing), students?, free (?:things|stuff|sights|activities|attractions|places|museums|entry), for free,
   (?:too|less|nothing|not) (?:expensive|pricey), (?:little|no|not much|save|dont have much) money`);
+
+export const NEED_PHRASES: PhraseTable<TravelerNeed> = [
+  [
+    'wheelchair',
+    definePhrases(`wheel ?chairs?, accessible, step free, (?:limited|reduced|low) mobility, mobility (?:issues|problems|scooter),
+    (?:no|avoid|without|cant (?:do|climb|manage)) (?:stairs|steps), crutches`),
+  ],
+  ['vegetarian', definePhrases('vegetarians?, veggie, (?:no|dont eat|without) meat')],
+  ['vegan', definePhrases('vegans?, plant based')],
+  ['halal', definePhrases('halal')],
+  ['kosher', definePhrases('kosher')],
+  ['glutenFree', definePhrases('(?:no |without |cant eat )?gluten, co?eliacs?')],
+  ['foodAllergy', definePhrases('allerg(?:y|ies|ic), lactose, dairy free')],
+];
 
 export const PARTY_TOTAL_PHRASES = definePhrases(`
   (?:family|group|party) of ([0-9]+), ([0-9]+) (?:of us|people|persons|guests|travell?ers|pax|ppl),

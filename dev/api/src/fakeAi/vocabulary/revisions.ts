@@ -1,5 +1,5 @@
 import type { PlaceKind } from '@wayfinch/backend/src/itinerary/itinerary.types.ts';
-import type { MealType } from '@wayfinch/common';
+import type { LocalTime, MealType } from '@wayfinch/common';
 import { definePhrases, type PhraseTable } from './phrases.ts';
 import {
   CHILDREN_PHRASES,
@@ -87,6 +87,21 @@ export const NEW_LENGTH_PHRASES = definePhrases(`
 export const ADDED_DESTINATION_CUES = definePhrases(
   '(?:add|include|also|plus|then)(?: visit| see| go to| do)?',
 );
+/** States a ticket or a table that the traveler holds. */
+export const BOOKING_PHRASES = definePhrases(`
+  (?:already )?(?:have|got|bought)(?: a| our| my| the)? (?:tickets?|reservation|booking|table), (?:already )?(?:booked|reserved),
+  (?:our|my) (?:tickets?|reservation|booking)`);
+/** The hours that remain of a day with a part of it off. */
+export const HOURS_BY_FREE_PART: PhraseTable<
+  { dayStartTime: LocalTime } | { dayEndTime: LocalTime }
+> = [
+  [{ dayStartTime: '12:30' }, definePhrases('free morning, morning (?:free|off)')],
+  [{ dayEndTime: '14:00' }, definePhrases('free afternoon, afternoon (?:free|off)')],
+  [
+    { dayEndTime: '18:00' },
+    definePhrases('free (?:evening|night), (?:evening|night) (?:free|off)'),
+  ],
+];
 export const SHORTER_DAY_PHRASES = definePhrases('shorter, shorten');
 
 export const PLACE_KIND_PHRASES: PhraseTable<PlaceKind> = [

@@ -4,7 +4,9 @@ import { definePhrases, type PhraseTable } from './phrases.ts';
 /** A count of units lasts `count * daysPerUnit + extraDayCount` days. */
 export const LENGTH_UNITS = [
   {
-    phrases: definePhrases('([0-9]+) (?:(?!on |per |each |every )[a-z]+ )?(?:days?|d|dyas|dys)'),
+    phrases: definePhrases(
+      '([0-9]+) (?:(?!on |per |each |every )[a-z]+ )?(?:days?|d|dyas|dys|dayz|dasy|daus)',
+    ),
     daysPerUnit: 1,
     extraDayCount: 0,
   },
@@ -55,6 +57,7 @@ export const HOUR_COUNT_PHRASES = definePhrases(
 );
 export const MINUTE_COUNT_PHRASES = definePhrases('([0-9]+) (?:minutes|mins?)');
 export const HALF_DAY_PHRASES = definePhrases('half (?:1 |the )?day');
+export const LAYOVER_PHRASES = definePhrases('layover, stopover, between flights');
 export const TODAY_PHRASES = definePhrases(
   'this (?:morning|afternoon|evening), tonight, right now',
 );
