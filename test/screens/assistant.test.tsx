@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ApiError, type ErrorCode } from '@wayfinch/common';
-import { TIME_OUT_MARKET } from '../inMemoryServer/placeFixtures.ts';
+import { BELEM_TOWER, TIME_OUT_MARKET } from '../inMemoryServer/placeFixtures.ts';
 import { createItineraryContent } from '../inMemoryServer/replyFixtures.ts';
 import {
   deferReply,
@@ -151,6 +151,27 @@ describe('failures', () => {
 
     expect(await screen.findByText(/^Planned from your interests/)).toBeOnTheScreen();
     expect(server.assistant.preferences.interests).toEqual(['history']);
+  });
+});
+
+describe('a revision that adds day 2', () => {
+  function openRevision() {
+    const previousStops = [{ placeId: TIME_OUT_MARKET.id, dayNumber: 1 }];
+    return openReply(createItineraryContent([[TIME_OUT_MARKET], [BELEM_TOWER]], { previousStops }));
+  }
+
+  it('lists the steps of day 2 only', async () => {
+    await openRevision();
+
+    expect(screen.getByRole('checkbox')).toHaveAccessibleName(BELEM_TOWER.name);
+  });
+
+  it('lists day 1 on request', async () => {
+    await openRevision();
+
+    await pressLabel(/^Show Day 1/);
+
+    expect(screen.getByRole('checkbox', { name: TIME_OUT_MARKET.name })).toBeOnTheScreen();
   });
 });
 

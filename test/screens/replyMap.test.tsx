@@ -29,7 +29,7 @@ it.each([
 
   await pressLabel('More food');
 
-  await screen.findByText('Show');
+  await screen.findByLabelText('Show 2 days in Lisbon');
   expect(screen.getByRole('tab', { selected: true })).toHaveAccessibleName(expectedTab);
 });
 
@@ -39,4 +39,13 @@ it('opens on the changed day of a revised plan', async () => {
   await openReply(createItineraryContent([DAY_1, DAY_2], { previousStops }));
 
   expect(screen.getByRole('tab', { selected: true })).toHaveAccessibleName('Day 2');
+});
+
+it('opens a place from its pin in an answer', async () => {
+  const mentionedPlaces = [{ place: BELEM_TOWER, reason: 'A fort in the river' }];
+  await openReply({ kind: 'answer', text: 'See the tower.', mentionedPlaces });
+
+  await pressLabel(BELEM_TOWER.name);
+
+  expect(await screen.findByLabelText('Add to plan')).toBeOnTheScreen();
 });

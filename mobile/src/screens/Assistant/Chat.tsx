@@ -22,6 +22,7 @@ import { MessageList } from './messages/MessageList';
 import { ItinerarySaveBar } from './saving/ItinerarySaveBar';
 import { useSaveTarget } from './saving/useSaveTarget';
 import { useAssistantQuota } from './useAssistantQuota';
+import { useExpandedDays } from './useExpandedDays';
 import { useExpandedItinerary } from './useExpandedItinerary';
 import { useMessageSending } from './useMessageSending';
 import { useThreadMessages } from './useThreadMessages';
@@ -56,12 +57,13 @@ export function Chat({ threadId, isNewThread, sourcePlanId }: ChatProps) {
     threadId,
     messages,
   );
+  const { expandedDayNumbers, expandDay } = useExpandedDays(expandedReply?.id);
   const target = useSaveTarget(link, expandedReply);
   const isQuotaExhausted = useAssistantQuota()?.remaining === 0;
   const isLoaded = thread !== undefined && messagesQuery.data !== undefined;
   const rows = useMemo(
-    () => buildChatRows({ messages, expandedReply, isQuotaExhausted }),
-    [expandedReply, isQuotaExhausted, messages],
+    () => buildChatRows({ messages, expandedReply, expandedDayNumbers, isQuotaExhausted }),
+    [expandedDayNumbers, expandedReply, isQuotaExhausted, messages],
   );
 
   const context: ChatContextValue = {
@@ -70,6 +72,7 @@ export function Chat({ threadId, isNewThread, sourcePlanId }: ChatProps) {
     canSend: canSend && isLoaded,
     sendText,
     expandItinerary,
+    expandDay,
     openInterestsForm: () => navigation.navigate('TripInterests', { thread: newThread }),
   };
 

@@ -10,6 +10,7 @@ export interface ChatContextValue {
   sendText: (text: string) => void;
   openInterestsForm: () => void;
   expandItinerary: (replyId: string) => void;
+  expandDay: (dayNumber: number) => void;
 }
 
 export const ChatContext = createContext<ChatContextValue | null>(null);

@@ -7,6 +7,7 @@ import { Icon } from '../../components/Icon';
 import { Illustration } from '../../components/Illustration';
 import { Mascot } from '../../components/Mascot';
 import { colors, sizes, spacing } from '../../config/theme';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useChatContext } from './ChatContext';
 import { QuotaNotice } from './messages/FailureCard';
 import { useAssistantQuota } from './useAssistantQuota';
@@ -30,6 +31,7 @@ export function ChatWelcome({ plan }: { plan: Plan | null }) {
   const { t } = useTranslation('assistant');
   const { canSend, sendText, openInterestsForm } = useChatContext();
   const isQuotaExhausted = useAssistantQuota()?.remaining === 0;
+  const isShortScreen = useIsShortScreen();
   const hasStops = plan !== null && plan.stops.length > 0;
 
   return (
@@ -39,8 +41,8 @@ export function ChatWelcome({ plan }: { plan: Plan | null }) {
       contentContainerStyle={styles.content}
     >
       <View style={styles.topSpacer} />
-      <Mascot size={80} hasGlow />
-      <AppText role="heading" variant="title" style={styles.title}>
+      {!isShortScreen && <Mascot size={80} hasGlow />}
+      <AppText role="heading" variant="title" style={!isShortScreen && styles.title}>
         {hasStops ? t('welcome.planTitle') : t('welcome.title')}
       </AppText>
       <AppText color={colors.textSecondary} style={styles.message}>

@@ -34,6 +34,8 @@ export function ItineraryMapScreen({ route }: RootScreenProps<'ItineraryMap'>) {
         padding={{
           top: insets.top + HEADER_HEIGHT,
           bottom: insets.bottom + BOTTOM_CONTROLS_HEIGHT,
+          left: spacing.xl,
+          right: spacing.xl,
         }}
         selectedStopId={selectedStepId}
         onStopPress={setSelectedStepId}

@@ -5,13 +5,13 @@ import { AppText } from '../../components/AppText';
 import { BottomActionBar } from '../../components/BottomActionBar';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { PLACES_MAP_HEIGHT } from '../../components/map/PlacesMap';
 import { Mascot } from '../../components/Mascot';
 import { ProgressBar } from '../../components/ProgressBar';
 import { SkeletonRows } from '../../components/Skeleton';
 import { colors, spacing } from '../../config/theme';
 import { useRootNavigation } from '../../navigation/routes';
 import { ImportLayout } from './ImportLayout';
-import { RESULTS_MAP_HEIGHT } from './results/ResultsMap';
 import { SourceCard } from './SourceCard';
 import { useDeleteImport } from './useDeleteImport';
 import { useImportTexts } from './useImportTexts';
@@ -59,7 +59,7 @@ export function ImportProgress({ job }: { job: ImportJob }) {
 
 const styles = StyleSheet.create({
   card: {
-    minHeight: RESULTS_MAP_HEIGHT,
+    minHeight: PLACES_MAP_HEIGHT,
     justifyContent: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.xxxl,

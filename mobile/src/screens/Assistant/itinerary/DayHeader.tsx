@@ -5,13 +5,14 @@ import { TextLink } from '../../../components/TextLink';
 import { spacing } from '../../../config/theme';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useChatContext } from '../ChatContext';
+import { formatDayTitle } from './formatDayTitle';
 import type { ScheduledDay } from './scheduleItinerary';
 import { usePlaceSelection } from './usePlaceSelection';
 
 export function DayHeader({ day }: { day: ScheduledDay }) {
   const { t } = useTranslation('assistant');
   const { formatDate, formatDistance } = useFormatters();
-  const { dayNumber, title, date } = day;
+  const { dayNumber, date } = day;
   const { steps, walkingDistanceM } = day.schedule;
   const placeIds = steps.map((step) => step.stop.placeId);
   const { areAllSaved, areAllSelected, setSelected } = usePlaceSelection(
@@ -27,9 +28,7 @@ export function DayHeader({ day }: { day: ScheduledDay }) {
 
   return (
     <SectionHeader
-      title={
-        title ? t('itinerary.dayTitle', { dayNumber, title }) : t('itinerary.day', { dayNumber })
-      }
+      title={formatDayTitle(day, t)}
       subtitle={details.filter(Boolean).join(' · ')}
       trailing={
         !areAllSaved && (

@@ -11,7 +11,7 @@ import { useChatContext } from '../ChatContext';
 import { DayChips, ItineraryMap } from './ItineraryMap';
 import type { ItineraryReply } from './scheduleItinerary';
 
-const DAY_CHIPS_PADDING = 36;
+const DAY_CHIPS_PADDING = 46;
 const EXPAND_BUTTON_PADDING = 32;
 
 interface ReplyMapProps {
@@ -39,7 +39,11 @@ export function ReplyMap({ reply, initialDayNumber }: ReplyMapProps) {
         reply={reply}
         selectedDayNumber={dayNumber}
         isInteractive={false}
-        padding={{ top: hasDayChips ? DAY_CHIPS_PADDING : 0, right: EXPAND_BUTTON_PADDING }}
+        padding={{
+          top: hasDayChips ? DAY_CHIPS_PADDING : 0,
+          right: EXPAND_BUTTON_PADDING,
+          left: spacing.md,
+        }}
         onStopPress={openSuggestion}
       />
       {hasDayChips && (

@@ -3,7 +3,8 @@ import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Checkbox, CheckboxIndicator } from '../../../components/Checkbox';
+import { Checkbox } from '../../../components/Checkbox';
+import { Icon } from '../../../components/Icon';
 import { PlaceRow } from '../../../components/PlaceRow';
 import { colors, getDayColor, sizes } from '../../../config/theme';
 import { useOpenPlace } from '../../../hooks/useOpenPlace';
@@ -56,7 +57,7 @@ function PlaceCheckbox({ place, scope }: { place: Place; scope: SelectionScope }
       aria-label={t('itinerary.savedPlace', { name: place.name })}
       style={styles.savedMark}
     >
-      <CheckboxIndicator isChecked />
+      <Icon name="checkmark-circle" size={30} color={colors.cardSuccess} />
       <AppText variant="tag" color={colors.cardSuccess}>
         {t('itinerary.saved')}
       </AppText>
@@ -65,5 +66,5 @@ function PlaceCheckbox({ place, scope }: { place: Place; scope: SelectionScope }
 }
 
 const styles = StyleSheet.create({
-  savedMark: { minWidth: sizes.touchTarget, alignItems: 'center', gap: 2 },
+  savedMark: { minWidth: sizes.touchTarget, alignItems: 'center' },
 });

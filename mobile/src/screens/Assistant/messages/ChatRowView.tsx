@@ -1,17 +1,14 @@
-import type { MentionedPlace } from '@wayfinch/common';
 import { StyleSheet, View } from 'react-native';
-import { PlaceRow } from '../../../components/PlaceRow';
-import { Icon } from '../../../components/Icon';
 import { BookingCards } from '../../../components/sponsorship/BookingCards';
-import { colors, spacing } from '../../../config/theme';
-import { useOpenPlace } from '../../../hooks/useOpenPlace';
-import { CollapsedItinerary } from '../itinerary/CollapsedItinerary';
+import { spacing } from '../../../config/theme';
+import { CollapsedDay, CollapsedItinerary } from '../itinerary/CollapsedRows';
 import { DayHeader } from '../itinerary/DayHeader';
 import { ReplyMap } from '../itinerary/ReplyMap';
 import { StepRow } from '../itinerary/StepRow';
 import { UnresolvedRow } from '../itinerary/UnresolvedRow';
 import type { ChatRow } from './buildChatRows';
 import { FailureCard, QuotaNotice } from './FailureCard';
+import { MentionedPlaceRow, MentionedPlacesMap } from './MentionedPlaces';
 import { ReplyFooter } from './ReplyFooter';
 import { ReplyProgress } from './ReplyProgress';
 import { ReplyText } from './ReplyText';
@@ -36,12 +33,16 @@ export function ChatRowView({ row }: { row: ChatRow }) {
       return (
         <ReplyMap key={row.reply.id} reply={row.reply} initialDayNumber={row.initialDayNumber} />
       );
+    case 'collapsedDay':
+      return <CollapsedDay day={row.day} />;
     case 'day':
       return <DayHeader day={row.day} />;
     case 'step':
       return <StepRow step={row.step} number={row.number} isNew={row.isNew} />;
     case 'unresolved':
       return <UnresolvedRow suggestion={row.suggestion} />;
+    case 'mentionedPlacesMap':
+      return <MentionedPlacesMap key={row.reply.id} mentions={row.reply.mentionedPlaces} />;
     case 'mentionedPlace':
       return <MentionedPlaceRow {...row.mention} />;
     case 'booking':
@@ -61,22 +62,6 @@ export function ChatRowView({ row }: { row: ChatRow }) {
   }
 }
 
-function MentionedPlaceRow({ place, reason }: MentionedPlace) {
-  const openPlace = useOpenPlace();
-
-  return (
-    <PlaceRow
-      place={place}
-      title={place.name}
-      subtitle={reason}
-      trailing={<Icon name="chevron-forward" color={colors.cardTextMuted} />}
-      onPress={() => openPlace(place)}
-      style={styles.mentionedPlace}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   booking: { paddingTop: spacing.md, paddingBottom: 6 },
-  mentionedPlace: { marginTop: spacing.sm, paddingRight: 6 },
 });

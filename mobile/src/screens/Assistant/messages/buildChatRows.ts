@@ -8,7 +8,7 @@ import type {
   UnresolvedSuggestion,
   UserMessage,
 } from '@wayfinch/common';
-import { findChangedDay } from '../itinerary/findChangedDay';
+import { listChangedDays } from '../itinerary/listChangedDays';
 import {
   isItineraryReply,
   scheduleItinerary,
@@ -23,9 +23,10 @@ type RowContent =
   | { type: 'replyText'; reply: Reply }
   | { type: 'collapsedItinerary'; reply: ItineraryReply }
   | { type: 'map'; reply: ItineraryReply; initialDayNumber: number }
-  | { type: 'day'; day: ScheduledDay }
+  | { type: 'day' | 'collapsedDay'; day: ScheduledDay }
   | { type: 'step'; step: ScheduleStep<Suggestion>; number: number; isNew: boolean }
   | { type: 'unresolved'; suggestion: UnresolvedSuggestion }
+  | { type: 'mentionedPlacesMap'; reply: Reply }
   | { type: 'mentionedPlace'; mention: MentionedPlace }
   | { type: 'booking'; links: BookingLink[] }
   | { type: 'footer'; message: UserMessage; reply: Reply; hasFollowUps: boolean };
@@ -37,15 +38,28 @@ interface ChatRowsInput {
   messages: ChatMessage[];
   /** The one itinerary that is listed step by step. */
   expandedReply: ItineraryReply | null;
+  /** The days that a revision left unchanged are collapsed, except for these. */
+  expandedDayNumbers: number[];
   isQuotaExhausted: boolean;
 }
 
-function buildItineraryRows(reply: ItineraryReply, messages: ChatMessage[]): RowContent[] {
+function buildItineraryRows(
+  reply: ItineraryReply,
+  { messages, expandedDayNumbers }: ChatRowsInput,
+): RowContent[] {
   const previousPlaceIds = new Set(reply.itinerary.previousStops.map((stop) => stop.placeId));
-  const rows: RowContent[] = [
-    { type: 'map', reply, initialDayNumber: findChangedDay(reply, messages) },
-  ];
+  const changedDayNumbers = listChangedDays(reply, messages);
+  const listedDayNumbers = new Set([...changedDayNumbers, ...expandedDayNumbers]);
+  const firstChangedStop = reply.suggestions.find(({ dayNumber }) =>
+    changedDayNumbers.includes(dayNumber),
+  );
+  const initialDayNumber = firstChangedStop?.dayNumber ?? 1;
+  const rows: RowContent[] = [{ type: 'map', reply, initialDayNumber }];
   for (const day of scheduleItinerary(reply)) {
+    if (!listedDayNumbers.has(day.dayNumber) && day.unresolvedSuggestions.length === 0) {
+      rows.push({ type: 'collapsedDay', day });
+      continue;
+    }
     rows.push({ type: 'day', day });
     for (const [index, step] of day.schedule.steps.entries()) {
       const isNew = previousPlaceIds.size > 0 && !previousPlaceIds.has(step.stop.placeId);
@@ -57,12 +71,15 @@ function buildItineraryRows(reply: ItineraryReply, messages: ChatMessage[]): Row
   return rows;
 }
 
-function buildPlaceRows(reply: Reply, { messages, expandedReply }: ChatRowsInput): RowContent[] {
+function buildPlaceRows(reply: Reply, input: ChatRowsInput): RowContent[] {
+  const { expandedReply } = input;
   const rows: RowContent[] = [];
   if (reply.id === expandedReply?.id) {
-    rows.push(...buildItineraryRows(expandedReply, messages));
+    rows.push(...buildItineraryRows(expandedReply, input));
   } else if (isItineraryReply(reply)) {
     return [{ type: 'collapsedItinerary', reply }];
+  } else if (reply.mentionedPlaces.length > 0) {
+    rows.push({ type: 'mentionedPlacesMap', reply });
   }
   for (const mention of reply.mentionedPlaces) rows.push({ type: 'mentionedPlace', mention });
   if (reply.bookingLinks.length > 0) rows.push({ type: 'booking', links: reply.bookingLinks });

@@ -1,7 +1,7 @@
 import type { Itinerary, Suggestion } from '@wayfinch/common';
 import type { ItineraryReply } from '../itinerary/scheduleItinerary';
 
-export type BaselineStop = Pick<Suggestion, 'placeId' | 'dayNumber'> & Partial<Suggestion>;
+type BaselineStop = Pick<Suggestion, 'placeId' | 'dayNumber'> & Partial<Suggestion>;
 
 /** The version that a plan and a revision both derive from. */
 export interface Baseline {

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { BottomActionBar } from '../../../components/BottomActionBar';
+import { PlacesMap } from '../../../components/map/PlacesMap';
 import { StaggeredFadeIn } from '../../../components/StaggeredFadeIn';
 import { spacing } from '../../../config/theme';
 import { useOpenPlace } from '../../../hooks/useOpenPlace';
@@ -18,7 +19,6 @@ import { SourceCard } from '../SourceCard';
 import { AddPlaceButton } from './AddPlaceButton';
 import { CandidateRow } from './CandidateRow';
 import { ImportSaveBar } from './ImportSaveBar';
-import { ResultsMap } from './ResultsMap';
 import { UnreadPostNotice } from './UnreadPostNotice';
 
 function listPlaces(candidates: ImportCandidate[]): Place[] {
@@ -56,7 +56,8 @@ export function ImportResults({ job }: { job: ImportJob }) {
       <SourceCard job={job} />
       {job.error && <UnreadPostNotice errorCode={job.error} />}
       {places.length > 0 && (
-        <ResultsMap
+        <PlacesMap
+          label={t('results.mapLabel')}
           places={places}
           highlightedPlaceId={highlightedPlaceId}
           onPressPin={handlePinPress}

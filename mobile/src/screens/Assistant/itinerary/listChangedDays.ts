@@ -10,19 +10,19 @@ function joinPlaceIds(stops: DayStop[], dayNumber: number): string {
     .join();
 }
 
-/** Returns the first day whose stops `reply` changed, or else its first day with stops. */
-export function findChangedDay(
+/** Returns the numbers of the days whose stops `reply` changed, or of all days if it changed none. */
+export function listChangedDays(
   { itinerary, suggestions }: ItineraryReply,
   messages: ChatMessage[],
-): number {
+): number[] {
   const previousReply = messages
     .filter(isItineraryReply)
     .find(({ id }) => id === itinerary.previousMessageId);
   // `previousStops` also lists the places that earlier revisions removed, so it is the fallback.
   const previousStops = previousReply?.suggestions ?? itinerary.previousStops;
-  const changedStop = suggestions.find(
-    ({ dayNumber }) =>
-      joinPlaceIds(suggestions, dayNumber) !== joinPlaceIds(previousStops, dayNumber),
+  const dayNumbers = itinerary.days.map((day) => day.dayNumber);
+  const changedDayNumbers = dayNumbers.filter(
+    (dayNumber) => joinPlaceIds(suggestions, dayNumber) !== joinPlaceIds(previousStops, dayNumber),
   );
-  return (changedStop ?? suggestions[0])?.dayNumber ?? 1;
+  return previousStops.length > 0 && changedDayNumbers.length > 0 ? changedDayNumbers : dayNumbers;
 }
