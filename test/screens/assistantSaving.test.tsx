@@ -12,7 +12,7 @@ import {
 } from '../inMemoryServer/placeFixtures.ts';
 import { createItineraryContent } from '../inMemoryServer/replyFixtures.ts';
 import { openAssistant, openReply, sendMessage } from './support/assistantSteps';
-import { createServer } from './support/serverSetup';
+import { createServer, deferRoute } from './support/serverSetup';
 import { getRowLabel, pressLabel, pressText } from './support/userActions';
 import { createTabRoute, renderApp } from './support/renderApp';
 
@@ -110,6 +110,17 @@ it('makes one plan on a double tap', async () => {
 
   await screen.findByText('3 places saved');
   await expectStoredPlans(server, [DAY_PLACES]);
+});
+
+it('does not request a new plan before the API has created it', async () => {
+  const { server } = await openItinerary();
+  deferRoute(server, 'POST /plans');
+  const fetchPlan = jest.spyOn(server.routes, 'GET /plans/:id');
+
+  await pressLabel('Save all (3)');
+
+  await screen.findByText('3 places saved');
+  expect(fetchPlan).not.toHaveBeenCalled();
 });
 
 it('deletes the new plan on Undo', async () => {

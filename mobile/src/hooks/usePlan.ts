@@ -19,6 +19,8 @@ export function usePlan(planId: string | null | undefined) {
   const { error, isFetching, refetch } = useQuery({
     queryKey: ['planFetch', planId],
     queryFn: planId ? () => refetchPlan(planId).then(() => null) : skipToken,
+    // Version 0 is a new plan whose creation is still queued, for which the API would answer 404.
+    enabled: plan?.version !== 0,
     staleTime: 0,
     gcTime: 0,
   });
