@@ -1,6 +1,21 @@
 import { createUser } from '../support/createUser.ts';
+import { openExplore } from './support/exploreSteps.ts';
 import { expect, test } from './support/fixtures.ts';
 import { openApp } from './support/openApp.ts';
+
+test('no pin lies under the assistant button on a small phone', async ({ page, server }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openExplore(page, server);
+  const pins = page.getByRole('region', { name: 'Map of places' }).getByRole('button');
+  await pins.first().waitFor();
+
+  const pinCenterYs = await pins.evaluateAll((elements) =>
+    elements.map((pin) => pin.getBoundingClientRect()).map(({ y, height }) => y + height / 2),
+  );
+
+  const button = await page.getByRole('button', { name: 'Ask assistant' }).boundingBox();
+  expect(Math.max(...pinCenterYs)).toBeLessThan(button?.y ?? 0);
+});
 
 test('with location denied, Explore shows a world map under a permission banner', async ({
   page,

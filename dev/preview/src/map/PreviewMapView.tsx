@@ -17,7 +17,7 @@ import {
   unprojectPoint,
 } from '@wayfinch/mobile/src/utils/mercator';
 import { Map as PigeonMap, type Point } from 'pigeon-maps';
-import { useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { apiUrl } from '../apiUrl';
 import { createDownloadedTileProps } from './DownloadedTile';
@@ -95,6 +95,12 @@ function MeasuredMap(props: MapViewProps & { size: MapSize }) {
     const center = offsetCenter({ center: { lat, lng }, zoom }, -offsetX, -offsetY);
     onViewportChange?.(computeViewport({ center, zoom }, layout));
   }
+
+  // pigeon-maps reports a change of position, but not one of size.
+  const reportResize = useEffectEvent(() => {
+    if (mapRef.current) handleBoundsChanged(mapRef.current.state);
+  });
+  useEffect(() => reportResize(), [size.width, size.height]);
 
   return (
     <TileContentContext value={tileContent}>

@@ -23,7 +23,7 @@ export interface BoundingBox {
 }
 
 /** Clockwise on the screen: land is to the right of each edge. */
-export interface Coastline {
+interface Coastline {
   points: WorldPoint[];
   boundingBox: BoundingBox;
 }

@@ -8,12 +8,12 @@ import { AppText } from '../../components/AppText';
 import { SheetBackground, SheetHandle } from '../../components/SheetParts';
 import { colors, motion, sizes, spacing } from '../../config/theme';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
-import { useDrawerIndex } from './useDrawerIndex';
+import type { DrawerState } from './useDrawerIndex';
 import { DRAWER_COLLAPSED_HEIGHT, useExploreLayout } from './useExploreLayout';
 
 export const DRAWER_INDEX = { collapsed: 0, default: 1, expanded: 2 };
 
-interface ExploreDrawerProps {
+interface ExploreDrawerProps extends DrawerState {
   sheetRef: RefObject<BottomSheet | null>;
   title: string;
   detail?: string;
@@ -22,14 +22,19 @@ interface ExploreDrawerProps {
   children: ReactNode;
 }
 
-export function ExploreDrawer({ sheetRef, title, detail, controls, children }: ExploreDrawerProps) {
+export function ExploreDrawer({
+  sheetRef,
+  index,
+  animatedPosition,
+  handleIndexChange,
+  title,
+  detail,
+  controls,
+  children,
+}: ExploreDrawerProps) {
   const { t } = useTranslation('explore');
   const { topBarBottom, drawerHeight } = useExploreLayout();
   const isScreenFocused = useIsFocused();
-  const { index, animatedPosition, handleIndexChange } = useDrawerIndex(
-    sheetRef,
-    DRAWER_INDEX.default,
-  );
   const animatedIndex = useSharedValue(DRAWER_INDEX.default);
   const snapPoints = useMemo(() => [DRAWER_COLLAPSED_HEIGHT, drawerHeight, '100%'], [drawerHeight]);
   const isExpanded = index === DRAWER_INDEX.expanded;

@@ -5,14 +5,17 @@ import type { MapMarker, MapViewport, MapViewProps } from '../../adapters/mapVie
 import { AppMap } from '../../components/map/AppMap';
 import { ClusterPin } from '../../components/map/ClusterPin';
 import { createPlaceMarker, type MarkerPlace } from '../../components/map/createPlaceMarker';
+import { PLACE_PIN_SIZE } from '../../components/map/PlacePin';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { MapPosition } from '../../utils/mapCamera';
-import { getWorldSize, projectCoordinates, unprojectPoint } from '../../utils/mercator';
-import { CLUSTER_RADIUS, createClusters, type Cluster } from './createClusters';
+import { createClusters, type Cluster } from './createClusters';
+import { cropBounds } from './cropBounds';
+import { isInBounds } from './isInBounds';
 import { getAreaPosition } from './useExploreCamera';
-import { useExploreLayout } from './useExploreLayout';
+import { CONTROLS_HEIGHT, DRAWER_COLLAPSED_HEIGHT, useExploreLayout } from './useExploreLayout';
 
 const CLUSTER_ZOOM_STEP = 1.5;
+const PIN_RADIUS = PLACE_PIN_SIZE / 2;
 
 interface ExploreMapProps extends Pick<MapViewProps, 'camera' | 'userLocation' | 'onPress'> {
   viewport: MapViewport | null;
@@ -20,27 +23,27 @@ interface ExploreMapProps extends Pick<MapViewProps, 'camera' | 'userLocation' |
   destinations?: Destination[];
   /** Never part of a cluster. */
   selectedPlace?: Place;
+  isDrawerCollapsed: boolean;
   /** The bounds exclude the area under the search field and the chips. */
   onViewportChange: (viewport: MapViewport) => void;
   onPressPlace: (place: Place) => void;
   onMoveCamera: (position: MapPosition) => void;
 }
 
-function cropViewportTop(viewport: MapViewport, topInset: number): MapViewport {
-  const { bounds, zoom } = viewport;
-  const { x, y } = projectCoordinates({ lat: bounds.north, lng: bounds.west });
-  const north = unprojectPoint({ x, y: y + topInset / getWorldSize(zoom) }).lat;
-  return { ...viewport, bounds: { ...bounds, north: Math.max(north, viewport.center.lat) } };
-}
-
+/** Omits the items in the lowest `bottomInset` points, where a pin could not be pressed. */
 function useClusters<Item extends Coordinates>(
   items: Item[] | undefined,
   viewport: MapViewport | null,
+  bottomInset: number,
 ) {
-  return useMemo(
-    () => (items && viewport ? createClusters(items, viewport) : []),
-    [items, viewport],
-  );
+  return useMemo(() => {
+    if (!items || !viewport) return [];
+    const bounds = cropBounds(viewport, { bottom: bottomInset + PIN_RADIUS });
+    return createClusters(
+      items.filter((item) => isInBounds(item, bounds)),
+      viewport,
+    );
+  }, [bottomInset, items, viewport]);
 }
 
 export function ExploreMap({
@@ -48,6 +51,7 @@ export function ExploreMap({
   places,
   destinations,
   selectedPlace,
+  isDrawerCollapsed,
   onViewportChange,
   onPressPlace,
   onMoveCamera,
@@ -55,13 +59,15 @@ export function ExploreMap({
 }: ExploreMapProps) {
   const { t } = useTranslation('explore');
   const { formatCityName } = useFormatters();
-  const { topBarBottom } = useExploreLayout();
+  const { topBarBottom, drawerHeight } = useExploreLayout();
+  const bottomInset =
+    (isDrawerCollapsed ? DRAWER_COLLAPSED_HEIGHT : drawerHeight) + CONTROLS_HEIGHT;
   const unselectedPlaces = useMemo(
     () => places?.filter(({ id }) => id !== selectedPlace?.id),
     [places, selectedPlace],
   );
-  const placeClusters = useClusters(unselectedPlaces, viewport);
-  const destinationClusters = useClusters(destinations, viewport);
+  const placeClusters = useClusters(unselectedPlaces, viewport, bottomInset);
+  const destinationClusters = useClusters(destinations, viewport, bottomInset);
 
   function toClusterMarker(place: MarkerPlace, count: number): MapMarker {
     const zoom = (viewport?.zoom ?? 0) + CLUSTER_ZOOM_STEP;
@@ -100,7 +106,10 @@ export function ExploreMap({
       label={t('mapLabel')}
       markers={markers}
       onViewportChange={(nextViewport) =>
-        onViewportChange(cropViewportTop(nextViewport, topBarBottom + CLUSTER_RADIUS / 2))
+        onViewportChange({
+          ...nextViewport,
+          bounds: cropBounds(nextViewport, { top: topBarBottom + PIN_RADIUS }),
+        })
       }
       {...mapProps}
     />

@@ -24,6 +24,7 @@ import { isInBounds } from './isInBounds';
 import { LocateButton } from './LocateButton';
 import { QuickAddButton } from './QuickAddButton';
 import { useDrawerHeading } from './useDrawerHeading';
+import { useDrawerIndex } from './useDrawerIndex';
 import {
   getAreaPosition,
   MIN_PLACE_ZOOM,
@@ -44,6 +45,7 @@ export function ExploreScreen() {
   const userLocation = useWatchedLocation();
   const { camera, moveCamera } = useExploreCamera(userLocation);
   const sheetRef = useRef<BottomSheet>(null);
+  const drawer = useDrawerIndex(sheetRef, DRAWER_INDEX.default);
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const [category, setCategory] = useState<PlaceCategory>();
   const [isSearchOpen, setIsSearchOpen] = useState(false);
@@ -145,13 +147,14 @@ export function ExploreScreen() {
           places={result?.items}
           destinations={isWorldView ? destinations : undefined}
           selectedPlace={selection.selectedPlace}
+          isDrawerCollapsed={drawer.index === DRAWER_INDEX.collapsed}
           onViewportChange={setViewport}
           onMoveCamera={moveCamera}
           onPressPlace={handlePinPress}
           onPress={selection.clearSelection}
         />
         <ExploreBanner />
-        <ExploreDrawer sheetRef={sheetRef} controls={controls} {...heading}>
+        <ExploreDrawer sheetRef={sheetRef} controls={controls} {...drawer} {...heading}>
           {renderDrawerContent()}
         </ExploreDrawer>
       </View>

@@ -34,3 +34,5 @@ export function useDrawerIndex(sheetRef: RefObject<BottomSheet | null>, initialI
 
   return { index, animatedPosition, handleIndexChange };
 }
+
+export type DrawerState = ReturnType<typeof useDrawerIndex>;
