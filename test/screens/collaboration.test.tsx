@@ -198,12 +198,14 @@ describe('unsynced changes', () => {
   it('are counted while offline', async () => {
     await enqueueOfflineNote();
 
-    expect(await screen.findByText('1 change is waiting to sync.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText("You're offline. 1 change is waiting to sync."),
+    ).toBeOnTheScreen();
   });
 
   it('are sent when the connection returns', async () => {
     const { server, setIsOnline } = await enqueueOfflineNote();
-    await screen.findByText('1 change is waiting to sync.');
+    await screen.findByText("You're offline. 1 change is waiting to sync.");
 
     setIsOnline(true);
 

@@ -86,6 +86,29 @@ describe('search', () => {
     expect(screen.getByLabelText('Lisbon, 274 km away')).toBeOnTheScreen();
   });
 
+  it('lists the places before the second city of the same name', async () => {
+    const server = createServer();
+    const city = {
+      ...BELEM_TOWER,
+      name: 'Belém',
+      region: null,
+      radiusM: 9000,
+      destinationId: null,
+    };
+    const areas = [
+      { ...city, countryCode: 'BR', lat: -1.5 },
+      { ...city, countryCode: 'MX', lat: 27.7 },
+    ];
+    server.routes['GET /places'] = () => ({ items: [BELEM_TOWER], nextCursor: null, areas });
+    await renderApp({ server });
+
+    await typeQuery('belem');
+
+    await screen.findByText('Brazil');
+    const rows = screen.getAllByText(/^(Brazil|Belém Tower|Mexico)$/);
+    expect(rows.at(-1)).toHaveTextContent('Mexico');
+  });
+
   it('keeps a query that led to a place across a restart', async () => {
     const { server, adapters } = await renderApp();
     await typeQuery(' belem ');

@@ -18,6 +18,17 @@ it('counts down to the next trip', async () => {
   expect(await screen.findByText('In 12 days')).toBeOnTheScreen();
 });
 
+it.each([
+  { label: 'Describe a trip', expectedText: 'Where to next?' },
+  { label: 'Start from a video', expectedText: 'Find places' },
+])('offers "$label" below the plans', async ({ label, expectedText }) => {
+  await openPlanList();
+
+  await pressText(label);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
 it('reports a failed pull to refresh', async () => {
   const { server } = await openPlanList();
   await screen.findByText('City break');

@@ -21,6 +21,17 @@ describe('a stop', () => {
     expect(getStopNames()).toEqual(getNames([...THREE_PLACES, CARMO_MUSEUM]));
   });
 
+  it('is not suggested when the plan has it on another day', async () => {
+    await openPlan({
+      stops: [...createStops(THREE_PLACES), ...createStops([CARMO_MUSEUM], { dayNumber: 2 })],
+    });
+
+    await pressLabel('Add a stop');
+
+    await screen.findByText('Nearby in Lisbon');
+    expect(screen.queryByText(CARMO_MUSEUM.name)).not.toBeOnTheScreen();
+  });
+
   it('is restored by Undo with its day, index and note', async () => {
     const stops = createStops(THREE_PLACES, { dayNumber: 2, note: 'Go early' });
     const { getLocalPlan } = await openPlan({ stops });

@@ -141,7 +141,7 @@ test('plan with closed stops', async ({ page, server }) => {
   await clickAndSave(page, 'Remove from plan', 'plan-stop-removed');
 
   await page.context().setOffline(true);
-  await page.getByText('Your changes sync later').scrollIntoViewIfNeeded();
+  await page.getByText("You're offline").last().scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'plan-offline');
 });
 

@@ -15,6 +15,8 @@ interface CoverScreenProps {
   subtitle?: string | null;
   /** The content overlaps the lowest COVER_OVERLAP points. */
   renderCover: (height: number) => ReactNode;
+  /** Keeps the status bar light over the cover. */
+  isCoverDark?: boolean;
   headerActions?: ReactNode;
   footer: ReactNode;
   children: ReactNode;
@@ -29,12 +31,13 @@ export function useCoverHeight(): number {
   return Math.min(MAX_COVER_HEIGHT, useWindowDimensions().height * COVER_WINDOW_RATIO);
 }
 
-/** A page that scrolls under a light cover. Once the cover is gone, a bar shows the title. */
+/** A page that scrolls under a cover. Once the cover is gone, a bar shows the title. */
 export function CoverScreen({
   overline,
   title,
   subtitle,
   renderCover,
+  isCoverDark = false,
   headerActions,
   footer,
   children,
@@ -65,7 +68,7 @@ export function CoverScreen({
 
   return (
     <Screen isFullBleed header={header} footer={footer}>
-      {isFocused && isCoverVisible && <StatusBar style="dark" />}
+      {isFocused && isCoverVisible && !isCoverDark && <StatusBar style="dark" />}
       <ScrollView
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) =>

@@ -11,10 +11,15 @@ import { PlaceSummaryList } from './PlaceSummaryList';
 
 interface NearbySuggestionsProps {
   center: Coordinates;
+  omittedPlaceIds?: string[];
   onSelect: (place: Place) => void;
 }
 
-export function NearbySuggestions({ center, onSelect }: NearbySuggestionsProps) {
+export function NearbySuggestions({
+  center,
+  omittedPlaceIds = [],
+  onSelect,
+}: NearbySuggestionsProps) {
   const { t } = useTranslation('explore');
   const { apiClient } = useRuntime();
   const {
@@ -28,7 +33,9 @@ export function NearbySuggestions({ center, onSelect }: NearbySuggestionsProps) 
 
   if (!nearby && error) return <ErrorState isCompact error={error} onRetry={refetch} />;
   if (!nearby) return <SkeletonRows />;
-  if (nearby.items.length === 0) {
+
+  const places = nearby.items.filter(({ id }) => !omittedPlaceIds.includes(id));
+  if (places.length === 0) {
     return (
       <EmptyState
         isCompact
@@ -45,7 +52,7 @@ export function NearbySuggestions({ center, onSelect }: NearbySuggestionsProps) 
       <SectionHeader
         title={area ? t('drawer.nearbyIn', { name: area.name }) : t('drawer.nearby')}
       />
-      <PlaceSummaryList places={nearby.items} origin={center} onSelect={onSelect} />
+      <PlaceSummaryList places={places} origin={center} onSelect={onSelect} />
     </>
   );
 }

@@ -16,12 +16,18 @@ export interface PickerSearch {
 
 interface PlacePickerSearchProps {
   initialSearch: PickerSearch;
+  omittedPlaceIds?: string[];
   onSelect: (place: Place) => void;
   /** When omitted, only catalog places are offered. */
   onDropPin?: (search: PickerSearch) => void;
 }
 
-export function PlacePickerSearch({ initialSearch, onSelect, onDropPin }: PlacePickerSearchProps) {
+export function PlacePickerSearch({
+  initialSearch,
+  omittedPlaceIds,
+  onSelect,
+  onDropPin,
+}: PlacePickerSearchProps) {
   const { t } = useTranslation('explore');
   const isOnline = useIsOnline();
   const [query, setQuery] = useState(initialSearch.query);
@@ -46,7 +52,10 @@ export function PlacePickerSearch({ initialSearch, onSelect, onDropPin }: PlaceP
         />
       );
     }
-    if (center) return <NearbySuggestions center={center} onSelect={onSelect} />;
+    if (center)
+      return (
+        <NearbySuggestions center={center} omittedPlaceIds={omittedPlaceIds} onSelect={onSelect} />
+      );
     return (
       <EmptyState
         isCompact

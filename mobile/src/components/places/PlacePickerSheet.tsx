@@ -14,6 +14,8 @@ interface PlacePickerSheetProps extends SheetControlProps {
   initialQuery?: string;
   initialMode?: 'search' | 'pin';
   pinType?: PinType;
+  /** Left out of the nearby suggestions. A search still finds them. */
+  omittedPlaceIds?: string[];
   /** Runs after `onClose`. A dropped pin is a place with origin `custom` and a new id. */
   onSelect: (place: Place) => void;
 }
@@ -29,6 +31,7 @@ function OpenPlacePicker({
   initialQuery = '',
   initialMode = 'search',
   pinType = 'pin',
+  omittedPlaceIds,
   onSelect,
   onClose,
 }: Omit<PlacePickerSheetProps, 'isOpen'>) {
@@ -66,7 +69,12 @@ function OpenPlacePicker({
 
   return (
     <Sheet isOpen isFullHeight title={title} onClose={onClose}>
-      <PlacePickerSearch initialSearch={search} onSelect={selectPlace} onDropPin={openPinPicker} />
+      <PlacePickerSearch
+        initialSearch={search}
+        omittedPlaceIds={omittedPlaceIds}
+        onSelect={selectPlace}
+        onDropPin={openPinPicker}
+      />
     </Sheet>
   );
 }

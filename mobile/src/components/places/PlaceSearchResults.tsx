@@ -9,7 +9,7 @@ import { FieldError } from '../FieldError';
 import { ListGroup } from '../ListGroup';
 import { SkeletonRows } from '../Skeleton';
 import { AreaRow } from './AreaRow';
-import { isAreaQuery } from './isAreaQuery';
+import { isQueriedArea } from './isQueriedArea';
 import { PlaceSummaryList } from './PlaceSummaryList';
 import { usePlaceSearch } from './usePlaceSearch';
 
@@ -55,27 +55,33 @@ export function PlaceSearchResults({
     );
   }
 
-  const areaList = result.areas.length > 0 && (
-    <ListGroup>
-      {result.areas.map((area) => (
-        <AreaRow
-          key={`${area.name} ${area.lat} ${area.lng}`}
-          area={area}
-          onPress={() => onSelectArea(area)}
-        />
-      ))}
-    </ListGroup>
-  );
-  const areAreasFirst = isAreaQuery(query, result.areas);
+  // Only one area precedes the places, which its namesakes would otherwise push out of view.
+  const leadingArea =
+    result.items.length > 0 ? result.areas.find((area) => isQueriedArea(area, query)) : undefined;
+  const otherAreas = result.areas.filter((area) => area !== leadingArea);
 
   return (
     <View style={styles.results}>
-      {areAreasFirst && areaList}
+      {leadingArea && <AreaList areas={[leadingArea]} onSelect={onSelectArea} />}
       {result.items.length > 0 && (
         <PlaceSummaryList places={result.items} origin={origin} onSelect={onSelectPlace} />
       )}
-      {!areAreasFirst && areaList}
+      {otherAreas.length > 0 && <AreaList areas={otherAreas} onSelect={onSelectArea} />}
     </View>
+  );
+}
+
+function AreaList({ areas, onSelect }: { areas: Area[]; onSelect: (area: Area) => void }) {
+  return (
+    <ListGroup>
+      {areas.map((area) => (
+        <AreaRow
+          key={`${area.name} ${area.lat} ${area.lng}`}
+          area={area}
+          onPress={() => onSelect(area)}
+        />
+      ))}
+    </ListGroup>
   );
 }
 

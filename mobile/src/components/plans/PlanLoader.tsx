@@ -1,8 +1,6 @@
 import type { Plan } from '@wayfinch/common';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { radii, sizes, spacing } from '../../config/theme';
 import { usePlan } from '../../hooks/usePlan';
 import { useRootNavigation } from '../../navigation/routes';
 import { Button } from '../Button';
@@ -10,7 +8,7 @@ import { EmptyState } from '../EmptyState';
 import { ErrorState } from '../ErrorState';
 import { Screen } from '../Screen';
 import { ScreenHeader } from '../ScreenHeader';
-import { Skeleton, SkeletonGroup } from '../Skeleton';
+import { PlanSkeleton } from './PlanSkeleton';
 
 interface PlanLoaderProps {
   planId: string;
@@ -23,10 +21,10 @@ export function PlanLoader({ planId, renderPlan }: PlanLoaderProps) {
   const navigation = useRootNavigation();
   const { plan, status, error, refetch } = usePlan(planId);
   if (plan) return renderPlan(plan);
+  if (status === 'loading') return <PlanSkeleton />;
 
   return (
     <Screen header={<ScreenHeader />} isScrollable>
-      {status === 'loading' && <PlanSkeleton />}
       {status === 'error' && <ErrorState error={error} onRetry={refetch} />}
       {status === 'missing' && (
         <EmptyState
@@ -44,20 +42,3 @@ export function PlanLoader({ planId, renderPlan }: PlanLoaderProps) {
     </Screen>
   );
 }
-
-function PlanSkeleton() {
-  return (
-    <SkeletonGroup style={styles.skeleton}>
-      <Skeleton height={100} radius={radii.card} />
-      <Skeleton width="60%" height={28} />
-      <Skeleton width="80%" height={sizes.chip} radius={radii.round} />
-      <Skeleton height={76} radius={radii.card} />
-      <Skeleton height={76} radius={radii.card} />
-      <Skeleton height={76} radius={radii.card} />
-    </SkeletonGroup>
-  );
-}
-
-const styles = StyleSheet.create({
-  skeleton: { gap: spacing.lg },
-});

@@ -3,9 +3,16 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePlanStore, usePlanSync } from '../../hooks/usePlanStore';
 import { NoticeBanner } from '../NoticeBanner';
+import { OfflineBanner } from '../OfflineBanner';
 
-/** Counts the edits that wait for the API and those that it rejected. */
-export function SyncStatusBanner({ style }: { style?: StyleProp<ViewStyle> }) {
+interface SyncStatusBannerProps {
+  /** Shown while offline with no waiting edit. */
+  offlineMessage?: string;
+  style: StyleProp<ViewStyle>;
+}
+
+/** The offline banner, and the counts of the edits that wait for the API or that it rejected. */
+export function SyncStatusBanner({ offlineMessage, style }: SyncStatusBannerProps) {
   const { t } = useTranslation('sync');
   const { flushMutationQueue } = usePlanSync();
   const isOnline = useIsOnline();
@@ -15,14 +22,19 @@ export function SyncStatusBanner({ style }: { style?: StyleProp<ViewStyle> }) {
   const rejectionCount = usePlanStore((state) => state.rejections.length);
   const setRejectionListOpen = usePlanStore((state) => state.setRejectionListOpen);
   const syncAction = { label: t('waiting.syncNow'), onPress: () => void flushMutationQueue() };
+  const waitingMessage = t('waiting.message', { count: waitingCount });
 
   return (
     <>
-      {waitingCount > 0 && (
+      <OfflineBanner
+        message={waitingCount > 0 ? t('waiting.offline', { waitingMessage }) : offlineMessage}
+        style={style}
+      />
+      {isOnline && waitingCount > 0 && (
         <NoticeBanner
           icon="cloud-upload"
-          message={t('waiting.message', { count: waitingCount })}
-          action={isOnline ? syncAction : undefined}
+          message={waitingMessage}
+          action={syncAction}
           style={style}
         />
       )}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { AppMap } from '../../components/map/AppMap';
-import { NumberedPin } from '../../components/map/NumberedPin';
+import { NUMBERED_PIN_SIZE, NumberedPin } from '../../components/map/NumberedPin';
 import { NumberBadge } from '../../components/NumberBadge';
 import { SectionHeader } from '../../components/SectionHeader';
 import { colors, spacing } from '../../config/theme';
@@ -26,6 +26,7 @@ export function StayAreas({ stayAreas }: Pick<DestinationDetail, 'stayAreas'>) {
           label={t('stayMapLabel')}
           camera={{ type: 'fit', points: stayAreas }}
           markers={markers}
+          markerSpacing={NUMBERED_PIN_SIZE}
           isInteractive={false}
           style={styles.map}
         />

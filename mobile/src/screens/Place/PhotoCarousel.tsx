@@ -18,8 +18,8 @@ interface PhotoCarouselProps {
   onPhotoError: (photo: PlacePhoto) => void;
 }
 
-/** Keeps the dark status bar readable over a dark photo. */
-const STATUS_BAR_GRADIENT = [applyOpacity(colors.card, 0.7), applyOpacity(colors.card, 0)] as const;
+/** Keeps the light status bar readable over a bright photo. */
+const STATUS_BAR_GRADIENT = [colors.scrim, applyOpacity(colors.background, 0)] as const;
 
 export function PhotoCarousel({ placeName, photos, height, onPhotoError }: PhotoCarouselProps) {
   const { t } = useTranslation('place', { keyPrefix: 'photos' });

@@ -1,5 +1,4 @@
 import type { Place, PlaceCategory, PlacePhoto } from '@wayfinch/common';
-import { useState } from 'react';
 import { Cover } from '../../components/Cover';
 import type { IllustrationName } from '../../config/illustrations';
 import { gradients } from '../../config/theme';
@@ -9,6 +8,7 @@ interface PlaceCoverProps {
   place: Place;
   photos: PlacePhoto[];
   height: number;
+  onPhotoError: (photo: PlacePhoto) => void;
 }
 
 const sideIllustrations: Record<PlaceCategory, IllustrationName[]> = {
@@ -19,12 +19,9 @@ const sideIllustrations: Record<PlaceCategory, IllustrationName[]> = {
   viewpoint: ['camera', 'park'],
 };
 
-/** The photos that load, or the illustration when none does. */
-export function PlaceCover({ place, photos, height }: PlaceCoverProps) {
-  const [failedImageIds, setFailedImageIds] = useState<string[]>([]);
-  const usablePhotos = photos.filter(({ imageId }) => !failedImageIds.includes(imageId));
-
-  if (usablePhotos.length === 0) {
+/** The photos, or the illustration when there is none. */
+export function PlaceCover({ place, photos, height, onPhotoError }: PlaceCoverProps) {
+  if (photos.length === 0) {
     const illustrations = [place.type, ...sideIllustrations[place.category]];
     return (
       <Cover gradient={gradients[place.category]} illustrations={illustrations} height={height} />
@@ -35,9 +32,9 @@ export function PlaceCover({ place, photos, height }: PlaceCoverProps) {
     <Cover gradient={gradients[place.category]} illustrations={[]} height={height}>
       <PhotoCarousel
         placeName={place.name}
-        photos={usablePhotos}
+        photos={photos}
         height={height}
-        onPhotoError={({ imageId }) => setFailedImageIds((imageIds) => [...imageIds, imageId])}
+        onPhotoError={onPhotoError}
       />
     </Cover>
   );

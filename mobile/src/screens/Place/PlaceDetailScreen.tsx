@@ -35,6 +35,7 @@ export function PlaceDetailScreen({
   const addToPlan = useAddToPlan();
   const isOnline = useIsOnline();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [failedImageIds, setFailedImageIds] = useState<string[]>([]);
   const { data: detail, error, refetch } = usePlaceDetail(params.placeId, params.place?.origin);
   const place = detail ?? params.place;
   if (!place) return <CoverScreenPlaceholder error={error} onRetry={refetch} />;
@@ -44,6 +45,7 @@ export function PlaceDetailScreen({
     ? formatCityName(place.city)
     : place.countryCode && formatCountryName(place.countryCode);
   const address = [detail?.address, place.district].filter(Boolean).join(', ');
+  const photos = detail?.photos.filter(({ imageId }) => !failedImageIds.includes(imageId)) ?? [];
   const openMap = () => navigation.push('PlaceMap', { place });
   const sharePlace = () => shareText({ title: name, message: formatShareMessage(place, detail) });
 
@@ -59,8 +61,14 @@ export function PlaceDetailScreen({
       overline={[formatPlaceType(place.type), areaName].filter(Boolean).join(' · ')}
       title={name}
       subtitle={detail?.localName === name ? null : detail?.localName}
+      isCoverDark={photos.length > 0}
       renderCover={(height) => (
-        <PlaceCover place={place} photos={detail?.photos ?? []} height={height} />
+        <PlaceCover
+          place={place}
+          photos={photos}
+          height={height}
+          onPhotoError={({ imageId }) => setFailedImageIds((imageIds) => [...imageIds, imageId])}
+        />
       )}
       headerActions={
         <IconButton icon="share-outline" label={t('share')} variant="scrim" onPress={sharePlace} />

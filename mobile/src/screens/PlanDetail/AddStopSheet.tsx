@@ -1,4 +1,4 @@
-import type { Coordinates, Place } from '@wayfinch/common';
+import type { Coordinates, Place, Plan } from '@wayfinch/common';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import { PlacePickerSheet } from '../../components/places/PlacePickerSheet';
@@ -8,20 +8,20 @@ import { usePlanTexts } from '../../hooks/usePlanTexts';
 import { playSuccessHaptic } from '../../utils/haptics';
 
 interface AddStopSheetProps extends SheetControlProps {
-  planId: string;
+  plan: Plan;
   dayNumber: number | null;
   center: Coordinates | null;
   onAdded: (stopId: string) => void;
 }
 
-export function AddStopSheet({ planId, dayNumber, onAdded, ...pickerProps }: AddStopSheetProps) {
+export function AddStopSheet({ plan, dayNumber, onAdded, ...pickerProps }: AddStopSheetProps) {
   const { t } = useTranslation('plans');
   const { formatDayName } = usePlanTexts();
   const editPlan = useEditPlan();
 
   function appendStop(place: Place) {
     const stop = { id: createUuid(), placeId: place.id, dayNumber };
-    if (!editPlan(planId, { type: 'addStops', stops: [stop] }, [place])) return;
+    if (!editPlan(plan.id, { type: 'addStops', stops: [stop] }, [place])) return;
     playSuccessHaptic();
     onAdded(stop.id);
   }
@@ -30,6 +30,7 @@ export function AddStopSheet({ planId, dayNumber, onAdded, ...pickerProps }: Add
     <PlacePickerSheet
       {...pickerProps}
       title={t('stop.addTitle', { dayName: formatDayName(dayNumber) })}
+      omittedPlaceIds={plan.stops.map((stop) => stop.placeId)}
       onSelect={appendStop}
     />
   );

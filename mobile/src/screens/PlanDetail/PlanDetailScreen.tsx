@@ -2,7 +2,6 @@ import type { Plan, Stop } from '@wayfinch/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { OfflineBanner } from '../../components/OfflineBanner';
 import { PlanActionBar } from '../../components/plans/PlanActionBar';
 import { PlanLoader } from '../../components/plans/PlanLoader';
 import { SyncStatusBanner } from '../../components/plans/SyncStatusBanner';
@@ -65,8 +64,7 @@ function PlanDetail({ plan, initialDayNumber }: { plan: Plan; initialDayNumber?:
       <View style={styles.controls}>
         <PlanTitleBlock plan={plan} />
         {plan.credit && <PlanCredit credit={plan.credit} />}
-        <OfflineBanner message={t('detail.offline')} style={styles.banner} />
-        <SyncStatusBanner style={styles.banner} />
+        <SyncStatusBanner offlineMessage={t('detail.offline')} style={styles.banner} />
         <DayTabs
           plan={plan}
           days={[...days, ideas]}
@@ -117,7 +115,8 @@ function PlanDetail({ plan, initialDayNumber }: { plan: Plan; initialDayNumber?:
         />
       </View>
       <AddStopSheet
-        {...dayReference}
+        plan={plan}
+        dayNumber={day.dayNumber}
         center={center}
         isOpen={isAddingStop}
         onClose={() => setIsAddingStop(false)}

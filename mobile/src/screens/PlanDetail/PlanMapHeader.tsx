@@ -21,7 +21,12 @@ interface PlanMapHeaderProps {
 export function PlanMapHeader({ day, center, ...mapProps }: PlanMapHeaderProps) {
   const insets = useSafeAreaInsets();
   const height = insets.top + useWindowDimensions().height * MAP_HEIGHT_RATIO + radii.sheet;
-  const padding = { top: insets.top + sizes.touchTarget, bottom: spacing.xxl };
+  const padding = {
+    top: insets.top + sizes.touchTarget,
+    bottom: radii.sheet,
+    left: spacing.lg,
+    right: spacing.lg,
+  };
   const isEmpty = day.path.length === 0;
 
   return (

@@ -3,7 +3,6 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { ErrorState } from '../../components/ErrorState';
-import { OfflineBanner } from '../../components/OfflineBanner';
 import { SyncStatusBanner } from '../../components/plans/SyncStatusBanner';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -19,6 +18,7 @@ import { useToday } from '../../hooks/useToday';
 import { FolderSection } from '../Folder/FolderSection';
 import { FeaturedPlanCard } from './FeaturedPlanCard';
 import { groupPlans, type PlanListRow } from './groupPlans';
+import { NextTripSection } from './NextTripSection';
 import { PlanRow } from './PlanRow';
 import { PlansEmptyState } from './PlansEmptyState';
 import { PlansHeader } from './PlansHeader';
@@ -39,19 +39,19 @@ export function PlansScreen() {
 
   return (
     <Screen header={<PlansHeader />}>
-      <OfflineBanner />
+      <SyncStatusBanner style={styles.banner} />
       <FlatList
         data={items}
         keyExtractor={(item) => (item.type === 'ad' ? item.ad.id : item.row.plan.id)}
         renderItem={({ item, index }) => <PlanListItem item={item} index={index} />}
         ListHeaderComponent={
           <View style={styles.listHeader}>
-            <SyncStatusBanner />
             {featuredPlan && <FeaturedPlanCard key={featuredPlan.id} plan={featuredPlan} />}
             <FolderSection />
           </View>
         }
         ListEmptyComponent={renderEmptyList()}
+        ListFooterComponent={plans.length > 0 ? NextTripSection : null}
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
       />
@@ -84,6 +84,7 @@ function PlansSkeleton() {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xxl },
+  banner: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
   listHeader: { gap: spacing.md },
   item: { marginBottom: spacing.sm },
   sectionHeader: { marginTop: spacing.sm },
