@@ -7,7 +7,7 @@ import {
 } from '../inMemoryServer/placeFixtures.ts';
 import { createStops, getNames, openPlan } from './support/planSteps';
 import { failRoute } from './support/serverSetup';
-import { pressLabel } from './support/userActions';
+import { pressLabel, pressText } from './support/userActions';
 
 const ZIGZAG_PLACES = [SANTA_LUZIA_VIEWPOINT, CARMO_MUSEUM, LISBON_CATHEDRAL, TIME_OUT_MARKET];
 
@@ -62,4 +62,15 @@ it('warns when the new order misses a fixed time', async () => {
   await pressLabel('Optimize route');
 
   expect(await screen.findByText(/Carmo Convent Museum: You'd be \d+ min late/)).toBeOnTheScreen();
+});
+
+it('hides the legs when a pin is pressed', async () => {
+  await openPlan({ stops: createStops(ZIGZAG_PLACES) });
+  await pressLabel('Optimize route');
+  await screen.findByLabelText('Accept');
+  await pressText('See all 3 legs');
+
+  await pressLabel(`Stop 1: ${SANTA_LUZIA_VIEWPOINT.name}`);
+
+  expect(screen.getByText('See all 3 legs')).toBeOnTheScreen();
 });

@@ -111,6 +111,8 @@ export const sizes = { button: 52, touchTarget: 44, chip: 36 } as const;
 
 export const shadows = {
   floating: '0 4px 16px rgba(0, 0, 0, 0.4)',
+  /** Darkens the content behind a white card, which can itself be white. */
+  overlay: '0 -12px 40px 12px rgba(0, 0, 0, 0.7)',
   primaryGlow: '0 8px 24px rgba(124, 58, 237, 0.45)',
 } as const;
 

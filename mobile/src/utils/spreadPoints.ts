@@ -1,6 +1,8 @@
 import type { Coordinates } from '@wayfinch/common';
 import { getWorldSize, projectCoordinates, unprojectPoint, type WorldPoint } from './mercator';
 
+/** More pins than this cannot all be apart on a phone, and the cost is quadratic. */
+const MAX_POINT_COUNT = 100;
 const MAX_PASS_COUNT = 40;
 /** In points. Keeps a moved pin inside the margin of a fitted camera. */
 const MAX_EXTENT_GROWTH = 10;
@@ -34,6 +36,8 @@ function separatePair(first: WorldPoint, second: WorldPoint, minDistance: number
  * as their extent has room. A point that overlaps no other is returned as it is.
  */
 export function spreadPoints(points: Coordinates[], zoom: number, spacing: number): Coordinates[] {
+  if (points.length > MAX_POINT_COUNT) return points;
+
   const pointLength = 1 / getWorldSize(zoom);
   const positions = points.map(projectCoordinates);
   const margin = MAX_EXTENT_GROWTH * pointLength;

@@ -1,5 +1,4 @@
 import type { PlanDay } from '@wayfinch/common';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MapPolyline } from '../../adapters/mapView';
@@ -15,6 +14,8 @@ interface RouteMapAreaProps {
   day: PlanDay;
   /** The order before optimization, drawn as a dashed line. */
   previousDay: PlanDay | null;
+  selectedStopId: string | null;
+  onSelectStop: (stopId: string | null) => void;
 }
 
 function createPreviousPolyline({ path }: PlanDay): MapPolyline {
@@ -27,11 +28,15 @@ function createPreviousPolyline({ path }: PlanDay): MapPolyline {
   };
 }
 
-export function RouteMapArea({ day, previousDay }: RouteMapAreaProps) {
+export function RouteMapArea({
+  day,
+  previousDay,
+  selectedStopId,
+  onSelectStop,
+}: RouteMapAreaProps) {
   const insets = useSafeAreaInsets();
   const openPlace = useOpenPlace();
   const { formatStepTime } = useScheduleTexts();
-  const [selectedStopId, setSelectedStopId] = useState<string | null>(null);
   const selectedIndex = day.stops.findIndex((stop) => stop.id === selectedStopId);
   const selectedStep = day.schedule.steps[selectedIndex];
 
@@ -47,8 +52,8 @@ export function RouteMapArea({ day, previousDay }: RouteMapAreaProps) {
         }}
         polylines={previousDay ? [createPreviousPolyline(previousDay)] : []}
         selectedStopId={selectedStopId}
-        onStopPress={setSelectedStopId}
-        onPress={() => setSelectedStopId(null)}
+        onStopPress={onSelectStop}
+        onPress={() => onSelectStop(null)}
       />
       {selectedStep && (
         <PlaceRow

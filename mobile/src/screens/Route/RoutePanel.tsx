@@ -1,5 +1,5 @@
 import type { PlanDay } from '@wayfinch/common';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
@@ -8,10 +8,16 @@ import { colors, getDayColor, radii, sizes, spacing } from '../../config/theme';
 import { RouteLegRow } from './RouteLegRow';
 import { listRouteLegs } from './routeLegs';
 
+interface RoutePanelProps {
+  day: PlanDay;
+  isExpanded: boolean;
+  onExpandedChange: (isExpanded: boolean) => void;
+  children: ReactNode;
+}
+
 /** Shows `children` above the legs of `day`, which expand on request. */
-export function RoutePanel({ day, children }: { day: PlanDay; children: ReactNode }) {
+export function RoutePanel({ day, isExpanded, onExpandedChange, children }: RoutePanelProps) {
   const { t } = useTranslation('route');
-  const [isExpanded, setIsExpanded] = useState(false);
   const legs = listRouteLegs(day);
 
   const header = (
@@ -24,7 +30,7 @@ export function RoutePanel({ day, children }: { day: PlanDay; children: ReactNod
           trailing={
             <Icon name={isExpanded ? 'chevron-down' : 'chevron-up'} color={colors.textMuted} />
           }
-          onPress={() => setIsExpanded(!isExpanded)}
+          onPress={() => onExpandedChange(!isExpanded)}
           style={styles.toggle}
         />
       )}

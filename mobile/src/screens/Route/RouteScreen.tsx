@@ -1,5 +1,5 @@
 import { computePlanDay, createRouteResult, type Plan, type PlanDay } from '@wayfinch/common';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -41,8 +41,21 @@ function RouteView({ plan, route, navigation }: RootScreenProps<'Route'> & { pla
   const editWithUndo = useUndoableEdit(plan.id);
   const day = useMemo(() => computePlanDay(plan, dayNumber), [plan, dayNumber]);
   const { data: optimizedDay, isLoading } = useOptimizedDay(plan, day, shouldOptimize);
+  const [selectedStopId, setSelectedStopId] = useState<string | null>(null);
+  const [areLegsExpanded, setAreLegsExpanded] = useState(false);
   const isAlreadyOptimal = optimizedDay === null;
   const closeScreen = () => navigation.goBack();
+
+  // The card of a stop and the expanded legs together would leave no room for the map.
+  function selectStop(stopId: string | null) {
+    setSelectedStopId(stopId);
+    if (stopId) setAreLegsExpanded(false);
+  }
+
+  function handleLegsExpandedChange(isExpanded: boolean) {
+    setAreLegsExpanded(isExpanded);
+    setSelectedStopId(null);
+  }
 
   function acceptRoute(acceptedDay: PlanDay) {
     // Prevents optimizing the accepted order again during the closing transition.
@@ -99,8 +112,19 @@ function RouteView({ plan, route, navigation }: RootScreenProps<'Route'> & { pla
   return (
     <Screen isFullBleed footer={renderFooter()}>
       <RouteHeader day={day} />
-      <RouteMapArea day={optimizedDay ?? day} previousDay={optimizedDay ? day : null} />
-      <RoutePanel day={optimizedDay ?? day}>{renderSummary()}</RoutePanel>
+      <RouteMapArea
+        day={optimizedDay ?? day}
+        previousDay={optimizedDay ? day : null}
+        selectedStopId={selectedStopId}
+        onSelectStop={selectStop}
+      />
+      <RoutePanel
+        day={optimizedDay ?? day}
+        isExpanded={areLegsExpanded}
+        onExpandedChange={handleLegsExpandedChange}
+      >
+        {renderSummary()}
+      </RoutePanel>
     </Screen>
   );
 }

@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xs,
     borderRadius: radii.sheet,
     backgroundColor: colors.card,
-    boxShadow: shadows.floating,
+    boxShadow: shadows.overlay,
   },
   content: { gap: spacing.md, padding: 18, paddingBottom: 14 },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },

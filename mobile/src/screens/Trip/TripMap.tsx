@@ -7,6 +7,7 @@ import { Icon } from '../../components/Icon';
 import { AppMap } from '../../components/map/AppMap';
 import { createPlaceMarker } from '../../components/map/createPlaceMarker';
 import { PinHalo } from '../../components/map/PinHalo';
+import { PLACE_PIN_SIZE } from '../../components/map/PlacePin';
 import { colors, radii, spacing } from '../../config/theme';
 import { useOpenPlace } from '../../hooks/useOpenPlace';
 import { useWatchedLocation } from '../../hooks/useWatchedLocation';
@@ -59,6 +60,7 @@ export function TripMap({ tripDay, selectedPlace, padding, requestId }: TripMapP
       // A card of another height leaves the center and the zoom unchanged, but needs a new fit.
       camera={{ type: 'fit', points, padding, requestId: requestId + padding.top + padding.bottom }}
       markers={selectedPlace ? [...stopMarkers, createMarker(selectedPlace)] : stopMarkers}
+      markerSpacing={PLACE_PIN_SIZE}
       userLocation={userLocation}
     />
   );
