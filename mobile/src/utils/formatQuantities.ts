@@ -17,11 +17,19 @@ const unitSystems = {
   },
 };
 
+/** `toLocaleString` would construct a format, and load its locale data, on every call. */
+const numberFormatsByKey = new Map<string, Intl.NumberFormat>();
+
 export function formatNumber(value: number, language: string, fractionDigits = 0): string {
-  return value.toLocaleString(language, {
-    minimumFractionDigits: fractionDigits,
-    maximumFractionDigits: fractionDigits,
-  });
+  const key = `${language}:${fractionDigits}`;
+  const numberFormat =
+    numberFormatsByKey.get(key) ??
+    new Intl.NumberFormat(language, {
+      minimumFractionDigits: fractionDigits,
+      maximumFractionDigits: fractionDigits,
+    });
+  numberFormatsByKey.set(key, numberFormat);
+  return numberFormat.format(value);
 }
 
 /** "490 m", "3.9 km", "320 ft", "2.4 mi". */

@@ -14,16 +14,16 @@ export function DownloadOffer({ plan }: { plan: Plan }) {
   const { formatSize } = useDownloadTexts();
   const isOnline = useIsOnline();
   const tileSource = useTileSource();
-  // Listing the tiles of a large plan must not delay the render of an edit.
-  const deferredPlan = useDeferredValue(plan);
+  // Listing the tiles of a large plan must not delay the first render, or that of an edit.
+  const deferredPlan = useDeferredValue<Plan | null>(plan, null);
   const sizeBytes = useMemo(
-    () => estimateDownloadBytes(deferredPlan, tileSource ?? null),
+    () => deferredPlan && estimateDownloadBytes(deferredPlan, tileSource ?? null),
     [deferredPlan, tileSource],
   );
 
   function formatOffer(): string {
     if (!isOnline) return t('needsConnection');
-    if (tileSource === undefined) return t('unknownSize');
+    if (tileSource === undefined || sizeBytes === null) return t('unknownSize');
     return t(tileSource ? 'withMaps' : 'withoutMaps', { size: formatSize(sizeBytes) });
   }
 

@@ -1,5 +1,12 @@
 import type { Plan, PlanDay, ScheduleStep, Stop } from '@wayfinch/common';
-import { useEffect, useEffectEvent, useMemo, useRef, type ReactElement } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View, type FlatList, type ListRenderItemInfo } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
@@ -14,6 +21,8 @@ const HANDLE_COLUMN_WIDTH = sizes.touchTarget + 2 * spacing.gutter;
 const DRAG_ACTIVATION_DISTANCE = 4;
 /** In viewport heights. Every edit renders each mounted row, because its times can change. */
 const RENDER_WINDOW_SIZE = 5;
+/** Fills the list below its header on a tall phone. */
+const INITIAL_ROW_COUNT = 5;
 
 interface StopListProps {
   plan: Plan;
@@ -45,6 +54,8 @@ export function StopList({
   const moveStop = useMoveStop(plan.id, day);
   const getStopActivity = usePlanCollaboration(plan);
   const { steps, returnLeg } = day.schedule;
+  // Another day shares no row with this one, so its visible rows render before the others.
+  const isDaySwitching = useDeferredValue(day.dayNumber) !== day.dayNumber;
 
   const scrollToStop = useEffectEvent((stopId: string | null) => {
     const index = day.stops.findIndex((stop) => stop.id === stopId);
@@ -77,12 +88,13 @@ export function StopList({
   return (
     <ReorderableList
       ref={listRef}
-      data={steps}
+      data={isDaySwitching ? steps.slice(0, INITIAL_ROW_COUNT) : steps}
       keyExtractor={(step) => step.stop.id}
       renderItem={renderStep}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       panGesture={dragGesture}
+      initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={RENDER_WINDOW_SIZE}
       onReorder={({ from, to }) => moveStop(from, to)}
       onScrollToIndexFailed={({ index, averageItemLength }) =>

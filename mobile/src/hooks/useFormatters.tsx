@@ -1,6 +1,6 @@
-import { formatCityName, type PlaceType, type PublicUser } from '@wayfinch/common';
+import { formatCityName, type PlaceType, type PublicUser, type Units } from '@wayfinch/common';
 import { secondsInMinute } from 'date-fns/constants';
-import { useMemo } from 'react';
+import { createContext, use, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { formatCountryName } from '../utils/formatCountryName';
@@ -11,14 +11,11 @@ import {
   type DateStyle,
 } from '../utils/formatDates';
 import { formatDistance, formatMinutes, formatNumber } from '../utils/formatQuantities';
-import { useCurrentUser } from './useCurrentUser';
 
-/** Formatters bound to the signed-in user's language and units. */
-export function useFormatters() {
+function useBoundFormatters(units: Units) {
   const { t, i18n } = useTranslation('common');
   const { t: translatePlaceType } = useTranslation('placeTypes');
   const { clock } = useRuntime().adapters;
-  const { units } = useCurrentUser();
   const { language } = i18n;
 
   return useMemo(
@@ -41,4 +38,20 @@ export function useFormatters() {
     }),
     [clock, language, t, translatePlaceType, units],
   );
+}
+
+type Formatters = ReturnType<typeof useBoundFormatters>;
+
+const FormattersContext = createContext<Formatters | null>(null);
+
+/** Shares one set of formatters, because each `useTranslation` call is costly to mount in a row. */
+export function FormattersProvider({ units, children }: { units: Units; children: ReactNode }) {
+  return <FormattersContext value={useBoundFormatters(units)}>{children}</FormattersContext>;
+}
+
+/** Formatters bound to the user's language and units. */
+export function useFormatters(): Formatters {
+  const formatters = use(FormattersContext);
+  if (!formatters) throw new Error('useFormatters must be called inside FormattersProvider');
+  return formatters;
 }
