@@ -1,17 +1,16 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
 import type { Server } from 'node:net';
 import { setTimeout as waitForMs } from 'node:timers/promises';
+import type { Express } from 'express';
 import { createApp } from './app.ts';
 import { OperatorError } from './cli/runProgram.ts';
+import { createHttpServer } from './createHttpServer.ts';
 import type { Dependencies } from './dependencies.ts';
 import { startJobRunner } from './jobs/startJobRunner.ts';
 import { registerSocketHandlers } from './realtime/registerSocketHandlers.ts';
 import { drainTurns } from './services/assistant/drainTurns.ts';
 import { trackOpenResponses } from './trackOpenResponses.ts';
 
-/** Exceeds the 60 s of common proxies, which otherwise reuse a connection as it closes. */
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 /** The time in which a reply that the shutdown has failed sends its error response. */
 const LAST_RESPONSE_TIMEOUT_MS = 2000;
 
@@ -39,10 +38,10 @@ export async function listenOnPort(server: Server, port: number, host?: string):
 /** Starts HTTP, Socket.IO and the job runner on a database that `prepareDatabase` has prepared. */
 export async function startServer(
   dependencies: Dependencies,
-  app: RequestListener = createApp(dependencies),
+  app: Express = createApp(dependencies),
 ): Promise<RunningServer> {
   const { config, pool, socketPool, socketServer, ocrWorkerPool } = dependencies;
-  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+  const httpServer = createHttpServer(app);
   socketServer.attach(httpServer);
   registerSocketHandlers(dependencies);
   const disableKeepAlive = trackOpenResponses(httpServer);
