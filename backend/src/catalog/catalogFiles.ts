@@ -17,17 +17,17 @@ export function getCatalogPlaceId(destinationSlug: string, placeSlug: string): s
   return uuidV5(`${destinationSlug}/${placeSlug}`, PLACE_ID_NAMESPACE);
 }
 
-async function readCatalogFile(fileName: string): Promise<CatalogFile> {
-  const text = await readFile(path.join(CATALOG_DIRECTORY, fileName), 'utf8');
-  return {
-    destination: destinationFileSchema.parse(JSON.parse(text)),
-    fileHash: hash('sha256', text),
-  };
-}
-
-export async function readCatalogFiles(): Promise<CatalogFile[]> {
-  const fileNames = await readdir(CATALOG_DIRECTORY);
-  return Promise.all(
-    fileNames.filter((fileName) => fileName.endsWith('.json')).map(readCatalogFile),
+/** Validates and returns the files, except those with a hash in `excludedFileHashes`. */
+export async function readCatalogFiles(excludedFileHashes: string[] = []): Promise<CatalogFile[]> {
+  const fileNames = (await readdir(CATALOG_DIRECTORY)).filter((name) => name.endsWith('.json'));
+  const texts = await Promise.all(
+    fileNames.map((fileName) => readFile(path.join(CATALOG_DIRECTORY, fileName), 'utf8')),
   );
+  return texts
+    .map((text) => ({ text, fileHash: hash('sha256', text) }))
+    .filter(({ fileHash }) => !excludedFileHashes.includes(fileHash))
+    .map(({ text, fileHash }) => ({
+      destination: destinationFileSchema.parse(JSON.parse(text)),
+      fileHash,
+    }));
 }
