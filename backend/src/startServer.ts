@@ -8,6 +8,7 @@ import { createHttpServer } from './createHttpServer.ts';
 import type { Dependencies } from './dependencies.ts';
 import { startJobRunner } from './jobs/startJobRunner.ts';
 import { registerSocketHandlers } from './realtime/registerSocketHandlers.ts';
+import { endSocketPool } from './realtime/socketPool.ts';
 import { drainTurns } from './services/assistant/drainTurns.ts';
 import { trackOpenResponses } from './trackOpenResponses.ts';
 
@@ -61,7 +62,7 @@ export async function startServer(
 
   async function stopServer(): Promise<void> {
     await Promise.all([drainRequests(), jobRunner.stop()]);
-    await Promise.all([ocrWorkerPool.stop(), pool.end(), socketPool.end()]);
+    await Promise.all([ocrWorkerPool.stop(), pool.end(), endSocketPool(socketPool)]);
   }
 
   return { port, dependencies, stop: stopServer };

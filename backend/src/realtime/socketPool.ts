@@ -1,9 +1,12 @@
+import { setTimeout as waitForMs } from 'node:timers/promises';
 import type pg from 'pg';
 import type { Logger } from '../config/logger.ts';
 import { createPool } from '../database/database.ts';
 
 /** One connection listens and one publishes. A second publisher would reorder events. */
 const MAX_CONNECTION_COUNT = 2;
+/** The time in which the last events are published during a shutdown. */
+const END_TIMEOUT_MS = 2000;
 
 /** Creates the pool of the Socket.IO adapter, so that events never queue behind requests. */
 export function createSocketPool(databaseUrl: string, logger: Logger): pg.Pool {
@@ -18,6 +21,11 @@ export function createSocketPool(databaseUrl: string, logger: Logger): pg.Pool {
     });
   });
   return pool;
+}
+
+/** An adapter that is closed while it connects never releases that connection, so this is bounded. */
+export async function endSocketPool(socketPool: pg.Pool): Promise<void> {
+  await Promise.race([socketPool.end(), waitForMs(END_TIMEOUT_MS, null, { ref: false })]);
 }
 
 /** Calls `onReconnect` each time a new LISTEN connection has replaced a lost one. */

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { getAssistantQuota } from '@wayfinch/backend/src/services/assistant/message.service.ts';
 import { getTurn } from '@wayfinch/backend/src/services/assistant/runTurn.ts';
 import { MAX_ASSISTANT_REQUESTS_PER_DAY } from '@wayfinch/common';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { createChat } from '../../support/createChat.ts';
 import { createTestServer } from '../../support/createTestServer.ts';
 import { createUser } from '../../support/createUser.ts';
@@ -79,4 +79,14 @@ describe('a shutdown past SHUTDOWN_TIMEOUT_S', () => {
     const { remaining } = await getAssistantQuota(dependencies, user.id);
     expect(remaining).toBe(MAX_ASSISTANT_REQUESTS_PER_DAY);
   });
+});
+
+it('stops although the Socket.IO adapter has not released a connection', async () => {
+  const instance = await createTestServer({
+    environment: { DATABASE_URL: dependencies.config.databaseUrl },
+  });
+  const connection = await instance.dependencies.socketPool.connect();
+  onTestFinished(() => connection.release());
+
+  await expect(instance.stop()).resolves.toBeUndefined();
 });
