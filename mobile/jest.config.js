@@ -31,5 +31,7 @@ module.exports = {
   moduleNameMapper: { '^react-native-reorderable-list$': 'react-native-reorderable-list/src' },
   // `findBy` and `waitFor` advance the timers, so no test waits for a debounce, a poll or a retry.
   fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
+  // The default leaves one core unused, which on two cores is half of them.
+  maxWorkers: '100%',
   testTimeout: 120_000,
 };
