@@ -1,10 +1,10 @@
 import type { Area, Place } from '@wayfinch/common';
-import type { Selectable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import type { Database } from '../database/database.ts';
 import type { Tables } from '../database/tables.ts';
 import { computeCircleBounds, type Circle } from '../geo/bounds.ts';
 import { isInsideCircle } from '../geo/circles.ts';
-import { createIdOperand, isLocationInBounds } from './sqlExpressions.ts';
+import { createIdOperand, isLocationInBounds, listJsonFields } from './sqlExpressions.ts';
 
 /** The columns of `Place`. */
 export const PLACE_COLUMNS = [
@@ -24,6 +24,8 @@ export const PLACE_COLUMNS = [
   'places.timeZone',
   'places.openingIntervals',
 ] as const;
+
+export const PLACE_JSON_FIELDS = listJsonFields(PLACE_COLUMNS);
 
 const SCHEDULING_COLUMNS = [
   'localName',
@@ -49,6 +51,14 @@ const MAX_CANDIDATE_FOOD_COUNT = 30;
 /** A place with everything that ranking, scheduling and a reply need. */
 export type CandidatePlace = Place &
   Pick<Selectable<Tables['places']>, (typeof SCHEDULING_COLUMNS)[number]>;
+
+/** An expression for the place whose id is in `idColumn`, which is qualified by its table. */
+export function selectPlaceJson(idColumn: string) {
+  return sql<Place | null>`(
+    SELECT to_json(place)
+    FROM (SELECT ${PLACE_JSON_FIELDS} FROM places WHERE id = ${sql.ref(idColumn)}) AS place
+  )`;
+}
 
 /** Inserts travelers' pins and approximate locations. An existing id keeps its row. */
 export async function insertPrivatePlaces(database: Database, places: Place[]): Promise<void> {

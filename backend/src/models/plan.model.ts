@@ -1,27 +1,34 @@
-import { summarizeStops, type Place, type Plan, type PlanSummary } from '@wayfinch/common';
+import { summarizeStops, type Plan, type PlanSummary } from '@wayfinch/common';
 import { sql, type Insertable } from 'kysely';
 import type { Database } from '../database/database.ts';
 import { isOlderThanCursor, type PageQuery } from '../database/pagination.ts';
 import type { Tables } from '../database/tables.ts';
-import { PLACE_JSON, selectStopsJson } from './stop.model.ts';
+import { selectPlaceJson } from './place.model.ts';
+import { listJsonFields } from './sqlExpressions.ts';
+import { selectStopsJson } from './stop.model.ts';
 import { isUserVisible } from './visibility.ts';
 
 const HEADER_COLUMNS = [
-  'id',
-  'ownerId',
-  'folderId',
-  'title',
-  'startDate',
-  'endDate',
-  'dayCount',
-  'version',
-  'createdAt',
-  'updatedAt',
+  'plans.id',
+  'plans.ownerId',
+  'plans.folderId',
+  'plans.title',
+  'plans.startDate',
+  'plans.endDate',
+  'plans.dayCount',
+  'plans.version',
 ] as const;
 
-const ACCOMMODATION_JSON = sql<Place | null>`(
-  SELECT ${PLACE_JSON} FROM places WHERE places.id = plans.accommodation_id
-)`;
+const PLAN_JSON_FIELDS = listJsonFields([
+  ...HEADER_COLUMNS,
+  'plans.travelMode',
+  'plans.isRoundTrip',
+  'plans.dayStartTimes',
+  'plans.routeResults',
+]);
+
+/** The format of `Date.toISOString`. */
+const ISO_TIMESTAMP_FORMAT = sql.lit('YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
 
 /** Null while the author is hidden from `viewerId`. */
 function selectCreditJson(viewerId: string) {
@@ -36,10 +43,6 @@ export function canOpenPlan(userId: string) {
   return sql<boolean>`(plans.owner_id = ${userId} OR plans.folder_id = ANY(
     ARRAY(SELECT folder_id FROM folder_members WHERE user_id = ${userId})
   ))`;
-}
-
-function formatTimestamps({ createdAt, updatedAt }: { createdAt: Date; updatedAt: Date }) {
-  return { createdAt: createdAt.toISOString(), updatedAt: updatedAt.toISOString() };
 }
 
 function toPlanRow({ stops, accommodation, credit, ...plan }: Plan): Insertable<Tables['plans']> {
@@ -57,20 +60,38 @@ function toPlanRow({ stops, accommodation, credit, ...plan }: Plan): Insertable<
 }
 
 /** One statement, so that `version` and `stops` come from the same snapshot. */
+function selectPlan(userId: string, planId: string) {
+  return sql`
+    SELECT ${PLAN_JSON_FIELDS},
+      to_char(created_at AT TIME ZONE 'UTC', ${ISO_TIMESTAMP_FORMAT}) AS "createdAt",
+      to_char(updated_at AT TIME ZONE 'UTC', ${ISO_TIMESTAMP_FORMAT}) AS "updatedAt",
+      ${selectPlaceJson('plans.accommodationId')} AS accommodation,
+      ${selectCreditJson(userId)} AS credit,
+      ${selectStopsJson(planId, userId)} AS stops
+    FROM plans WHERE id = ${planId} AND ${canOpenPlan(userId)}`;
+}
+
 export async function findPlan(
   database: Database,
   userId: string,
   planId: string,
 ): Promise<Plan | undefined> {
-  const row = await database
-    .selectFrom('plans')
-    .select([...HEADER_COLUMNS, 'travelMode', 'isRoundTrip', 'dayStartTimes', 'routeResults'])
-    .select([ACCOMMODATION_JSON.as('accommodation'), selectStopsJson(planId, userId).as('stops')])
-    .select(selectCreditJson(userId).as('credit'))
-    .where('id', '=', planId)
-    .where(canOpenPlan(userId))
-    .executeTakeFirst();
-  return row && { ...row, ...formatTimestamps(row) };
+  const { rows } = await sql<{ plan: Plan }>`
+    SELECT to_json(plan) AS plan FROM (${selectPlan(userId, planId)}) AS plan`.execute(database);
+  return rows[0]?.plan;
+}
+
+/** Returns the JSON text of what `findPlan` returns, which a response can send without parsing. */
+export async function findPlanJson(
+  database: Database,
+  userId: string,
+  planId: string,
+): Promise<string | undefined> {
+  const { rows } = await sql<{ json: string }>`
+    SELECT to_json(plan)::text AS json FROM (${selectPlan(userId, planId)}) AS plan`.execute(
+    database,
+  );
+  return rows[0]?.json;
 }
 
 /** Locks the plan of `stopId` as `lockPlanRow` does, and returns its id. */
@@ -108,7 +129,7 @@ export async function listPlanSummaries(
 ): Promise<PlanSummary[]> {
   const rows = await database
     .selectFrom('plans')
-    .select([...HEADER_COLUMNS, 'stopsOverview'])
+    .select([...HEADER_COLUMNS, 'createdAt', 'updatedAt', 'stopsOverview'])
     .where(canOpenPlan(userId))
     .where(isOlderThanCursor(['createdAt', 'id'], cursor))
     .orderBy('createdAt', 'desc')
@@ -118,7 +139,8 @@ export async function listPlanSummaries(
   return rows.map(({ stopsOverview, ...row }) => ({
     ...row,
     ...stopsOverview,
-    ...formatTimestamps(row),
+    createdAt: row.createdAt.toISOString(),
+    updatedAt: row.updatedAt.toISOString(),
   }));
 }
 

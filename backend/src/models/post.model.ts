@@ -5,9 +5,9 @@ import { isOlderThanCursor, type PageQuery } from '../database/pagination.ts';
 import type { Tables } from '../database/tables.ts';
 import type { SnapshotStop } from '../database/tables/community.tables.ts';
 import { getImagePath } from './image.model.ts';
+import { selectPlaceJson } from './place.model.ts';
 import { deletePostImages } from './postPhoto.model.ts';
 import { toAuthor, type AuthorRow } from './profile.model.ts';
-import { PLACE_JSON } from './stop.model.ts';
 import { isContentVisible } from './visibility.ts';
 
 export type PostQuery = PostFilter & PageQuery & { postId?: string };
@@ -59,7 +59,7 @@ export async function listVisiblePosts(
   const { rows } = await sql<PostRow>`
     SELECT page.id, page.author_id, page.type, page.city, page.text, page.route, page.created_at,
       page.like_count AS likes, users.display_name, users.avatar_image_id, users.host_status,
-      (SELECT ${PLACE_JSON} FROM places WHERE places.id = page.place_id) AS place,
+      ${selectPlaceJson('page.placeId')} AS place,
       ARRAY(
         SELECT image_id FROM post_photos WHERE post_id = page.id ORDER BY index_in_post
       ) AS image_ids,

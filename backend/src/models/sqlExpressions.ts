@@ -1,5 +1,6 @@
 import type { Coordinates } from '@wayfinch/common';
 import { sql, type RawBuilder } from 'kysely';
+import { toSnakeCase } from '../database/snakeCase.ts';
 import { splitAtAntimeridian, type Bounds } from '../geo/bounds.ts';
 
 function projectPosition({ lat, lng }: Coordinates): RawBuilder<unknown> {
@@ -29,4 +30,13 @@ export function createAnyOperand(texts: string[]): RawBuilder<string> {
 /** `ANY` of UUIDs. The subquery hides their count from the planner, which then reuses its plan. */
 export function createIdOperand(ids: string[]): RawBuilder<string> {
   return sql`ANY((SELECT ${ids}::uuid[])::uuid[])`;
+}
+
+/**
+ * A select list that names each `table.columnName` by its `columnName`, for a row that becomes JSON.
+ * It is one raw node, because Kysely compiles every node again for each query.
+ */
+export function listJsonFields(columns: readonly string[]): RawBuilder<unknown> {
+  const fields = columns.map((column) => `${toSnakeCase(column)} AS "${column.split('.')[1]}"`);
+  return sql.raw(fields.join(', '));
 }

@@ -1,15 +1,14 @@
-import type { Place, Stop } from '@wayfinch/common';
+import type { Stop } from '@wayfinch/common';
 import { sql } from 'kysely';
 import type { Database } from '../database/database.ts';
-import { toSnakeCase } from '../database/snakeCase.ts';
-import { PLACE_COLUMNS } from './place.model.ts';
-import { createIdOperand } from './sqlExpressions.ts';
+import { PLACE_JSON_FIELDS } from './place.model.ts';
+import { createIdOperand, listJsonFields } from './sqlExpressions.ts';
 
 interface PositionedStop extends Stop {
   indexInDay: number;
 }
 
-const STOP_COLUMNS = [
+const STOP_JSON_FIELDS = listJsonFields([
   'stops.id',
   'stops.placeId',
   'stops.dayNumber',
@@ -22,18 +21,7 @@ const STOP_COLUMNS = [
   'stops.addedBy',
   'stops.updatedBy',
   'stops.updatedVersion',
-] as const;
-
-/** Returns the arguments of json_build_object for columns written as `table.name`. */
-function listJsonFields(columns: readonly string[]) {
-  const fields = columns.map((column) => `'${column.split('.')[1]}', ${toSnakeCase(column)}`);
-  // One raw node, because Kysely compiles every node again for each query.
-  return sql.raw(fields.join(', '));
-}
-
-const STOP_JSON_FIELDS = listJsonFields(STOP_COLUMNS);
-
-export const PLACE_JSON = sql<Place>`json_build_object(${listJsonFields(PLACE_COLUMNS)})`;
+]);
 
 /** An expression for the ordered stops of `planId`, with the `visited` values of `userId`. */
 export function selectStopsJson(planId: string, userId: string, removedStopIds?: string[]) {
@@ -41,12 +29,13 @@ export function selectStopsJson(planId: string, userId: string, removedStopIds?:
     ? sql`stops.removed_at IS NOT NULL AND stops.id = ANY(${removedStopIds})`
     : sql`stops.removed_at IS NULL`;
   return sql<Stop[]>`(
-    SELECT coalesce(json_agg(json_build_object(
-      ${STOP_JSON_FIELDS},
-      'place', ${PLACE_JSON},
-      'visited', EXISTS (SELECT FROM visited_stops WHERE stop_id = stops.id AND user_id = ${userId})
-    ) ORDER BY stops.day_number, stops.index_in_day), '[]')
-    FROM stops JOIN places ON places.id = stops.place_id
+    SELECT coalesce(json_agg(stop ORDER BY stops.day_number, stops.index_in_day), '[]')
+    FROM stops JOIN places ON places.id = stops.place_id,
+    LATERAL (SELECT ${PLACE_JSON_FIELDS}) AS place,
+    LATERAL (
+      SELECT ${STOP_JSON_FIELDS}, place,
+        EXISTS (SELECT FROM visited_stops WHERE stop_id = stops.id AND user_id = ${userId}) AS visited
+    ) AS stop
     WHERE stops.plan_id = ${planId} AND ${condition}
   )`;
 }

@@ -13,7 +13,7 @@ import {
   createPlan,
   deletePlan,
   editPlan,
-  getPlan,
+  getPlanJson,
   listPlans,
 } from '../services/plans/plan.service.ts';
 import { getRequester } from './getRequester.ts';
@@ -31,7 +31,7 @@ export function addPlanRoutes(router: IRouter, dependencies: Dependencies): void
 
   router.get('/plans/:id', async (request, response) => {
     const { id } = parseRequest(idParamsSchema, request.params);
-    response.json(await getPlan(dependencies, getUserId(request), id));
+    response.type('json').send(await getPlanJson(dependencies, getUserId(request), id));
   });
 
   router.patch('/plans/:id', async (request, response) => {

@@ -22,6 +22,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import {
   deletePlanRow,
   findPlan,
+  findPlanJson,
   insertPlanRow,
   listPlanSummaries,
   lockPlanRow,
@@ -34,14 +35,25 @@ import { broadcastPlanAdded, broadcastPlanChange, broadcastPlanRemoved } from '.
 import { buildNextVersion, resetVisitedOfAddedStops, saveStopChanges } from './planVersion.ts';
 import { runIdempotently, type Requester } from './runIdempotently.ts';
 
+function throwMissingPlan(planId: string): never {
+  throw new ApiError('NOT_FOUND', `Plan ${planId} does not exist`);
+}
+
 export async function getPlan(
   { database }: Pick<Dependencies, 'database'>,
   userId: string,
   planId: string,
 ): Promise<Plan> {
-  const plan = await findPlan(database, userId, planId);
-  if (!plan) throw new ApiError('NOT_FOUND', `Plan ${planId} does not exist`);
-  return plan;
+  return (await findPlan(database, userId, planId)) ?? throwMissingPlan(planId);
+}
+
+/** Returns the plan as JSON text. */
+export async function getPlanJson(
+  { database }: Dependencies,
+  userId: string,
+  planId: string,
+): Promise<string> {
+  return (await findPlanJson(database, userId, planId)) ?? throwMissingPlan(planId);
 }
 
 export async function listPlans(
