@@ -3,7 +3,6 @@ import { setTimeout as waitForMs } from 'node:timers/promises';
 import { idParamsSchema } from '@wayfinch/common';
 import { Logger as WorkerLogger, run, type Runner } from 'graphile-worker';
 import type { Dependencies } from '../dependencies.ts';
-import { moderationNoticeSchema } from '../models/moderationNotice.model.ts';
 import { deleteExpiredRows } from '../services/cleanup.service.ts';
 import { deleteExpiredImports } from '../services/imports/endImport.ts';
 import { runImport } from '../services/imports/runImport.ts';
@@ -36,7 +35,7 @@ function createRunner(dependencies: Dependencies): Promise<Runner> {
       runImport: (payload, { abortSignal }) =>
         runImport(dependencies, idParamsSchema.parse(payload).id, abortSignal),
       sendModerationNotice: (payload, { job }) =>
-        sendModerationNotice(dependencies, moderationNoticeSchema.parse(payload), {
+        sendModerationNotice(dependencies, payload, {
           isLastAttempt: job.attempts >= job.max_attempts,
         }),
       deleteExpiredImports: () => deleteExpiredImports(dependencies),

@@ -2,7 +2,10 @@ import type { User } from '@wayfinch/common';
 import type { Email } from '../../clients/mailer.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { getTranslator } from '../../locales/getTranslator.ts';
-import type { ModerationNotice } from '../../models/moderationNotice.model.ts';
+import {
+  moderationNoticeSchema,
+  type ModerationNotice,
+} from '../../models/moderationNotice.model.ts';
 import { findUser } from '../../models/user.model.ts';
 
 function createNoticeEmail(
@@ -26,9 +29,10 @@ function createNoticeEmail(
 /** The worker task. Throws to be retried, except on the last attempt: the queue keeps failed tasks. */
 export async function sendModerationNotice(
   { database, mailer, config, logger }: Dependencies,
-  notice: ModerationNotice,
+  payload: unknown,
   { isLastAttempt }: { isLastAttempt: boolean },
 ): Promise<void> {
+  const notice = moderationNoticeSchema.parse(payload);
   const user = await findUser(database, notice.userId);
   if (!user) return;
 
