@@ -17,6 +17,20 @@ it('clears the user storage at sign-out', async () => {
   expect(await userStorage.listKeys()).toEqual([]);
 });
 
+it('logs no error when the account is deleted during a sync', async () => {
+  const { runtime, server, adapters } = await renderApp({ routes: [createTabRoute('Plans')] });
+  await screen.findByText('No plans yet');
+  server.routes['GET /folders'] = async () => {
+    await runtime.sessionStore.getState().clearUserData();
+    return { items: [], nextCursor: null };
+  };
+
+  await act(async () => runtime.planStore.getState().planSync?.resumeSync());
+
+  await screen.findByText('Skip');
+  expect(adapters.logError).not.toHaveBeenCalled();
+});
+
 it('dismisses the toast at sign-out', async () => {
   const { runtime } = await renderApp({ routes: [createTabRoute('Plans')] });
   act(() => runtime.toastStore.getState().showToast({ message: 'Stop removed' }));

@@ -1,4 +1,5 @@
 import type { ClientEvents, Clock, ServerEvents } from '@wayfinch/common';
+import { isCancel } from 'axios';
 import type { Socket } from 'socket.io-client';
 import type { KeyValueStorage } from '../../adapters/storage';
 import type { ApiClient } from '../apiClient';
@@ -10,7 +11,7 @@ interface SyncDependencies {
   socket: Socket<ServerEvents, ClientEvents>;
   clock: Clock;
   logError: (error: unknown) => void;
-  /** Aborts when the session ends. `apiClient` may then carry the token of another user. */
+  /** Aborts when the session ends. */
   sessionSignal: AbortSignal;
 }
 
@@ -19,14 +20,33 @@ export interface SyncContext extends SyncDependencies {
   userStorage: ScopedStorage;
 }
 
+/** Once the session has ended, a request would carry no token, or that of another user. */
+function bindApiClient(apiClient: ApiClient, signal: AbortSignal): ApiClient {
+  return {
+    get: (path, options) => apiClient.get(path, { signal, ...options }),
+    delete: (path, options) => apiClient.delete(path, { signal, ...options }),
+    post: (path, body, options) => apiClient.post(path, body, { signal, ...options }),
+    put: (path, body, options) => apiClient.put(path, body, { signal, ...options }),
+    patch: (path, body, options) => apiClient.patch(path, body, { signal, ...options }),
+  };
+}
+
 export function createSyncContext(
   storage: KeyValueStorage,
   dependencies: SyncDependencies,
 ): SyncContext {
-  const { userId, sessionSignal } = dependencies;
+  const { userId, apiClient, sessionSignal, logError } = dependencies;
   const userStorage = createUserStorage(storage, userId);
   // A response that arrives after sign-out must not write the user's data back.
   const write: ScopedStorage['write'] = (key, value) =>
     sessionSignal.aborted ? Promise.resolve() : userStorage.write(key, value);
-  return { ...dependencies, userStorage: { ...userStorage, write } };
+  return {
+    ...dependencies,
+    apiClient: bindApiClient(apiClient, sessionSignal),
+    logError: (error) => {
+      const isCanceledBySessionEnd = sessionSignal.aborted && isCancel(error);
+      if (!isCanceledBySessionEnd) logError(error);
+    },
+    userStorage: { ...userStorage, write },
+  };
 }
