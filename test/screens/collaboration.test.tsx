@@ -145,6 +145,18 @@ describe('invites', () => {
 });
 
 describe('a shared plan', () => {
+  it('names no author when one member added every stop', async () => {
+    const server = createServerWithFolder();
+    const plan = server.plans.getPlan(PLAN_ID);
+    const stops = plan.stops.map((stop) => ({ ...stop, addedBy: KAI.id }));
+    server.plans.plansById.set(PLAN_ID, { ...plan, stops });
+
+    await openPlan({ server });
+
+    await screen.findByLabelText(/^Shared with/);
+    expect(screen.queryByText('Added by Kai')).not.toBeOnTheScreen();
+  });
+
   it('marks a stop that another member changed since the last visit', async () => {
     const { server, adapters } = await openPlan();
     await screen.unmountAsync();

@@ -32,6 +32,12 @@ describe('a stop', () => {
     expect(screen.queryByText(CARMO_MUSEUM.name)).not.toBeOnTheScreen();
   });
 
+  it('is marked once it is visited', async () => {
+    await openPlan({ stops: createStops([BELEM_TOWER], { visited: true }) });
+
+    expect(screen.getByText('Visited')).toBeOnTheScreen();
+  });
+
   it('is restored by Undo with its day, index and note', async () => {
     const stops = createStops(THREE_PLACES, { dayNumber: 2, note: 'Go early' });
     const { getLocalPlan } = await openPlan({ stops });

@@ -38,6 +38,7 @@ export function usePlanCollaboration(plan: Plan): (stop: Stop) => StopActivityPr
   const userId = useCurrentUser().id;
   const members = useFolder(folderId)?.members;
   const lastSeenVersion = useLastSeenVersion(plan, userId);
+  const hasOneAuthor = plan.stops.every((stop) => stop.addedBy === plan.stops[0]?.addedBy);
 
   useFocusEffect(
     useCallback(() => {
@@ -48,10 +49,13 @@ export function usePlanCollaboration(plan: Plan): (stop: Stop) => StopActivityPr
   );
 
   return useCallback(
-    ({ addedBy, updatedBy, updatedVersion }) => ({
-      addedByName: members?.find(({ id }) => id === addedBy && id !== userId)?.displayName ?? null,
-      isChanged: updatedBy !== userId && updatedVersion > lastSeenVersion,
-    }),
-    [members, userId, lastSeenVersion],
+    ({ addedBy, updatedBy, updatedVersion }) => {
+      const isChanged = updatedBy !== userId && updatedVersion > lastSeenVersion;
+      const author = members?.find(({ id }) => id === addedBy && id !== userId);
+      // The same name on every stop would tell nothing.
+      const isAuthorShown = isChanged || !hasOneAuthor;
+      return { addedByName: isAuthorShown ? (author?.displayName ?? null) : null, isChanged };
+    },
+    [hasOneAuthor, members, userId, lastSeenVersion],
   );
 }

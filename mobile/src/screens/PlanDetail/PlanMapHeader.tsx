@@ -5,7 +5,7 @@ import { DayMap } from '../../components/plans/DayMap';
 import { radii, sizes, spacing } from '../../config/theme';
 
 /** The visible height below the status bar, as a fraction of the window. */
-const MAP_HEIGHT_RATIO = 0.22;
+const MAP_HEIGHT_RATIO = 0.24;
 const EMPTY_DAY_ZOOM = 12;
 
 interface PlanMapHeaderProps {

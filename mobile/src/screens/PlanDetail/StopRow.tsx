@@ -23,7 +23,7 @@ export function StopRow({ step, number, activity, isSelected, onPress, onMove }:
   const { t } = useTranslation('plans');
   const { formatMinutes, formatPlaceType } = useFormatters();
   const { formatStepTime } = useScheduleTexts();
-  const { place, dayNumber, note, durationMinutes, fixedStartTime } = step.stop;
+  const { place, dayNumber, note, durationMinutes, fixedStartTime, visited } = step.stop;
 
   function formatOverline(): string {
     if (dayNumber === null)
@@ -48,6 +48,9 @@ export function StopRow({ step, number, activity, isSelected, onPress, onMove }:
     >
       {place.origin === 'approximate' && (
         <Tag label={t('stop.approximate')} tone="cardWarning" style={styles.tag} />
+      )}
+      {visited && (
+        <Tag label={t('stop.visited')} tone="cardSuccess" icon="checkmark" style={styles.tag} />
       )}
       <StopActivity {...activity} />
     </PlaceRow>
