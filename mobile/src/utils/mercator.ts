@@ -20,9 +20,13 @@ export function getMetersPerPoint(lat: number, zoom: number): number {
   return (EQUATOR_LENGTH_M * Math.cos(lat * RADIANS_PER_DEGREE)) / getWorldSize(zoom);
 }
 
+function projectLat(lat: number): number {
+  return 0.5 - Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)) / (2 * Math.PI);
+}
+
 export function projectCoordinates({ lat, lng }: Coordinates): WorldPoint {
-  const latRadians = Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, lat)) * RADIANS_PER_DEGREE;
-  return { x: lng / 360 + 0.5, y: 0.5 - Math.asinh(Math.tan(latRadians)) / (2 * Math.PI) };
+  const clampedLat = Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, lat));
+  return { x: lng / 360 + 0.5, y: projectLat(clampedLat) };
 }
 
 /** An `x` outside 0 to 1 wraps around the antimeridian. */
@@ -31,4 +35,9 @@ export function unprojectPoint({ x, y }: WorldPoint): Coordinates {
     lat: Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS_PER_DEGREE,
     lng: (x - Math.floor(x) - 0.5) * 360,
   };
+}
+
+/** Moves `lat` by `distance` points. It may start beyond MAX_LATITUDE, as the edge of a view can. */
+export function moveLatSouth(lat: number, distance: number, zoom: number): number {
+  return unprojectPoint({ x: 0, y: projectLat(lat) + distance / getWorldSize(zoom) }).lat;
 }

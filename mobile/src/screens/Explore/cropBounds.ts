@@ -1,10 +1,5 @@
 import type { MapBounds, MapViewport } from '../../adapters/mapView';
-import { getWorldSize, projectCoordinates, unprojectPoint } from '../../utils/mercator';
-
-function moveLatSouth(lat: number, distance: number, zoom: number): number {
-  const { x, y } = projectCoordinates({ lat, lng: 0 });
-  return unprojectPoint({ x, y: y + distance / getWorldSize(zoom) }).lat;
-}
+import { moveLatSouth } from '../../utils/mercator';
 
 /** Removes `top` and `bottom` points from the bounds of `viewport`, at most up to its center. */
 export function cropBounds(

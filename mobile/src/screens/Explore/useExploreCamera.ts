@@ -12,7 +12,7 @@ const MIN_AREA_ZOOM = 9;
 const MAX_AREA_ZOOM = 14;
 /** The radius of an area spans about this many points, so that its center fills the view. */
 const AREA_RADIUS_POINTS = 800;
-const WORLD_POSITION: MapPosition = { center: { lat: 37, lng: -15 }, zoom: 1.4 };
+const WORLD_POSITION: MapPosition = { center: { lat: 42, lng: -15 }, zoom: 1.3 };
 
 export function getAreaPosition({
   lat,
