@@ -26,6 +26,8 @@ export function createPool(
     connectionString: databaseUrl,
     max: maxConnectionCount,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Idle connections stay open, because a new one has to prepare and plan every statement again.
+    idleTimeoutMillis: 0,
     // After a failover, only a probe reveals that a waiting connection has no peer.
     keepAlive: true,
     keepAliveInitialDelayMillis: TCP_KEEP_ALIVE_DELAY_MS,

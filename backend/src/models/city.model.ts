@@ -13,6 +13,7 @@ const MAX_TOWN_RADIUS_M = 4000;
 /** A lighter name is found only when it is typed in full. */
 const MIN_PREFIX_MATCH_WEIGHT = 15_000;
 const MAX_PREFIX_MATCH_COUNT = 40;
+const LAST_CODE_POINT = '\u{10FFFF}';
 
 export type CityRow = Tables['cities'];
 export type CityNameRow = Tables['cityNames'];
@@ -73,20 +74,26 @@ export function listCitiesByNames(database: Database, names: string[]): Promise<
     .execute();
 }
 
-export function listCitiesByPrefix(database: Database, prefix: string): Promise<WeightedCity[]> {
-  const heaviestNames = database
-    .selectFrom('cityNames')
-    .select(['cityId', 'weight'])
-    .where('name', 'like', `${prefix}%`)
-    .where('weight', '>=', MIN_PREFIX_MATCH_WEIGHT)
-    .orderBy('weight', 'desc')
-    .limit(MAX_PREFIX_MATCH_COUNT);
-  return database
-    .selectFrom(heaviestNames.as('names'))
-    .innerJoin('cities', 'cities.id', 'names.cityId')
-    .selectAll('cities')
-    .select('weight')
-    .execute();
+/** Returns every city named `prefix`, and the heaviest of those whose name continues it. */
+export async function listCitiesByPrefix(
+  database: Database,
+  prefix: string,
+): Promise<(WeightedCity & { isExactMatch: boolean })[]> {
+  // A range in the "C" collation equals LIKE, which PostgreSQL would plan again for each prefix.
+  const { rows } = await sql<WeightedCity & { isExactMatch: boolean }>`
+    SELECT cities.*, weight, is_exact_match
+    FROM (
+      SELECT city_id, weight, true AS is_exact_match FROM city_names WHERE name = ${prefix}
+      UNION ALL (
+        SELECT city_id, weight, false FROM city_names
+        WHERE name > (SELECT ${prefix}::text) AND name < (SELECT ${prefix + LAST_CODE_POINT}::text)
+          AND weight >= ${sql.lit(MIN_PREFIX_MATCH_WEIGHT)}
+        ORDER BY weight DESC LIMIT ${sql.lit(MAX_PREFIX_MATCH_COUNT)}
+      )
+    ) AS names
+    JOIN cities ON cities.id = names.city_id
+    ORDER BY weight DESC, cities.id`.execute(database);
+  return rows;
 }
 
 /** Returns the city around each position. Where cities overlap, the larger one is favored. */

@@ -1,4 +1,4 @@
-import type { Insertable } from 'kysely';
+import { CompiledQuery, type Insertable } from 'kysely';
 import type { Database } from '../database/database.ts';
 import type { Tables } from '../database/tables.ts';
 
@@ -15,12 +15,17 @@ export async function insertSession(
   await database.insertInto('sessions').values(row).execute();
 }
 
-export function findSession(database: Database, tokenHash: Buffer): Promise<Session | undefined> {
-  return database
-    .selectFrom('sessions')
-    .select(['id', 'userId', 'expiresAt'])
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst();
+/** Bypasses the query builder, because every request runs it. */
+export async function findSession(
+  database: Database,
+  tokenHash: Buffer,
+): Promise<Session | undefined> {
+  const { rows } = await database.executeQuery<Session>(
+    CompiledQuery.raw('SELECT id, user_id, expires_at FROM sessions WHERE token_hash = $1', [
+      tokenHash,
+    ]),
+  );
+  return rows[0];
 }
 
 export async function updateSessionExpiry(

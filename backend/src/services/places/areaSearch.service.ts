@@ -1,6 +1,6 @@
 import { computeDistanceM, normalizeText, type Area, type Coordinates } from '@wayfinch/common';
 import type { Database } from '../../database/database.ts';
-import { listCitiesByNames, listCitiesByPrefix } from '../../models/city.model.ts';
+import { listCitiesByPrefix } from '../../models/city.model.ts';
 import { listDestinationOutlines } from '../../models/destination.model.ts';
 import { findCountryCode } from '../../search/countries.ts';
 import { findRegionTowns } from '../../search/travelRegions.ts';
@@ -27,9 +27,8 @@ const NEARBY_DISTANCE_M = 150_000;
 const MIN_SHARE_OF_BEST_WEIGHT = 1 / 2500;
 
 async function listAreasByPrefix(database: Database, prefix: string): Promise<WeightedArea[]> {
-  const [destinations, exactCities, prefixCities] = await Promise.all([
+  const [destinations, matchedCities] = await Promise.all([
     listDestinationOutlines(database),
-    listCitiesByNames(database, [prefix]),
     listCitiesByPrefix(database, prefix),
   ]);
   const destinationAreas = destinations.flatMap((destination) =>
@@ -40,10 +39,9 @@ async function listAreasByPrefix(database: Database, prefix: string): Promise<We
         weight: DESTINATION_WEIGHT * (name === prefix ? EXACT_NAME_FACTOR : 1),
       })),
   );
-  const cities = [
-    ...exactCities.map((city) => ({ ...city, weight: city.weight * EXACT_NAME_FACTOR })),
-    ...prefixCities,
-  ];
+  const cities = matchedCities.map((city) =>
+    city.isExactMatch ? { ...city, weight: city.weight * EXACT_NAME_FACTOR } : city,
+  );
   return [...destinationAreas, ...createWeightedAreas(cities, destinations)];
 }
 
