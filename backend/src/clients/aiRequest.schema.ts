@@ -33,6 +33,12 @@ const travelerNeedSchema = z.enum([
 ]);
 export type TravelerNeed = z.infer<typeof travelerNeedSchema>;
 
+const timedVisitFields = {
+  placeName: z.string(),
+  dayNumber: z.int().nullable(),
+  startTime: timeSchema,
+};
+
 const tripRequestSchema = z.object({
   /** In travel order. `name` may carry a qualifier: "Portland, OR". */
   destinations: z.array(z.object({ name: z.string(), dayCount: countSchema.nullable() })),
@@ -49,12 +55,14 @@ const tripRequestSchema = z.object({
   hasChildren: z.boolean(),
   isRainy: z.boolean(),
   isLowBudget: z.boolean(),
+  avoidsTopSights: z.boolean(),
   needs: z.array(travelerNeedSchema),
   pace: paceSchema.nullable(),
   interests: z.array(interestSchema),
   excludedInterests: z.array(interestSchema),
   requiredPlaceNames: z.array(z.string()),
   excludedPlaceNames: z.array(z.string()),
+  timedVisits: z.array(z.object(timedVisitFields)),
 });
 export type TripRequest = z.infer<typeof tripRequestSchema>;
 
@@ -73,12 +81,14 @@ export const EMPTY_TRIP_REQUEST: TripRequest = {
   hasChildren: false,
   isRainy: false,
   isLowBudget: false,
+  avoidsTopSights: false,
   needs: [],
   pace: null,
   interests: [],
   excludedInterests: [],
   requiredPlaceNames: [],
   excludedPlaceNames: [],
+  timedVisits: [],
 };
 
 /** A `RevisionOperation` before its place and destination names are resolved to ids. */
@@ -100,12 +110,7 @@ const requestedOperationSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('replacePlace'), placeName: z.string(), newPlaceName: z.string() }),
   z.object({ type: z.literal('removePlace'), placeName: z.string() }),
   z.object({ type: z.literal('movePlace'), placeName: z.string(), dayNumber: z.int() }),
-  z.object({
-    type: z.literal('setVisitTime'),
-    placeName: z.string(),
-    dayNumber: z.int().nullable(),
-    startTime: timeSchema,
-  }),
+  z.object({ type: z.literal('setVisitTime'), ...timedVisitFields }),
   z.object({ type: z.literal('addDay'), destinationName: z.string().nullable() }),
   z.object({ type: z.literal('swapDays'), dayNumber: z.int(), otherDayNumber: z.int() }),
   z.object({ type: z.literal('undo') }),

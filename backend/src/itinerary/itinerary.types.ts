@@ -135,6 +135,7 @@ export type RevisionFailureCause =
   | 'placeNotFound'
   | 'alreadyScheduled'
   | 'noMatchingPlace'
+  | 'noPlacesLeft'
   | 'dayLimit'
   | 'nothingToChange';
 

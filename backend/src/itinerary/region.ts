@@ -2,12 +2,9 @@ import { tzOffset } from '@date-fns/tz';
 import {
   computeDistanceM,
   createScheduleRangeLookup,
-  estimateTravelLeg,
   getLocalDateTime,
   type CalendarDate,
-  type Coordinates,
   type OpeningRange,
-  type TravelLeg,
 } from '@wayfinch/common';
 import { clamp, median, memoize } from 'es-toolkit';
 import { getTimes } from 'suncalc';
@@ -24,7 +21,6 @@ export interface Region extends ItineraryDestination {
   /** The unit of "near": a walk in an old town, a short drive in a national park. */
   areaRadiusM: number;
   getOpeningRanges: (candidate: Candidate, date: CalendarDate | null) => OpeningRange[] | null;
-  getLegs: (from: Coordinates) => (to: Coordinates) => { walk: TravelLeg; ride: TravelLeg };
   getSunsetMinute: (date: CalendarDate | null) => number;
 }
 
@@ -91,12 +87,6 @@ function createRegion(destination: ItineraryDestination): Region {
     ...destination,
     candidates,
     areaRadiusM: computeAreaRadiusM(candidates),
-    getLegs: memoize((from: Coordinates) =>
-      memoize((to: Coordinates) => ({
-        walk: estimateTravelLeg(from, to, 'walk'),
-        ride: estimateTravelLeg(from, to, destination.longLegTravelMode),
-      })),
-    ),
     getSunsetMinute: memoize((date: CalendarDate | null) => computeSunsetMinute(destination, date)),
     getOpeningRanges: (candidate, date) => getRangeLookup(date)(candidate.openingIntervals),
   };
@@ -104,10 +94,16 @@ function createRegion(destination: ItineraryDestination): Region {
 
 export type RegionLookup = (destinationId: string) => Region;
 
+/** One reply schedules its destinations several times: for the days, and then for each chip. */
+const regionByDestination = new WeakMap<ItineraryDestination, Region>();
+
 export function createRegionLookup(destinations: ItineraryDestination[]): RegionLookup {
-  return memoize((destinationId: string) => {
+  return (destinationId) => {
     const destination = destinations.find(({ id }) => id === destinationId);
     if (!destination) throw new RangeError(`destinations has no id ${destinationId}`);
-    return createRegion(destination);
-  });
+
+    const region = regionByDestination.get(destination) ?? createRegion(destination);
+    regionByDestination.set(destination, region);
+    return region;
+  };
 }

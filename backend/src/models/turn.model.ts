@@ -3,12 +3,14 @@ import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
 import type { Database } from '../database/database.ts';
 import type { PageQuery } from '../database/pagination.ts';
 import type { Tables } from '../database/tables.ts';
+import type { TurnState } from '../database/tables/assistant.tables.ts';
 
 /** A user message together with its reply. */
 export type Turn = Selectable<Tables['threadTurns']>;
 
 /** A finished turn without the bulk of its reply. */
-export interface TurnSummary extends Pick<Turn, 'userText' | 'state'> {
+export interface TurnSummary extends Pick<Turn, 'userText'> {
+  state: Omit<TurnState, 'trip'> | null;
   replyKind: Reply['kind'];
   replyText: string;
   replyChips: Reply['chips'];
@@ -115,19 +117,27 @@ export function listTurnSummaries(
   threadId: string,
   limit: number,
 ): Promise<TurnSummary[]> {
-  return database
+  const turns = database
     .selectFrom('threadTurns')
-    .select([
-      'userText',
-      'state',
-      sql<Reply['kind']>`content ->> 'kind'`.as('replyKind'),
-      sql<string>`content ->> 'text'`.as('replyText'),
-      sql<Reply['chips']>`content -> 'chips'`.as('replyChips'),
-    ])
+    .select(['userText', 'state', 'content', 'createdAt'])
     .where('threadId', '=', threadId)
     .where('status', '=', 'done')
     .orderBy('createdAt', 'desc')
-    .limit(limit)
+    .limit(limit);
+  // Each JSON operator would decompress the whole content again.
+  const reply = sql<Pick<Reply, 'kind' | 'text' | 'chips'>>`jsonb_to_record(content)`.as<'reply'>(
+    sql`reply(kind text, text text, chips jsonb)`,
+  );
+  return database
+    .selectFrom([turns.as('turns'), reply])
+    .select([
+      'userText',
+      sql<TurnSummary['state']>`state - 'trip'`.as('state'),
+      'reply.kind as replyKind',
+      'reply.text as replyText',
+      'reply.chips as replyChips',
+    ])
+    .orderBy('createdAt', 'desc')
     .execute();
 }
 
@@ -151,7 +161,7 @@ export function findLatestItineraryTurn(
     .selectFrom('threadTurns')
     .selectAll()
     .where('threadId', '=', threadId)
-    .where(sql`content ->> 'kind'`, '=', 'itinerary')
+    .where(sql`jsonb_typeof(state -> 'trip')`, '=', 'object')
     .orderBy('createdAt', 'desc')
     .limit(1)
     .executeTakeFirst();

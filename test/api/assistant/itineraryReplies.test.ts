@@ -97,6 +97,23 @@ describe('an itinerary reply', () => {
     expect(suggestPlaces.mock.lastCall?.[1].language).toBe('pt');
   });
 
+  it('has no top sight for a traveler who avoids them', async () => {
+    expect(listNames(await planTrip(['Rome'], { avoidsTopSights: true }))).not.toContain(
+      'Colosseum',
+    );
+  });
+
+  it('keeps the day and time of a ticket', async () => {
+    const timedVisits = [{ placeName: 'Vatican Museums', dayNumber: 2, startTime: '14:00' }];
+
+    const { suggestions } = await planTrip(['Rome'], { timedVisits });
+
+    expect(suggestions.find(({ name }) => name === 'Vatican Museums')).toMatchObject({
+      dayNumber: 2,
+      fixedStartTime: '14:00',
+    });
+  });
+
   it('gives the days that one city cannot fill to the others', async () => {
     const { itinerary } = await planTrip(['Lisbon', 'Porto', 'Madrid'], {
       dayCount: 14,

@@ -78,6 +78,10 @@ describe('a revision', () => {
   });
 
   it.each<[RequestedOperation, string]>([
+    [
+      { type: 'addDay', destinationName: 'Osaka' },
+      "I don't know enough other places there to fill another day.",
+    ],
     [{ type: 'lightenDay', dayNumber: 9 }, 'This trip has only 2 days.'],
     [{ type: 'addDay', destinationName: 'Qwxzvy' }, "I couldn't find “Qwxzvy” for this trip."],
     [

@@ -56,6 +56,10 @@ describe('a conversation', () => {
     [['best museums in Madrid'], 'Prado Museum'],
     [['Tell me about Lisbon', 'What should I eat?'], 'pastel de nata'],
     [['Tell me about Lisbon', 'Where should I stay?'], 'Baixa:'],
+    [['2 days in Lisbon', 'Which day is Belém Tower on?'], 'Belém Tower is on day 2.'],
+    [['2 days in Rome', 'do I need to book anything?'], "It's best to book Vatican Museums"],
+    [['2 days in Lisbon', 'where do we have lunch on day 2?'], 'Portugália Belém is on day 2.'],
+    [['3 days in Athens then 1 in Istanbul', 'do Istanbul first'], 'Athens from day 2'],
     [['When should I go?', 'lisbon'], 'April to June'],
     [['Do I need a visa for Kyoto?'], "I can't answer that"],
     [

@@ -19,8 +19,10 @@ The traveler wants a new trip or outing planned.
 - startDate: the next such date on or after "today". A weekend with no date starts on the next Saturday, a long one on the next Friday. A month alone gives no date.
 - arrivalTime, departureTime: when the traveler reaches and leaves the destination. dayStartTime, dayEndTime: limits for every day. An afternoon is 13:00 to 18:00.
 - interests, excludedInterests: temples and churches are "religion". "No museums" goes only into excludedInterests.
+- avoidsTopSights: true for hidden gems, or for a traveler who has seen the main sights.
 - needs: those of anyone in the party. "wheelchair" also covers being unable to climb stairs.
 - requiredPlaceNames, excludedPlaceNames: sights, restaurants or districts, by their usual full names.
+- timedVisits: places with a ticket or a table for a stated time. dayNumber counts from 1, and is null when no day is stated.
 - When "pendingTrip" is set, the app has just asked about that request. If the message answers the question, return pendingTrip completed with the answer.
 
 ## revision

@@ -1,4 +1,5 @@
 import {
+  estimateTravelLeg,
   findVisitConflict,
   getLegMinutes,
   getVisitStartMinute,
@@ -33,8 +34,9 @@ export interface RouteStep {
 function chooseLeg(from: Coordinates, to: Coordinates, context: DayContext): TravelLeg {
   const { hasChildren, isRainy } = context.preferences;
   const maxDistanceM = MAX_WALK_DISTANCE_M[hasChildren || isRainy ? 'reduced' : 'usual'];
-  const { walk, ride } = context.region.getLegs(from)(to);
-  return walk.distanceM <= maxDistanceM ? walk : ride;
+  const walk = estimateTravelLeg(from, to, 'walk');
+  if (walk.distanceM <= maxDistanceM) return walk;
+  return estimateTravelLeg(from, to, context.region.longLegTravelMode);
 }
 
 function isLunchBreakTime(minute: number, nextVisit: Visit): boolean {

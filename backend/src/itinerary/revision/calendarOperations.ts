@@ -78,7 +78,7 @@ export function swapDays(
   return blockingNotices.length > 0 ? addNotices(state, blockingNotices) : revisedState;
 }
 
-function groupIntoStays(days: Pick<ItineraryDay, 'destinationId' | 'isDayTrip'>[]): Stay[] {
+export function groupIntoStays(days: Pick<ItineraryDay, 'destinationId' | 'isDayTrip'>[]): Stay[] {
   const stays: Stay[] = [];
   for (const { destinationId, isDayTrip } of days) {
     const lastStay = stays.at(-1);
@@ -112,7 +112,7 @@ export function addDay(state: RevisionState, requestedId: string | null): Revisi
     preferences,
   });
   const addedDay = itinerary.days[dayIndex];
-  if (!addedDay || listSights(addedDay.stops).length === 0) return 'noMatchingPlace';
+  if (!addedDay || listSights(addedDay.stops).length === 0) return 'noPlacesLeft';
 
   const dayNotices = itinerary.notices.filter((notice) => 'dayNumber' in notice);
   return redateDays(addNotices({ ...state, days: itinerary.days }, dayNotices), dayIndex + 1);

@@ -1,4 +1,4 @@
-import { union, without } from 'es-toolkit';
+import { omit, union, without } from 'es-toolkit';
 import { createDayContexts, type DayContext } from '../day/dayContext.ts';
 import type {
   Itinerary,
@@ -66,6 +66,7 @@ export function excludePlace(state: RevisionState, placeId: string): RevisionSta
   return updatePreferences(state, {
     excludedPlaceIds: union(state.preferences.excludedPlaceIds, [placeId]),
     requiredPlaceIds: without(state.preferences.requiredPlaceIds, placeId),
+    fixedStartTimes: omit(state.preferences.fixedStartTimes, [placeId]),
   });
 }
 

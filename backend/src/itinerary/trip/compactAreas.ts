@@ -1,5 +1,5 @@
-import { computeDistanceM } from '@wayfinch/common';
-import { maxBy, meanBy, memoize, sumBy, without } from 'es-toolkit';
+import { computeDistanceM, type Coordinates } from '@wayfinch/common';
+import { maxBy, meanBy, sumBy, without } from 'es-toolkit';
 import type { DayContext } from '../day/dayContext.ts';
 import type { Candidate } from '../itinerary.types.ts';
 import { getVarietyFactor } from '../scoreCandidate.ts';
@@ -12,6 +12,14 @@ const MIN_KEPT_SIGHT_COUNT = 3;
 /** Sights that lie together and fill one day. */
 export type Area = Candidate[];
 
+interface Cluster {
+  area: Area;
+  /** `offsetM` is the distance from the centroid of the other sights: NaN for a lone sight. */
+  members: { sight: Candidate; offsetM: number }[];
+  centroid: Coordinates;
+  spreadM: number;
+}
+
 /** Two areas after a sight has moved between them, or after they have swapped two. */
 interface Exchange {
   first: Area;
@@ -23,10 +31,22 @@ export function sumMinutes(candidates: Candidate[]): number {
   return sumBy(candidates, ({ durationMinutes }) => durationMinutes);
 }
 
+function getCentroid(area: Area): Coordinates {
+  return { lat: meanBy(area, ({ lat }) => lat), lng: meanBy(area, ({ lng }) => lng) };
+}
+
 /** Returns the summed distance of the sights from their centroid. */
 function getSpreadM(area: Area): number {
-  const centroid = { lat: meanBy(area, ({ lat }) => lat), lng: meanBy(area, ({ lng }) => lng) };
+  const centroid = getCentroid(area);
   return sumBy(area, (sight) => computeDistanceM(sight, centroid));
+}
+
+function toCluster(area: Area): Cluster {
+  const members = area.map((sight) => ({
+    sight,
+    offsetM: computeDistanceM(sight, getCentroid(without(area, sight))),
+  }));
+  return { area, members, centroid: getCentroid(area), spreadM: getSpreadM(area) };
 }
 
 function canJoin(sight: Candidate, area: Area, { limits, preferences }: DayContext): boolean {
@@ -37,29 +57,25 @@ function canJoin(sight: Candidate, area: Area, { limits, preferences }: DayConte
   );
 }
 
-function isNearerTo(sight: Candidate, otherArea: Area, ownArea: Area): boolean {
-  const getMeanDistanceM = (area: Area) => meanBy(area, (other) => computeDistanceM(sight, other));
-  return getMeanDistanceM(otherArea) < getMeanDistanceM(without(ownArea, sight));
-}
-
-/** Returns the ways in which `first` can hand a sight to `second` that lies nearer to it. */
-function listExchanges(first: Area, second: Area, context: DayContext): Exchange[] {
-  const getCurrentSpreadM = memoize(() => getSpreadM(first) + getSpreadM(second));
-  return first
-    .filter((sight) => isNearerTo(sight, second, first))
-    .flatMap((sight) => {
-      const kept = without(first, sight);
-      const swaps = second
+/** Returns the ways in which `source` can hand a sight to `target` that lies nearer to it. */
+function listExchanges(source: Cluster, target: Cluster, context: DayContext): Exchange[] {
+  return source.members
+    .filter(({ sight, offsetM }) => computeDistanceM(sight, target.centroid) < offsetM)
+    .flatMap(({ sight }) => {
+      const kept = without(source.area, sight);
+      const swaps = target.area
         .filter((other) => canJoin(other, kept, context))
-        .map((other) => ({ first: [...kept, other], second: without(second, other) }));
-      const moves = kept.length >= MIN_KEPT_SIGHT_COUNT ? [{ first: kept, second }] : [];
+        .map((other) => ({ first: [...kept, other], second: without(target.area, other) }));
+      const moves =
+        kept.length >= MIN_KEPT_SIGHT_COUNT ? [{ first: kept, second: target.area }] : [];
       return [...moves, ...swaps]
-        .filter((option) => canJoin(sight, option.second, context))
-        .map((option) => ({ first: option.first, second: [...option.second, sight] }));
+        .filter(({ second }) => canJoin(sight, second, context))
+        .map(({ first, second }) => ({ first, second: [...second, sight] }));
     })
-    .map((option) => ({
-      ...option,
-      savedM: getCurrentSpreadM() - getSpreadM(option.first) - getSpreadM(option.second),
+    .map(({ first, second }) => ({
+      first,
+      second,
+      savedM: source.spreadM + target.spreadM - getSpreadM(first) - getSpreadM(second),
     }));
 }
 
@@ -67,20 +83,21 @@ function listExchanges(first: Area, second: Area, context: DayContext): Exchange
  * Areas are grown one after another, so the later ones collect leftovers from all over the city.
  * Moves and swaps sights between areas for as long as that draws them together.
  */
-export function compactAreas(initialAreas: Area[], context: DayContext): Area[] {
+export function compactAreas(areas: Area[], context: DayContext): Area[] {
   const minSavedM = MIN_SAVED_RADII * context.region.areaRadiusM;
-  const entries = initialAreas.map((area) => ({ area }));
+  const clusters = areas.map(toCluster);
   let hasImproved = true;
   while (hasImproved) {
     hasImproved = false;
-    for (const first of entries) {
-      for (const second of without(entries, first)) {
-        const best = maxBy(listExchanges(first.area, second.area, context), ({ savedM }) => savedM);
+    for (const source of clusters) {
+      for (const target of without(clusters, source)) {
+        const best = maxBy(listExchanges(source, target, context), ({ savedM }) => savedM);
         if (!best || best.savedM < minSavedM) continue;
-        [first.area, second.area] = [best.first, best.second];
+        Object.assign(source, toCluster(best.first));
+        Object.assign(target, toCluster(best.second));
         hasImproved = true;
       }
     }
   }
-  return entries.map(({ area }) => area);
+  return clusters.map(({ area }) => area);
 }

@@ -1,5 +1,5 @@
 import { computeDistanceM } from '@wayfinch/common';
-import { difference, maxBy, mean, without } from 'es-toolkit';
+import { difference, maxBy, mean, sortBy, without } from 'es-toolkit';
 import { isAttraction, isEligible, matchesInterests } from '../candidateRules.ts';
 import { isNearStops } from '../day/routeProximity.ts';
 import { getProximityFactor, type DayContext } from '../day/dayContext.ts';
@@ -137,5 +137,14 @@ export function selectAreas(candidates: Candidate[], contexts: DayContext[]): Ar
     sights = difference(sights, area);
     return area;
   });
-  return contexts[0] ? compactAreas(areas, contexts[0]) : areas;
+  const [context] = contexts;
+  if (!context) return [];
+
+  // An area takes the rank of the best anchor that it holds after the exchanges.
+  const anchors = areas.flatMap((area) => area.slice(0, 1));
+  const getRank = (area: Area) => {
+    const anchorIndex = anchors.findIndex((anchor) => area.includes(anchor));
+    return anchorIndex === -1 ? anchors.length : anchorIndex;
+  };
+  return sortBy(compactAreas(areas, context), [getRank]);
 }

@@ -72,25 +72,55 @@ async function reportStage(
   socketServer.to(getUserRoom(userId)).emit('reply:stage', { threadId, userMessageId, stage });
 }
 
+/** Returns the finished turn, or undefined when something else ended it first. */
 async function storeReply(
   context: ReplyContext,
   turn: Turn,
   generateReply: ReplyGenerator,
-): Promise<void> {
+): Promise<Turn | undefined> {
   const storeOutcome = (outcome: TurnOutcome) =>
     retryOnConnectionError(() => endTurn(context, turn, outcome));
 
   try {
-    await storeOutcome({ status: 'done', reply: await generateReply(context) });
+    const reply = await generateReply(context);
+    const wasPending = await storeOutcome({ status: 'done', reply });
+    return wasPending ? { ...turn, ...reply, status: 'done' } : undefined;
   } catch (error) {
     const errorCode = error instanceof ApiError ? error.code : 'INTERNAL_ERROR';
     const wasPending = await storeOutcome({ status: 'failed', errorCode });
     // After a cancellation, a deletion or the deadline, the error is only their consequence.
-    if (!wasPending) return;
+    if (!wasPending) return undefined;
 
     if (errorCode === 'AI_UNAVAILABLE') context.logger.warn('AI call failed', { error });
     throw error;
   }
+}
+
+/** Generates the reply of a started turn, until it is stored or something else ends the turn. */
+function runAttempt(
+  dependencies: Dependencies,
+  turn: Turn,
+  request: Pick<ReplyContext, 'user' | 'thread' | 'location' | 'language'>,
+  generateReply: ReplyGenerator,
+): Promise<Turn | undefined> {
+  const abortController = new AbortController();
+  const context: ReplyContext = {
+    ...dependencies,
+    ...request,
+    messageText: turn.userText,
+    isAiGenerated: turn.isAiGenerated,
+    translate: getTranslator(request.language),
+    signal: abortController.signal,
+    reportStage: (stage) => reportStage(dependencies, turn, stage),
+  };
+  dependencies.runningTurns.add(turn);
+  return Promise.race([
+    storeReply(context, turn, generateReply),
+    waitUntilTurnEnds(dependencies, turn, context.signal),
+  ]).finally(() => {
+    abortController.abort();
+    dependencies.runningTurns.delete(turn);
+  });
 }
 
 /**
@@ -105,32 +135,12 @@ export async function runTurn(
   const user = await getCurrentUser(dependencies, userId);
   await failExpiredTurns(dependencies, userId);
   const { turn, thread, isNewAttempt } = await startTurn(dependencies, user, newTurn);
+  const attemptedTurn = isNewAttempt
+    ? await runAttempt(dependencies, turn, { user, thread, location, language }, generateReply)
+    : undefined;
 
-  if (isNewAttempt) {
-    const abortController = new AbortController();
-    const context: ReplyContext = {
-      ...dependencies,
-      user,
-      thread,
-      messageText: turn.userText,
-      location,
-      isAiGenerated: turn.isAiGenerated,
-      language,
-      translate: getTranslator(language),
-      signal: abortController.signal,
-      reportStage: (stage) => reportStage(dependencies, turn, stage),
-    };
-    dependencies.runningTurns.add(turn);
-    await Promise.race([
-      storeReply(context, turn, generateReply),
-      waitUntilTurnEnds(dependencies, turn, context.signal),
-    ]).finally(() => {
-      abortController.abort();
-      dependencies.runningTurns.delete(turn);
-    });
-  }
-
-  const endedTurn = await waitUntilTurnEnds(dependencies, await getTurn(dependencies, turn));
+  const endedTurn =
+    attemptedTurn ?? (await waitUntilTurnEnds(dependencies, await getTurn(dependencies, turn)));
   if (endedTurn.errorCode) {
     throw new ApiError(endedTurn.errorCode, `The reply to message ${turn.userMessageId} failed`);
   }

@@ -139,6 +139,7 @@ function classifyFollowUp(
     const earlierTrip = {
       ...itinerary.trip,
       districtNames: [],
+      timedVisits: [],
       requiredPlaceNames: [],
       excludedPlaceNames: [],
     };

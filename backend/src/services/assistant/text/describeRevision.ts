@@ -83,7 +83,9 @@ function describeUnchangedDays(
   const dayNumbers = itinerary.days
     .filter((day, index) => isDeepStrictEqual(day, previousTrip.itinerary.days[index]))
     .map(({ dayNumber }) => String(dayNumber));
-  if (dayNumbers.length === 0) return null;
+  const isEveryDay = dayNumbers.length === previousTrip.itinerary.days.length;
+  const hasSameLength = itinerary.days.length === previousTrip.itinerary.days.length;
+  if (dayNumbers.length === 0 || (isEveryDay && hasSameLength)) return null;
   return translate('assistant.revision.unchangedDays', { dayNumbers, count: dayNumbers.length });
 }
 

@@ -50,8 +50,10 @@ function findDayTheme(trip: ScheduledTrip, day: ItineraryDay, usedValues: Set<st
 
 function listDayPhrases(translate: Translator, trip: ScheduledTrip): string[] {
   const usedValues = new Set<string | undefined>();
+  let previousInterest: Interest | undefined;
   return trip.itinerary.days.flatMap((day) => {
     if (day.isDayTrip) {
+      previousInterest = undefined;
       const { name } = getTripDestination(trip, day.destinationId).area;
       return translate('assistant.route.dayTrip', { name });
     }
@@ -61,7 +63,10 @@ function listDayPhrases(translate: Translator, trip: ScheduledTrip): string[] {
     const { district, interest } = dayTheme;
     usedValues.add(district).add(interest);
     const name = getShortDistrictName(district);
-    if (!interest) return name;
+    // A repeated theme is said once: "museums around Ueno and Roppongi".
+    const isRepeated = interest === previousInterest;
+    previousInterest = interest;
+    if (!interest || isRepeated) return name;
     const theme = translate(`assistant.interests.${interest}`);
     return translate('assistant.route.district', { theme, district: name });
   });

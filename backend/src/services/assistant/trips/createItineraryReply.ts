@@ -7,6 +7,7 @@ import {
 } from '@wayfinch/common';
 import { uniqBy } from 'es-toolkit';
 import type { TripState } from '../../../database/tables/assistant.tables.ts';
+import { groupIntoStays } from '../../../itinerary/revision/calendarOperations.ts';
 import type { CurrentTrip } from '../conversation.ts';
 import type { ReplyContext, ReplyDraft } from '../replyContext.ts';
 import { listItineraryChips } from '../text/itineraryChips.ts';
@@ -96,7 +97,10 @@ function toTripState(trip: ScheduledTrip): TripState {
   return {
     request: {
       ...request,
-      destinations: areas.map(({ name }) => ({ name, dayCount: null })),
+      destinations: groupIntoStays(itinerary.days).map(({ destinationId, dayCount }) => ({
+        name: getTripDestination(trip, destinationId).area.name,
+        dayCount: stayAreas.length > 1 ? dayCount : null,
+      })),
       dayCount: itinerary.days.length,
       startDate: itinerary.preferences.startDate,
       pace: itinerary.preferences.pace,

@@ -73,12 +73,16 @@ function findBoroughFocus(destination: TripDestination): FocusArea | null {
   if (guide !== null || !candidates.some(({ isTopSight }) => isTopSight)) return null;
 
   const districtPlaces = listDistrictPlaces([destination], area.name);
+  // Where the catalog uses the name, its districts settle what belongs to the borough.
+  const isCentral = (place: CandidatePlace) =>
+    (districtPlaces.length === 0 || place.district === null) &&
+    computeDistanceM(area, place) <= area.radiusM * BOROUGH_RADIUS_SHARE;
   const places = candidates.filter(
     (place) =>
       districtPlaces.includes(place) ||
       place.origin === 'approximate' ||
       place.name.includes(area.name) ||
-      computeDistanceM(area, place) <= area.radiusM * BOROUGH_RADIUS_SHARE,
+      isCentral(place),
   );
   return { name: area.name, destinationId, placeIds: places.map(({ id }) => id) };
 }

@@ -2,6 +2,7 @@ import { MAX_ITINERARY_DAY_COUNT } from '@wayfinch/common';
 import type { TripRequest } from '../../../clients/aiRequest.schema.ts';
 import { buildItinerary } from '../../../itinerary/buildItinerary.ts';
 import type { ItineraryPreferences } from '../../../itinerary/itinerary.types.ts';
+import { reviseItinerary } from '../../../itinerary/reviseItinerary.ts';
 import type { ReplyContext, ReplyDraft } from '../replyContext.ts';
 import { describeItinerary } from '../text/describeItinerary.ts';
 import { describeNeeds } from '../text/describeNeeds.ts';
@@ -27,7 +28,6 @@ import {
   type TripDestination,
 } from './tripDestinations.ts';
 import { resolveTripTimes } from './tripTimes.ts';
-import { listUnsuitablePlaceIds } from './unsuitablePlaces.ts';
 
 interface SchedulingInput {
   request: TripRequest;
@@ -86,7 +86,6 @@ async function scheduleTrip(context: ReplyContext, input: SchedulingInput): Prom
   const namedPlaces = await resolveNamedPlaces(context.database, input.destinations, request);
   const destinations = addCandidates(input.destinations, namedPlaces.requiredPlaces);
   const [firstStay] = stays;
-  const requiredPlaceIds = namedPlaces.requiredPlaces.map(({ id }) => id);
   const itinerary = buildItinerary({
     stays: stays.map(({ destination, ...stay }) => ({ ...stay, destinationId: destination.id })),
     destinations,
@@ -95,16 +94,15 @@ async function scheduleTrip(context: ReplyContext, input: SchedulingInput): Prom
       origin: request.isNearUser ? context.location : null,
       rankedPlaceIds: suggestions.rankedPlaces.map(({ placeId }) => placeId),
       focusAreas: namedPlaces.focusAreas,
-      requiredPlaceIds,
-      excludedPlaceIds: [
-        ...namedPlaces.excludedPlaces.map(({ id }) => id),
-        ...listUnsuitablePlaceIds(destinations, request.needs, requiredPlaceIds),
-      ],
+      requiredPlaceIds: namedPlaces.requiredPlaces.map(({ id }) => id),
+      excludedPlaceIds: namedPlaces.excludedPlaceIds,
     },
   });
+  const operations = namedPlaces.timingOperations;
+  const timedItinerary = reviseItinerary({ itinerary, operations, destinations });
   return {
     request,
-    itinerary,
+    itinerary: { ...timedItinerary, notices: [...itinerary.notices, ...timedItinerary.notices] },
     destinations,
     suggestionTexts: suggestions.rankedPlaces,
     unresolvedNames: [...namedPlaces.unresolvedNames, ...suggestions.unresolvedNames],

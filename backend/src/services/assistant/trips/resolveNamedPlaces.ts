@@ -1,7 +1,7 @@
-import { compact, partition, union } from 'es-toolkit';
+import { compact, difference, partition, union } from 'es-toolkit';
 import type { TripRequest } from '../../../clients/aiRequest.schema.ts';
 import type { Database } from '../../../database/database.ts';
-import type { FocusArea } from '../../../itinerary/itinerary.types.ts';
+import type { FocusArea, RevisionOperation } from '../../../itinerary/itinerary.types.ts';
 import type { CandidatePlace } from '../../../models/place.model.ts';
 import {
   isDistrictName,
@@ -12,13 +12,16 @@ import {
 import { matchPlaceNames } from './matchPlaceNames.ts';
 import { sanitizeName, type UnresolvedName } from './resolveSuggestions.ts';
 import type { TripDestination } from './tripDestinations.ts';
+import { listUnsuitablePlaceIds } from './unsuitablePlaces.ts';
 
 const MAX_NAMED_PLACE_COUNT = 20;
 
 interface NamedPlaces {
   requiredPlaces: CandidatePlace[];
-  excludedPlaces: CandidatePlace[];
+  excludedPlaceIds: string[];
   focusAreas: FocusArea[];
+  /** Applied to the built itinerary. */
+  timingOperations: RevisionOperation[];
   unresolvedNames: UnresolvedName[];
 }
 
@@ -29,33 +32,57 @@ function sanitizeNames(names: string[]): string[] {
     .filter((name) => name !== '');
 }
 
-/** Resolves the must-see and excluded names, each of which is a place or a district. */
+async function listExcludedPlaceIds(
+  database: Database,
+  destinations: TripDestination[],
+  trip: TripRequest,
+  requiredPlaceIds: string[],
+): Promise<string[]> {
+  const names = sanitizeNames(trip.excludedPlaceNames);
+  const namedPlaces = [
+    ...compact(await matchPlaceNames(database, destinations, names)),
+    ...names.flatMap((name) => listDistrictPlaces(destinations, name)),
+  ];
+  const avoidedIds = destinations
+    .flatMap(({ candidates }) => candidates)
+    .filter(({ isTopSight }) => isTopSight && trip.avoidsTopSights)
+    .map(({ id }) => id);
+  return [
+    ...namedPlaces.map(({ id }) => id),
+    ...difference(avoidedIds, requiredPlaceIds),
+    ...listUnsuitablePlaceIds(destinations, trip.needs, requiredPlaceIds),
+  ];
+}
+
+/** Resolves the names of a request, each of which is a place or a district. */
 export async function resolveNamedPlaces(
   database: Database,
   destinations: TripDestination[],
   trip: TripRequest,
 ): Promise<NamedPlaces> {
   const focusNames = sanitizeNames(trip.districtNames);
-  const names = union(sanitizeNames(trip.requiredPlaceNames), focusNames);
-  const [districtNames, requiredNames] = partition(names, (name) =>
-    isDistrictName(destinations, name),
+  const timedNames = trip.timedVisits.map(({ placeName }) => placeName);
+  const [districtNames, placeNames] = partition(
+    union(sanitizeNames([...timedNames, ...trip.requiredPlaceNames]), focusNames),
+    (name) => isDistrictName(destinations, name),
   );
-  const excludedNames = sanitizeNames(trip.excludedPlaceNames);
-  const requiredMatches = await matchPlaceNames(database, destinations, requiredNames);
-  const excludedMatches = await matchPlaceNames(database, destinations, excludedNames);
-  const districtSights = districtNames.flatMap((name) =>
+  const matches = await matchPlaceNames(database, destinations, placeNames);
+  const findMatch = (name: string) => matches[placeNames.indexOf(name)];
+  const districtSights = difference(districtNames, focusNames).flatMap((name) =>
     listMainDistrictSights(destinations, name),
   );
-  const requiredPlaces = [...compact(requiredMatches), ...districtSights];
+  const requiredPlaces = [...compact(matches), ...districtSights];
+  const requiredPlaceIds = requiredPlaces.map(({ id }) => id);
   return {
     requiredPlaces,
-    excludedPlaces: [
-      ...compact(excludedMatches),
-      ...excludedNames.flatMap((name) => listDistrictPlaces(destinations, name)),
-    ],
+    excludedPlaceIds: await listExcludedPlaceIds(database, destinations, trip, requiredPlaceIds),
     focusAreas: listFocusAreas(destinations, focusNames),
-    unresolvedNames: requiredNames
-      .filter((_name, index) => requiredMatches[index] === undefined)
+    timingOperations: trip.timedVisits.flatMap(({ placeName, ...visit }) => {
+      const place = findMatch(sanitizeName(placeName));
+      return place ? { ...visit, type: 'setVisitTime', placeId: place.id } : [];
+    }),
+    unresolvedNames: placeNames
+      .filter((name) => !findMatch(name))
       .map((name) => ({ name, reason: '', destinationId: null })),
   };
 }

@@ -1,20 +1,18 @@
 import type {
   AnswerQuestionInput,
   DestinationFacts,
-  ItineraryOutline,
 } from '@wayfinch/backend/src/clients/aiClient.ts';
 import type { Answer } from '@wayfinch/backend/src/clients/aiOutput.schema.ts';
 import { listDistrictNames } from '@wayfinch/backend/src/services/assistant/trips/districtPlaces.ts';
 import type { Message, MessageReader } from '../message/readMessage.ts';
 import { NEAR_USER_PHRASES } from '../vocabulary/destinations.ts';
-import { findNumber } from '../vocabulary/phrases.ts';
 import {
   GREETING_PHRASES,
   THANKS_PHRASES,
   UNSUPPORTED_TOPIC_PHRASES,
 } from '../vocabulary/questions.ts';
-import { DAY_NUMBER_PHRASES } from '../vocabulary/revisions.ts';
 import { answerAboutDestination } from './answerAboutDestination.ts';
+import { answerAboutItinerary, describeDay } from './answerAboutItinerary.ts';
 import { answerAboutPlace } from './answerAboutPlace.ts';
 
 const MAX_SMALL_TALK_WORD_COUNT = 6;
@@ -46,20 +44,6 @@ function listFactualAnswers(
       answerAboutDestination(sentences, text, { ...destination, places }, destinations.length) ?? []
     );
   });
-}
-
-function describeDay(
-  { text, sentences }: Message,
-  itinerary: ItineraryOutline | null,
-): Answer | undefined {
-  const day = itinerary?.find(
-    ({ dayNumber }) => dayNumber === findNumber(text, DAY_NUMBER_PHRASES),
-  );
-  if (!day || day.placeNames.length === 0) return undefined;
-  return {
-    text: sentences.day(day.dayNumber, day.placeNames),
-    mentionedPlaceNames: day.placeNames,
-  };
 }
 
 /** Says which of the named cities and regions the answer does not cover in full. */
@@ -98,10 +82,14 @@ export async function answerQuestion(
     destinationNames: destinations.map(({ name }) => name),
     stopNames: input.itinerary?.flatMap(({ placeNames }) => placeNames) ?? [],
   });
+  const places = destinations.flatMap((destination) => destination.places);
+  const itineraryAnswer = input.itinerary && answerAboutItinerary(message, input.itinerary, places);
+  if (itineraryAnswer) return itineraryAnswer;
+
   const answers = listFactualAnswers(message, destinations);
   if (answers.length === 0) {
     const text = explainMissingAnswer(message, destinations);
-    return describeDay(message, input.itinerary) ?? { text, mentionedPlaceNames: [] };
+    return describeDay(message, input.itinerary ?? []) ?? { text, mentionedPlaceNames: [] };
   }
 
   return {

@@ -36,8 +36,8 @@ const INTEREST_ROWS: GlossaryRow[] = [
   ['views', 'vistas?, paisajes?, atardecer, fotos', 'vistas?, paisage(?:m|ns), por do sol, fotos'],
   ['food', 'comidas?, comiendo, gastronom[a-z]+', 'comidas?, comendo, gastronom[a-z]+, culinaria'],
   ['eat', 'comer', 'comer'],
-  ['lunch', 'almuerzo', 'almoco'],
-  ['dinner', 'cena', 'jantar'],
+  ['lunch', 'almuerzo, almorzamos', 'almoco, almocamos'],
+  ['dinner', 'cena, cenamos', 'jantar, jantamos'],
   ['wine', 'vinos?', 'vinhos?'],
   ['cafes', 'cafes?, cafeterias?', 'cafes?, cafeterias?'],
   ['shopping', 'compras, tiendas', 'compras, lojas'],
@@ -48,6 +48,11 @@ const INTEREST_ROWS: GlossaryRow[] = [
 ];
 
 const CONDITION_ROWS: GlossaryRow[] = [
+  [
+    'hidden gems',
+    '(?:poco|menos|nada) turistic[oa]s?, joyas ocultas',
+    '(?:pouco|menos|nada) turistic[oa]s?, fora do obvio',
+  ],
   ['normal pace', 'ritmo (?:normal|moderado)', 'ritmo (?:normal|moderado)'],
   ['relaxed', 'tranquil[oa]s?, relajad[oa]s?, lento', 'tranquil[oa]s?, devagar, lento'],
   ['relaxed', 'sin (?:prisas?|apuro), con calma', 'sem (?:pressa|correria), com calma'],

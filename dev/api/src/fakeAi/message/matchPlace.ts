@@ -5,6 +5,9 @@ import { isVocabularyWord } from './isVocabularyWord.ts';
 import type { Mention, MentionContext } from './mention.ts';
 import { joinSources, joinWords, type Token } from './tokenize.ts';
 
+/** "Copacabana" is the district of Rio, not one of the small towns of that name. */
+const MAX_NAMESAKE_TOWN_WEIGHT = 50_000;
+
 function findContextPlace(
   places: IndexedPlace[],
   { destinationNames }: MentionContext,
@@ -12,16 +15,17 @@ function findContextPlace(
   return places.find(({ destinationName }) => destinationNames.includes(destinationName));
 }
 
-/** Returns the first place, unless the name also belongs to another destination or to a city. */
+/** Returns the first place, unless another destination or a city over `maxCityWeight` shares the name. */
 function findUnambiguousPlace(
   places: IndexedPlace[],
   alias: string,
   context: MentionContext,
+  maxCityWeight = -1,
 ): IndexedPlace | undefined {
   const destinationCount = new Set(places.map(({ destinationName }) => destinationName)).size;
   const [place] = places;
   if (destinationCount !== 1) return undefined;
-  return context.cityWeightByName.has(alias) ? undefined : place;
+  return (context.cityWeightByName.get(alias) ?? -1) > maxCityWeight ? undefined : place;
 }
 
 /** Matches a stop of the current itinerary or a catalog place. */
@@ -58,7 +62,9 @@ export function matchDistrict(span: Token[], context: MentionContext): Mention |
   const places = context.catalog.placesByDistrict.get(alias) ?? [];
   if (places.length === 0 || span.every(isVocabularyWord)) return undefined;
 
-  const place = findContextPlace(places, context) ?? findUnambiguousPlace(places, alias, context);
+  const place =
+    findContextPlace(places, context) ??
+    findUnambiguousPlace(places, alias, context, MAX_NAMESAKE_TOWN_WEIGHT);
   const name = listDistrictNames(place?.district ?? null).find(
     (districtName) => normalizeText(districtName) === alias,
   );

@@ -77,7 +77,24 @@ function swapInterests(subject: Command, replacement: Command): RequestedOperati
   ];
 }
 
+/** In "swap the Louvre and Orsay", the two stops trade days. */
+function exchangeStops(subject: Command): RequestedOperation[] {
+  const [first, second, ...others] = listNamedPlaces(subject);
+  if (!first || !second || others.length > 0) return [];
+
+  const firstDayNumber = findStopDayNumber(subject.itinerary, first);
+  const secondDayNumber = findStopDayNumber(subject.itinerary, second);
+  if (!firstDayNumber || !secondDayNumber) return [];
+  return [
+    { type: 'movePlace', placeName: first, dayNumber: secondDayNumber },
+    { type: 'movePlace', placeName: second, dayNumber: firstDayNumber },
+  ];
+}
+
 function parseSwap(subject: Command, replacement: Command): StopCommandResult {
+  const exchange = replacement.text === '' ? exchangeStops(subject) : [];
+  if (exchange.length > 0) return { operations: exchange };
+
   const kind = findValue(replacement.text, PLACE_KIND_PHRASES);
   const isDescription = INDEFINITE_WORDS.test(replacement.text);
   const newPlaceName =

@@ -43,6 +43,10 @@ export const en = {
     `In ${name}, I'd start with ${listFormat.format(placeNames)}.`,
   day: (dayNumber: number, placeNames: string[]) =>
     `Day ${dayNumber} has ${listFormat.format(placeNames)}.`,
+  stopDay: (name: string, dayNumber: number) => `${name} is on day ${dayNumber}.`,
+  openMeal: (dayNumber: number) => `Day ${dayNumber} has no place for that meal: it's up to you.`,
+  bookings: (names: string[]) => `It's best to book ${listFormat.format(names)} ahead.`,
+  noBookings: 'I know of no stop here that needs booking ahead.',
   hours: (name: string, hours: string) => `${name} is usually open ${hours}.`,
   alwaysOpen: 'at all hours',
   unknownFact: (name: string) => `I don't know that about ${name}.`,

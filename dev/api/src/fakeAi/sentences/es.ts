@@ -36,6 +36,10 @@ export const es: Sentences = {
   places: (name, placeNames) =>
     `En ${formatCities(name)}, yo empezaría por ${listFormat.format(placeNames)}.`,
   day: (dayNumber, placeNames) => `El día ${dayNumber} incluye ${listFormat.format(placeNames)}.`,
+  stopDay: (name, dayNumber) => `${name} está en el día ${dayNumber}.`,
+  openMeal: (dayNumber) => `El día ${dayNumber} no tiene lugar para esa comida: lo eliges tú.`,
+  bookings: (names) => `Conviene reservar ${listFormat.format(names)}.`,
+  noBookings: 'Que yo sepa, ninguna de estas paradas necesita reserva.',
   hours: (name, hours) => `Horario habitual de ${name}: ${hours}.`,
   alwaysOpen: 'a toda hora',
   unknownFact: (name) => `No tengo ese dato de ${name}.`,

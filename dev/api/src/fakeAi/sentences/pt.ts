@@ -31,6 +31,10 @@ export const pt: Sentences = {
   places: (name, placeNames) =>
     `Minhas sugestões ${CITY_FORMATS.inCity(name)}: ${listFormat.format(placeNames)}.`,
   day: (dayNumber, placeNames) => `O dia ${dayNumber} tem ${listFormat.format(placeNames)}.`,
+  stopDay: (name, dayNumber) => `${name} está no dia ${dayNumber}.`,
+  openMeal: (dayNumber) => `O dia ${dayNumber} não tem lugar para essa refeição: você escolhe.`,
+  bookings: (names) => `É melhor reservar ${listFormat.format(names)}.`,
+  noBookings: 'Que eu saiba, nenhuma destas paradas exige reserva.',
   hours: (name, hours) => `${name} costuma abrir nestes horários: ${hours}.`,
   alwaysOpen: '24 horas',
   unknownFact: (name) => `Não tenho essa informação sobre ${name}.`,

@@ -5,12 +5,16 @@ import type { Message } from '../message/readMessage.ts';
 import {
   DAY_TRIP_CUES,
   ORIGIN_CUES,
+  SEQUENCE_WORDS,
   SETTING_CUES,
   STAY_CUES,
   STAY_LENGTH_AFTER_PHRASES,
   STAY_LENGTH_BEFORE_PHRASES,
 } from '../vocabulary/destinations.ts';
 import { endsWithPhrase, findNumber } from '../vocabulary/phrases.ts';
+import { DAY_NUMBER_PHRASES } from '../vocabulary/revisions.ts';
+import { VISIT_TIME_PHRASES } from '../vocabulary/time.ts';
+import { findTime } from './parseTimes.ts';
 
 type MessagePart = Pick<Message, 'text' | 'mentions'>;
 
@@ -64,6 +68,12 @@ function listStayLengths(destinations: LocatedMention[]): (number | null)[] {
   const lengths =
     countLengths(lengthsAfter) > countLengths(lengthsBefore) ? lengthsAfter : lengthsBefore;
   if (countLengths(lengths) > 1) return lengths;
+
+  // "2 days in Porto, then Lisbon for 3" states one length on each side.
+  const mixedLengths = lengthsBefore.map((length, index) => length ?? lengthsAfter[index] ?? null);
+  const isSequence = SEQUENCE_WORDS.test(destinations.at(-1)?.textBefore ?? '');
+  if (isSequence && lengthsBefore[0] && countLengths(mixedLengths) > 1) return mixedLengths;
+
   return destinations.map(({ textBefore }, index) =>
     index > 0 && endsWithPhrase(textBefore, DAY_TRIP_CUES) ? 1 : null,
   );
@@ -88,6 +98,20 @@ export function parseDistrictNames(message: MessagePart): string[] {
     .filter(({ mention, isNegated }) => mention.kind === 'district' && !isNegated)
     .filter(({ textBefore }) => !namesDestination || endsWithPhrase(textBefore, STAY_CUES))
     .map(({ mention }) => mention.name);
+}
+
+/** Reads "the Louvre at 2pm" and "the Louvre on day 2 at 10". */
+export function parseTimedVisits(message: MessagePart): TripRequest['timedVisits'] {
+  return locateMentions(message).flatMap(({ mention, isNegated, textAfter }) => {
+    const [timeText] = VISIT_TIME_PHRASES.exec(textAfter.trim()) ?? [];
+    const startTime = timeText && findTime(timeText, 'dayStartTime');
+    if (mention.kind !== 'place' || isNegated || !startTime) return [];
+    return {
+      placeName: mention.name,
+      dayNumber: findNumber(timeText, DAY_NUMBER_PHRASES),
+      startTime,
+    };
+  });
 }
 
 export function parsePlaceNames(

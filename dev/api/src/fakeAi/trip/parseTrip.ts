@@ -3,11 +3,16 @@ import { normalizeText, type CalendarDate } from '@wayfinch/common';
 import type { Message } from '../message/readMessage.ts';
 import { NEAR_USER_PHRASES } from '../vocabulary/destinations.ts';
 import { findValue } from '../vocabulary/phrases.ts';
-import { PACE_PHRASES } from '../vocabulary/preferences.ts';
+import { LESSER_SIGHTS_PHRASES, PACE_PHRASES } from '../vocabulary/preferences.ts';
 import { OPEN_ENDED_DATE_CUES } from '../vocabulary/time.ts';
 import { parseDates } from './parseDates.ts';
 import { parseDayCount, parseDurationMinutes } from './parseLength.ts';
-import { parseDestinations, parseDistrictNames, parsePlaceNames } from './parseNames.ts';
+import {
+  parseDestinations,
+  parseDistrictNames,
+  parsePlaceNames,
+  parseTimedVisits,
+} from './parseNames.ts';
 import { parseConditions, parseInterests, parseNeeds, parsePartySize } from './parsePreferences.ts';
 import { parseSingleDayTimes, parseTimes } from './parseTimes.ts';
 
@@ -30,11 +35,13 @@ export function parseTrip(message: Message, today: CalendarDate): TripRequest {
     startDate: dates.startDate,
     ...((dayCount ?? 1) === 1 ? parseSingleDayTimes(text) : parseTimes(text)),
     partySize: parsePartySize(text),
+    avoidsTopSights: LESSER_SIGHTS_PHRASES.test(text),
     needs: parseNeeds(text),
     pace: findValue(text, PACE_PHRASES),
     ...parseConditions(text),
     ...parseInterests(text),
     ...parsePlaceNames(message),
+    timedVisits: parseTimedVisits(message),
   };
 }
 

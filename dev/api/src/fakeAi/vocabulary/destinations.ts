@@ -16,9 +16,11 @@ export const SETTING_CUES = definePhrases('(?<!not |interested )in');
 /** Joins the destinations of a list. */
 export const DESTINATION_CONNECTORS = definePhrases('and then, and, then, or, plus, vs, versus');
 
-/** What follows is where the traveler comes from. */
+export const SEQUENCE_WORDS = definePhrases('then, followed by, after that');
+
+/** What follows is where the traveler comes from or sleeps. */
 export const ORIGIN_CUES = definePhrases(
-  'from(?: the)?, (?:live|living|based) in, (?:home|back) to, (?:depart|end|ending) at, instead of',
+  'from(?: the)?, (?:live|living|based) in, (?:home|back) to, (?:depart|end|ending) at, instead of, (?:staying|hotel|hotel is) (?:near|at|by|next to)(?: the)?',
 );
 
 export const NEAR_USER_PHRASES = definePhrases(`

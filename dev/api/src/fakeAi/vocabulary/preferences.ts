@@ -83,6 +83,10 @@ export const LOW_BUDGET_PHRASES = definePhrases(`
   backpack(?:er|ers|ing), students?, free (?:things|stuff|sights|activities|attractions|places|museums|entry), for free,
   (?:too|less|nothing|not) (?:expensive|pricey), (?:little|no|not much|save|dont have much) money`);
 
+export const LESSER_SIGHTS_PHRASES = definePhrases(`
+  hidden gems, off the beaten (?:path|track), lesser known, (?:non|less|not|nothing|nothing too) touristy,
+  (?:done|seen|skip|avoid)(?: all)? the (?:touristy|tourist|main|big|top|usual|classic) (?:stuff|things|sights|spots|attractions)`);
+
 export const NEED_PHRASES: PhraseTable<TravelerNeed> = [
   [
     'wheelchair',

@@ -51,6 +51,10 @@ export const PLACE_TOPIC_PHRASES: PhraseTable<PlaceTopic> = [
   ['children', definePhrases('kids?, child(?:ren)?, toddlers?, family')],
 ];
 
+export const WHICH_DAY_PHRASES = definePhrases(
+  '(?:which|what) day, when (?:do we|are we|do i|am i)',
+);
+
 export const SIGHTS_PHRASES = definePhrases(`
   (?:to|i|we|you|must|should|could|can) (?:do|see), things, places?, spots, sights, sites, attractions?, landmarks?, highlights,
   activities, sightseeing, recommend(?:ations?)?, suggestions?, not (?:to )?miss, where(?: [a-z]+)* (?:go|visit), cities, tips, whats (?:in|near|around|nearby)`);

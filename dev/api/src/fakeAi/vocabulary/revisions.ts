@@ -96,7 +96,10 @@ export const HOURS_BY_FREE_PART: PhraseTable<
   { dayStartTime: LocalTime } | { dayEndTime: LocalTime }
 > = [
   [{ dayStartTime: '12:30' }, definePhrases('free morning, morning (?:free|off)')],
-  [{ dayEndTime: '14:00' }, definePhrases('free afternoon, afternoon (?:free|off)')],
+  [
+    { dayEndTime: '14:00' },
+    definePhrases('free afternoon, afternoon (?:free|off), half (?:1 )?day'),
+  ],
   [
     { dayEndTime: '18:00' },
     definePhrases('free (?:evening|night), (?:evening|night) (?:free|off)'),

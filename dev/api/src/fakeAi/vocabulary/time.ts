@@ -103,7 +103,9 @@ export const PARTS_OF_DAY: PhraseTable<PartOfDay> = [
   ],
   [
     { startTime: '17:00', endTime: '22:30', travelTime: '19:00' },
-    definePhrases('(?<!good )evening, tonight, (?<=day |at )night, night out'),
+    definePhrases(
+      '(?<!good )evening, tonight, (?<=day |at )night, night out, (?<=(?:get in|arrive|arriving|land) )late',
+    ),
   ],
 ];
 
@@ -132,6 +134,10 @@ export const TIME_CUES: PhraseTable<TimeField> = [
 /** A bare number after one of these is an hour: "at 3". */
 export const BARE_HOUR_PHRASES = definePhrases(
   '(?:at|around|until|till|by|before|after) ([0-9][0-9]?)',
+);
+/** Follows the name of a place. */
+export const VISIT_TIME_PHRASES = definePhrases(
+  '^(?:(?:tickets?|booked|on|for|the|day [0-9]+) )*(?:at [0-9]+|at noon|(?:at )?[0-9]+:[0-9]+)(?: on day [0-9]+)?',
 );
 export const TIME_RANGE_PHRASES = definePhrases(
   '([0-9]+:[0-9]+) (?:to |and |until |till )?([0-9]+:[0-9]+)',
