@@ -45,8 +45,15 @@ class PreparingClient implements PostgresPoolClient {
 
 /** Adapts `pool` for Kysely, so that a connection parses a statement once and can reuse its plan. */
 export function createPreparingPool(pool: pg.Pool): PostgresPool {
-  return {
-    connect: async () => new PreparingClient(await pool.connect()),
-    end: () => pool.end(),
-  };
+  // Kysely keeps state for each client object, so a connection always has the same one.
+  const adapterByClient = new WeakMap<pg.PoolClient, PreparingClient>();
+
+  async function connectClient(): Promise<PreparingClient> {
+    const client = await pool.connect();
+    const adapter = adapterByClient.get(client) ?? new PreparingClient(client);
+    adapterByClient.set(client, adapter);
+    return adapter;
+  }
+
+  return { connect: connectClient, end: () => pool.end() };
 }
