@@ -6,6 +6,7 @@ import type { Mailer } from './clients/mailer.ts';
 import type { ServerConfig } from './config/config.ts';
 import type { Logger } from './config/logger.ts';
 import { createDatabase, type Database } from './database/database.ts';
+import { createSessionLoader, type SessionLoader } from './models/session.model.ts';
 import type { Turn } from './models/turn.model.ts';
 import { createOcrWorkerPool, type OcrWorkerPool } from './ocr/ocrWorkerPool.ts';
 import { createSocketPool } from './realtime/socketPool.ts';
@@ -26,6 +27,7 @@ export interface ExternalDependencies {
 
 export interface Dependencies extends ExternalDependencies {
   database: Database;
+  sessionLoader: SessionLoader;
   socketPool: pg.Pool;
   socketServer: SocketServer;
   ocrWorkerPool: OcrWorkerPool;
@@ -35,10 +37,12 @@ export interface Dependencies extends ExternalDependencies {
 
 export function createDependencies(externalDependencies: ExternalDependencies): Dependencies {
   const { config, pool, logger } = externalDependencies;
+  const database = createDatabase(pool);
   const socketPool = createSocketPool(config.databaseUrl, logger);
   return {
     ...externalDependencies,
-    database: createDatabase(pool),
+    database,
+    sessionLoader: createSessionLoader(database),
     socketPool,
     socketServer: createSocketServer(socketPool, logger),
     ocrWorkerPool: createOcrWorkerPool(),

@@ -1,6 +1,9 @@
+import DataLoader from 'dataloader';
 import { CompiledQuery, type Insertable } from 'kysely';
 import type { Database } from '../database/database.ts';
 import type { Tables } from '../database/tables.ts';
+
+const MAX_BATCH_SIZE = 50;
 
 export interface Session {
   id: string;
@@ -15,17 +18,30 @@ export async function insertSession(
   await database.insertInto('sessions').values(row).execute();
 }
 
+/** Loads a session by the SHA-256 hash of its token. */
+export type SessionLoader = DataLoader<Buffer, Session | undefined>;
+
 /** Bypasses the query builder, because every request runs it. */
-export async function findSession(
+async function findSessions(
   database: Database,
-  tokenHash: Buffer,
-): Promise<Session | undefined> {
-  const { rows } = await database.executeQuery<Session>(
-    CompiledQuery.raw('SELECT id, user_id, expires_at FROM sessions WHERE token_hash = $1', [
-      tokenHash,
-    ]),
+  tokenHashes: readonly Buffer[],
+): Promise<(Session | undefined)[]> {
+  const { rows } = await database.executeQuery<Session & { tokenHash: Buffer }>(
+    CompiledQuery.raw(
+      'SELECT id, user_id, expires_at, token_hash FROM sessions WHERE token_hash = ANY((SELECT $1::bytea[])::bytea[])',
+      [tokenHashes],
+    ),
   );
-  return rows[0];
+  return tokenHashes.map((tokenHash) => rows.find((row) => row.tokenHash.equals(tokenHash)));
+}
+
+/** The requests of one event-loop turn share a query. Nothing is cached, so a sign-out is immediate. */
+export function createSessionLoader(database: Database): SessionLoader {
+  return new DataLoader((tokenHashes) => findSessions(database, tokenHashes), {
+    cache: false,
+    batchScheduleFn: setImmediate,
+    maxBatchSize: MAX_BATCH_SIZE,
+  });
 }
 
 export async function updateSessionExpiry(

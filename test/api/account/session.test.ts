@@ -1,3 +1,4 @@
+import { authenticateToken } from '@wayfinch/backend/src/services/account/session.service.ts';
 import { millisecondsInDay } from 'date-fns/constants';
 import supertest from 'supertest';
 import { describe, expect, it } from 'vitest';
@@ -27,6 +28,22 @@ describe('a session', () => {
     server.clock.advanceTime(60 * millisecondsInDay);
 
     expect((await user.api.get('/me')).status).toBe(200);
+  });
+
+  it('belongs to its own token when lookups share a query', async () => {
+    const [first, second] = await Promise.all([createUser(server), createUser(server)]);
+    const tokens = [second.token, 'unknown', first.token, second.token];
+
+    const userIds = await Promise.all(
+      tokens.map((token) =>
+        authenticateToken(server.dependencies, token).then(
+          (session) => session.userId,
+          () => null,
+        ),
+      ),
+    );
+
+    expect(userIds).toEqual([second.id, null, first.id, second.id]);
   });
 
   it('ends at sign-out', async () => {

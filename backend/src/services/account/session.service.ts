@@ -7,7 +7,6 @@ import type { Dependencies } from '../../dependencies.ts';
 import { isDeletedAccountToken } from '../../models/deletedAccountToken.model.ts';
 import {
   deleteSession,
-  findSession,
   insertSession,
   updateSessionExpiry,
   type Session,
@@ -47,12 +46,12 @@ async function createRejectionError(database: Database, token: unknown): Promise
 }
 
 export async function authenticateToken(
-  { database, clock }: Dependencies,
+  { database, sessionLoader, clock }: Dependencies,
   token: unknown,
 ): Promise<Session> {
   const now = clock.now();
   const session =
-    typeof token === 'string' ? await findSession(database, hashToken(token)) : undefined;
+    typeof token === 'string' ? await sessionLoader.load(hashToken(token)) : undefined;
   if (!session || session.expiresAt <= now) throw await createRejectionError(database, token);
 
   // Extending at most once a day keeps most requests free of this write.
