@@ -1,4 +1,5 @@
 import type { Interest, PlaceType } from '@wayfinch/common';
+import { sumBy } from 'es-toolkit';
 import type { Candidate, ItineraryPreferences, PlaceKind } from './itinerary.types.ts';
 
 export const EXPENSIVE_PRICE_LEVEL = 3;
@@ -6,6 +7,10 @@ const MAX_LOW_COST_PRICE_LEVEL = 1;
 const MUSEUM_INTERESTS: Interest[] = ['museums', 'art', 'science'];
 const MARKET_TYPES: PlaceType[] = ['market', 'streetFood'];
 const DRY_WEATHER_TYPES: PlaceType[] = ['beach', 'trail', 'mountain', 'volcano'];
+
+export function sumVisitMinutes(candidates: Candidate[]): number {
+  return sumBy(candidates, ({ durationMinutes }) => durationMinutes);
+}
 
 /** A cafe, bakery, bar or market that is visited between meals. */
 export function isSnackStop({ category }: Candidate): boolean {

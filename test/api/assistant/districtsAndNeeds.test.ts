@@ -94,6 +94,7 @@ describe('a need', () => {
   it.each<[TravelerNeed, string, string]>([
     ['wheelchair', 'Rome', 'Spanish Steps'],
     ['vegetarian', 'Tokyo', 'Tonkatsu Maisen Aoyama'],
+    ['vegetarian', 'Mexico City', 'El Tizoncito'],
     ['halal', 'Tokyo', 'Tonkatsu Maisen Aoyama'],
     ['glutenFree', 'Tokyo', 'Tokyo Ramen Street'],
   ])('for %s in %s leaves out %s', async (need, destinationName, placeName) => {

@@ -2,7 +2,7 @@ import { mealTypeSchema } from '@wayfinch/common';
 import { listSights } from '../day/visits.ts';
 import type { ItineraryDay, ItineraryNotice } from '../itinerary.types.ts';
 import { editDays } from './editDays.ts';
-import { addNotices, excludePlace, type RevisionState } from './revisionState.ts';
+import { addNotices, markExcluded, type RevisionState } from './revisionState.ts';
 import { replaceVisits } from './routeEdits.ts';
 
 /** Reports the sights and meals of `day` for which `refilledDay` found no replacement. */
@@ -21,7 +21,7 @@ export function excludePlaces(state: RevisionState, placeIds: string[]): Revisio
   const affectedDays = state.days.filter(({ stops }) =>
     stops.some(({ placeId }) => placeIds.includes(placeId)),
   );
-  let revisedState = placeIds.reduce(excludePlace, state);
+  let revisedState = placeIds.reduce(markExcluded, state);
   for (const day of affectedDays) {
     revisedState = editDays(revisedState, day.dayNumber, (route, context, unused) => {
       const removedVisits = route.filter(({ candidate }) => placeIds.includes(candidate.id));

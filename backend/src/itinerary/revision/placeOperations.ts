@@ -16,10 +16,10 @@ import { excludePlaces } from './excludePlaces.ts';
 import { findCandidate, removeVisits, restoreRoute } from './restoreRoute.ts';
 import {
   addNotices,
-  excludePlace,
+  markExcluded,
   findDayOfPlace,
   listContexts,
-  requirePlace,
+  markRequired,
   updatePreferences,
   type RevisionResult,
   type RevisionState,
@@ -95,7 +95,7 @@ export function schedulePlace(
   const currentDay = findDayOfPlace(state, placeId);
   if (currentDay && isTargetDay(currentDay.dayNumber)) return 'alreadyScheduled';
 
-  const requiringState = requirePlace(removeFromDay(state, placeId), placeId);
+  const requiringState = markRequired(removeFromDay(state, placeId), placeId);
   const targetDayNumbers = listSuitableDayNumbers(requiringState, candidate).filter(isTargetDay);
   for (const targetDayNumber of targetDayNumbers) {
     const revisedState = editDays(requiringState, targetDayNumber, (route, context, unused) => {
@@ -132,7 +132,7 @@ export function removePlace(state: RevisionState, placeId: string): RevisionResu
   if (!day) return 'placeNotFound';
   const isOnlySight = listSights(day.stops).every((stop) => stop.placeId === placeId);
   if (isOnlySight) return excludePlaces(state, [placeId]);
-  return removeFromDay(excludePlace(state, placeId), placeId);
+  return removeFromDay(markExcluded(state, placeId), placeId);
 }
 
 /** Replaces a meal by another eatery and a sight by another sight. */
@@ -145,7 +145,7 @@ export function swapPlace(
 
   const mealType = day.stops.find((stop) => stop.placeId === placeId)?.mealType;
   const revisedState = editDays(
-    excludePlace(state, placeId),
+    markExcluded(state, placeId),
     day.dayNumber,
     (route, context, unused) => {
       const matches = unused.filter((candidate) => kind === null || matchesKind(candidate, kind));

@@ -62,7 +62,7 @@ export function updatePreferences(
 }
 
 /** Keeps later revisions from adding the place again. */
-export function excludePlace(state: RevisionState, placeId: string): RevisionState {
+export function markExcluded(state: RevisionState, placeId: string): RevisionState {
   return updatePreferences(state, {
     excludedPlaceIds: union(state.preferences.excludedPlaceIds, [placeId]),
     requiredPlaceIds: without(state.preferences.requiredPlaceIds, placeId),
@@ -71,7 +71,7 @@ export function excludePlace(state: RevisionState, placeId: string): RevisionSta
 }
 
 /** Keeps later revisions from dropping the place. */
-export function requirePlace(state: RevisionState, placeId: string): RevisionState {
+export function markRequired(state: RevisionState, placeId: string): RevisionState {
   return updatePreferences(state, {
     excludedPlaceIds: without(state.preferences.excludedPlaceIds, placeId),
     requiredPlaceIds: union(state.preferences.requiredPlaceIds, [placeId]),

@@ -1,5 +1,6 @@
 import { computeDistanceM, type Coordinates } from '@wayfinch/common';
 import { maxBy, meanBy, sumBy, without } from 'es-toolkit';
+import { sumVisitMinutes } from '../candidateRules.ts';
 import type { DayContext } from '../day/dayContext.ts';
 import type { Candidate } from '../itinerary.types.ts';
 import { getVarietyFactor } from '../scoreCandidate.ts';
@@ -27,10 +28,6 @@ interface Exchange {
   savedM: number;
 }
 
-export function sumMinutes(candidates: Candidate[]): number {
-  return sumBy(candidates, ({ durationMinutes }) => durationMinutes);
-}
-
 function getCentroid(area: Area): Coordinates {
   return { lat: meanBy(area, ({ lat }) => lat), lng: meanBy(area, ({ lng }) => lng) };
 }
@@ -52,7 +49,7 @@ function toCluster(area: Area): Cluster {
 function canJoin(sight: Candidate, area: Area, { limits, preferences }: DayContext): boolean {
   return (
     area.length < limits.maxSightCount &&
-    sumMinutes(area) + sight.durationMinutes <= limits.maxSightMinutes &&
+    sumVisitMinutes(area) + sight.durationMinutes <= limits.maxSightMinutes &&
     getVarietyFactor(sight, area, preferences) > 0
   );
 }

@@ -1,8 +1,13 @@
 import { clamp } from 'es-toolkit';
-import { isAttraction, isEligible, isInFocus, isRequired } from '../candidateRules.ts';
+import {
+  isAttraction,
+  isEligible,
+  isInFocus,
+  isRequired,
+  sumVisitMinutes,
+} from '../candidateRules.ts';
 import type { DayContext } from '../day/dayContext.ts';
 import type { Candidate } from '../itinerary.types.ts';
-import { sumMinutes } from './compactAreas.ts';
 import { listUnused, planDays, type DayDraft } from './planDays.ts';
 import { hasTooFewSights } from './resizeStays.ts';
 
@@ -20,7 +25,8 @@ export function planRegionDays(candidates: Candidate[], contexts: DayContext[]):
     .filter((sight) => isAttraction(sight, preferences) && isEligible(sight, preferences));
   if (focusSights.length === 0) return planDays(candidates, contexts);
 
-  const fillableDayCount = sumMinutes(focusSights) / (limits.maxSightMinutes * FOCUS_DAY_SHARE);
+  const fillableDayCount =
+    sumVisitMinutes(focusSights) / (limits.maxSightMinutes * FOCUS_DAY_SHARE);
   const maxDayCount = clamp(Math.floor(fillableDayCount), 1, contexts.length);
   for (let dayCount = maxDayCount; dayCount > 0; dayCount--) {
     const laterContexts = contexts.slice(dayCount);

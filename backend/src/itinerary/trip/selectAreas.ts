@@ -1,13 +1,13 @@
 import { computeDistanceM } from '@wayfinch/common';
 import { difference, maxBy, mean, sortBy, without } from 'es-toolkit';
-import { isAttraction, isEligible, matchesInterests } from '../candidateRules.ts';
+import { isAttraction, isEligible, matchesInterests, sumVisitMinutes } from '../candidateRules.ts';
 import { isNearStops } from '../day/routeProximity.ts';
 import { getProximityFactor, type DayContext } from '../day/dayContext.ts';
 import { isVisitable } from '../day/insertVisit.ts';
 import type { Candidate } from '../itinerary.types.ts';
 import type { SightLimits } from '../paceLimits.ts';
 import { getVarietyFactor } from '../scoreCandidate.ts';
-import { compactAreas, sumMinutes, type Area } from './compactAreas.ts';
+import { compactAreas, type Area } from './compactAreas.ts';
 
 const MAX_ANCHOR_COUNT = 6;
 /** An anchor scores at least this share of the best unused sight. */
@@ -30,7 +30,7 @@ interface Neighbor {
 
 function getAreaLimits(sights: Candidate[], dayCount: number, context: DayContext): SightLimits {
   const { limits, startMinute, endMinute } = context;
-  const equalShareMinutes = (sumMinutes(sights) / dayCount) * EQUAL_SHARE_TOLERANCE;
+  const equalShareMinutes = (sumVisitMinutes(sights) / dayCount) * EQUAL_SHARE_TOLERANCE;
   return {
     maxSightCount: limits.maxSightCount,
     maxSightMinutes: Math.min(
@@ -53,7 +53,7 @@ function needsInterestMatch(area: Area, { preferences, limits }: DayContext): bo
 
 /** Returns the share of its score, from 0 to 1, that the neighbor would keep in `area`. */
 function getMemberFactor({ candidate, distancesM }: Neighbor, area: Area, context: DayContext) {
-  if (!isNearStops(candidate, distancesM, sumMinutes(area), context)) return 0;
+  if (!isNearStops(candidate, distancesM, sumVisitMinutes(area), context)) return 0;
   return (
     getProximityFactor(mean(distancesM), context.region) *
     getVarietyFactor(candidate, area, context.preferences)
@@ -91,7 +91,7 @@ function growArea(
   let value = getSightValue(anchor, context);
   let neighbors = listNeighbors(anchor, sights, context);
   while (area.length < limits.maxSightCount) {
-    const freeMinutes = limits.maxSightMinutes - sumMinutes(area);
+    const freeMinutes = limits.maxSightMinutes - sumVisitMinutes(area);
     neighbors = neighbors.filter(
       ({ candidate }) => !area.includes(candidate) && candidate.durationMinutes <= freeMinutes,
     );

@@ -1,6 +1,6 @@
 import {
   ApiError,
-  getLocalDateTime,
+  getUtcDate,
   type InterestsMessage,
   type Reply,
   type TripPreferences,
@@ -26,7 +26,7 @@ export async function getTripPreferences(
 ): Promise<TripPreferences> {
   const { interests, pace } = await getCurrentUser({ database }, userId);
   const row = await findTripPreferences(database, userId);
-  const today = getLocalDateTime(clock.now(), 'UTC').date;
+  const today = getUtcDate(clock.now());
   return {
     destinationId: row?.destinationId ?? null,
     startDate: row?.startDate && row.startDate >= today ? row.startDate : null,

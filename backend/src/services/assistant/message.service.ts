@@ -1,6 +1,6 @@
 import {
   addCalendarDays,
-  getLocalDateTime,
+  getUtcDate,
   type AssistantQuota,
   type ChatMessage,
   type Language,
@@ -27,7 +27,7 @@ export function sendMessage(
   sender: MessageSender,
   message: NewMessage,
 ): Promise<Reply> {
-  const today = message.today ?? getLocalDateTime(dependencies.clock.now(), 'UTC').date;
+  const today = message.today ?? getUtcDate(dependencies.clock.now());
   const turnRequest = {
     ...sender,
     userMessageId: message.id,
@@ -72,7 +72,7 @@ export async function getAssistantQuota(
 ): Promise<AssistantQuota> {
   await failExpiredTurns(dependencies, userId);
   const now = dependencies.clock.now();
-  const tomorrow = addCalendarDays(getLocalDateTime(now, 'UTC').date, 1);
+  const tomorrow = addCalendarDays(getUtcDate(now), 1);
   return {
     remaining: await getRemainingQuota(dependencies.database, ASSISTANT_QUOTA, {
       subject: userId,

@@ -1,9 +1,8 @@
 import type { Interest } from '@wayfinch/common';
 import { maxBy, orderBy, uniq, uniqBy } from 'es-toolkit';
-import { getInterests } from '../../../itinerary/candidateRules.ts';
+import { getInterests, sumVisitMinutes } from '../../../itinerary/candidateRules.ts';
 import { listSights } from '../../../itinerary/day/visits.ts';
 import type { ItineraryDay } from '../../../itinerary/itinerary.types.ts';
-import { sumMinutes } from '../../../itinerary/trip/compactAreas.ts';
 import type { Translator } from '../../../locales/getTranslator.ts';
 import type { CandidatePlace } from '../../../models/place.model.ts';
 import { getShortDistrictName } from '../trips/districtPlaces.ts';
@@ -21,10 +20,10 @@ const MIN_THEME_SHARE = 0.35;
 /** Returns the one of `interests` on which `sights` spend the most time, if that is a fair share. */
 function findMainInterest(sights: CandidatePlace[], interests: Interest[]): Interest | undefined {
   const sumInterestMinutes = (interest: Interest) =>
-    sumMinutes(sights.filter((sight) => getInterests(sight).includes(interest)));
+    sumVisitMinutes(sights.filter((sight) => getInterests(sight).includes(interest)));
   return maxBy(
     interests.filter(
-      (interest) => sumInterestMinutes(interest) >= sumMinutes(sights) * MIN_THEME_SHARE,
+      (interest) => sumInterestMinutes(interest) >= sumVisitMinutes(sights) * MIN_THEME_SHARE,
     ),
     sumInterestMinutes,
   );
@@ -43,7 +42,12 @@ function findDayTheme(trip: ScheduledTrip, day: ItineraryDay, usedValues: Set<st
       statedInterest ??
       findMainInterest(sights, interests.filter(isNew)) ??
       findMainInterest(sights, interests);
-    return { district, interest, isStated: Boolean(statedInterest), minutes: sumMinutes(sights) };
+    return {
+      district,
+      interest,
+      isStated: Boolean(statedInterest),
+      minutes: sumVisitMinutes(sights),
+    };
   });
   return orderBy(themes, ['isStated', 'minutes'], ['desc', 'desc'])[0];
 }
