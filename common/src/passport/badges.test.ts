@@ -1,15 +1,32 @@
 import { expect, it } from 'vitest';
 import { computeBadgeProgress, type StampFacts } from './badges.ts';
 
-it('does not add up the stamps of same-named cities in two countries', () => {
-  const stamps = ['ES', 'ES', 'AR'].map((countryCode, index): StampFacts => ({
+function listCityBadges(locations: Pick<StampFacts, 'city' | 'countryCode' | 'timeZone'>[]) {
+  const stamps = locations.map((location, index): StampFacts => ({
+    ...location,
     placeId: String(index),
     category: 'museum',
-    city: 'Córdoba',
-    countryCode,
   }));
+  return computeBadgeProgress(stamps).filter(({ code }) => code === 'city');
+}
 
-  const cityBadges = computeBadgeProgress(stamps).filter(({ code }) => code === 'city');
+it('does not add up the stamps of same-named cities in two countries', () => {
+  const spanishLocation = { city: 'Córdoba', countryCode: 'ES', timeZone: 'Europe/Madrid' };
+
+  const cityBadges = listCityBadges([
+    spanishLocation,
+    spanishLocation,
+    { city: 'Córdoba', countryCode: 'AR', timeZone: 'America/Argentina/Cordoba' },
+  ]);
 
   expect(cityBadges).toMatchObject([{ city: 'Córdoba', currentCount: 2 }]);
+});
+
+it('counts a stamp in the Vatican toward Rome', () => {
+  const cityBadges = listCityBadges([
+    { city: 'Rome', countryCode: 'IT', timeZone: 'Europe/Rome' },
+    { city: 'Rome', countryCode: 'VA', timeZone: 'Europe/Rome' },
+  ]);
+
+  expect(cityBadges).toMatchObject([{ city: 'Rome', currentCount: 2 }]);
 });

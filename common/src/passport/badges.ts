@@ -7,7 +7,7 @@ const CATEGORY_BADGE_STAMP_COUNT = 5;
 const CITY_BADGE_STAMP_COUNT = 15;
 
 /** The fields of a stamp that XP and badges depend on. */
-export type StampFacts = Pick<Stamp, 'placeId' | 'category' | 'city' | 'countryCode'>;
+export type StampFacts = Pick<Stamp, 'placeId' | 'category' | 'city' | 'countryCode' | 'timeZone'>;
 type BadgeProgress = Omit<Badge, 'earnedAt'>;
 
 export function collectCountryCodes(stamps: StampFacts[]): Set<string> {
@@ -26,15 +26,18 @@ function createProgress(code: BadgeCode, count: number, targetCount: number): Ba
   return { code, city: null, currentCount: Math.min(count, targetCount), targetCount };
 }
 
-/** Cities of the same name in two countries count separately, and the badge shows the higher count. */
+/**
+ * Cities of the same name count separately, and the badge shows the higher count. `timeZone` tells
+ * them apart, because one city can have two values of `countryCode`: Rome includes the Vatican.
+ */
 function computeCityProgress(stamps: StampFacts[]): BadgeProgress[] {
-  const stampCountsByCityAndCountry = new Map<string, number>();
+  const stampCountsByCityAndTimeZone = new Map<string, number>();
   const stampCountsByCity = new Map<string, number>();
-  for (const { city, countryCode } of stamps) {
+  for (const { city, timeZone } of stamps) {
     if (!city) continue;
-    const key = `${city}, ${countryCode}`;
-    const stampCount = (stampCountsByCityAndCountry.get(key) ?? 0) + 1;
-    stampCountsByCityAndCountry.set(key, stampCount);
+    const key = `${city}, ${timeZone}`;
+    const stampCount = (stampCountsByCityAndTimeZone.get(key) ?? 0) + 1;
+    stampCountsByCityAndTimeZone.set(key, stampCount);
     stampCountsByCity.set(city, Math.max(stampCount, stampCountsByCity.get(city) ?? 0));
   }
   return Array.from(stampCountsByCity, ([city, stampCount]) => ({
