@@ -8,9 +8,13 @@ import type { TripDestination } from './tripDestinations.ts';
 
 const PORK_WORDS = 'pork|ham|bacon|sausages?|currywurst|tonkatsu|francesinhas?|knuckle|al pastor';
 const SHELLFISH_WORDS = 'oysters?|crab|squid|octopus';
-const MEAT_WORDS = `${PORK_WORDS}|${SHELLFISH_WORDS}|meats?|beef|steak|chicken|duck|goat|camel|ox|
-  ribs?|burgers?|cutlets?|schnitzel|pastrami|goulash|feijoada|cassoulet|bourguignon|yakitori|satay|
-  fish|cod|trout|tuna|sturgeon|herring|anchovy|anchovies|seafood`.replace(/\s/g, '');
+const MEAT_WORDS = [
+  PORK_WORDS,
+  SHELLFISH_WORDS,
+  'meats?|beef|steak|chicken|duck|goat|camel|ox|ribs?|burgers?|cutlets?|schnitzel|pastrami',
+  'goulash|feijoada|cassoulet|bourguignon|yakitori|satay',
+  'fish|cod|trout|tuna|sturgeon|herring|anchovy|anchovies|seafood',
+].join('|');
 
 interface NeedRule {
   types: PlaceType[];
