@@ -1,5 +1,5 @@
 import type { ClientEvents, Clock, ServerEvents } from '@wayfinch/common';
-import { isCancel } from 'axios';
+import { isCancel, type AxiosRequestConfig } from 'axios';
 import type { Socket } from 'socket.io-client';
 import type { KeyValueStorage } from '../../adapters/storage';
 import type { ApiClient } from '../apiClient';
@@ -20,14 +20,21 @@ export interface SyncContext extends SyncDependencies {
   userStorage: ScopedStorage;
 }
 
-/** Once the session has ended, a request would carry no token, or that of another user. */
-function bindApiClient(apiClient: ApiClient, signal: AbortSignal): ApiClient {
+/**
+ * Once the session has ended, a request would carry no token, or that of another user. A caller's
+ * own `signal` must abort with the session too.
+ */
+function bindApiClient(apiClient: ApiClient, sessionSignal: AbortSignal): ApiClient {
+  function addSignal(options?: AxiosRequestConfig): AxiosRequestConfig {
+    return { ...options, signal: options?.signal ?? sessionSignal };
+  }
+
   return {
-    get: (path, options) => apiClient.get(path, { signal, ...options }),
-    delete: (path, options) => apiClient.delete(path, { signal, ...options }),
-    post: (path, body, options) => apiClient.post(path, body, { signal, ...options }),
-    put: (path, body, options) => apiClient.put(path, body, { signal, ...options }),
-    patch: (path, body, options) => apiClient.patch(path, body, { signal, ...options }),
+    get: (path, options) => apiClient.get(path, addSignal(options)),
+    delete: (path, options) => apiClient.delete(path, addSignal(options)),
+    post: (path, body, options) => apiClient.post(path, body, addSignal(options)),
+    put: (path, body, options) => apiClient.put(path, body, addSignal(options)),
+    patch: (path, body, options) => apiClient.patch(path, body, addSignal(options)),
   };
 }
 
