@@ -111,6 +111,25 @@ describe('folders', () => {
 
     await waitFor(() => expect(server.folders).toEqual([]));
   });
+
+  it('asks before it removes a member', async () => {
+    await openPlans();
+    await pressText('Iberia');
+    await pressLabel('Options for the profile of Kai');
+
+    await pressText('Remove Kai');
+
+    expect(await screen.findByText('Remove Kai?')).toBeOnTheScreen();
+  });
+
+  it.each(['Report this profile', 'Block Kai'])('offers "%s" for a member', async (actionLabel) => {
+    await openPlans();
+    await pressText('Iberia');
+
+    await pressLabel('Options for the profile of Kai');
+
+    expect(await screen.findByText(actionLabel)).toBeOnTheScreen();
+  });
 });
 
 describe('invites', () => {
@@ -145,16 +164,27 @@ describe('invites', () => {
 });
 
 describe('a shared plan', () => {
-  it('names no author when one member added every stop', async () => {
+  function createServerWithStopsByKai(): InMemoryServer {
     const server = createServerWithFolder();
     const plan = server.plans.getPlan(PLAN_ID);
     const stops = plan.stops.map((stop) => ({ ...stop, addedBy: KAI.id }));
     server.plans.plansById.set(PLAN_ID, { ...plan, stops });
+    return server;
+  }
 
-    await openPlan({ server });
+  it('names no author in the list when one member added every stop', async () => {
+    await openPlan({ server: createServerWithStopsByKai() });
 
     await screen.findByLabelText(/^Shared with/);
     expect(screen.queryByText('Added by Kai')).not.toBeOnTheScreen();
+  });
+
+  it("names the author in a stop's sheet", async () => {
+    await openPlan({ server: createServerWithStopsByKai() });
+
+    await pressText(BELEM_TOWER.name);
+
+    expect(await screen.findByText(/Added by Kai$/)).toBeOnTheScreen();
   });
 
   it('marks a stop that another member changed since the last visit', async () => {

@@ -44,6 +44,7 @@ test('folder', async ({ page, server }) => {
   await pressButton(page, 'Invite people');
   await saveWithText(page, 'Copy link', 'folder-invite');
   await pressButton(page, 'Close');
+  await pressButton(page, 'Options for the profile of Kai');
   await pressButton(page, 'Remove Kai');
   await saveWithText(page, 'Remove Kai?', 'folder-remove-member');
 

@@ -2,9 +2,10 @@ import type { Folder, FolderMember } from '@wayfinch/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { SheetAction } from '../../components/ActionSheet';
 import { Avatar } from '../../components/Avatar';
 import { ConfirmRequestSheet } from '../../components/ConfirmRequestSheet';
-import { IconButton } from '../../components/IconButton';
+import { ContentMenu } from '../../components/ContentMenu';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -41,17 +42,20 @@ function MemberRow({ folder, member }: { folder: Folder; member: FolderMember })
   const [isConfirming, setIsConfirming] = useState(false);
   const isCurrentUser = member.id === userId;
 
+  const removeAction: SheetAction = {
+    label: t('remove.action', { name }),
+    icon: 'person-remove',
+    isDestructive: true,
+    onPress: () => setIsConfirming(true),
+  };
   const trailing = !isCurrentUser && (
     <View style={styles.trailing}>
       {isConnected && <Tag label={t('detail.online')} tone="success" style={styles.tag} />}
-      {folder.ownerId === userId && (
-        <IconButton
-          icon="person-remove-outline"
-          variant="ghost"
-          label={t('remove.action', { name })}
-          onPress={() => setIsConfirming(true)}
-        />
-      )}
+      <ContentMenu
+        target={{ targetType: 'profile', targetId: member.id }}
+        author={member}
+        actions={folder.ownerId === userId ? [removeAction] : []}
+      />
     </View>
   );
 

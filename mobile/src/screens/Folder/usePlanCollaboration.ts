@@ -2,11 +2,11 @@ import { useFocusEffect } from '@react-navigation/native';
 import type { Plan, Stop } from '@wayfinch/common';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { useFolder } from '../../hooks/useFolders';
 import { usePlanSync } from '../../hooks/usePlanStore';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { createSeenVersionStorage } from '../../services/seenVersionStorage';
 import type { StopActivityProps } from './StopActivity';
+import { useStopAuthorName } from './useStopAuthorName';
 
 /** Returns the version at the end of the previous visit, or at the start of a first one. */
 function useLastSeenVersion({ id: planId, version }: Plan, userId: string): number {
@@ -36,7 +36,7 @@ export function usePlanCollaboration(plan: Plan): (stop: Stop) => StopActivityPr
   const { id: planId, folderId } = plan;
   const { setViewedPlan } = usePlanSync();
   const userId = useCurrentUser().id;
-  const members = useFolder(folderId)?.members;
+  const getAuthorName = useStopAuthorName(folderId);
   const lastSeenVersion = useLastSeenVersion(plan, userId);
   const hasOneAuthor = plan.stops.every((stop) => stop.addedBy === plan.stops[0]?.addedBy);
 
@@ -49,13 +49,12 @@ export function usePlanCollaboration(plan: Plan): (stop: Stop) => StopActivityPr
   );
 
   return useCallback(
-    ({ addedBy, updatedBy, updatedVersion }) => {
-      const isChanged = updatedBy !== userId && updatedVersion > lastSeenVersion;
-      const author = members?.find(({ id }) => id === addedBy && id !== userId);
+    (stop) => {
+      const isChanged = stop.updatedBy !== userId && stop.updatedVersion > lastSeenVersion;
       // The same name on every stop would tell nothing.
       const isAuthorShown = isChanged || !hasOneAuthor;
-      return { addedByName: isAuthorShown ? (author?.displayName ?? null) : null, isChanged };
+      return { addedByName: isAuthorShown ? getAuthorName(stop) : null, isChanged };
     },
-    [hasOneAuthor, members, userId, lastSeenVersion],
+    [getAuthorName, hasOneAuthor, userId, lastSeenVersion],
   );
 }

@@ -18,6 +18,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { usePlanTexts } from '../../hooks/usePlanTexts';
 import { useScheduleTexts } from '../../hooks/useScheduleTexts';
 import { useUndoableEdit } from '../../hooks/useUndoableEdit';
+import { useStopAuthorName } from '../Folder/useStopAuthorName';
 import { StopActionRow } from './StopActionRow';
 import { StopScheduleFields } from './StopScheduleFields';
 
@@ -43,7 +44,7 @@ export function StopSheet({
   onOpenPlace,
   onClose,
 }: StopSheetProps) {
-  const { t } = useTranslation('plans');
+  const { t } = useTranslation(['plans', 'sync']);
   const { formatMinutes, formatPlaceType } = useFormatters();
   const { formatConflict, formatStepTime } = useScheduleTexts();
   const { formatDayName } = usePlanTexts();
@@ -51,6 +52,11 @@ export function StopSheet({
   const editWithUndo = useUndoableEdit(plan.id);
   const { stop, conflict } = step;
   const isScheduled = stop.dayNumber !== null;
+  const authorName = useStopAuthorName(plan.folderId)(stop);
+  const details = [
+    isScheduled ? formatStepTime(step) : formatPlaceType(stop.place.type),
+    authorName && t('sync:activity.addedBy', { name: authorName }),
+  ];
 
   function updateStop(changes: StopChanges) {
     editPlan(plan.id, { type: 'updateStop', stopId: stop.id, changes });
@@ -69,7 +75,7 @@ export function StopSheet({
       isOpen
       onClose={onClose}
       title={stop.place.name}
-      subtitle={isScheduled ? formatStepTime(step) : formatPlaceType(stop.place.type)}
+      subtitle={details.filter(Boolean).join(' · ')}
     >
       {isScheduled && conflict && (
         <NoticeBanner tone="warning" message={formatConflict(conflict)} />
