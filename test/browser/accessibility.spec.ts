@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures.ts';
-import { visitMainScreens } from './support/visitMainScreens.ts';
+import { SCREEN_VISITORS } from './support/screenVisitors.ts';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
 
@@ -16,10 +16,15 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
 }
 
-test('the main screens have no serious accessibility violation', async ({ page, server }) => {
-  test.slow();
+for (const { groupName, visitScreens } of SCREEN_VISITORS) {
+  test(`the ${groupName} screens have no serious accessibility violation`, async ({
+    page,
+    server,
+  }) => {
+    test.slow();
 
-  await visitMainScreens(page, server, async (screenName) => {
-    expect.soft(await listSeriousViolations(page), screenName).toEqual([]);
+    await visitScreens(page, server, async (screenName) => {
+      expect.soft(await listSeriousViolations(page), screenName).toEqual([]);
+    });
   });
-});
+}

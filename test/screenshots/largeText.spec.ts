@@ -1,5 +1,5 @@
 import { test } from '../browser/support/fixtures.ts';
-import { visitMainScreens } from '../browser/support/visitMainScreens.ts';
+import { SCREEN_VISITORS } from '../browser/support/screenVisitors.ts';
 import { saveScreenshot } from './saveScreenshot.ts';
 
 const FONT_SCALE = 1.3;
@@ -19,18 +19,20 @@ function createScaleRules(property: string): string[] {
   );
 }
 
-test('main screens with 130% text', async ({ page, server }) => {
-  test.slow();
-  await page.addInitScript(
-    (css) => {
-      const styleSheet = new CSSStyleSheet();
-      styleSheet.replaceSync(css);
-      document.adoptedStyleSheets.push(styleSheet);
-    },
-    [INPUT_RULE, ...createScaleRules('font-size'), ...createScaleRules('line-height')].join('\n'),
-  );
+for (const { groupName, visitScreens } of SCREEN_VISITORS) {
+  test(`${groupName} screens with 130% text`, async ({ page, server }) => {
+    test.slow();
+    await page.addInitScript(
+      (css) => {
+        const styleSheet = new CSSStyleSheet();
+        styleSheet.replaceSync(css);
+        document.adoptedStyleSheets.push(styleSheet);
+      },
+      [INPUT_RULE, ...createScaleRules('font-size'), ...createScaleRules('line-height')].join('\n'),
+    );
 
-  await visitMainScreens(page, server, (screenName) =>
-    saveScreenshot(page, `large-text-${screenName}`),
-  );
-});
+    await visitScreens(page, server, (screenName) =>
+      saveScreenshot(page, `large-text-${screenName}`),
+    );
+  });
+}

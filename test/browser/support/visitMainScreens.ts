@@ -11,12 +11,14 @@ import { submitLink } from './importSteps.ts';
 import { openApp } from './openApp.ts';
 import { openPlansTab, SCATTERED_LISBON_SLUGS } from './planSteps.ts';
 import { pressButton } from './pressButton.ts';
+import {
+  createScreenInspector,
+  type ScreenHandler,
+  type ScreenInspector,
+} from './screenInspector.ts';
 
 const PLAN_TITLE = 'Lisbon on foot';
 const DEMO_TRIP = { destinationId: 'rome', stampCount: 3, ageDays: 30 };
-
-/** Inspects the screen `screenName` once it shows `text`. */
-type ScreenInspector = (screenName: string, text: string) => Promise<void>;
 
 async function visitExplore(page: Page, inspectScreen: ScreenInspector): Promise<void> {
   await inspectScreen('explore', 'Nearby in Lisbon');
@@ -74,7 +76,7 @@ async function visitPlans(page: Page, inspectScreen: ScreenInspector): Promise<v
 export async function visitMainScreens(
   page: Page,
   server: TestApi,
-  onScreen: (screenName: string) => Promise<void>,
+  onScreen: ScreenHandler,
 ): Promise<void> {
   const user = await createUser(server);
   const stops = createCatalogStops('lisbon', SCATTERED_LISBON_SLUGS);
@@ -83,9 +85,6 @@ export async function visitMainScreens(
   await openApp(page, server, { user });
 
   for (const visitTab of [visitExplore, visitCommunity, visitPassport, visitPlans]) {
-    await visitTab(page, async (screenName, text) => {
-      await page.getByText(text).filter({ visible: true }).last().waitFor();
-      await onScreen(screenName);
-    });
+    await visitTab(page, createScreenInspector(page, onScreen));
   }
 }

@@ -15,15 +15,22 @@ export function PostPhotosScreen({ route }: RootScreenProps<'PostPhotos'>) {
   const { photos, initialIndex } = route.params;
   const [photoIndex, setPhotoIndex] = useState(initialIndex);
   const [height, setHeight] = useState(0);
-  const title = t('photos.label', { number: photoIndex + 1, total: photos.length });
+  const formatLabel = (index: number) =>
+    t('photos.label', { number: index + 1, total: photos.length });
 
   return (
-    <Screen header={<ScreenHeader title={title} backIcon="close" />}>
+    <Screen header={<ScreenHeader title={formatLabel(photoIndex)} backIcon="close" />}>
       <FlatList
         data={photos}
         keyExtractor={({ url }) => url}
-        renderItem={({ item: photo }) => (
-          <Image source={apiUrl + photo.url} contentFit="contain" style={{ width, height }} />
+        renderItem={({ item: photo, index }) => (
+          <Image
+            accessible
+            accessibilityLabel={formatLabel(index)}
+            source={apiUrl + photo.url}
+            contentFit="contain"
+            style={{ width, height }}
+          />
         )}
         getItemLayout={(_, index) => ({ index, length: width, offset: index * width })}
         initialScrollIndex={initialIndex}
@@ -31,6 +38,7 @@ export function PostPhotosScreen({ route }: RootScreenProps<'PostPhotos'>) {
           setPhotoIndex(Math.round(nativeEvent.contentOffset.x / width))
         }
         onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        tabIndex={0}
         horizontal
         pagingEnabled
         bounces={false}

@@ -31,13 +31,19 @@ export function ReportedPhoto({ caseId, imageId, label }: ReportedPhotoProps) {
     <>
       <ScalePressable aria-label={label} onPress={() => setIsOpen(true)} style={styles.thumbnail}>
         <Icon name={error ? 'alert-circle' : 'image'} size={24} color={colors.cardTextMuted} />
-        <Image {...imageProps} style={StyleSheet.absoluteFill} />
+        <Image aria-hidden {...imageProps} style={StyleSheet.absoluteFill} />
       </ScalePressable>
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={label}>
         {error ? (
           <ErrorState error={error} isCompact onRetry={refetch} />
         ) : (
-          <Image {...imageProps} alt={label} contentFit="contain" style={styles.fullImage} />
+          <Image
+            {...imageProps}
+            accessible
+            accessibilityLabel={label}
+            contentFit="contain"
+            style={styles.fullImage}
+          />
         )}
       </Sheet>
     </>

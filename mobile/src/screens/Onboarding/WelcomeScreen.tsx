@@ -60,6 +60,7 @@ export function WelcomeScreen({ navigation }: SignedOutScreenProps<'Welcome'>) {
       </View>
       <ScrollView
         ref={pagerRef}
+        tabIndex={0}
         horizontal
         pagingEnabled
         showsHorizontalScrollIndicator={false}

@@ -16,7 +16,7 @@ export function BadgeRow({ badge }: { badge: Badge }) {
   const name = formatBadgeName(badge);
 
   return (
-    <View style={styles.row}>
+    <View accessible tabIndex={0} style={styles.row}>
       <BadgeIllustration badge={badge} size={52} />
       <View style={styles.texts}>
         <AppText variant="rowTitle">{name}</AppText>

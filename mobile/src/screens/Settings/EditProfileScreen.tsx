@@ -64,7 +64,8 @@ export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>
       <TextField
         label={t('profile.homeCity')}
         hint={t('profile.homeCityHint')}
-        autoComplete="postal-address-locality"
+        // React Native maps this cross-platform value to Android's hint for a city.
+        autoComplete="address-line2"
         textContentType="addressCity"
         autoCapitalize="words"
         enterKeyHint="done"

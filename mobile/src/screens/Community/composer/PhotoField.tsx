@@ -45,6 +45,7 @@ export function PhotoField() {
         {photos.map((photo, index) => (
           <View key={photo.uri} style={styles.tile}>
             <Image
+              aria-hidden
               source={photo.uri}
               onError={() => removeMissingPhoto(photo)}
               style={StyleSheet.absoluteFill}

@@ -35,7 +35,7 @@ function PhotoGrid({ post: { photos, place } }: { post: PostSummary }) {
       style={styles.tile}
     >
       <Illustration name={place?.type ?? 'camera'} size={48} />
-      <Image source={apiUrl + url} style={StyleSheet.absoluteFill} />
+      <Image aria-hidden source={apiUrl + url} style={StyleSheet.absoluteFill} />
     </ScalePressable>
   ));
 
