@@ -1,10 +1,13 @@
 import { defineConfig } from '@playwright/test';
 import { getChromiumLaunchOptions } from './browser/support/chromium.ts';
+import type { PageOptions } from './browser/support/fixtures.ts';
 
 const REGULAR_PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 360, height: 640 };
+/** The preview's coastlines and the illustrations slow every start, and no assertion reads them. */
+const DECORATION_URLS = ['*/dev/map-land', '*/assets/*.webp'];
 
-export default defineConfig({
+export default defineConfig<PageOptions>({
   globalSetup: './browser/support/globalSetup.ts',
   outputDir: '../test-results',
   reporter: 'list',
@@ -21,7 +24,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'browser', testDir: 'browser' },
+    { name: 'browser', testDir: 'browser', use: { blockedUrls: DECORATION_URLS } },
     { name: 'screenshots-regular', testDir: 'screenshots', use: { deviceScaleFactor: 1.5 } },
     {
       name: 'screenshots-small',

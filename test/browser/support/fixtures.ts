@@ -4,7 +4,14 @@ import type { TestApi } from '../../support/createTestServer.ts';
 
 export { expect };
 
-export const test = baseTest.extend<object, { server: TestApi }>({
+export interface PageOptions {
+  /** Patterns with `*`. Unlike `page.route`, blocking does not intercept the other requests. */
+  blockedUrls: string[];
+}
+
+export const test = baseTest.extend<PageOptions, { server: TestApi }>({
+  blockedUrls: [[], { option: true }],
+
   server: [
     async ({}, provideFixture) => {
       const server = await createTestDevServer();
@@ -15,7 +22,11 @@ export const test = baseTest.extend<object, { server: TestApi }>({
   ],
 
   // An uncaught exception or a console error fails the test.
-  page: async ({ page }, provideFixture) => {
+  page: async ({ page, blockedUrls }, provideFixture) => {
+    const session = await page.context().newCDPSession(page);
+    await session.send('Network.enable');
+    await session.send('Network.setBlockedURLs', { urls: blockedUrls });
+
     const errorMessages: string[] = [];
     page.on('pageerror', (error) => errorMessages.push(error.stack ?? error.message));
     page.on('console', (message) => {
