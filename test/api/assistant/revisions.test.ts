@@ -137,6 +137,19 @@ describe('a revision', () => {
     expect(text).toContain('I moved São Jorge Castle to day 2.');
   });
 
+  it('names each day when two places trade days', async () => {
+    await planTrip(['Lisbon']);
+
+    const { text } = await reviseTrip(
+      { type: 'movePlace', placeName: 'São Jorge Castle', dayNumber: 2 },
+      { type: 'movePlace', placeName: 'Jerónimos Monastery', dayNumber: 1 },
+    );
+
+    expect(text).toContain(
+      'I moved Jerónimos Monastery to day 1. I moved São Jorge Castle to day 2.',
+    );
+  });
+
   it('changes an itinerary that version 1.0.0 stored', async () => {
     await planTrip(['Lisbon']);
     await database

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { partition, uniq } from 'es-toolkit';
+import { groupBy, partition, uniq } from 'es-toolkit';
 import type { Translator } from '../../../locales/getTranslator.ts';
 import type { CurrentTrip } from '../conversation.ts';
 import { getTripPlace, type ScheduledTrip } from '../trips/scheduledTrip.ts';
@@ -20,7 +20,7 @@ function describeStops(
   return translate(`assistant.revision.${changeKey}.${form}`, {
     names: stops.map(({ name }) => name),
     count: stops.length,
-    dayNumbers: uniq(stops.map(({ dayNumber }) => String(dayNumber))),
+    dayNumber: stops[0]?.dayNumber,
   });
 }
 
@@ -35,7 +35,12 @@ function describeMoves(
   if (isDaySwap) {
     return translate('assistant.revision.swappedDays', { dayNumbers: dayNumbers.map(String) });
   }
-  return describeStops(translate, 'moved', movedStops);
+  if (movedStops.length > MAX_LISTED_NAME_COUNT)
+    return describeStops(translate, 'moved', movedStops);
+
+  return Object.values(groupBy(movedStops, ({ dayNumber }) => dayNumber))
+    .map((dayStops) => describeStops(translate, 'moved', dayStops))
+    .join(' ');
 }
 
 function describeStopChanges(
