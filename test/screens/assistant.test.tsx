@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ApiError, type ErrorCode } from '@wayfinch/common';
+import { AccessibilityInfo } from 'react-native';
 import { BELEM_TOWER, TIME_OUT_MARKET } from '../inMemoryServer/placeFixtures.ts';
 import { createItineraryContent } from '../inMemoryServer/replyFixtures.ts';
 import {
@@ -176,6 +177,12 @@ describe('a revision that adds day 2', () => {
 });
 
 describe('replies', () => {
+  it('announces a new reply to screen readers', async () => {
+    await openReply({ ...createItineraryContent(), text: 'Two easy days.' });
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Two easy days.');
+  });
+
   it('opens a place that an answer mentions', async () => {
     const mentionedPlaces = [{ place: TIME_OUT_MARKET, reason: 'Many kitchens in one hall' }];
     await openReply({ kind: 'answer', text: 'Try the market.', mentionedPlaces });

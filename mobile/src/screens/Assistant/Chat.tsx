@@ -25,6 +25,7 @@ import { useAssistantQuota } from './useAssistantQuota';
 import { useExpandedDays } from './useExpandedDays';
 import { useExpandedItinerary } from './useExpandedItinerary';
 import { useMessageSending } from './useMessageSending';
+import { useReplyAnnouncement } from './useReplyAnnouncement';
 import { useThreadMessages } from './useThreadMessages';
 
 interface ChatProps {
@@ -58,6 +59,7 @@ export function Chat({ threadId, isNewThread, sourcePlanId }: ChatProps) {
     messages,
   );
   const { expandedDayNumbers, expandDay } = useExpandedDays(expandedReply?.id);
+  useReplyAnnouncement(focusedReply);
   const target = useSaveTarget(link, expandedReply);
   const isQuotaExhausted = useAssistantQuota()?.remaining === 0;
   const isLoaded = thread !== undefined && messagesQuery.data !== undefined;
@@ -84,7 +86,16 @@ export function Chat({ threadId, isNewThread, sourcePlanId }: ChatProps) {
     }
     if (!isLoaded) return <ChatSkeleton />;
     if (messages.length === 0) return <ChatWelcome plan={target.plan} />;
-    return <MessageList rows={rows} focusedReply={focusedReply} query={messagesQuery} />;
+    // Another itinerary can have fewer rows, and FlashList throws on a late layout event of a removed
+    // row. The key gives each itinerary its own list.
+    return (
+      <MessageList
+        key={expandedReply?.id}
+        rows={rows}
+        focusedReply={focusedReply}
+        query={messagesQuery}
+      />
+    );
   }
 
   return (

@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flas
 import type { Reply } from '@wayfinch/common';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { loadNextPage, NextPageStatus, type PagedQuery } from '../../../components/NextPageStatus';
 import { spacing } from '../../../config/theme';
@@ -47,7 +47,6 @@ export function MessageList({ rows, focusedReply, query }: MessageListProps) {
   const revealFocusedReply = useEffectEvent(() => {
     const index = findStartIndex(rows, focusedReply);
     void listRef.current?.scrollToIndex({ index, animated: !isMotionReduced });
-    if (focusedReply?.text) AccessibilityInfo.announceForAccessibility(focusedReply.text);
   });
 
   useEffect(() => {
