@@ -27,7 +27,6 @@ function foldLetters(text: string): string {
 export function normalizeText(text: string): string {
   return foldLetters(text)
     .replace(/['’ʻ]/g, '')
-    .replace(/[^\p{L}\p{N}\p{M}]+|\ufe0f/gu, ' ')
-    .replace(/ +/g, ' ')
+    .replace(/(?:[^\p{L}\p{N}\p{M}]|\ufe0f)+/gu, ' ')
     .trim();
 }
