@@ -25,7 +25,7 @@ it('logs no error when the account is deleted during a sync', async () => {
     return { items: [], nextCursor: null };
   };
 
-  await act(async () => runtime.planStore.getState().planSync?.resumeSync());
+  act(() => runtime.planStore.getState().planSync?.resumeSync());
 
   await screen.findByText('Skip');
   expect(adapters.logError).not.toHaveBeenCalled();

@@ -3,11 +3,12 @@ import { test } from '../browser/support/fixtures.ts';
 import { openApp } from '../browser/support/openApp.ts';
 import { createUser } from '../support/createUser.ts';
 import { saveScreenshot } from './saveScreenshot.ts';
+import { saveWithText } from './saveWithText.ts';
 
 test('nearby places', async ({ page, server }) => {
   await openExplore(page, server);
   await page.getByRole('button', { name: 'São Jorge Castle', exact: true }).click();
-  await saveScreenshot(page, 'explore');
+  await saveWithText(page, 'Nearby in Lisbon', 'explore');
 
   await page.getByRole('button', { name: 'Add São Jorge Castle to a plan' }).click();
   await page.getByText('New plan').click();

@@ -13,7 +13,7 @@ import { scheduleItinerary } from './itinerary/scheduleItinerary';
 import { StepCarousel } from './itinerary/StepCarousel';
 
 const HEADER_HEIGHT = 56;
-const BOTTOM_CONTROLS_HEIGHT = 176;
+const ESTIMATED_CONTROLS_HEIGHT = 140;
 
 export function ItineraryMapScreen({ route }: RootScreenProps<'ItineraryMap'>) {
   const { t } = useTranslation('assistant');
@@ -21,6 +21,8 @@ export function ItineraryMapScreen({ route }: RootScreenProps<'ItineraryMap'>) {
   const { reply, dayNumber: initialDayNumber, ...scope } = route.params;
   const [dayNumber, setDayNumber] = useState<number | null>(initialDayNumber);
   const [selectedStepId, setSelectedStepId] = useState<string | null>(null);
+  const [controlsHeight, setControlsHeight] = useState(ESTIMATED_CONTROLS_HEIGHT);
+  const controlsBottom = Math.max(insets.bottom, spacing.md);
   const days = useMemo(() => scheduleItinerary(reply), [reply]);
   const steps = days
     .filter((day) => dayNumber === null || day.dayNumber === dayNumber)
@@ -33,7 +35,7 @@ export function ItineraryMapScreen({ route }: RootScreenProps<'ItineraryMap'>) {
         selectedDayNumber={dayNumber}
         padding={{
           top: insets.top + HEADER_HEIGHT,
-          bottom: insets.bottom + BOTTOM_CONTROLS_HEIGHT,
+          bottom: controlsBottom + controlsHeight + spacing.sm,
           left: spacing.xl,
           right: spacing.xl,
         }}
@@ -43,7 +45,12 @@ export function ItineraryMapScreen({ route }: RootScreenProps<'ItineraryMap'>) {
       <FloatingHeader backIcon="close" backVariant="frosted">
         <Tag label={reply.itinerary.title} tone="scrim" size="large" />
       </FloatingHeader>
-      <View style={[styles.bottomControls, { bottom: Math.max(insets.bottom, spacing.md) }]}>
+      <View
+        onLayout={({ nativeEvent }) =>
+          setControlsHeight(Math.max(controlsHeight, nativeEvent.layout.height))
+        }
+        style={[styles.bottomControls, { bottom: controlsBottom }]}
+      >
         {days.length > 1 && (
           <DayChips reply={reply} selectedDayNumber={dayNumber} onSelect={setDayNumber}>
             <Chip

@@ -106,7 +106,8 @@ function GuideSummary({ card: { textStatus, summary } }: { card: GuideCard }) {
 }
 
 const styles = StyleSheet.create({
-  waitingTag: { alignSelf: 'center', marginBottom: spacing.sm },
+  // zIndex keeps the tag above the shadow of the card.
+  waitingTag: { zIndex: 1, alignSelf: 'center', marginBottom: spacing.sm },
   skeleton: { gap: spacing.sm, paddingVertical: spacing.xs },
   skeletonLine: { backgroundColor: colors.cardBorder },
 });
