@@ -67,7 +67,7 @@ function selectPlan(userId: string, planId: string) {
       to_char(updated_at AT TIME ZONE 'UTC', ${ISO_TIMESTAMP_FORMAT}) AS "updatedAt",
       ${selectPlaceJson('plans.accommodationId')} AS accommodation,
       ${selectCreditJson(userId)} AS credit,
-      ${selectStopsJson(planId, userId)} AS stops
+      ${selectStopsJson(userId)} AS stops
     FROM plans WHERE id = ${planId} AND ${canOpenPlan(userId)}`;
 }
 

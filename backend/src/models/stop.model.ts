@@ -23,8 +23,11 @@ const STOP_JSON_FIELDS = listJsonFields([
   'stops.updatedVersion',
 ]);
 
-/** An expression for the ordered stops of `planId`, with the `visited` values of `userId`. */
-export function selectStopsJson(planId: string, userId: string, removedStopIds?: string[]) {
+/**
+ * An expression for the ordered stops of a row of `plans`, with the `visited` values of `userId`.
+ * With the plan id as a parameter, its statistics could make PostgreSQL plan every read again.
+ */
+export function selectStopsJson(userId: string, removedStopIds?: string[]) {
   const condition = removedStopIds
     ? sql`stops.removed_at IS NOT NULL AND stops.id = ANY(${removedStopIds})`
     : sql`stops.removed_at IS NULL`;
@@ -36,7 +39,7 @@ export function selectStopsJson(planId: string, userId: string, removedStopIds?:
       SELECT ${STOP_JSON_FIELDS}, place,
         EXISTS (SELECT FROM visited_stops WHERE stop_id = stops.id AND user_id = ${userId}) AS visited
     ) AS stop
-    WHERE stops.plan_id = ${planId} AND ${condition}
+    WHERE stops.plan_id = plans.id AND ${condition}
   )`;
 }
 
@@ -46,7 +49,9 @@ export async function listRemovedStops(
 ): Promise<Stop[]> {
   if (stopIds.length === 0) return [];
   const { stops } = await database
-    .selectNoFrom(selectStopsJson(planId, userId, stopIds).as('stops'))
+    .selectFrom('plans')
+    .select(selectStopsJson(userId, stopIds).as('stops'))
+    .where('id', '=', planId)
     .executeTakeFirstOrThrow();
   return stops;
 }
