@@ -2,9 +2,10 @@ import { hash } from 'node:crypto';
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { v5 as uuidV5 } from 'uuid';
+import { resolveBackendPath } from '../resolveBackendPath.ts';
 import { destinationFileSchema, type DestinationFile } from './destinationFile.schema.ts';
 
-const CATALOG_DIRECTORY = path.join(import.meta.dirname, '../../data/destinations');
+const CATALOG_DIRECTORY = resolveBackendPath('data/destinations');
 const PLACE_ID_NAMESPACE = '6f1d0c52-8a43-4b7e-9d15-3c2e7a90b4f8';
 
 export interface CatalogFile {

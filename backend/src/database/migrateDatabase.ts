@@ -1,9 +1,10 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { Migrator, sql, type Migration } from 'kysely';
+import { resolveBackendPath } from '../resolveBackendPath.ts';
 import type { Database } from './database.ts';
 
-const MIGRATION_DIRECTORY = path.join(import.meta.dirname, 'migrations');
+const MIGRATION_DIRECTORY = resolveBackendPath('src/database/migrations');
 
 async function readMigrations(): Promise<Record<string, Migration>> {
   const migrations: Record<string, Migration> = {};

@@ -2,9 +2,10 @@ import { readFileSync } from 'node:fs';
 import type { Language } from '@wayfinch/common';
 import type { Response } from 'express';
 import Handlebars from 'handlebars';
+import { resolveBackendPath } from '../resolveBackendPath.ts';
 
 function readTemplateFile(fileName: string, encoding: BufferEncoding = 'utf8'): string {
-  return readFileSync(new URL(`templates/${fileName}`, import.meta.url), encoding);
+  return readFileSync(resolveBackendPath(`src/pages/templates/${fileName}`), encoding);
 }
 
 /** Compiles `templates/<name>.html`. Handlebars escapes every `{{value}}`. */
