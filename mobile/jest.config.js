@@ -33,7 +33,5 @@ module.exports = {
   fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
   // The default leaves one core unused, which on two cores is half of them.
   maxWorkers: '100%',
-  // The default of one less than the core count would leave half of a two-core machine idle.
-  maxWorkers: '100%',
   testTimeout: 120_000,
 };

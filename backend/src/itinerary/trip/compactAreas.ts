@@ -8,7 +8,7 @@ import { getVarietyFactor } from '../scoreCandidate.ts';
 /** The least that an exchange must save, in units of `areaRadiusM`. */
 const MIN_SAVED_RADII = 0.4;
 /** An area gives a sight away without a replacement only while it keeps this many. */
-const MIN_KEPT_SIGHT_COUNT = 3;
+const MIN_REMAINING_SIGHT_COUNT = 3;
 
 /** Sights that lie together and fill one day. */
 export type Area = Candidate[];
@@ -59,12 +59,17 @@ function listExchanges(source: Cluster, target: Cluster, context: DayContext): E
   return source.members
     .filter(({ sight, offsetM }) => computeDistanceM(sight, target.centroid) < offsetM)
     .flatMap(({ sight }) => {
-      const kept = without(source.area, sight);
+      const remainingSights = without(source.area, sight);
       const swaps = target.area
-        .filter((other) => canJoin(other, kept, context))
-        .map((other) => ({ first: [...kept, other], second: without(target.area, other) }));
+        .filter((other) => canJoin(other, remainingSights, context))
+        .map((other) => ({
+          first: [...remainingSights, other],
+          second: without(target.area, other),
+        }));
       const moves =
-        kept.length >= MIN_KEPT_SIGHT_COUNT ? [{ first: kept, second: target.area }] : [];
+        remainingSights.length >= MIN_REMAINING_SIGHT_COUNT
+          ? [{ first: remainingSights, second: target.area }]
+          : [];
       return [...moves, ...swaps]
         .filter(({ second }) => canJoin(sight, second, context))
         .map(({ first, second }) => ({ first, second: [...second, sight] }));
